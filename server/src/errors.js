@@ -1,0 +1,36 @@
+const ERROR_CATALOGUE = {
+  invalid_request: { status: 400, title: 'Invalid request' },
+  not_found: { status: 404, title: 'Not found' },
+  method_not_allowed: { status: 405, title: 'Method not allowed' },
+  payload_too_large: { status: 413, title: 'Payload too large' },
+  pdf_password_required: { status: 422, title: 'PDF password required' },
+  pdf_unreadable: { status: 422, title: 'PDF unreadable' },
+  image_unreadable: { status: 422, title: 'Image unreadable' },
+  ocr_language_unsupported: { status: 422, title: 'OCR language unsupported' },
+  no_speech: { status: 422, title: 'No speech' },
+  rate_limited: { status: 429, title: 'Rate limit exceeded' },
+  server_busy: { status: 429, title: 'Server busy', retryAfterSeconds: 2 },
+  internal_error: { status: 500, title: 'Internal error' },
+  model_unavailable: { status: 502, title: 'Model unavailable' },
+  model_output_invalid: { status: 502, title: 'Model output invalid' },
+  token_budget_exhausted: { status: 503, title: 'Daily token budget exhausted' },
+  database_unavailable: { status: 503, title: 'Database unavailable', retryAfterSeconds: 5 },
+};
+
+/** An error that is sent to the client as `application/problem+json`. */
+export class ApiError extends Error {
+  /**
+   * @param {keyof typeof ERROR_CATALOGUE} code Stable identifier that the app translates.
+   * @param {string} detail Technical English for the response body. It is never logged.
+   * @param {{ cause?: unknown, retryAfterSeconds?: number }} [options]
+   */
+  constructor(code, detail, { cause, retryAfterSeconds } = {}) {
+    super(detail, { cause });
+    const definition = ERROR_CATALOGUE[code];
+    this.name = 'ApiError';
+    this.code = code;
+    this.status = definition.status;
+    this.title = definition.title;
+    this.retryAfterSeconds = retryAfterSeconds ?? definition.retryAfterSeconds;
+  }
+}
