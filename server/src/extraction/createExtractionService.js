@@ -1,0 +1,50 @@
+import { availableParallelism } from 'node:os';
+import { listLanguageModels } from './ocr/languageModels.js';
+import { recognizeImages } from './ocr/recognizeImages.js';
+import { extractPdfPages } from './pdf/extractPdfPages.js';
+import { createWorkerPool } from './workerPool.js';
+
+const MAX_DEFAULT_WORKER_COUNT = 4;
+// An OCR task takes seconds, and the last one in the queue must finish within the app's timeout.
+const QUEUED_TASKS_PER_WORKER = 4;
+
+/**
+ * @typedef {object} ExtractionService
+ * @property {(request: import('./pdf/extractPdfPages.js').PdfRequest) =>
+ *   Promise<import('./pdf/extractPdfPages.js').PdfReply>} extractPdfPages
+ * @property {(request: import('./ocr/recognizeImages.js').OcrRequest) =>
+ *   Promise<string>} recognizeImages
+ * @property {() => Promise<void>} close Terminates the workers and rejects their tasks.
+ */
+
+/**
+ * Creates the PDF and OCR service. Each has a worker pool of its own, so that a text PDF never
+ * queues behind OCR. No thread starts before the first request.
+ *
+ * @param {object} [options]
+ * @param {string} [options.ocrDataDirectory] Directory of `*.traineddata` files.
+ * @param {import('./ocr/recognizeImages.js').VisionReader} [options.readImageWithVisionModel]
+ * @param {number} [options.workerCount] Threads per pool.
+ * @param {number} [options.maxQueueLength] Waiting tasks per pool; one more gets `server_busy`.
+ * @returns {ExtractionService}
+ */
+export function createExtractionService({
+  ocrDataDirectory,
+  readImageWithVisionModel,
+  workerCount = Math.min(availableParallelism(), MAX_DEFAULT_WORKER_COUNT),
+  maxQueueLength = workerCount * QUEUED_TASKS_PER_WORKER,
+} = {}) {
+  const languageModels = listLanguageModels(ocrDataDirectory);
+  const poolOptions = { workerCount, maxQueueLength };
+  const pdfPool = createWorkerPool(new URL('./pdf/pdfWorker.js', import.meta.url), poolOptions);
+  const ocrPool = createWorkerPool(new URL('./ocr/ocrWorker.js', import.meta.url), poolOptions);
+
+  return {
+    extractPdfPages: (request) => extractPdfPages(request, pdfPool),
+    recognizeImages: (request) =>
+      recognizeImages(request, { pool: ocrPool, languageModels, readImageWithVisionModel }),
+    async close() {
+      await Promise.all([pdfPool.close(), ocrPool.close()]);
+    },
+  };
+}

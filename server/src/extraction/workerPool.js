@@ -1,0 +1,102 @@
+import { Piscina } from 'piscina';
+import { ApiError } from '../errors.js';
+
+const IDLE_TIMEOUT_MS = 60_000;
+// Longer than the app's 60 s timeout: it only ends a hung task whose client never disconnects.
+const DEFAULT_TASK_TIMEOUT_MS = 90_000;
+
+/**
+ * @typedef {object} WorkerPool
+ * @property {(task: object, signal?: AbortSignal) => Promise<any>} runTask Rejects with
+ *   `server_busy` if the queue is full. An abort terminates the task's thread and rejects with
+ *   `signal.reason`.
+ * @property {() => number} getIdleWorkerCount
+ * @property {() => Promise<void>} close
+ */
+
+/**
+ * Creates a bounded thread pool that starts with its first task.
+ *
+ * @param {URL} workerUrl Module whose default export comes from `createTaskHandler`.
+ * @param {{ workerCount: number, maxQueueLength: number, taskTimeoutMs?: number }} options
+ * @returns {WorkerPool}
+ */
+export function createWorkerPool(
+  workerUrl,
+  { workerCount, maxQueueLength, taskTimeoutMs = DEFAULT_TASK_TIMEOUT_MS },
+) {
+  let piscina;
+  // Piscina's own `maxQueue` does not count tasks that have a signal.
+  let pendingTaskCount = 0;
+
+  async function runTask(task, signal) {
+    if (pendingTaskCount >= workerCount + maxQueueLength) {
+      throw new ApiError('server_busy', `The worker queue is at its limit of ${maxQueueLength}.`);
+    }
+    piscina ??= startPiscina(workerUrl, workerCount);
+
+    const timeoutController = new AbortController();
+    const timeoutId = setTimeout(() => {
+      timeoutController.abort(new Error(`Worker task exceeded taskTimeoutMs of ${taskTimeoutMs}`));
+    }, taskTimeoutMs);
+    const taskSignal = AbortSignal.any([timeoutController.signal, signal].filter(Boolean));
+
+    pendingTaskCount += 1;
+    try {
+      const { result, apiError } = await piscina.run(task, { signal: taskSignal });
+      if (apiError) {
+        throw new ApiError(apiError.code, apiError.detail);
+      }
+      return result;
+    } catch (error) {
+      throw taskSignal.aborted ? taskSignal.reason : error;
+    } finally {
+      pendingTaskCount -= 1;
+      clearTimeout(timeoutId);
+    }
+  }
+
+  return {
+    runTask,
+    getIdleWorkerCount: () => Math.max(0, workerCount - pendingTaskCount),
+    async close() {
+      await piscina?.destroy();
+    },
+  };
+}
+
+/**
+ * Wraps a worker's function so that an ApiError reaches `runTask` with its code, which the
+ * structured clone of a thrown error would drop.
+ *
+ * @param {(task: any) => Promise<unknown>} executeTask
+ * @returns {(task: any) => Promise<object>}
+ */
+export function createTaskHandler(executeTask) {
+  return async (task) => {
+    try {
+      return { result: await executeTask(task) };
+    } catch (error) {
+      if (error instanceof ApiError) {
+        return { apiError: { code: error.code, detail: error.message } };
+      }
+      throw error;
+    }
+  };
+}
+
+function startPiscina(workerUrl, workerCount) {
+  const piscina = new Piscina({
+    filename: workerUrl.href,
+    // Piscina replaces a terminated thread only up to minThreads. With 0, queued tasks would stall.
+    minThreads: 1,
+    maxThreads: workerCount,
+    idleTimeout: IDLE_TIMEOUT_MS,
+    stricterFIFO: true,
+    // A thread that blocks in Atomics.wait between tasks never collects its garbage.
+    atomics: 'disabled',
+  });
+  // Emitted for a thread that crashes while idle. Without a listener it would end the process.
+  piscina.on('error', (error) => process.emitWarning(error));
+  return piscina;
+}
