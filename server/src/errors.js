@@ -34,3 +34,8 @@ export class ApiError extends Error {
     this.retryAfterSeconds = retryAfterSeconds ?? definition.retryAfterSeconds;
   }
 }
+
+/** A fault in the settings or the environment. Its message is the one line an operator sees. */
+export class StartupError extends Error {
+  name = 'StartupError';
+}

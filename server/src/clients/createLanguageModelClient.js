@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { createProtocolClient, readModelResponse } from './protocolClient.js';
+
+/**
+ * @typedef {object} CompletionRequest
+ * @property {import('openai/resources').ChatCompletionMessageParam[]} messages
+ * @property {string} schemaName
+ * @property {object} jsonSchema Constrains decoding. The model does not see it.
+ * @property {number} maxTokens
+ * @property {number} temperature
+ * @property {AbortSignal} signal
+ *
+ * @typedef {object} Completion
+ * @property {unknown} output The parsed JSON, not validated; `null` if it was cut or malformed.
+ * @property {number} tokenCount Prompt and completion tokens.
+ *
+ * @typedef {{ completeJson: (request: CompletionRequest) => Promise<Completion> }} LanguageModel
+ */
+
+const completionSchema = z.object({
+  choices: z.array(z.object({ message: z.object({ content: z.string().nullish() }) })).min(1),
+  usage: z.object({ total_tokens: z.int().nonnegative() }).nullish(),
+});
+
+function parseOutput(content) {
+  try {
+    return JSON.parse(content);
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Creates a client for a chat-completions server with schema-constrained output.
+ *
+ * @param {import('./protocolClient.js').ModelServerSettings} settings
+ * @returns {LanguageModel}
+ */
+export function createLanguageModelClient(settings) {
+  const client = createProtocolClient(settings);
+
+  async function completeJson({
+    messages,
+    schemaName,
+    jsonSchema,
+    maxTokens,
+    temperature,
+    signal,
+  }) {
+    const body = {
+      model: settings.model,
+      messages,
+      temperature,
+      max_tokens: maxTokens,
+      response_format: {
+        type: 'json_schema',
+        json_schema: { name: schemaName, strict: true, schema: jsonSchema },
+      },
+    };
+    const { choices, usage } = await readModelResponse(
+      client.chat.completions.create(body, { signal }),
+      completionSchema,
+      'language model',
+    );
+    return {
+      output: parseOutput(choices[0].message.content),
+      // A server that reports no usage must not escape the token budget.
+      tokenCount: usage?.total_tokens ?? maxTokens,
+    };
+  }
+
+  return { completeJson };
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { createProtocolClient, readModelResponse } from './protocolClient.js';
+
+/**
+ * @typedef {object} SpeechRecognizer
+ * @property {(request: { audioFile: File, language: string, signal: AbortSignal }) =>
+ *   Promise<string>} transcribeAudio `language` is a BCP 47 tag.
+ */
+
+// Languages that Whisper lists under another code than their canonical BCP 47 subtag.
+const WHISPER_LANGUAGE_CODES = { fil: 'tl', jv: 'jw', nb: 'no' };
+
+const transcriptionSchema = z.object({ text: z.string() });
+
+// The protocol takes ISO 639-1 only. Without a code, the recognizer detects the language.
+function getTwoLetterCode(languageTag) {
+  const { language } = new Intl.Locale(languageTag);
+  const code = WHISPER_LANGUAGE_CODES[language] ?? language;
+  return code?.length === 2 ? code : undefined;
+}
+
+/**
+ * Creates a client for an audio-transcriptions server.
+ *
+ * @param {import('./protocolClient.js').ModelServerSettings} settings
+ * @returns {SpeechRecognizer}
+ */
+export function createSpeechClient(settings) {
+  const client = createProtocolClient(settings);
+
+  async function transcribeAudio({ audioFile, language, signal }) {
+    const body = {
+      model: settings.model,
+      file: audioFile,
+      language: getTwoLetterCode(language),
+      response_format: 'json',
+    };
+    const { text } = await readModelResponse(
+      client.audio.transcriptions.create(body, { signal }),
+      transcriptionSchema,
+      'speech recognizer',
+    );
+    return text;
+  }
+
+  return { transcribeAudio };
+}

@@ -1,0 +1,41 @@
+import { userInfo } from 'node:os';
+import pg from 'pg';
+import { StartupError } from '../errors.js';
+
+const TIMEOUT_MS = 5000;
+
+// Like psql, default to the operating-system account. pg reads $USER, which containers leave unset.
+function addDefaultUser(databaseUrl) {
+  const url = new URL(databaseUrl);
+  if (!url.username && !url.searchParams.has('user') && !process.env.PGUSER) {
+    url.searchParams.set('user', userInfo().username);
+  }
+  return url;
+}
+
+/**
+ * Opens a connection pool and checks that the database answers.
+ *
+ * @param {string} databaseUrl
+ * @returns {Promise<pg.Pool>}
+ * @throws {StartupError} Naming the database, without its credentials.
+ */
+export async function connectDatabase(databaseUrl) {
+  const url = addDefaultUser(databaseUrl);
+  const pool = new pg.Pool({
+    connectionString: url.href,
+    connectionTimeoutMillis: TIMEOUT_MS,
+    query_timeout: TIMEOUT_MS,
+  });
+  try {
+    await pool.query('SELECT 1');
+    return pool;
+  } catch (error) {
+    await pool.end();
+    // A refusal by a host with several addresses is an AggregateError with an empty message.
+    const reason = error.message || error.code;
+    throw new StartupError(
+      `PostgreSQL at DATABASE_URL (${url.host}${url.pathname}) is unreachable: ${reason}`,
+    );
+  }
+}

@@ -1,0 +1,56 @@
+import PQueue from 'p-queue';
+import { ApiError } from '../errors.js';
+
+const WAITING_TASKS_PER_SLOT = 4;
+
+const PRIORITIES = {
+  // Cheap to send again. Without the short wait, a phone that holds every slot would refill each
+  // one before another phone's retry arrived.
+  low: { rank: 0, maxWaitMs: 750 },
+  // A student is waiting, or a refusal would discard an upload and finished work.
+  high: { rank: 1, maxWaitMs: 20_000 },
+};
+
+/**
+ * @typedef {object} ModelQueue
+ * @property {<T>(
+ *   task: () => Promise<T>,
+ *   options: { priority: keyof typeof PRIORITIES, signal: AbortSignal },
+ * ) => Promise<T>} runTask Runs `task` in a free slot. Throws `server_busy` if the queue for
+ *   `priority` is full, or if its wait ends or `signal` aborts before a slot is free.
+ */
+
+/**
+ * Creates a queue, bounded in length and in waiting time, in front of a model server.
+ *
+ * @param {number} slotCount Requests that the model server processes at once.
+ * @returns {ModelQueue}
+ */
+export function createModelQueue(slotCount) {
+  const queue = new PQueue({ concurrency: slotCount });
+  const createBusyError = () => new ApiError('server_busy', 'every model slot is in use');
+
+  async function runTask(task, { priority, signal }) {
+    const { rank, maxWaitMs } = PRIORITIES[priority];
+    signal.throwIfAborted();
+    if (queue.sizeBy({ priority: rank }) >= slotCount * WAITING_TASKS_PER_SLOT) {
+      throw createBusyError();
+    }
+
+    const waitController = new AbortController();
+    const abortWait = () => waitController.abort(createBusyError());
+    const waitTimer = setTimeout(abortWait, maxWaitMs).unref();
+    signal.addEventListener('abort', abortWait);
+
+    return queue.add(
+      () => {
+        clearTimeout(waitTimer);
+        signal.removeEventListener('abort', abortWait);
+        return task();
+      },
+      { priority: rank, signal: waitController.signal },
+    );
+  }
+
+  return { runTask };
+}

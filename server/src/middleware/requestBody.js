@@ -1,0 +1,114 @@
+import express from 'express';
+import OpenApiValidator from 'express-openapi-validator';
+import multer from 'multer';
+import { CONTRACT, LIMITS } from '../contract.js';
+import { ApiError } from '../errors.js';
+
+const MAX_FIELD_COUNT = 4;
+const MAX_FIELD_BYTES = 32 * 1024;
+const MAX_MULTIPART_OVERHEAD_BYTES = (MAX_FIELD_COUNT + 1) * MAX_FIELD_BYTES;
+// Base64 has no delimiters, so a valid body has little more of them than its text has characters.
+const MAX_JSON_DELIMITER_COUNT = 2 * LIMITS.maxChunkLength;
+const MULTER_SIZE_ERROR_CODES = ['LIMIT_FILE_SIZE', 'LIMIT_FIELD_VALUE'];
+const SCHEMA_SIZE_ERROR_CODES = ['maxLength.openapi.validation', 'maxItems.openapi.validation'];
+
+/**
+ * @typedef {object} RequestBody
+ * @property {number} maxBytes The largest valid body.
+ * @property {import('express').RequestHandler[]} middleware Parses the body in memory and validates
+ *   it against openapi.yaml. Fails with `invalid_request` or `payload_too_large`.
+ */
+
+function createValidator({ coerceTypes }) {
+  return OpenApiValidator.middleware({
+    // The validator modifies the document that it is given.
+    apiSpec: structuredClone(CONTRACT),
+    validateRequests: { coerceTypes },
+    validateSecurity: false,
+    fileUploader: false,
+  });
+}
+
+function isSizeError(error) {
+  return (
+    error.status === 413 ||
+    MULTER_SIZE_ERROR_CODES.includes(error.code) ||
+    SCHEMA_SIZE_ERROR_CODES.includes(error.errors?.[0]?.errorCode)
+  );
+}
+
+function convertBodyError(error, request, response, next) {
+  if (error instanceof ApiError) {
+    next(error);
+  } else {
+    next(new ApiError(isSizeError(error) ? 'payload_too_large' : 'invalid_request', error.message));
+  }
+}
+
+// JSON.parse blocks the event loop for seconds on a body of millions of small values.
+function assertFewJsonDelimiters(request, response, buffer) {
+  let delimiterCount = 0;
+  for (const delimiter of ',[{') {
+    let index = buffer.indexOf(delimiter);
+    while (index !== -1) {
+      delimiterCount += 1;
+      if (delimiterCount > MAX_JSON_DELIMITER_COUNT) {
+        throw new ApiError('payload_too_large', 'body has more values than a valid request');
+      }
+      index = buffer.indexOf(delimiter, index + 1);
+    }
+  }
+}
+
+/**
+ * @param {number} maxBytes
+ * @returns {RequestBody}
+ */
+export function createJsonBody(maxBytes) {
+  // A compressed body would occupy more memory than its Content-Length reserves.
+  const parseJson = express.json({
+    limit: maxBytes,
+    inflate: false,
+    verify: assertFewJsonDelimiters,
+  });
+  return {
+    maxBytes,
+    middleware: [parseJson, ...createValidator({ coerceTypes: false }), convertBodyError],
+  };
+}
+
+/**
+ * @param {string} fileFieldName The one file field, which becomes `request.file`.
+ * @param {number} maxFileBytes
+ * @returns {RequestBody}
+ */
+export function createMultipartBody(fileFieldName, maxFileBytes) {
+  const parseMultipart = multer({
+    storage: multer.memoryStorage(),
+    limits: {
+      fileSize: maxFileBytes,
+      parts: MAX_FIELD_COUNT + 1,
+      fieldSize: MAX_FIELD_BYTES,
+      fieldNestingDepth: 0,
+    },
+  }).single(fileFieldName);
+
+  function requireFile(request, response, next) {
+    if (!request.file) {
+      throw new ApiError('invalid_request', `${fileFieldName} must be a multipart file`);
+    }
+    // The validator looks for required properties in `request.body` only.
+    request.body[fileFieldName] = '';
+    next();
+  }
+
+  return {
+    maxBytes: maxFileBytes + MAX_MULTIPART_OVERHEAD_BYTES,
+    middleware: [
+      parseMultipart,
+      requireFile,
+      ...createValidator({ coerceTypes: true }),
+      convertBodyError,
+    ],
+  };
+}

@@ -1,0 +1,14 @@
+import { ApiError } from '../errors.js';
+
+/**
+ * @param {import('../startServices.js').Services} services
+ * @returns {import('express').RequestHandler} The handler of `GET /health`.
+ */
+export function createHealthHandler({ pool }) {
+  return async (request, response) => {
+    await pool.query('SELECT 1').catch((cause) => {
+      throw new ApiError('database_unavailable', 'PostgreSQL did not answer', { cause });
+    });
+    response.json({ status: 'ok' });
+  };
+}
