@@ -6,9 +6,10 @@ const NON_TEXT_CHARACTERS = /(?![\t\n])[\p{Cc}\p{Co}\p{Cs}\p{Noncharacter_Code_P
 const INVISIBLE_CHARACTERS = /[\p{Bidi_Control}\u00AD\u200B\uFEFF]/gu;
 // Kangxi radicals, Latin ligatures and Arabic positional forms: glyph variants of plain letters.
 const PRESENTATION_FORMS = /[\u2F00-\u2FD5\uFB00-\uFB06\uFB50-\uFDEF\uFE70-\uFEFC]/g;
+const HYPHENATION_BREAKS = /-\n(?<=\p{Ll}-\n)(?=\p{Ll})/gu;
 
 /**
- * Returns `text` in NFC with LF line ends, single spaces and no control characters.
+ * Returns `text` in NFC with LF line ends, single spaces, whole words and no control characters.
  * Only presentation forms are decomposed, since NFKC on all of the text would turn 10⁶ into 106.
  *
  * @param {string} text
@@ -23,6 +24,7 @@ export function normalizeText(text) {
     .replace(SPACE_RUNS, ' ')
     .replace(/ ?\n ?/g, '\n')
     .replace(/\n{3,}/g, '\n\n')
-    .trim()
-    .normalize('NFC');
+    .normalize('NFC')
+    .replace(HYPHENATION_BREAKS, '')
+    .trim();
 }

@@ -1,10 +1,15 @@
-import { createPipeline, measureEdgeDensity } from '../grayImage.js';
-import { normalizeText } from '../normalizeText.js';
+import { createPipeline } from '../grayImage.js';
+import { layoutText } from './layout/layoutText.js';
 import { closePage, loadPage } from './loadPage.js';
+import { needsOcr } from './needsOcr.js';
+import { readGlyphs } from './readGlyphs.js';
 import { renderPage } from './renderPage.js';
 
+// 200 dpi on a US Letter page.
 const IMAGE_LONG_SIDE_PIXELS = 2200;
-const JPEG_OPTIONS = { quality: 40 };
+// Half the bytes of a baseline JPEG at quality 40, which also halves the uploads of a long scan.
+const JPEG_OPTIONS = { quality: 30, mozjpeg: true };
+const PAGE_NUMBER_ONLY = /^[\s\p{P}]*\d{1,4}[\s\p{P}]*$/u;
 
 /**
  * @typedef {object} ExtractedPage
@@ -14,27 +19,22 @@ const JPEG_OPTIONS = { quality: 40 };
  */
 
 /**
+ * Returns a page's text, or its image if the text layer is unusable.
+ *
  * @param {import('./openDocument.js').PdfDocument} document
  * @param {number} pageNumber Counts from 1.
  * @returns {Promise<ExtractedPage>}
  */
 export async function extractPage(document, pageNumber) {
   const page = loadPage(document, pageNumber);
-  const text = normalizeText(readText(page));
-  const image = text ? null : renderPage(page, IMAGE_LONG_SIDE_PIXELS);
+  const glyphs = readGlyphs(page);
+  const image = needsOcr(page, glyphs) ? renderPage(page, IMAGE_LONG_SIDE_PIXELS) : null;
   closePage(page);
-  if (!image || measureEdgeDensity(image) === 0) {
-    return { pageNumber, text };
-  }
-  const jpegBuffer = await createPipeline(image).jpeg(JPEG_OPTIONS).toBuffer();
-  return { pageNumber, text: '', imageBase64: jpegBuffer.toString('base64') };
-}
 
-function readText({ api, textHandle }) {
-  const characterCount = api.FPDFText_CountChars(textHandle);
-  const pointer = api.pdfium.wasmExports.malloc((characterCount + 1) * 2);
-  const length = api.FPDFText_GetText(textHandle, 0, characterCount, pointer);
-  const text = length > 0 ? api.pdfium.UTF16ToString(pointer) : '';
-  api.pdfium.wasmExports.free(pointer);
-  return text;
+  if (image) {
+    const jpegBuffer = await createPipeline(image).jpeg(JPEG_OPTIONS).toBuffer();
+    return { pageNumber, text: '', imageBase64: jpegBuffer.toString('base64') };
+  }
+  const text = layoutText(glyphs);
+  return { pageNumber, text: PAGE_NUMBER_ONLY.test(text) ? '' : text };
 }

@@ -4,8 +4,8 @@ import { createPageCursor, selectReplyPages } from './pageCursor.js';
 const MAX_PDF_BYTES = 50 * 1024 * 1024;
 const MAX_REPLY_BYTES = 12_000_000;
 const MAX_REPLY_DURATION_MS = 20_000;
-// Each thread has its own PDFium heap. Two full heaps keep one request under 1 GB.
-const MAX_WORKERS_PER_PDF = 2;
+// Each thread has its own PDFium heap. Three full heaps keep one request under 1 GB.
+const MAX_WORKERS_PER_PDF = 3;
 
 /**
  * @typedef {object} PdfRequest

@@ -5,7 +5,7 @@ import { ApiError } from '../../errors.js';
 
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ERR_SECURITY = 5;
-const MAX_HEAP_BYTES = 320 * 1024 * 1024;
+const MAX_HEAP_BYTES = 224 * 1024 * 1024;
 
 const wasmPath = createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm');
 const wasmModule = await WebAssembly.compile(await readFile(wasmPath));

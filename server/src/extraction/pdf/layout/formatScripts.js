@@ -1,0 +1,66 @@
+const MIN_SIZE_RATIO = 0.5;
+const MAX_SIZE_RATIO = 0.9;
+const MIN_RAISE_EM = 0.2;
+const MIN_DROP_EM = 0.07;
+const MAX_OFFSET_EM = 0.7;
+
+const PLAIN_CHARACTERS = '0123456789+-−–';
+const NOTATIONS = {
+  superscript: { characters: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻', operator: '^' },
+  subscript: { characters: '₀₁₂₃₄₅₆₇₈₉₊₋₋₋', operator: '_' },
+};
+const ORDINAL_SUFFIX = /^(?:st|nd|rd|th|e|er|re|ère|ème|o)$/;
+
+/**
+ * Returns the text of one line with its superscripts and subscripts marked. A PDF stores them as
+ * ordinary characters in a smaller font, so that 10⁸ would otherwise read as 108.
+ * Numbers use the Unicode forms (10⁻⁷, H₂O), and anything else uses `^` or `_` (2^n, a_(t+1)).
+ *
+ * @param {import('../readGlyphs.js').Glyph[]} glyphs From left to right.
+ * @returns {string}
+ */
+export function formatScripts(glyphs) {
+  const segments = [{ position: 'baseline', text: '' }];
+  let baseGlyph = null;
+  for (const glyph of glyphs) {
+    const isSpace = glyph.text === ' ';
+    const position = baseGlyph && !isSpace ? getPosition(glyph, baseGlyph) : 'baseline';
+    if (position === 'baseline') {
+      baseGlyph = isSpace ? null : glyph;
+    }
+    if (position !== segments.at(-1).position) {
+      segments.push({ position, text: '' });
+    }
+    segments.at(-1).text += glyph.text;
+  }
+  return segments.map(formatSegment).join('');
+}
+
+function getPosition(glyph, baseGlyph) {
+  const sizeRatio = glyph.fontSize / baseGlyph.fontSize;
+  const offsetEm = (glyph.baseline - baseGlyph.baseline) / baseGlyph.fontSize;
+  const hasScriptSize = sizeRatio >= MIN_SIZE_RATIO && sizeRatio <= MAX_SIZE_RATIO;
+  if (!hasScriptSize || Math.abs(offsetEm) > MAX_OFFSET_EM) {
+    return 'baseline';
+  }
+  if (offsetEm >= MIN_RAISE_EM) {
+    return 'superscript';
+  }
+  return offsetEm <= -MIN_DROP_EM ? 'subscript' : 'baseline';
+}
+
+function formatSegment({ position, text }) {
+  if (position === 'baseline' || (position === 'superscript' && ORDINAL_SUFFIX.test(text))) {
+    return text;
+  }
+  const { characters, operator } = NOTATIONS[position];
+  const indexes = [...text].map((character) => PLAIN_CHARACTERS.indexOf(character));
+  if (!indexes.includes(-1)) {
+    return indexes.map((index) => characters[index]).join('');
+  }
+  // Primes, asterisks and trademark signs read correctly as they are.
+  if (!/[\p{L}\p{N}]/u.test(text)) {
+    return text;
+  }
+  return indexes.length === 1 ? `${operator}${text}` : `${operator}(${text})`;
+}
