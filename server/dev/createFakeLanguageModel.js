@@ -28,9 +28,10 @@ const WRITERS_BY_SCHEMA_NAME = {
  */
 export function createFakeLanguageModel({ latencyMs = 0, getRandom = Math.random } = {}) {
   async function completeJson({ messages, schemaName, jsonSchema, signal }) {
+    const endTime = performance.now() + latencyMs;
     const data = JSON.parse(messages.at(-1).content);
     const output = WRITERS_BY_SCHEMA_NAME[schemaName]({ data, jsonSchema, getRandom });
-    await sleep(latencyMs, undefined, { signal });
+    await sleep(Math.max(0, endTime - performance.now()), undefined, { signal });
     const characterCount = JSON.stringify([messages, output]).length;
     return { output, tokenCount: Math.ceil(characterCount / CHARACTERS_PER_TOKEN) };
   }

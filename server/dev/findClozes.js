@@ -43,6 +43,18 @@ function createCloze({ sentence, sentenceIndex, term, startIndex }) {
   return { sentenceIndex, term, context: fillBlank(term), prompt: fillBlank(BLANK) };
 }
 
+function moveRepeatsToEnd(clozes) {
+  const preferredClozes = [];
+  const repeatedClozes = [];
+  for (const cloze of clozes) {
+    const isRepeat = preferredClozes.some(
+      ({ term, sentenceIndex }) => term === cloze.term || sentenceIndex === cloze.sentenceIndex,
+    );
+    (isRepeat ? repeatedClozes : preferredClozes).push(cloze);
+  }
+  return [...preferredClozes, ...repeatedClozes];
+}
+
 /**
  * Lists the fill-in-the-blank questions that can be made from `sentences`.
  *
@@ -56,5 +68,6 @@ export function findClozes(sentences) {
     .map((occurrence) => ({ ...occurrence, score: scoreTerm(occurrence, text) }))
     .sort((first, second) => second.score - first.score)
     .map(createCloze);
-  return [...new Map(clozes.map((cloze) => [cloze.prompt, cloze])).values()];
+  const clozesByPrompt = new Map(clozes.map((cloze) => [cloze.prompt, cloze]));
+  return moveRepeatsToEnd(clozesByPrompt.values());
 }

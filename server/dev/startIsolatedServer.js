@@ -14,7 +14,7 @@ import { DEVELOPMENT_SETTINGS } from './developmentSettings.js';
  *
  * @param {object} [options]
  * @param {Record<string, string | number | undefined>} [options.settings] As in .env.example.
- * @param {number} [options.fakeModelLatencyMs]
+ * @param {ReturnType<typeof createFakeLanguageModel>} [options.fakeLanguageModel]
  * @param {import('pino').Logger} [options.logger] Silent by default.
  * @param {import('express').RequestHandler[]} [options.extraMiddleware]
  * @returns {Promise<{
@@ -26,7 +26,7 @@ import { DEVELOPMENT_SETTINGS } from './developmentSettings.js';
  */
 export async function startIsolatedServer({
   settings,
-  fakeModelLatencyMs,
+  fakeLanguageModel = createFakeLanguageModel(),
   logger = createLogger('silent'),
   extraMiddleware,
 } = {}) {
@@ -40,7 +40,7 @@ export async function startIsolatedServer({
       ...settings,
     });
     const modelClients = createModelClients(config);
-    modelClients.languageModel ??= createFakeLanguageModel({ latencyMs: fakeModelLatencyMs });
+    modelClients.languageModel ??= fakeLanguageModel;
     modelClients.speechRecognizer ??= createFakeSpeechRecognizer();
 
     const server = await startServer({ config, logger, modelClients, extraMiddleware });

@@ -2,6 +2,7 @@
 import { runEntryPoint, waitForShutdownSignal } from '../src/lifecycle.js';
 import { createLogger } from '../src/logger.js';
 import { allowBrowserOrigins } from './allowBrowserOrigins.js';
+import { createFakeLanguageModel } from './createFakeLanguageModel.js';
 import { startIsolatedServer } from './startIsolatedServer.js';
 
 await runEntryPoint(async () => {
@@ -9,7 +10,7 @@ await runEntryPoint(async () => {
   const { PORT, LLM_CONCURRENCY, OCR_DATA_DIRECTORY, FAKE_MODEL_LATENCY_MS = 0 } = process.env;
   const server = await startIsolatedServer({
     settings: { PORT, LLM_CONCURRENCY, OCR_DATA_DIRECTORY },
-    fakeModelLatencyMs: Number(FAKE_MODEL_LATENCY_MS),
+    fakeLanguageModel: createFakeLanguageModel({ latencyMs: Number(FAKE_MODEL_LATENCY_MS) }),
     logger: createLogger('error'),
     extraMiddleware: [allowBrowserOrigins],
   });

@@ -1,11 +1,22 @@
 import { findClozes } from './findClozes.js';
 
-const CANDIDATES_PER_ITEM = 5;
+const CANDIDATES_PER_ITEM = 3;
 const DISTRACTOR_COUNT = 3;
 const DIFFICULTY_CYCLE = [3, 1, 2];
 
+/** Fills `count` items from a text with too few distinct clozes, by numbering the prompts. */
+function repeatClozes(clozes, count) {
+  return Array.from({ length: count }, (_, index) => {
+    const cloze = clozes[index % clozes.length];
+    return { ...cloze, prompt: `${cloze.prompt} (${index + 1})` };
+  });
+}
+
 /** Picks one of the best clozes from each of `count` consecutive parts of the text. */
 function pickClozes(clozes, count, getRandom) {
+  if (clozes.length < count) {
+    return repeatClozes(clozes, count);
+  }
   const candidateCount = Math.min(count * CANDIDATES_PER_ITEM, Math.ceil(clozes.length / 3));
   const candidates = clozes
     .slice(0, Math.max(count, candidateCount))

@@ -48,6 +48,8 @@ const configSchema = z.object({
   OCR_DATA_DIRECTORY: directoryPath.optional(),
 });
 
+export const SETTING_NAMES = Object.keys(configSchema.shape);
+
 /** Each key requires the setting that is its value. */
 const DEPENDENT_SETTINGS = {
   LLM_BASE_URL: 'LLM_MODEL',

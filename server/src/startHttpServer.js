@@ -4,8 +4,8 @@ import { isIPv6 } from 'node:net';
 import { StartupError } from './errors.js';
 
 const SOCKET_INACTIVITY_TIMEOUT_MS = 65_000;
-// Longer than the 60 s after which common proxies close an idle upstream connection.
-const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+// Longer than the 60 to 120 s after which common proxies close an idle upstream connection.
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 // Enough for a 50 MB PDF at 0.7 Mbit/s.
 const UPLOAD_TIMEOUT_MS = 600_000;
 const MAX_CONNECTION_COUNT = 4096;

@@ -24,8 +24,8 @@ export function createProtocolClient({ baseUrl, apiKey }) {
 }
 
 /**
- * Awaits a model server's response and checks its shape. The check matters: whisper.cpp reports
- * errors as `{"error": "..."}` with a success status.
+ * Awaits a model server's response and checks its shape. The check matters: whisper.cpp can report
+ * an error as `{"error": "..."}` with a success status.
  *
  * @template T
  * @param {Promise<unknown>} pendingResponse

@@ -1,0 +1,94 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { expect, test } from 'vitest';
+import { LIMITS } from '../../src/contract.js';
+import { postGenerate, postOral, startUpload } from '../support/requests.js';
+import { COURSE_TEXT, M4A_HEADER } from '../support/samples.js';
+import { leaveUnanswered } from '../support/startModelServer.js';
+import { startServers } from '../support/startServers.js';
+
+const MEGABYTE = 1024 * 1024;
+const SETTINGS = { UPLOAD_MEMORY_MB: 64 };
+const HALF_CAPACITY_BYTES = 32 * MEGABYTE;
+const RECORDING = Buffer.concat([M4A_HEADER], 100 * 1024);
+
+async function uploadRecording(server) {
+  // Without keep-alive, the server closes the socket while a refused body is still being written.
+  return (await postOral(server, { audio: RECORDING }).set('Connection', 'keep-alive')).status;
+}
+
+/** Starts three uploads of which two fit, and waits for the refusal of the other. */
+async function fillUploadMemory(server) {
+  const uploads = Array.from({ length: 3 }, () => startUpload(server, '/pdf', HALF_CAPACITY_BYTES));
+  const [refusal] = await Promise.any(uploads.map((upload) => once(upload, 'response')));
+  return { uploads, refusal };
+}
+
+test.each([
+  ['/generate', LIMITS.maxJsonBodyBytes + 1],
+  ['/ocr', LIMITS.maxJsonBodyBytes + 1],
+  ['/pdf', LIMITS.maxPdfBytes + MEGABYTE],
+  ['/oral', LIMITS.maxAudioBytes + MEGABYTE],
+])('%s refuses %i declared bytes before the body is sent', async (path, declaredBytes) => {
+  const { server } = await startServers();
+
+  const [response] = await once(startUpload(server, path, declaredBytes), 'response');
+
+  expect(response.statusCode).toBe(413);
+});
+
+test('refuses an upload past UPLOAD_MEMORY_MB, with Retry-After', async () => {
+  const { server } = await startServers(SETTINGS);
+
+  const { refusal } = await fillUploadMemory(server);
+
+  expect(refusal.statusCode).toBe(429);
+  expect(refusal.headers['retry-after']).toBe('2');
+});
+
+test('generates from text while the upload memory is full', async () => {
+  const { server } = await startServers(SETTINGS);
+  await fillUploadMemory(server);
+
+  expect((await postGenerate(server)).status).toBe(200);
+});
+
+test('releases the memory of an upload whose client disconnects', async () => {
+  const { server } = await startServers(SETTINGS);
+  const { uploads } = await fillUploadMemory(server);
+  expect(await uploadRecording(server)).toBe(429);
+
+  uploads.forEach((upload) => upload.destroy());
+
+  await expect.poll(() => uploadRecording(server)).toBe(200);
+});
+
+test('releases the memory of an answered upload', async () => {
+  const { server } = await startServers(SETTINGS);
+  const audio = Buffer.concat([M4A_HEADER], LIMITS.maxAudioBytes);
+
+  for (let uploadIndex = 0; uploadIndex < 7; uploadIndex += 1) {
+    expect((await postOral(server, { audio })).status).toBe(200);
+  }
+});
+
+test('releases the memory of a pipelined upload whose client disconnects', async () => {
+  const { server, chat } = await startServers(SETTINGS);
+  chat.enqueueReplies(leaveUnanswered, leaveUnanswered);
+  const body = JSON.stringify({ courseId: 'a', chunkId: 'b', language: 'en', text: COURSE_TEXT });
+  const formatHead = (length) =>
+    `POST /generate HTTP/1.1\r\nHost: localhost\r\nContent-Type: application/json\r\nContent-Length: ${length}\r\n\r\n`;
+  const { hostname, port } = new URL(server.url);
+  const sockets = [connect(port, hostname), connect(port, hostname)];
+  sockets.forEach((socket) =>
+    socket.write(formatHead(body.length) + body + formatHead(HALF_CAPACITY_BYTES)),
+  );
+  await expect
+    .poll(async () => (await server.pool.query('TABLE rate_limit_counters')).rows)
+    .toMatchObject([{ points: 4 }]);
+  await expect.poll(() => uploadRecording(server)).toBe(429);
+
+  sockets.forEach((socket) => socket.destroy());
+
+  await expect.poll(() => uploadRecording(server)).toBe(200);
+});

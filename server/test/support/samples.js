@@ -1,0 +1,91 @@
+import { PDFDocument } from 'pdf-lib';
+import sharp from 'sharp';
+
+export const SENTENCES = [
+  'The nucleus stores the genetic material of a eukaryotic cell.',
+  'Mitochondria release energy from glucose by cellular respiration.',
+  'Ribosomes assemble proteins from amino acids in the cytoplasm.',
+];
+
+export const COURSE_TEXT = SENTENCES.join(' ');
+
+/** The file-type box with which every M4A recording starts. */
+export const M4A_HEADER = Buffer.from('\0\0\0\x18ftypM4A \0\0\0\0M4A isom', 'latin1');
+
+/**
+ * @param {object} [overrides]
+ * @returns {object} A valid quiz item as the model writes it.
+ */
+export function createModelQuiz(overrides) {
+  return {
+    sentenceIndex: 1,
+    prompt: 'Which organelle releases energy from glucose?',
+    choices: ['Nucleus', 'Ribosome', 'Mitochondrion', 'Lysosome'],
+    correctIndex: 2,
+    explanation: 'Cellular respiration takes place in mitochondria.',
+    difficulty: 1,
+    ...overrides,
+  };
+}
+
+/**
+ * @param {object} [overrides]
+ * @returns {object} A valid flashcard or oral item as the model writes it.
+ */
+export function createModelCard(overrides) {
+  return {
+    sentenceIndex: 0,
+    prompt: 'What does the nucleus store?',
+    answer: 'The genetic material',
+    explanation: 'The nuclear envelope keeps DNA apart from the cytoplasm.',
+    difficulty: 2,
+    ...overrides,
+  };
+}
+
+/**
+ * @param {object} [overrides]
+ * @returns {object} Valid model output for `COURSE_TEXT`.
+ */
+export function createGenerationOutput(overrides) {
+  return {
+    quiz: [createModelQuiz({ prompt: 'Quiz 1?' }), createModelQuiz({ prompt: 'Quiz 2?' })],
+    flashcard: [createModelCard({ prompt: 'Card 1?' }), createModelCard({ prompt: 'Card 2?' })],
+    oral: [createModelCard({ prompt: 'Explain the nucleus.' })],
+    ...overrides,
+  };
+}
+
+/**
+ * @param {object} [overrides]
+ * @returns {object} A valid evaluation as the model writes it.
+ */
+export function createEvaluationOutput(overrides) {
+  return {
+    isAnswerAttempt: true,
+    strengths: ['You said that mitochondria release energy.'],
+    mistakes: ['You left out that the energy comes from glucose.'],
+    score: 70,
+    modelExplanation: SENTENCES[1],
+    ...overrides,
+  };
+}
+
+/**
+ * @param {string[]} pageTexts One line of Latin text for each page.
+ * @returns {Promise<Buffer>}
+ */
+export async function createPdf(pageTexts) {
+  const document = await PDFDocument.create();
+  for (const text of pageTexts) {
+    document.addPage().drawText(text, { x: 40, y: 700, size: 12 });
+  }
+  return Buffer.from(await document.save());
+}
+
+/** @returns {Promise<Buffer>} A white PNG. */
+export function createBlankImage() {
+  return sharp({ create: { width: 200, height: 200, channels: 3, background: 'white' } })
+    .png()
+    .toBuffer();
+}
