@@ -3,8 +3,8 @@ import { buildGenerationMessages } from './generationPrompt.js';
 import { createOutputJsonSchema, parseValidItems } from './itemSchemas.js';
 import { splitSentences } from './splitSentences.js';
 
-// The app needs SHORT_CHUNK_ITEM_COUNTS to mark any chunk covered.
-const SHORT_CHUNK_ITEM_COUNTS = { quiz: 2, flashcard: 2, oral: 1 };
+/** The items that the app needs to mark a chunk covered. */
+export const MIN_ITEM_COUNTS = { quiz: 2, flashcard: 2, oral: 1 };
 const FULL_CHUNK_ITEM_COUNTS = { quiz: 3, flashcard: 3, oral: 1 };
 const MIN_FULL_CHUNK_LENGTH = 1500;
 const MAX_OUTPUT_TOKENS = 4096;
@@ -35,7 +35,7 @@ function countMissingItems(targetCounts, items) {
 export async function generateItems({ languageModel, text, language, signal }) {
   const sentences = splitSentences(text);
   const targetCounts =
-    text.length < MIN_FULL_CHUNK_LENGTH ? SHORT_CHUNK_ITEM_COUNTS : FULL_CHUNK_ITEM_COUNTS;
+    text.length < MIN_FULL_CHUNK_LENGTH ? MIN_ITEM_COUNTS : FULL_CHUNK_ITEM_COUNTS;
 
   async function requestMissingItems(existingItems) {
     const itemCounts = countMissingItems(targetCounts, existingItems);
