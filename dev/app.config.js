@@ -1,0 +1,8 @@
+// Native settings come from the development build, which is made from the root's app.config.js.
+module.exports = {
+  name: 'Unlatch',
+  slug: 'unlatch',
+  scheme: 'unlatch',
+  platforms: ['ios', 'android', 'web'],
+  userInterfaceStyle: 'automatic',
+};

@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const repositoryRoot = path.resolve(__dirname, '..');
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [repositoryRoot];
+// expo-sqlite loads SQLite as WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,115 @@
+const expoConfig = require('eslint-config-expo/flat');
+const jsdoc = require('eslint-plugin-jsdoc');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
+const TEST_FILES = ['**/*.test.{js,jsx}', 'test/**'];
+const featureNames = readdirSync(path.join(__dirname, 'src/features'));
+
+/** Imports run one way: navigation, features, shared, domain. */
+const IMPORT_ZONES = [
+  { target: ['./src', './index.js'], from: ['./dev', './test', './server'] },
+  { target: './src/shared', from: ['./src/features', './src/navigation'] },
+  { target: './src/features', from: './src/navigation' },
+  { target: './src/shared/domain', from: './src/shared', except: ['./domain'] },
+  { target: './src/shared/domain', from: './node_modules', except: ['./dayjs', './valibot'] },
+  ...featureNames.map((featureName) => ({
+    target: `./src/features/${featureName}`,
+    from: './src/features',
+    except: [`./${featureName}`],
+  })),
+];
+
+/** Node and Chromium have these, so only the linter can tell that a phone does not. */
+const HERMES_MESSAGE = 'Hermes does not implement this API.';
+const HERMES_MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { property: 'throwIfAborted' },
+  ...[
+    'Segmenter',
+    'DisplayNames',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'DurationFormat',
+    'Locale',
+  ].map((property) => ({ object: 'Intl', property })),
+];
+const RESTRICTED_SYNTAX = [
+  { selector: 'Literal[regex.flags=/v/]', message: 'Hermes does not implement the regex flag v.' },
+  {
+    selector:
+      'MemberExpression[property.name=/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/]' +
+      '[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]',
+    message: 'Hermes does not implement iterator helpers. Spread the iterator into an array.',
+  },
+  {
+    selector: 'Identifier[name="__DEV__"], BinaryExpression > Literal[value="web"]',
+    message: 'Development and browser behavior belongs in dev/.',
+  },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['server', '**/dist', '**/.expo', 'ios', 'android', '**/targets', '**/*.d.ts']),
+  expoConfig,
+  {
+    plugins: { jsdoc },
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      'no-empty': 'error',
+      'no-nested-ternary': 'error',
+      'no-shadow': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: [
+            ['builtin', 'external'],
+            ['parent', 'sibling', 'index'],
+          ],
+          'newlines-between': 'always',
+        },
+      ],
+      'jsdoc/require-jsdoc': ['error', { publicOnly: true, enableFixer: false }],
+      'jsdoc/check-param-names': ['error', { checkDestructured: false }],
+      'jsdoc/require-param': [
+        'error',
+        {
+          contexts: ['ExportNamedDeclaration > FunctionDeclaration'],
+          checkDestructured: false,
+          enableFixer: false,
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.{js,jsx}', 'index.js'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'Iterator', 'Buffer'].map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_MISSING_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
+    },
+  },
+  { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  {
+    files: ['**/*.config.js', 'e2e/**', 'benchmarks/**', 'scripts/**', 'plugins/**'].map(
+      (pattern) => [pattern, '**/*.{js,jsx,mjs}'],
+    ),
+    languageOptions: { globals: globals.node },
+  },
+]);

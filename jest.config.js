@@ -1,0 +1,24 @@
+const ES_MODULE_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'p-limit',
+  'yocto-queue',
+  'htmlparser2',
+  'dom(handler|utils|elementtype|-serializer)',
+  'entities',
+];
+
+module.exports = {
+  preset: 'jest-expo/ios',
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  testTimeout: 60_000,
+};
