@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import { GAP } from '../theme/dimensions';
+import { Icon } from './Icon';
+import { IconSquare } from './IconSquare';
+import { PressableScale } from './PressableScale';
+import { StyledText } from './StyledText';
+
+/**
+ * A row with a title. With `onPress` it is a button, and `accessory` defaults to a chevron.
+ *
+ * @param {import('react-native').PressableProps & {
+ *   title: string,
+ *   subtitle?: string,
+ *   icon?: import('./Icon').IconName,
+ *   tone?: import('../theme/colorPalettes').Tone,
+ *   isDestructive?: boolean,
+ *   accessory?: import('react').ReactNode,
+ * }} props
+ */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  isDestructive = false,
+  accessory,
+  ...containerProps
+}) {
+  const isButton = Boolean(containerProps.onPress);
+  const Container = isButton ? PressableScale : View;
+  const hasChevron = isButton && !isDestructive && accessory === undefined;
+  return (
+    <Container style={styles.row} {...containerProps}>
+      {icon && <IconSquare icon={icon} tone={isDestructive ? 'error' : tone} size={40} />}
+      <View style={styles.textColumn}>
+        <StyledText variant="bodyStrong" color={isDestructive ? 'error' : 'onSurface'}>
+          {title}
+        </StyledText>
+        {subtitle ? (
+          <StyledText variant="caption" color="onSurfaceVariant">
+            {subtitle}
+          </StyledText>
+        ) : null}
+      </View>
+      {hasChevron ? <Icon name="chevron-forward" size={18} color="onSurfaceVariant" /> : accessory}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 58, flexDirection: 'row', alignItems: 'center', gap: GAP, paddingVertical: 7 },
+  textColumn: { flex: 1, paddingVertical: 4 },
+});

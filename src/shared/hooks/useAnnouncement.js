@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/**
+ * Has the screen reader speak `message` on mount and whenever it changes.
+ *
+ * @param {string | null | undefined} message
+ * @returns {void}
+ */
+export function useAnnouncement(message) {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+}

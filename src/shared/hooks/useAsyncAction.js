@@ -1,0 +1,45 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isStorageFullError } from '../domain/errors';
+import { useOverlays } from './useOverlays';
+import { useRuntime } from './useRuntime';
+
+/**
+ * Wraps a press handler. A call made while the previous one is pending is ignored, so a double tap
+ * is one action. A rejection is logged and shown in a snackbar.
+ *
+ * @template {unknown[]} Arguments
+ * @param {(...actionArguments: Arguments) => Promise<unknown>} performAction
+ * @returns {[(...actionArguments: Arguments) => Promise<void>, boolean]} The handler, and whether
+ *   it is pending.
+ */
+export function useAsyncAction(performAction) {
+  const { t } = useTranslation();
+  const { logError } = useRuntime();
+  const { showSnackbar } = useOverlays();
+  const isPendingRef = useRef(false);
+  const [isPending, setIsPending] = useState(false);
+
+  async function runAction(...actionArguments) {
+    if (isPendingRef.current) {
+      return;
+    }
+    isPendingRef.current = true;
+    setIsPending(true);
+    try {
+      await performAction(...actionArguments);
+    } catch (error) {
+      logError(error);
+      const message = isStorageFullError(error)
+        ? t('common.errors.storageFull')
+        : t('common.errors.actionFailed');
+      showSnackbar({ tone: 'error', message });
+    } finally {
+      isPendingRef.current = false;
+      setIsPending(false);
+    }
+  }
+
+  return [runAction, isPending];
+}

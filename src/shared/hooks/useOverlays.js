@@ -1,0 +1,17 @@
+import { createContext, useContext } from 'react';
+
+/**
+ * @typedef {object} Overlays
+ * @property {(Component: import('react').ElementType, props?: object) => Promise<unknown>} showModal
+ *   Replaces the open modal. `Component` also receives `onClose(result)`, which resolves the
+ *   promise; a dismissal resolves it to undefined.
+ * @property {() => void} dismissModal
+ * @property {(snackbar: { message: string, tone?: 'success' | 'error' }) => void} showSnackbar
+ */
+
+export const OverlayContext = createContext(null);
+
+/** @returns {Overlays} */
+export function useOverlays() {
+  return useContext(OverlayContext);
+}

@@ -1,0 +1,36 @@
+// Hermes has no Intl.PluralRules, and without it i18next applies English plurals to every language.
+import 'intl-pluralrules';
+
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { getBaseLanguage } from '../domain/languageTags';
+import { CATALOGUES } from './catalogues';
+import { setClockPreference } from './formatters';
+
+const FALLBACK_LANGUAGE = 'en';
+
+/**
+ * Selects the first preferred language that has a catalogue. Its region is kept for dates and
+ * numbers.
+ *
+ * @param {import('../services/localizationService').LocalePreferences} preferences
+ * @returns {void}
+ */
+export function applyLocalePreferences({ languageTags, uses24HourClock }) {
+  const languageTag =
+    languageTags.find((tag) => getBaseLanguage(tag) in CATALOGUES) ?? FALLBACK_LANGUAGE;
+
+  setClockPreference(uses24HourClock);
+  if (!i18next.isInitialized) {
+    i18next.use(initReactI18next).init({
+      lng: languageTag,
+      fallbackLng: FALLBACK_LANGUAGE,
+      resources: CATALOGUES,
+      initAsync: false,
+      interpolation: { escapeValue: false },
+    });
+  } else if (i18next.language !== languageTag) {
+    i18next.changeLanguage(languageTag);
+  }
+}

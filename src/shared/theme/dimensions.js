@@ -1,0 +1,9 @@
+export const GUTTER = 18;
+export const GAP = 12;
+export const CARD_PADDING = 16;
+export const BUTTON_HEIGHT = 54;
+export const MIN_TOUCH_TARGET = 44;
+export const CORNER_RADII = { card: 20, button: 16, input: 14, sheet: 28, pill: 999 };
+
+export const PRESSED_SCALE = 0.98;
+export const ANIMATION_DURATIONS_MS = { press: 90, rise: 220, fill: 400 };
