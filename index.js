@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from './src/App';
+import { createDeviceServices } from './src/shared/services/createDeviceServices';
+
+const services = createDeviceServices({ apiBaseUrl: process.env.EXPO_PUBLIC_API_URL });
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryFallback } from '../../shared/components/QueryFallback';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { ScreenLayout } from '../../shared/components/ScreenLayout';
+import { SquareIconButton } from '../../shared/components/SquareIconButton';
+import { TonePill } from '../../shared/components/TonePill';
+import { useCanStudyOral } from '../../shared/hooks/useCanStudyOral';
+import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
+import { useSettings } from '../../shared/hooks/useSettings';
+import { BalanceCard } from './components/BalanceCard';
+import { DueTodayCard } from './components/DueTodayCard';
+import { FirstCourseCard } from './components/FirstCourseCard';
+import { ShortcutGrid } from './components/ShortcutGrid';
+import { loadHomeSummary } from './loadHomeSummary';
+
+function HomeCards({ summary }) {
+  const hasCourses = summary.courseCount > 0;
+  return (
+    <>
+      {(hasCourses || summary.balanceMinutes > 0) && (
+        <BalanceCard balanceMinutes={summary.balanceMinutes} />
+      )}
+      {hasCourses ? <DueTodayCard summary={summary} /> : <FirstCourseCard />}
+      <ShortcutGrid summary={summary} />
+    </>
+  );
+}
+
+/** The hub: the balance, what is due today, and a way into every other screen. */
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const settings = useSettings();
+  const includesOral = useCanStudyOral();
+  const query = useDatabaseQuery(
+    useCallback(
+      (connection, now) => loadHomeSummary(connection, { now, settings, includesOral }),
+      [settings, includesOral],
+    ),
+  );
+  const streakDayCount = query.data?.streakDayCount ?? 0;
+
+  const header = (
+    <ScreenHeader title={t('home.title')}>
+      {streakDayCount > 0 && (
+        <TonePill
+          accessible
+          aria-label={t('home.streakLabel', { count: streakDayCount })}
+          tone="streak"
+          icon="flame"
+          label={t('home.streak', { count: streakDayCount })}
+        />
+      )}
+      <SquareIconButton
+        icon="settings-outline"
+        label={t('home.settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </ScreenHeader>
+  );
+
+  return (
+    <ScreenLayout header={header}>
+      {query.data ? <HomeCards summary={query.data} /> : <QueryFallback query={query} />}
+    </ScreenLayout>
+  );
+}

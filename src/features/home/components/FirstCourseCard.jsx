@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppButton } from '../../../shared/components/AppButton';
+import { PadlockIllustration } from '../../../shared/components/PadlockIllustration';
+import { StyledText } from '../../../shared/components/StyledText';
+import { SurfaceCard } from '../../../shared/components/SurfaceCard';
+
+/** The empty state of Home. */
+export function FirstCourseCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <SurfaceCard>
+      <View style={styles.introduction}>
+        <PadlockIllustration size={132} />
+        <StyledText role="heading" variant="heading" isCentered style={styles.title}>
+          {t('home.empty.title')}
+        </StyledText>
+        <StyledText color="onSurfaceVariant" isCentered>
+          {t('home.empty.message')}
+        </StyledText>
+      </View>
+      <AppButton
+        icon="add"
+        label={t('home.empty.import')}
+        onPress={() => navigation.navigate('Import')}
+      />
+      <AppButton label={t('home.study')} isCompact disabled />
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { alignItems: 'center', gap: 6, paddingVertical: 4 },
+  title: { marginTop: 6 },
+});

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { ListRow } from '../../../shared/components/ListRow';
+import { SectionHeading } from '../../../shared/components/SectionHeading';
+import { TonePill } from '../../../shared/components/TonePill';
+import { formatClockTime, formatLocalDate } from '../../../shared/i18n/formatters';
+import { GAP } from '../../../shared/theme/dimensions';
+
+const REASON_APPEARANCES = {
+  answer: { icon: 'checkmark-circle', tone: 'success' },
+  unlock: { icon: 'lock-open', tone: 'streak' },
+  expiry: { icon: 'lock-closed', tone: 'primary' },
+};
+
+function BalanceChangeRow({ reason, delta, entryCount, balanceAfter, createdAt }) {
+  const { t } = useTranslation();
+  const { icon, tone } = REASON_APPEARANCES[reason];
+  const amount = t(delta > 0 ? 'common.minutesEarned' : 'home.history.minutesSpent', {
+    count: Math.abs(delta),
+  });
+  return (
+    <ListRow
+      accessible
+      icon={icon}
+      tone={tone}
+      title={t(`home.history.reason.${reason}`, { count: entryCount })}
+      subtitle={t('home.history.detail', { time: formatClockTime(createdAt), count: balanceAfter })}
+      accessory={<TonePill tone={tone} label={amount} />}
+    />
+  );
+}
+
+/** @param {{ localDate: string, changes: import('../loadMinuteHistory').BalanceChange[] }} props */
+export function LedgerDayGroup({ localDate, changes }) {
+  return (
+    <View style={styles.group}>
+      <SectionHeading
+        title={formatLocalDate(localDate, { weekday: 'long', month: 'short', day: 'numeric' })}
+      />
+      <ListGroup>
+        {changes.map((change) => (
+          <BalanceChangeRow key={change.id} {...change} />
+        ))}
+      </ListGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: GAP },
+});

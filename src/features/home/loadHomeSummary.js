@@ -1,0 +1,41 @@
+import { countCourses } from '../../shared/database/courseRepository';
+import {
+  getStreakDayCount,
+  listDailyActivity,
+} from '../../shared/database/dailyActivityRepository';
+import { getBalanceMinutes } from '../../shared/database/ledgerRepository';
+import { computeAccuracyRatio } from '../../shared/domain/accuracy';
+import { getLocalDate, shiftLocalDate } from '../../shared/domain/localDate';
+import { loadStudyOverview } from '../../shared/study/loadStudyOverview';
+
+/**
+ * @typedef {import('../../shared/study/loadStudyOverview').StudyOverview & {
+ *   courseCount: number,
+ *   processingCount: number,
+ *   failedCount: number,
+ *   balanceMinutes: number,
+ *   streakDayCount: number,
+ *   today: string,
+ *   studyDates: string[],
+ *   accuracyRatio: number | null,
+ * }} HomeSummary `studyDates` and `accuracyRatio` cover the last seven days.
+ */
+
+/**
+ * @param {import('../../shared/database/openDatabase').Connection} connection
+ * @param {Parameters<typeof loadStudyOverview>[1]} options
+ * @returns {Promise<HomeSummary>}
+ */
+export async function loadHomeSummary(connection, options) {
+  const today = getLocalDate(options.now);
+  const recentDays = await listDailyActivity(connection, shiftLocalDate(today, -6), today);
+  return {
+    ...(await loadStudyOverview(connection, options)),
+    ...(await countCourses(connection)),
+    balanceMinutes: await getBalanceMinutes(connection),
+    streakDayCount: await getStreakDayCount(connection, today),
+    today,
+    studyDates: recentDays.filter((day) => day.attemptCount > 0).map((day) => day.localDate),
+    accuracyRatio: computeAccuracyRatio(recentDays),
+  };
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../shared/components/Icon';
+import { PressableScale } from '../shared/components/PressableScale';
+import { StyledText } from '../shared/components/StyledText';
+import { useStyleSheet } from '../shared/theme/useStyleSheet';
+
+const TAB_ICONS = {
+  Home: 'home',
+  Courses: 'library',
+  Blocking: 'lock-closed',
+  Timer: 'timer',
+  Stats: 'stats-chart',
+};
+
+/** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
+export function TabBar({ state, navigation, insets }) {
+  const { t } = useTranslation();
+  const styles = useStyleSheet(defineStyles);
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, routeIndex) => {
+        const isSelected = routeIndex === state.index;
+        const color = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
+        const label = t(`common.tabs.${name}`);
+        return (
+          <PressableScale
+            key={key}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon
+              name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+              size={24}
+              color={color}
+            />
+            <StyledText variant="tab" color={color} numberOfLines={1}>
+              {label}
+            </StyledText>
+          </PressableScale>
+        );
+      })}
+    </View>
+  );
+}
+
+const defineStyles = (palette) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: palette.outline,
+    backgroundColor: palette.surface,
+  },
+  tab: { flex: 1, minHeight: 54, alignItems: 'center', justifyContent: 'center', paddingTop: 3 },
+});
