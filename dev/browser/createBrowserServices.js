@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { createStore } from 'zustand/vanilla';
+
+import { createApiClient } from '../../src/shared/api/createApiClient';
+import { loadFonts } from '../../src/shared/services/fontService';
+import { createForegroundStore } from '../../src/shared/services/foregroundService';
+import { getLocalePreferences } from '../../src/shared/services/localizationService';
+import { openSqliteConnection } from '../../src/shared/services/sqliteService';
+import { createFakeDeviceServices } from '../fakes/createFakeDeviceServices';
+import { getApiBaseUrl } from '../getApiBaseUrl';
+import { createBrowserAudioRecorderService } from './createBrowserAudioRecorderService';
+import { createBrowserDatePickerService } from './createBrowserDatePickerService';
+import { createBrowserDocumentService } from './createBrowserDocumentService';
+import { createBrowserPhotoService } from './createBrowserPhotoService';
+import { createBrowserSourceFileService } from './createBrowserSourceFileService';
+
+/** React Native uploads a `{ uri, name, type }` part by itself; a browser needs a `File`. */
+async function createFilePart({ uri, name, type }) {
+  const response = await fetch(uri);
+  return new File([await response.blob()], name, { type });
+}
+
+function createBrowserConnectivityStore() {
+  const store = createStore(() => ({ isOnline: navigator.onLine }));
+  window.addEventListener('online', () => store.setState({ isOnline: true }));
+  window.addEventListener('offline', () => store.setState({ isOnline: false }));
+  return store;
+}
+
+/** @returns {import('../../src/shared/services/createDeviceServices').Services} */
+export function createBrowserServices() {
+  return {
+    ...createFakeDeviceServices(localStorage),
+    apiClient: createApiClient({ baseUrl: getApiBaseUrl(location.hostname), createFilePart }),
+    audioRecorder: createBrowserAudioRecorderService(),
+    connectivityStore: createBrowserConnectivityStore(),
+    createId: randomUUID,
+    datePicker: createBrowserDatePickerService(),
+    documents: createBrowserDocumentService(),
+    foregroundStore: createForegroundStore(),
+    getLocalePreferences,
+    keyValueStorage: AsyncStorage,
+    loadFonts,
+    logError: console.error,
+    openSqliteConnection,
+    photos: createBrowserPhotoService(),
+    sourceFiles: createBrowserSourceFileService(),
+  };
+}

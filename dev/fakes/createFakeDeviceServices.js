@@ -1,0 +1,39 @@
+import { createLiveActivityService } from '../../src/shared/services/liveActivityService';
+import { createScreenTimeService } from '../../src/shared/services/screenTimeService';
+import { createFakeDeviceActivityLibrary } from './createFakeDeviceActivityLibrary';
+import { createFakeLinkingService } from './createFakeLinkingService';
+import { createFakeLiveActivityLibrary } from './createFakeLiveActivityLibrary';
+import { createFakeNotificationService } from './createFakeNotificationService';
+
+function createFakeHapticsService() {
+  const playedEffects = [];
+  return {
+    playedEffects,
+    playSelection: () => playedEffects.push('selection'),
+    playSuccess: () => playedEffects.push('success'),
+    playWarning: () => playedEffects.push('warning'),
+  };
+}
+
+/**
+ * Creates the fakes that the preview and the tests share. Screen Time and the Live Activity run
+ * their real adapters on fake libraries, which are returned too so that callers can act as iOS.
+ *
+ * @param {import('./createDeviceStore').DeviceStorage} [deviceStorage]
+ * @returns {object} Part of the services that `App` takes.
+ */
+export function createFakeDeviceServices(deviceStorage) {
+  const notifications = createFakeNotificationService(deviceStorage);
+  const deviceActivityLibrary = createFakeDeviceActivityLibrary({ deviceStorage, notifications });
+  const liveActivityLibrary = createFakeLiveActivityLibrary(deviceStorage);
+  return {
+    deviceActivityLibrary,
+    haptics: createFakeHapticsService(),
+    hideSplashScreen: () => {},
+    linking: createFakeLinkingService(deviceStorage),
+    liveActivity: createLiveActivityService(liveActivityLibrary),
+    liveActivityLibrary,
+    notifications,
+    screenTime: createScreenTimeService(deviceActivityLibrary),
+  };
+}

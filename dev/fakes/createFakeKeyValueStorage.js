@@ -1,0 +1,13 @@
+/** @returns {Parameters<import('../../src/shared/stores/loadPersistedStore').loadPersistedStore>[0]} */
+export function createFakeKeyValueStorage() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    async setItem(key, value) {
+      values.set(key, value);
+    },
+    async removeItem(key) {
+      values.delete(key);
+    },
+  };
+}

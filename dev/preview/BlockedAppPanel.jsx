@@ -1,0 +1,4 @@
+/** @returns {object} */
+export function BlockedAppPanel() {
+  return null;
+}

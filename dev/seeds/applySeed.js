@@ -1,0 +1,73 @@
+import { incrementDailyActivity } from '../../src/shared/database/dailyActivityRepository';
+import { insertRows } from '../../src/shared/database/insertRows';
+import { appendLedgerEntry } from '../../src/shared/database/ledgerRepository';
+import { applyBlockingSeed } from './applyBlockingSeed';
+import { createItemRow } from './createItemRow';
+
+/**
+ * The state of a phone, as JSON. Rows list only the columns that differ from the defaults.
+ *
+ * @typedef {object} Seed
+ * @property {Partial<import('../../src/shared/stores/settingsStore').Settings>} [settings]
+ *   Onboarding is completed unless this says otherwise.
+ * @property {number} [balanceMinutes]
+ * @property {(object & { items?: object[] })[]} [courses]
+ * @property {Record<string, object>} [dailyActivity] Counters by local date.
+ * @property {Record<string, object[]>} [rows] Further rows by table name.
+ * @property {object} [blocking] See `applyBlockingSeed`.
+ */
+
+async function insertCourse(connection, createId, { items = [], ...columns }) {
+  const course = {
+    id: createId(),
+    title: 'Cell Biology',
+    language: 'en',
+    sourceType: 'text',
+    status: 'ready',
+    createdAt: Date.now(),
+    ...columns,
+  };
+  await insertRows(connection, 'courses', [course]);
+  await insertRows(
+    connection,
+    'items',
+    items.map((item, sortOrder) =>
+      createItemRow({ id: createId(), courseId: course.id, sortOrder, ...item }),
+    ),
+  );
+}
+
+/**
+ * @param {import('../../src/shared/createRuntime').Runtime} runtime
+ * @param {Seed} seed
+ * @returns {Promise<void>}
+ */
+export async function applySeed(runtime, seed) {
+  const { database, settingsStore, createId } = runtime;
+  const { settings, balanceMinutes = 0, courses = [], dailyActivity = {}, rows = {} } = seed;
+
+  await settingsStore.saveState({ hasCompletedOnboarding: true, ...settings });
+  await database.runTransaction(async (connection) => {
+    for (const course of courses) {
+      await insertCourse(connection, createId, course);
+    }
+    for (const [localDate, counters] of Object.entries(dailyActivity)) {
+      await incrementDailyActivity(connection, localDate, counters);
+    }
+    for (const [tableName, tableRows] of Object.entries(rows)) {
+      await insertRows(connection, tableName, tableRows);
+    }
+    if (balanceMinutes > 0) {
+      const credit = {
+        id: createId(),
+        delta: balanceMinutes,
+        reason: 'answer',
+        createdAt: Date.now(),
+      };
+      await appendLedgerEntry(connection, credit);
+    }
+  });
+  if (seed.blocking) {
+    await applyBlockingSeed(runtime, seed.blocking);
+  }
+}

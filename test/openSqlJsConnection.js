@@ -1,0 +1,36 @@
+import initSqlJs from 'sql.js';
+
+/**
+ * Opens an in-memory SQLite database behind the methods of expo-sqlite that the app calls.
+ *
+ * @returns {Promise<import('../src/shared/database/openDatabase').Connection>}
+ */
+export async function openSqlJsConnection() {
+  const { Database } = await initSqlJs();
+  const database = new Database();
+
+  async function getAllAsync(sql, parameters = []) {
+    const statement = database.prepare(sql, parameters);
+    try {
+      const rows = [];
+      while (statement.step()) {
+        rows.push(statement.getAsObject());
+      }
+      return rows;
+    } finally {
+      statement.free();
+    }
+  }
+
+  return {
+    getAllAsync,
+    getFirstAsync: async (sql, parameters) => (await getAllAsync(sql, parameters))[0] ?? null,
+    async runAsync(sql, parameters = []) {
+      database.run(sql, parameters);
+      return { changes: database.getRowsModified() };
+    },
+    async execAsync(sql) {
+      database.exec(sql);
+    },
+  };
+}
