@@ -9,7 +9,7 @@ import { computeSum } from './statistics.js';
  * @property {number} requestedItemCount Over the model calls that were answered.
  * @property {number} tokenCount
  * @property {number} latencyMs
- * @property {string} [failure] `timeout` or an error code.
+ * @property {string} [failure] `timeout` or the message of an error.
  */
 
 /**
@@ -34,15 +34,15 @@ export async function evaluateChunk(chunk, languageModel, timeoutMs) {
   const { text, language } = chunk;
   const signal = AbortSignal.timeout(timeoutMs);
   const startTime = performance.now();
-  let errorCode;
+  let errorMessage;
   try {
     result.items = await generateItems({ languageModel: { completeJson }, text, language, signal });
   } catch (error) {
     if (!(error instanceof ApiError)) {
       throw error;
     }
-    errorCode = error.code;
+    errorMessage = (error.cause ?? error).message;
   }
   const latencyMs = performance.now() - startTime;
-  return { ...result, latencyMs, failure: signal.aborted ? 'timeout' : errorCode };
+  return { ...result, latencyMs, failure: signal.aborted ? 'timeout' : errorMessage };
 }
