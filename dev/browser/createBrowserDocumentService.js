@@ -1,11 +1,39 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 /**
- * Picked files become object URLs, and the share sheet becomes a download.
+ * Files become object URLs, and the share sheet becomes a download.
  *
  * @returns {import('../../src/shared/services/documentService').DocumentService}
  */
 export function createBrowserDocumentService() {
+  const filesByUri = new Map();
+
+  function registerFile(file) {
+    const uri = URL.createObjectURL(file);
+    filesByUri.set(uri, file);
+    return uri;
+  }
+
+  async function writeDocument(name, textChunks) {
+    const blobs = [];
+    for await (const text of textChunks) {
+      blobs.push(new Blob([text]));
+    }
+    return registerFile(new File(blobs, name));
+  }
+
+  async function shareDocument({ uri }) {
+    const link = document.createElement('a');
+    link.href = uri;
+    link.download = filesByUri.get(uri).name;
+    link.click();
+  }
+
+  async function deleteDocument(uri) {
+    URL.revokeObjectURL(uri);
+    filesByUri.delete(uri);
+  }
+
   return {
     async pickDocument(mimeTypes) {
       const { canceled, assets } = await getDocumentAsync({ type: mimeTypes, base64: false });
@@ -13,17 +41,18 @@ export function createBrowserDocumentService() {
         return null;
       }
       const [{ file }] = assets;
-      return { uri: URL.createObjectURL(file), name: file.name, byteCount: file.size };
+      return { uri: registerFile(file), name: file.name, byteCount: file.size };
     },
-    async readDocumentBytes(uri) {
-      const response = await fetch(uri);
-      return new Uint8Array(await response.arrayBuffer());
+    readDocumentBytes: async (uri) => new Uint8Array(await filesByUri.get(uri).arrayBuffer()),
+    readDocumentChunks: (uri) => filesByUri.get(uri).stream(),
+    writeDocument,
+    shareDocument,
+    async shareTextDocument({ name, text }) {
+      await shareDocument({ uri: await writeDocument(name, [text]) });
     },
-    async shareTextDocument({ name, mimeType, text }) {
-      const link = document.createElement('a');
-      link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-      link.download = name;
-      link.click();
+    deleteDocument,
+    async deleteCachedFiles() {
+      await Promise.all([...filesByUri.keys()].map(deleteDocument));
     },
   };
 }

@@ -1,3 +1,7 @@
+const CACHE_URI = 'file:///cache/';
+/** Small and odd, so that chunk boundaries fall inside lines and multi-byte characters. */
+const READ_CHUNK_BYTES = 257;
+
 /**
  * @param {Map<string, Uint8Array>} fileSystem Contents by URI, shared with the other file fakes.
  * @returns {import('../../src/shared/services/documentService').DocumentService & {
@@ -9,12 +13,16 @@ export function createFakeDocumentService(fileSystem) {
   const sharedDocuments = [];
   let nextDocument = null;
 
+  function writeCachedFile(name, content) {
+    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+    fileSystem.set(CACHE_URI + name, bytes);
+    return { uri: CACHE_URI + name, name, byteCount: bytes.length };
+  }
+
   return {
     sharedDocuments,
     setNextDocument(name, content) {
-      const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-      nextDocument = { uri: `file:///cache/${name}`, name, byteCount: bytes.length };
-      fileSystem.set(nextDocument.uri, bytes);
+      nextDocument = writeCachedFile(name, content);
     },
     async pickDocument() {
       const pickedDocument = nextDocument;
@@ -22,8 +30,32 @@ export function createFakeDocumentService(fileSystem) {
       return pickedDocument;
     },
     readDocumentBytes: async (uri) => fileSystem.get(uri),
+    async *readDocumentChunks(uri) {
+      const bytes = fileSystem.get(uri);
+      for (let offset = 0; offset < bytes.length; offset += READ_CHUNK_BYTES) {
+        yield bytes.subarray(offset, offset + READ_CHUNK_BYTES);
+      }
+    },
+    async writeDocument(name, textChunks) {
+      let text = '';
+      for await (const textChunk of textChunks) {
+        text += textChunk;
+      }
+      return writeCachedFile(name, text).uri;
+    },
+    async shareDocument({ uri, mimeType }) {
+      const text = new TextDecoder().decode(fileSystem.get(uri));
+      sharedDocuments.push({ name: uri.slice(CACHE_URI.length), mimeType, text });
+    },
     async shareTextDocument(sharedDocument) {
       sharedDocuments.push(sharedDocument);
+    },
+    async deleteDocument(uri) {
+      fileSystem.delete(uri);
+    },
+    async deleteCachedFiles() {
+      const cachedUris = [...fileSystem.keys()].filter((uri) => uri.startsWith(CACHE_URI));
+      cachedUris.forEach((uri) => fileSystem.delete(uri));
     },
   };
 }

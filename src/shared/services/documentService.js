@@ -1,6 +1,19 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+
+const READ_CHUNK_BYTES = 256 * 1024;
+const EXPORT_DIRECTORY_NAME = 'Exports';
+
+/** Where Expo's modules cache user content. expo-audio uses ExpoAudio on iOS, Audio on Android. */
+const USER_CONTENT_DIRECTORY_NAMES = [
+  'DocumentPicker',
+  'ImagePicker',
+  'ImageManipulator',
+  'ExpoAudio',
+  'Audio',
+  EXPORT_DIRECTORY_NAME,
+];
 
 /** @typedef {{ uri: string, name: string, byteCount: number }} PickedDocument */
 
@@ -9,26 +22,84 @@ import { shareAsync } from 'expo-sharing';
  * @property {(mimeTypes: string[]) => Promise<PickedDocument | null>} pickDocument Null if the
  *   picker is cancelled. The file is a copy in the purgeable cache.
  * @property {(uri: string) => Promise<Uint8Array>} readDocumentBytes
+ * @property {(uri: string) => AsyncIterable<Uint8Array>} readDocumentChunks
+ * @property {(name: string, textChunks: AsyncIterable<string> | string[]) => Promise<string>} writeDocument
+ *   Resolves to the URI of a cached file, which replaces the previously written one.
+ * @property {(document: { uri: string, mimeType: string }) => Promise<void>} shareDocument
  * @property {(document: { name: string, mimeType: string, text: string }) => Promise<void>} shareTextDocument
+ * @property {(uri: string) => Promise<void>} deleteDocument
+ * @property {() => Promise<void>} deleteCachedFiles Deletes every pick, recording and export.
  */
+
+function deleteIfExists(fileOrDirectory) {
+  if (fileOrDirectory.exists) {
+    fileOrDirectory.delete();
+  }
+}
+
+async function pickDocument(mimeTypes) {
+  const { canceled, assets } = await getDocumentAsync({ type: mimeTypes });
+  if (canceled) {
+    return null;
+  }
+  const [{ uri, name }] = assets;
+  return { uri, name, byteCount: new File(uri).size };
+}
+
+async function* readDocumentChunks(uri) {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  try {
+    while (handle.offset < handle.size) {
+      yield handle.readBytes(READ_CHUNK_BYTES);
+    }
+  } finally {
+    handle.close();
+  }
+}
+
+async function writeDocument(name, textChunks) {
+  // On Android the receiving app may read an export after `shareAsync` resolves, so the file is
+  // kept until the next export.
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+  deleteIfExists(directory);
+  const file = new File(directory, name);
+  file.create({ intermediates: true });
+
+  const encoder = new TextEncoder();
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    for await (const text of textChunks) {
+      handle.writeBytes(encoder.encode(text));
+    }
+  } catch (error) {
+    file.delete();
+    throw error;
+  } finally {
+    handle.close();
+  }
+  return file.uri;
+}
+
+function shareDocument({ uri, mimeType }) {
+  return shareAsync(uri, { mimeType });
+}
 
 /** @returns {DocumentService} */
 export function createDocumentService() {
   return {
-    async pickDocument(mimeTypes) {
-      const { canceled, assets } = await getDocumentAsync({ type: mimeTypes });
-      if (canceled) {
-        return null;
-      }
-      const [{ uri, name }] = assets;
-      return { uri, name, byteCount: new File(uri).size };
-    },
+    pickDocument,
     readDocumentBytes: (uri) => new File(uri).bytes(),
+    readDocumentChunks,
+    writeDocument,
+    shareDocument,
     async shareTextDocument({ name, mimeType, text }) {
-      const file = new File(Paths.cache, name);
-      file.create({ overwrite: true });
-      file.write(text);
-      await shareAsync(file.uri, { mimeType });
+      await shareDocument({ uri: await writeDocument(name, [text]), mimeType });
+    },
+    deleteDocument: async (uri) => deleteIfExists(new File(uri)),
+    async deleteCachedFiles() {
+      for (const directoryName of USER_CONTENT_DIRECTORY_NAMES) {
+        deleteIfExists(new Directory(Paths.cache, directoryName));
+      }
     },
   };
 }
