@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
 
 import { createFakeApiClient } from '../dev/fakes/createFakeApiClient';
@@ -27,6 +27,7 @@ export async function createTestServices(overrides) {
     ...createFakeDeviceServices(),
     apiClient: createFakeApiClient(fileSystem),
     audioRecorder: createFakeAudioRecorderService(fileSystem),
+    computeSha256: async (text) => createHash('sha256').update(text).digest('hex'),
     connectivityStore: createStore(() => ({ isOnline: true })),
     createId: randomUUID,
     datePicker: createFakeDatePickerService(),

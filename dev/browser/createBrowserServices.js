@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
 
 import { createApiClient } from '../../src/shared/api/createApiClient';
+import { computeSha256, createId } from '../../src/shared/services/cryptoService';
 import { loadFonts } from '../../src/shared/services/fontService';
 import { createForegroundStore } from '../../src/shared/services/foregroundService';
 import { getLocalePreferences } from '../../src/shared/services/localizationService';
@@ -34,8 +34,9 @@ export function createBrowserServices() {
     ...createFakeDeviceServices(localStorage),
     apiClient: createApiClient({ baseUrl: getApiBaseUrl(location.hostname), createFilePart }),
     audioRecorder: createBrowserAudioRecorderService(),
+    computeSha256,
     connectivityStore: createBrowserConnectivityStore(),
-    createId: randomUUID,
+    createId,
     datePicker: createBrowserDatePickerService(),
     documents: createBrowserDocumentService(),
     foregroundStore: createForegroundStore(),

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import * as LiveActivity from 'expo-live-activity';
 import * as SplashScreen from 'expo-splash-screen';
 import * as DeviceActivity from 'react-native-device-activity';
@@ -7,6 +6,7 @@ import * as DeviceActivity from 'react-native-device-activity';
 import { createApiClient } from '../api/createApiClient';
 import { createAudioRecorderService } from './audioRecorderService';
 import { createConnectivityStore } from './connectivityService';
+import { computeSha256, createId } from './cryptoService';
 import { createDatePickerService } from './datePickerService';
 import { createDocumentService } from './documentService';
 import { loadFonts } from './fontService';
@@ -34,8 +34,9 @@ export function createDeviceServices({ apiBaseUrl }) {
   return {
     apiClient: createApiClient({ baseUrl: apiBaseUrl }),
     audioRecorder: createAudioRecorderService(),
+    computeSha256,
     connectivityStore: createConnectivityStore(),
-    createId: randomUUID,
+    createId,
     datePicker: createDatePickerService(),
     documents: createDocumentService(),
     foregroundStore: createForegroundStore(),
