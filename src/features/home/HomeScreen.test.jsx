@@ -1,7 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createTestRuntime } from '../../../test/createTestRuntime';
-import { renderApp } from '../../../test/renderApp';
+import { pressButton, renderApp } from '../../../test/renderApp';
+import { appendLedgerEntry } from '../../shared/database/ledgerRepository';
+
+function creditMinutes({ database, createId }, delta) {
+  const entry = { id: createId(), delta, reason: 'answer', createdAt: Date.now() };
+  return act(() => database.runTransaction((connection) => appendLedgerEntry(connection, entry)));
+}
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 2, 10, 12) });
@@ -19,4 +25,53 @@ test('counts due reviews and new items', async () => {
   await renderApp(await createTestRuntime({ courses: [{ items }] }));
 
   expect(screen.getByText('1 review · 2 new')).toBeOnTheScreen();
+});
+
+test('keeps Study enabled when nothing is due', async () => {
+  await renderApp(await createTestRuntime({ courses: [{ items: [{ dueDate: '2027-03-11' }] }] }));
+
+  expect(screen.getByRole('button', { name: 'Study' })).toBeEnabled();
+});
+
+test('shows the balance after a commit', async () => {
+  const runtime = await createTestRuntime({ balanceMinutes: 20 });
+  await renderApp(runtime);
+
+  await creditMinutes(runtime, 3);
+
+  expect(screen.getByRole('button', { name: 'Screen time balance: 23 minutes' })).toBeOnTheScreen();
+});
+
+test('recounts due items on a return from the background after midnight', async () => {
+  const runtime = await createTestRuntime({ courses: [{ items: [{ dueDate: '2027-03-11' }] }] });
+  await renderApp(runtime);
+
+  await act(async () => runtime.foregroundStore.setState({ isForeground: false }));
+  jest.setSystemTime(new Date(2027, 2, 11, 0, 1));
+  await act(async () => runtime.foregroundStore.setState({ isForeground: true }));
+
+  expect(screen.getByText('1 due today')).toBeOnTheScreen();
+});
+
+test('reloads on a retry after a failed query', async () => {
+  const runtime = await createTestRuntime();
+  const connection = await runtime.openSqliteConnection();
+  await connection.execAsync('ALTER TABLE daily_activity RENAME TO renamed_activity');
+  await renderApp(runtime);
+  await connection.execAsync('ALTER TABLE renamed_activity RENAME TO daily_activity');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Turn notes into minutes')).toBeOnTheScreen();
+});
+
+test('sums consecutive answers in the minute history', async () => {
+  const runtime = await createTestRuntime({ balanceMinutes: 2 });
+  await renderApp(runtime);
+  await creditMinutes(runtime, 3);
+
+  await pressButton(/Screen time balance/);
+
+  expect(await screen.findByText('2 right answers')).toBeOnTheScreen();
+  expect(screen.getByText('+5 min')).toBeOnTheScreen();
 });

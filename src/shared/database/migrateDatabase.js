@@ -6,7 +6,7 @@ import { CREATE_UNLOCKS } from './migrations/004CreateUnlocks';
 import { CREATE_POMODORO_RUNS } from './migrations/005CreatePomodoroRuns';
 
 /** Append only: `PRAGMA user_version` is the number of migrations applied. */
-const MIGRATIONS = [
+export const MIGRATIONS = [
   CREATE_COURSES,
   CREATE_ITEMS,
   CREATE_HISTORY,

@@ -2,7 +2,7 @@
 const FIXED_COLORS = {
   brand: '#4F46E5',
   onBrand: '#FFFFFF',
-  onBrandVariant: '#E0E7FF',
+  onBrandVariant: '#E8EDFF',
   brandHighlight: '#5B53E7',
   shackle: '#F59E0B',
   chartSpent: '#EA6C13',
