@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { useRuntime } from '../hooks/useRuntime';
 import { formatDecimal } from '../i18n/formatters';
 import { MIN_TOUCH_TARGET } from '../theme/dimensions';
+import { useStyleSheet } from '../theme/useStyleSheet';
 import { IconSquare } from './IconSquare';
 import { PressableScale } from './PressableScale';
 import { StyledText } from './StyledText';
 
 function StepButton({ icon, label, disabled, onPress }) {
+  const styles = useStyleSheet(defineStyles);
   return (
     <PressableScale aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
       <IconSquare icon={icon} tone={disabled ? 'neutral' : 'primary'} size={32} isRound />
@@ -26,10 +28,12 @@ function StepButton({ icon, label, disabled, onPress }) {
  *   max: number,
  *   step?: number,
  *   onChange: (value: number) => void,
- * }} props `label` names the value for screen readers.
+ *   onValuePress?: () => void,
+ * }} props `label` names the value for screen readers. `onValuePress` makes the value a button.
  */
-export function NumberStepper({ label, value, min, max, step = 1, onChange }) {
+export function NumberStepper({ label, value, min, max, step = 1, onChange, onValuePress }) {
   const { t } = useTranslation();
+  const styles = useStyleSheet(defineStyles);
   const { haptics } = useRuntime();
   const previousValue = Math.max(min, (Math.ceil(value / step) - 1) * step);
   const nextValue = Math.min(max, (Math.floor(value / step) + 1) * step);
@@ -40,6 +44,12 @@ export function NumberStepper({ label, value, min, max, step = 1, onChange }) {
     onChange(newValue);
   }
 
+  const valueText = (
+    <StyledText variant="label" isCentered style={styles.value}>
+      {formatDecimal(value)}
+    </StyledText>
+  );
+
   return (
     <View role="group" aria-label={label} style={styles.stepper}>
       <StepButton
@@ -48,9 +58,17 @@ export function NumberStepper({ label, value, min, max, step = 1, onChange }) {
         disabled={value <= min}
         onPress={() => changeValue(previousValue)}
       />
-      <StyledText variant="label" isCentered style={styles.value}>
-        {formatDecimal(value)}
-      </StyledText>
+      {onValuePress ? (
+        <PressableScale
+          aria-label={`${label}, ${formatDecimal(value)}`}
+          onPress={onValuePress}
+          style={styles.button}
+        >
+          <View style={styles.valueField}>{valueText}</View>
+        </PressableScale>
+      ) : (
+        valueText
+      )}
       <StepButton
         icon="add"
         label={t('common.increase', { label })}
@@ -61,13 +79,20 @@ export function NumberStepper({ label, value, min, max, step = 1, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({
+const defineStyles = (palette) => ({
   stepper: { flexDirection: 'row', alignItems: 'center', marginEnd: -6 },
   button: {
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
+    minWidth: MIN_TOUCH_TARGET,
+    minHeight: MIN_TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
   },
   value: { minWidth: 32, fontVariant: ['tabular-nums'] },
+  valueField: {
+    paddingHorizontal: 8,
+    paddingVertical: 5,
+    borderRadius: 10,
+    borderWidth: 1,
+    borderColor: palette.inputOutline,
+  },
 });
