@@ -1,4 +1,5 @@
-import { getLocalDate } from '../domain/localDate';
+import { hasAnyItem, listNewEntries, summarizeDueItems } from '../database/studyQueueRepository';
+import { getRemainingNewItemQuota, sumEarnableMinutes } from './studyQueues';
 
 /**
  * @typedef {object} StudyOverview
@@ -9,25 +10,20 @@ import { getLocalDate } from '../domain/localDate';
  */
 
 /**
+ * Counts what consecutive `scheduled` queues would hold.
+ *
  * @param {import('../database/openDatabase').Connection} connection
- * @param {{
- *   now: number,
- *   settings: import('../stores/settingsStore').Settings,
- *   includesOral: boolean,
- * }} options
+ * @param {import('./studyQueues').QueueOptions} options
  * @returns {Promise<StudyOverview>}
  */
-export async function loadStudyOverview(connection, { now, settings }) {
-  const counts = await connection.getFirstAsync(
-    `SELECT COUNT(*) AS itemCount, COUNT(*) FILTER (WHERE dueDate <= ?) AS reviewCount,
-       COUNT(*) - COUNT(dueDate) AS unseenCount FROM items`,
-    [getLocalDate(now)],
-  );
-  const newCount = Math.min(counts.unseenCount, settings.newItemsPerDay);
+export async function loadStudyOverview(connection, options) {
+  const due = await summarizeDueItems(connection, options, options.settings.minutesByDifficulty);
+  const newItemQuota = await getRemainingNewItemQuota(connection, options);
+  const newEntries = await listNewEntries(connection, options, newItemQuota);
   return {
-    hasItems: counts.itemCount > 0,
-    reviewCount: counts.reviewCount,
-    newCount,
-    earnableMinutes: (counts.reviewCount + newCount) * settings.minutesByDifficulty[0],
+    hasItems: await hasAnyItem(connection),
+    reviewCount: due.itemCount,
+    newCount: newEntries.length,
+    earnableMinutes: due.earnableMinutes + sumEarnableMinutes(newEntries, options),
   };
 }

@@ -31,6 +31,11 @@ export const CREATE_ITEMS = `
   CREATE INDEX items_by_chunk ON items (chunkId);
   CREATE INDEX items_progress ON items (courseId, type, dueDate, intervalDays);
   CREATE INDEX items_new ON items (courseId, sortOrder) WHERE dueDate IS NULL;
-  CREATE INDEX items_due ON items (dueDate, courseId, type, difficulty, lastFailedAt, lastEarnedAt)
+
+  -- These two cover every column that the queues filter on, so only matching rows are read.
+  CREATE INDEX items_due
+    ON items (dueDate, courseId, sortOrder, type, difficulty, lastFailedAt, lastEarnedAt)
+    WHERE dueDate IS NOT NULL;
+  CREATE INDEX items_answered ON items (lastEarnedAt, dueDate, courseId, sortOrder, type, lastFailedAt)
     WHERE dueDate IS NOT NULL;
 `;

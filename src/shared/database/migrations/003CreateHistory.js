@@ -12,7 +12,7 @@ export const CREATE_HISTORY = `
   CREATE INDEX sessions_by_start ON sessions (startedAt);
 
   CREATE TABLE attempts (
-    id TEXT PRIMARY KEY NOT NULL,
+    id TEXT NOT NULL, -- not a key: no query filters on it, and its index would be the largest
     itemId TEXT NOT NULL REFERENCES items (id) ON DELETE CASCADE,
     sessionId TEXT NOT NULL,
     isCorrect INTEGER NOT NULL,
