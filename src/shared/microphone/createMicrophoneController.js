@@ -1,4 +1,41 @@
-/** @returns {object} */
-export function createMicrophoneController() {
-  return { start: () => () => {} };
+import { createStore } from 'zustand/vanilla';
+
+import { subscribeToForeground } from '../stores/subscribeToForeground';
+
+/** @typedef {import('../services/audioRecorderService').PermissionStatus} PermissionStatus */
+
+/**
+ * @typedef {object} MicrophoneController
+ * @property {import('zustand').StoreApi<{ permissionStatus: PermissionStatus }>} store
+ * @property {() => Promise<PermissionStatus>} requestPermission
+ * @property {() => () => void} start Deletes the recordings that a killed process left, and follows
+ *   permission changes made in the system settings.
+ */
+
+/**
+ * @param {import('../createRuntime').Dependencies} dependencies
+ * @returns {Promise<MicrophoneController>}
+ */
+export async function createMicrophoneController({ audioRecorder, foregroundStore, logError }) {
+  const store = createStore(() => ({ permissionStatus: 'undetermined' }));
+
+  function refreshPermission() {
+    return audioRecorder
+      .getPermissionStatus()
+      .then((permissionStatus) => store.setState({ permissionStatus }), logError);
+  }
+
+  await refreshPermission();
+  return {
+    store,
+    async requestPermission() {
+      const permissionStatus = await audioRecorder.requestPermission();
+      store.setState({ permissionStatus });
+      return permissionStatus;
+    },
+    start() {
+      audioRecorder.deleteAllRecordings().catch(logError);
+      return subscribeToForeground(foregroundStore, refreshPermission);
+    },
+  };
 }

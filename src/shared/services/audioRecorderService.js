@@ -1,4 +1,112 @@
-/** @returns {object} */
+import {
+  AudioModule,
+  getRecordingPermissionsAsync,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+} from 'expo-audio';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+/** @typedef {'granted' | 'denied' | 'undetermined'} PermissionStatus */
+/** @typedef {{ uri: string, name: string, type: string }} AudioFile */
+
+/**
+ * @typedef {object} ActiveRecording
+ * @property {() => { isRecording: boolean, levelDecibels: number }} getStatus `isRecording` is false
+ *   once the system has interrupted the recording. The level is relative to full scale.
+ * @property {() => Promise<AudioFile>} stop No method may be called after it.
+ */
+
+/**
+ * @typedef {object} AudioRecorderService
+ * @property {() => Promise<PermissionStatus>} getPermissionStatus `undetermined` while the system
+ *   can still show its dialog.
+ * @property {() => Promise<PermissionStatus>} requestPermission
+ * @property {(options: { maxDurationSeconds: number }) => Promise<ActiveRecording>} startRecording
+ *   At most one recording may be active.
+ * @property {(audioFile: AudioFile) => Promise<void>} deleteRecording
+ * @property {() => Promise<void>} deleteAllRecordings
+ */
+
+/**
+ * Mono AAC at 32 kbit/s: 720 kB for three minutes. The native constructor takes the options of the
+ * platform at the top level. The LOW_QUALITY preset is AMR on Android, which the server refuses.
+ */
+const RECORDING_OPTIONS = {
+  ...RecordingPresets.HIGH_QUALITY[Platform.OS],
+  extension: '.m4a',
+  sampleRate: 16000,
+  numberOfChannels: 1,
+  bitRate: 32000,
+  isMeteringEnabled: true,
+};
+
+/** The subdirectory of the cache in which expo-audio creates its recordings. */
+const RECORDING_DIRECTORY_NAME = Platform.select({ ios: 'ExpoAudio', android: 'Audio' });
+
+/** Lets the audio of other apps resume, and restores haptics, which iOS mutes while recording. */
+async function releaseRecorder(recorder) {
+  recorder.release();
+  await setAudioModeAsync({ allowsRecording: false });
+  await setIsAudioActiveAsync(false);
+}
+
+async function startRecording({ maxDurationSeconds }) {
+  const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
+  try {
+    await setAudioModeAsync({
+      allowsRecording: true,
+      playsInSilentMode: true,
+      interruptionMode: 'doNotMix',
+    });
+    await recorder.prepareToRecordAsync();
+    recorder.record({ forDuration: maxDurationSeconds });
+  } catch (error) {
+    await releaseRecorder(recorder);
+    throw error;
+  }
+
+  return {
+    getStatus: () => ({
+      // On iOS only this property asks AVAudioRecorder; the status object assumes that it started.
+      isRecording: recorder.isRecording,
+      levelDecibels: recorder.getStatus().metering ?? -Infinity,
+    }),
+    async stop() {
+      try {
+        await recorder.stop();
+        return { uri: recorder.uri, name: 'answer.m4a', type: 'audio/mp4' };
+      } finally {
+        // iOS refuses to deactivate a busy audio session. That must not discard the recording.
+        await Promise.allSettled([releaseRecorder(recorder)]);
+      }
+    },
+  };
+}
+
+function deleteIfPresent(fileOrDirectory) {
+  if (fileOrDirectory.exists) {
+    fileOrDirectory.delete();
+  }
+}
+
+/** @returns {AudioRecorderService} */
 export function createAudioRecorderService() {
-  return {};
+  return {
+    async getPermissionStatus() {
+      // Android reports `denied` after one refusal, although it would show its dialog again.
+      const { status, granted, canAskAgain } = await getRecordingPermissionsAsync();
+      return !granted && canAskAgain ? 'undetermined' : status;
+    },
+    async requestPermission() {
+      const { granted } = await requestRecordingPermissionsAsync();
+      return granted ? 'granted' : 'denied';
+    },
+    startRecording,
+    deleteRecording: async ({ uri }) => deleteIfPresent(new File(uri)),
+    deleteAllRecordings: async () =>
+      deleteIfPresent(new Directory(Paths.cache, RECORDING_DIRECTORY_NAME)),
+  };
 }

@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+
+import { useRuntime } from './useRuntime';
+
+/** @returns {import('../services/audioRecorderService').PermissionStatus} */
+export function useMicrophonePermission() {
+  return useStore(useRuntime().microphone.store, (state) => state.permissionStatus);
+}
