@@ -1,0 +1,3 @@
+export const MAX_DECK_CARD_COUNT = 50_000;
+export const MAX_DECK_MEGABYTES = 20;
+export const MAX_PASTED_DECK_LENGTH = 200_000;
