@@ -1,0 +1,44 @@
+import i18next from 'i18next';
+
+import { SECOND_MS } from '../domain/timeUnits';
+import { RUN_PREFERENCE_RANGES } from './runPreferences';
+import { listPhaseBoundaries } from './runTransitions';
+
+const MAX_BOUNDARY_COUNT = 2 * RUN_PREFERENCE_RANGES.cycleCount.max;
+
+/** On iOS, expo-notifications truncates the date to seconds and rejects one that is then past. */
+const MIN_LEAD_TIME_MS = SECOND_MS;
+
+function createNotification(identifier, boundary) {
+  const { phase, cycleNumber, cycleCount, workMinutes, breakMinutes, updatedAt } = boundary;
+  const values = { cycleNumber, cycleCount, workMinutes, breakMinutes };
+  return {
+    identifier,
+    title: i18next.t(`timer.notification.${phase}.title`),
+    body: i18next.t(`timer.notification.${phase}.body`, values),
+    deliverAt: updatedAt,
+    url: 'unlatch://timer',
+  };
+}
+
+/**
+ * Leaves exactly one pending notification for each phase boundary that lies ahead of `run`.
+ *
+ * @param {import('../services/notificationService').NotificationService} notifications
+ * @param {import('./runTransitions').PomodoroRun | null} run Advanced to the present.
+ * @returns {Promise<void>}
+ */
+export async function syncPhaseNotifications(notifications, run) {
+  const boundaries = listPhaseBoundaries(run).filter(
+    (boundary) => boundary.updatedAt - run.updatedAt > MIN_LEAD_TIME_MS,
+  );
+  await Promise.all(
+    Array.from({ length: MAX_BOUNDARY_COUNT }, (_, boundaryIndex) => {
+      const identifier = `pomodoro-${boundaryIndex}`;
+      const boundary = boundaries[boundaryIndex];
+      return boundary
+        ? notifications.scheduleNotification(createNotification(identifier, boundary))
+        : notifications.cancelNotification(identifier);
+    }),
+  );
+}
