@@ -2,6 +2,9 @@ import pLimit from 'p-limit';
 
 import { migrateDatabase } from './migrateDatabase';
 
+/** Without a limit, the write-ahead log keeps the size of the largest transaction. */
+const MAX_IDLE_LOG_BYTES = 8 * 1024 * 1024;
+
 /**
  * @typedef {Pick<import('expo-sqlite').SQLiteDatabase,
  *   'execAsync' | 'runAsync' | 'getFirstAsync' | 'getAllAsync'>} Connection
@@ -11,6 +14,10 @@ import { migrateDatabase } from './migrateDatabase';
  * @typedef {object} Database
  * @property {<T>(read: (connection: Connection) => Promise<T>) => Promise<T>} runRead
  * @property {<T>(write: (connection: Connection) => Promise<T>) => Promise<T>} runTransaction
+ * @property {<T>(write: (connection: Connection) => Promise<T>) => Promise<T>} runBulkTransaction
+ *   A transaction with foreign keys off, in which an unconditional DELETE truncates its table
+ *   instead of visiting every row. Nothing cascades, and `write` must keep the references valid.
+ * @property {() => Promise<void>} vacuum Removes deleted content from the file and its log.
  * @property {(listener: () => void) => () => void} subscribeToCommits
  */
 
@@ -41,20 +48,37 @@ export async function openDatabase(connection) {
     }
   }
 
+  async function executeBulkTransaction(write) {
+    await connection.execAsync('PRAGMA foreign_keys = OFF');
+    try {
+      return await executeTransaction(write);
+    } finally {
+      await connection.execAsync('PRAGMA foreign_keys = ON');
+    }
+  }
+
+  async function enqueueCommit(execute, write) {
+    const result = await enqueue(() => execute(write));
+    commitListeners.forEach((listener) => listener());
+    return result;
+  }
+
   const database = {
     runRead: (read) => enqueue(() => read(connection)),
-    async runTransaction(write) {
-      const result = await enqueue(() => executeTransaction(write));
-      commitListeners.forEach((listener) => listener());
-      return result;
-    },
+    runTransaction: (write) => enqueueCommit(executeTransaction, write),
+    runBulkTransaction: (write) => enqueueCommit(executeBulkTransaction, write),
+    vacuum: () => enqueue(() => connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);')),
     subscribeToCommits(listener) {
       commitListeners.add(listener);
       return () => commitListeners.delete(listener);
     },
   };
 
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+  await connection.execAsync(`
+    PRAGMA journal_mode = WAL;
+    PRAGMA journal_size_limit = ${MAX_IDLE_LOG_BYTES};
+    PRAGMA foreign_keys = ON;
+  `);
   await migrateDatabase(database);
   return database;
 }

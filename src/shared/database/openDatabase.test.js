@@ -65,3 +65,13 @@ test('rejects with a storage-full error when the database cannot grow', async ()
 
   expect(isStorageFullError(error)).toBe(true);
 });
+
+test('enforces foreign keys again after a bulk transaction throws', async () => {
+  await Promise.allSettled([database.runBulkTransaction(insertAndThrow)]);
+
+  const row = await database.runRead((connection) =>
+    connection.getFirstAsync('PRAGMA foreign_keys'),
+  );
+
+  expect(row).toEqual({ foreign_keys: 1 });
+});
