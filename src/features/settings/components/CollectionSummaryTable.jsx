@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { StyledText } from '../../../shared/components/StyledText';
+import { formatDecimal } from '../../../shared/i18n/formatters';
+
+const FIELD_NAMES = ['courseCount', 'itemCount', 'attemptCount', 'balanceMinutes'];
+
+function SummaryRow({ fieldName, columns }) {
+  const { t } = useTranslation();
+  const label = t(`settings.summary.${fieldName}`);
+  const cells = columns.map(({ title, color, summary }) => ({
+    title,
+    color,
+    value: formatDecimal(summary[fieldName]),
+  }));
+
+  return (
+    <View
+      accessible
+      aria-label={[label, ...cells.flatMap(({ title, value }) => [title, value])].join(', ')}
+      style={styles.row}
+    >
+      <StyledText variant="bodyStrong" style={styles.label}>
+        {label}
+      </StyledText>
+      {cells.map(({ title, color, value }) => (
+        <StyledText key={title} variant="labelSmall" color={color} isCentered style={styles.cell}>
+          {value}
+        </StyledText>
+      ))}
+    </View>
+  );
+}
+
+/**
+ * @param {{
+ *   columns: {
+ *     title: string,
+ *     color: import('../../../shared/theme/colorPalettes').ColorRole,
+ *     summary: import('../collectionRepository').CollectionSummary,
+ *   }[],
+ * }} props
+ */
+export function CollectionSummaryTable({ columns }) {
+  return (
+    <ListGroup>
+      <View aria-hidden style={styles.row}>
+        <View style={styles.label} />
+        {columns.map(({ title, color }) => (
+          <StyledText key={title} variant="pill" color={color} isCentered style={styles.cell}>
+            {title}
+          </StyledText>
+        ))}
+      </View>
+      {FIELD_NAMES.map((fieldName) => (
+        <SummaryRow key={fieldName} fieldName={fieldName} columns={columns} />
+      ))}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 9 },
+  label: { flex: 1 },
+  cell: { width: '29%' },
+});

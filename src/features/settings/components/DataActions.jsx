@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { ListRow } from '../../../shared/components/ListRow';
+import { SectionHeading } from '../../../shared/components/SectionHeading';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useBackupExport } from '../hooks/useBackupExport';
+import { useBackupRestore } from '../hooks/useBackupRestore';
+import { useDataDeletion } from '../hooks/useDataDeletion';
+
+/** Backup, restore and deletion. They share one pending state, so only one runs at a time. */
+export function DataActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const exportBackup = useBackupExport();
+  const restoreBackup = useBackupRestore();
+  const deleteData = useDataDeletion();
+  const [runAction] = useAsyncAction((performAction) => performAction());
+
+  return (
+    <>
+      <SectionHeading title={t('settings.dataHeading')} />
+      <ListGroup>
+        <ListRow
+          icon="shield-checkmark"
+          tone="success"
+          title={t('settings.disclosure.title')}
+          onPress={() => navigation.navigate('DataDisclosure')}
+        />
+        <ListRow
+          icon="archive"
+          title={t('settings.backup.action')}
+          onPress={() => runAction(exportBackup)}
+        />
+        <ListRow
+          icon="refresh"
+          title={t('settings.restore.action')}
+          onPress={() => runAction(restoreBackup)}
+        />
+        <ListRow
+          icon="trash"
+          title={t('settings.deletion.action')}
+          isDestructive
+          onPress={() => runAction(deleteData)}
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Callout } from '../../../shared/components/Callout';
+import { ConfirmationModal } from '../../../shared/components/ConfirmationModal';
+import { getLocalDate } from '../../../shared/domain/localDate';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
+import { formatClockTime, formatLocalDate } from '../../../shared/i18n/formatters';
+import { CollectionSummaryTable } from './CollectionSummaryTable';
+
+const DATE_OPTIONS = { year: 'numeric', month: 'long', day: 'numeric' };
+
+/**
+ * Compares a backup with the data that it would replace. Resolves to true if it is confirmed.
+ *
+ * @param {{
+ *   header: import('../backup/backupFormat').BackupHeader,
+ *   currentSummary: import('../collectionRepository').CollectionSummary,
+ *   onClose: (isConfirmed: boolean) => void,
+ * }} props
+ */
+export function RestorePreviewModal({ header, currentSummary, onClose }) {
+  const { t } = useTranslation();
+  const { blocking, pomodoro } = useRuntime();
+  const hasUnlock = useStore(blocking.store, (state) => state.unlock !== null);
+  const hasTimer = useStore(
+    pomodoro.store,
+    ({ runStatus }) => runStatus !== null && runStatus.phase !== 'done',
+  );
+  const hasData = Object.values(currentSummary).some((value) => value > 0);
+  const creationTime = {
+    date: formatLocalDate(getLocalDate(header.createdAt), DATE_OPTIONS),
+    time: formatClockTime(header.createdAt),
+  };
+
+  return (
+    <ConfirmationModal
+      icon="refresh"
+      title={t('settings.restore.title')}
+      message={t(`settings.restore.${hasData ? 'replaceMessage' : 'message'}`, creationTime)}
+      confirmLabel={t(`settings.restore.${hasData ? 'replaceConfirm' : 'confirm'}`)}
+      isDestructive={hasData}
+      onClose={onClose}
+    >
+      <CollectionSummaryTable
+        columns={[
+          {
+            title: t('settings.summary.phone'),
+            color: 'onSurfaceVariant',
+            summary: currentSummary,
+          },
+          { title: t('settings.summary.backup'), color: 'primary', summary: header.summary },
+        ]}
+      />
+      {hasUnlock && (
+        <Callout tone="warning" icon="lock-closed" title={t('settings.restore.unlockWarning')} />
+      )}
+      {hasTimer && (
+        <Callout tone="warning" icon="timer" title={t('settings.restore.timerWarning')} />
+      )}
+    </ConfirmationModal>
+  );
+}

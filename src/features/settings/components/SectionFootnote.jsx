@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { StyledText } from '../../../shared/components/StyledText';
+
+/** @param {{ text: string }} props */
+export function SectionFootnote({ text }) {
+  return (
+    <StyledText variant="caption" color="onSurfaceVariant" style={styles.footnote}>
+      {text}
+    </StyledText>
+  );
+}
+
+const styles = StyleSheet.create({
+  footnote: { marginTop: -4 },
+});

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { ListRow } from '../../../shared/components/ListRow';
+import { NumberStepper } from '../../../shared/components/NumberStepper';
+import { SectionHeading } from '../../../shared/components/SectionHeading';
+import { SegmentedControl } from '../../../shared/components/SegmentedControl';
+import {
+  MINUTES_PER_ANSWER_RANGE,
+  NEW_ITEMS_PER_DAY_RANGE,
+  UNLOCK_DURATIONS_MINUTES,
+} from '../../../shared/domain/settingsLimits';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useOverlays } from '../../../shared/hooks/useOverlays';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
+import { useSettings } from '../../../shared/hooks/useSettings';
+import { setDifficultyMinutes } from '../setDifficultyMinutes';
+import { NewItemLimitModal } from './NewItemLimitModal';
+import { SectionFootnote } from './SectionFootnote';
+
+const DIFFICULTIES = [1, 2, 3];
+const NEW_ITEM_STEP = 5;
+
+/** The default unlock length, the minutes per difficulty and the daily new-item limit. */
+export function StudyPreferences() {
+  const { t } = useTranslation();
+  const { showModal } = useOverlays();
+  const { defaultUnlockMinutes, minutesByDifficulty, newItemsPerDay } = useSettings();
+  const [saveSettings] = useAsyncAction(useRuntime().settingsStore.saveState);
+
+  function saveMinutes(difficulty, minutes) {
+    saveSettings({
+      minutesByDifficulty: setDifficultyMinutes(minutesByDifficulty, difficulty, minutes),
+    });
+  }
+
+  return (
+    <>
+      <SectionHeading title={t('settings.defaultUnlock')} />
+      <SegmentedControl
+        label={t('settings.defaultUnlock')}
+        options={UNLOCK_DURATIONS_MINUTES.map((count) => ({
+          value: count,
+          label: t('common.minutes', { count }),
+        }))}
+        value={defaultUnlockMinutes}
+        onChange={(minutes) => saveSettings({ defaultUnlockMinutes: minutes })}
+      />
+
+      <SectionHeading title={t('settings.minutes.heading')} />
+      <ListGroup>
+        {DIFFICULTIES.map((difficulty) => (
+          <ListRow
+            key={difficulty}
+            title={t(`common.difficulty.${difficulty}`)}
+            accessory={
+              <NumberStepper
+                label={t(`settings.minutes.label.${difficulty}`)}
+                value={minutesByDifficulty[difficulty - 1]}
+                {...MINUTES_PER_ANSWER_RANGE}
+                onChange={(minutes) => saveMinutes(difficulty, minutes)}
+              />
+            }
+          />
+        ))}
+      </ListGroup>
+      <SectionFootnote text={t('settings.minutes.footnote')} />
+
+      <SectionHeading title={t('settings.newItems.heading')} />
+      <ListGroup>
+        <ListRow
+          title={t('settings.newItems.title')}
+          accessory={
+            <NumberStepper
+              label={t('settings.newItems.title')}
+              value={newItemsPerDay}
+              {...NEW_ITEMS_PER_DAY_RANGE}
+              step={NEW_ITEM_STEP}
+              onChange={(limit) => saveSettings({ newItemsPerDay: limit })}
+              onValuePress={() => showModal(NewItemLimitModal)}
+            />
+          }
+        />
+      </ListGroup>
+      <SectionFootnote text={t('settings.newItems.footnote')} />
+    </>
+  );
+}

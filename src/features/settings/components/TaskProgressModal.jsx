@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppButton } from '../../../shared/components/AppButton';
+import { IconSquare } from '../../../shared/components/IconSquare';
+import { LinearProgress } from '../../../shared/components/LinearProgress';
+import { ModalSheet } from '../../../shared/components/ModalSheet';
+import { StyledText } from '../../../shared/components/StyledText';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { formatPercentage } from '../../../shared/i18n/formatters';
+import { GAP } from '../../../shared/theme/dimensions';
+
+/**
+ * @param {{
+ *   icon: import('../../../shared/components/Icon').IconName,
+ *   title: string,
+ *   progressStore: import('zustand').StoreApi<{ percentage: number }>,
+ *   onClose: () => void,
+ * }} props
+ */
+export function TaskProgressModal({ icon, title, progressStore, onClose }) {
+  const { t } = useTranslation();
+  const ratio = useStore(progressStore, (state) => state.percentage / 100);
+  useAnnouncement(title);
+
+  return (
+    <ModalSheet>
+      <View style={styles.row}>
+        <IconSquare icon={icon} size={52} isRound />
+        <View style={styles.flexible}>
+          <StyledText role="heading" variant="heading">
+            {title}
+          </StyledText>
+          <StyledText color="onSurfaceVariant">{t('settings.progressMessage')}</StyledText>
+        </View>
+      </View>
+      <View style={styles.row}>
+        <LinearProgress ratio={ratio} label={title} height={10} style={styles.flexible} />
+        <StyledText aria-hidden variant="label" isCentered style={styles.percentage}>
+          {formatPercentage(ratio)}
+        </StyledText>
+      </View>
+      <AppButton label={t('common.cancel')} variant="tonal" onPress={() => onClose()} />
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP, paddingBottom: 6 },
+  flexible: { flex: 1 },
+  percentage: { minWidth: 52, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,19 @@
+import { deleteAllRows } from './collectionRepository';
+
+/**
+ * Returns the app to a fresh install. Every step is idempotent. Settings are reset last, because
+ * that opens onboarding: after a failure the student is still on the screen that retries.
+ *
+ * @param {import('../../shared/createRuntime').Runtime} runtime
+ * @returns {Promise<void>}
+ */
+export async function deleteAllData(runtime) {
+  const { blocking, pomodoro, generationQueue, database, documents, settingsStore } = runtime;
+
+  await blocking.reset();
+  await pomodoro.reset();
+  await documents.deleteCachedFiles();
+  await generationQueue.runWhileSuspended(() => database.runBulkTransaction(deleteAllRows));
+  await database.vacuum();
+  await settingsStore.resetState();
+}

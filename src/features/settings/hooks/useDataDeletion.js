@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOverlays } from '../../../shared/hooks/useOverlays';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
+import { loadCollectionSummary } from '../collectionRepository';
+import { DataDeletionModal } from '../components/DataDeletionModal';
+import { deleteAllData } from '../deleteAllData';
+
+/** @returns {() => Promise<void>} Asks for confirmation, then deletes all data. */
+export function useDataDeletion() {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const { showModal, showSnackbar } = useOverlays();
+
+  return async function confirmAndDeleteData() {
+    const summary = await runtime.database.runRead(loadCollectionSummary);
+    if (await showModal(DataDeletionModal, { summary })) {
+      await deleteAllData(runtime);
+      showSnackbar({ message: t('settings.deletion.success') });
+    }
+  };
+}
