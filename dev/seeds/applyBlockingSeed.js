@@ -1,4 +1,16 @@
-/** @returns {object} */
-export function applyBlockingSeed() {
-  return undefined;
+import { createSelectionToken } from '../fakes/deviceActivity/fakeSelections';
+
+/**
+ * Grants Screen Time access and notifications, and blocks the first apps of the fake phone.
+ *
+ * @param {import('../../src/shared/createRuntime').Runtime} runtime
+ * @param {{ applicationCount: number }} blockingSeed With 0, access is granted and nothing is blocked.
+ * @returns {Promise<void>}
+ */
+export async function applyBlockingSeed({ blocking, notifications }, { applicationCount }) {
+  await notifications.requestPermission();
+  await blocking.requestAuthorization();
+  if (applicationCount > 0) {
+    await blocking.saveSelection(createSelectionToken(applicationCount));
+  }
 }

@@ -1,18 +1,121 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
+import { subscribeToForeground } from '../stores/subscribeToForeground';
+import { loadBlockingConfigStore } from './blockingConfigStore';
+import { buildShieldContent } from './blockingMessages';
+import {
+  requestScreenTimeAccess,
+  resetBlocking,
+  saveBlockingEnabled,
+  saveSelection,
+} from './blockingSetup';
+import { endUnlock } from './endUnlock';
+import { loadBlockingState } from './loadBlockingState';
+import { reconcileShield } from './reconcileShield';
+import { startUnlock } from './startUnlock';
+
+/** @typedef {import('./loadBlockingState').BlockingState} BlockingState */
+
 /**
- * @typedef {object} BlockingState
- * @property {'unsupported' | 'notDetermined' | 'denied' | 'noSelection' | 'off' | 'blocked' | 'unlocked'} status
- * @property {{ applicationCount: number, categoryCount: number, webDomainCount: number }} selectionCounts
- * @property {{ startedAt: number, unlockUntil: number } | null} unlock
+ * @typedef {import('../createRuntime').Dependencies & {
+ *   configStore: Awaited<ReturnType<typeof loadBlockingConfigStore>>,
+ * }} BlockingContext
  */
 
-/** @returns {{ store: import('zustand').StoreApi<BlockingState>, start: () => () => void }} */
-export function createBlockingController() {
-  const store = createStore(() => ({
-    status: 'notDetermined',
-    selectionCounts: { applicationCount: 0, categoryCount: 0, webDomainCount: 0 },
-    unlock: null,
-  }));
-  return { store, start: () => () => {} };
+/**
+ * Operations run one at a time, and do nothing on a phone without Screen Time.
+ *
+ * @typedef {object} BlockingController
+ * @property {import('zustand').StoreApi<BlockingState>} store
+ * @property {() => () => void} start Reconciles now, on foreground, when the authorization changes
+ *   and when an unlock runs out.
+ * @property {() => Promise<void>} reconcile
+ * @property {() => Promise<void>} requestAuthorization
+ * @property {(selectionToken: string | null) => Promise<void>} saveSelection
+ * @property {(isEnabled: boolean) => Promise<void>} setEnabled
+ * @property {(minutes: number) => Promise<void>} startUnlock Does nothing unless `blocked`.
+ * @property {() => Promise<void>} endUnlock
+ * @property {() => Promise<void>} reset
+ */
+
+/**
+ * @param {import('../createRuntime').Dependencies} dependencies
+ * @returns {Promise<BlockingController>}
+ */
+export async function createBlockingController(dependencies) {
+  const { foregroundStore, keyValueStorage, logError, screenTime } = dependencies;
+  const context = { ...dependencies, configStore: await loadBlockingConfigStore(keyValueStorage) };
+  const initialState = await loadBlockingState(context, { now: Date.now(), isReconciled: false });
+  const store = createStore(() => initialState);
+  const isSupported = initialState.status !== 'unsupported';
+  const enqueue = pLimit(1);
+
+  async function reconcileAndPublish() {
+    try {
+      if (context.configStore.getState().selectionToken) {
+        await screenTime.waitForAuthorizationStatus();
+      }
+      await reconcileShield(context, Date.now());
+    } finally {
+      store.setState(await loadBlockingState(context, { now: Date.now(), isReconciled: true }));
+    }
+    const canNotify = store.getState().notificationPermission === 'granted';
+    screenTime.setShieldContent(buildShieldContent(canNotify));
+  }
+
+  async function runOperation(performOperation) {
+    if (!isSupported) {
+      return;
+    }
+    await enqueue(async () => {
+      try {
+        await performOperation?.();
+      } finally {
+        await reconcileAndPublish();
+      }
+    });
+  }
+
+  async function startUnlockIfBlocked(minutes) {
+    await reconcileAndPublish();
+    if (store.getState().status === 'blocked') {
+      await startUnlock(context, minutes, Date.now());
+    }
+  }
+
+  function start() {
+    if (!isSupported) {
+      return () => {};
+    }
+    let expiryTimeoutId;
+    const reconcileInBackground = () => runOperation().catch(logError);
+    function scheduleExpiry({ unlock }) {
+      clearTimeout(expiryTimeoutId);
+      if (unlock) {
+        expiryTimeoutId = setTimeout(reconcileInBackground, unlock.unlockUntil - Date.now());
+      }
+    }
+
+    const stopFunctions = [
+      store.subscribe(scheduleExpiry),
+      subscribeToForeground(foregroundStore, reconcileInBackground),
+      screenTime.subscribeToAuthorization(reconcileInBackground),
+      () => clearTimeout(expiryTimeoutId),
+    ];
+    reconcileInBackground();
+    return () => stopFunctions.forEach((stop) => stop());
+  }
+
+  return {
+    store,
+    start,
+    reconcile: () => runOperation(),
+    requestAuthorization: () => runOperation(() => requestScreenTimeAccess(context)),
+    saveSelection: (selectionToken) => runOperation(() => saveSelection(context, selectionToken)),
+    setEnabled: (isEnabled) => runOperation(() => saveBlockingEnabled(context, isEnabled)),
+    startUnlock: (minutes) => runOperation(() => startUnlockIfBlocked(minutes)),
+    endUnlock: () => runOperation(() => endUnlock(context, Date.now())),
+    reset: () => runOperation(() => resetBlocking(context, Date.now())),
+  };
 }

@@ -1,8 +1,19 @@
 import { Linking } from 'react-native';
 
-/** @typedef {{ openSystemSettings: () => Promise<void> }} LinkingService */
+/**
+ * @typedef {object} LinkingService
+ * @property {() => Promise<void>} openSystemSettings
+ * @property {(listener: (url: string) => void) => () => void} subscribeToUrls Also reports the URL
+ *   that launched the app.
+ */
+
+function subscribeToUrls(listener) {
+  Linking.getInitialURL().then((url) => url && listener(url));
+  const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+  return () => subscription.remove();
+}
 
 /** @returns {LinkingService} */
 export function createLinkingService() {
-  return { openSystemSettings: () => Linking.openSettings() };
+  return { openSystemSettings: () => Linking.openSettings(), subscribeToUrls };
 }

@@ -1,4 +1,0 @@
-/** @returns {object} */
-export function createScreenTimeService() {
-  return {};
-}

@@ -1,0 +1,46 @@
+import { getBalanceMinutes } from '../src/shared/database/ledgerRepository';
+import { MINUTE_MS } from '../src/shared/domain/timeUnits';
+import { createTestRuntime, selectRows } from './createTestRuntime';
+
+/** @typedef {import('../src/shared/createRuntime').Runtime} Runtime */
+
+/**
+ * @param {import('../dev/seeds/applySeed').Seed} [seed]
+ * @param {Parameters<typeof createTestRuntime>[1]} [serviceOverrides]
+ * @returns {Promise<Runtime>} By default the app "Clips" is blocked and the balance is 20 minutes.
+ */
+export function createBlockedRuntime(seed, serviceOverrides) {
+  return createTestRuntime(
+    { balanceMinutes: 20, blocking: { applicationCount: 1 }, ...seed },
+    serviceOverrides,
+  );
+}
+
+/**
+ * Changes the clock without running any timer, as happens to a suspended or killed app.
+ *
+ * @param {number} minutes
+ * @returns {void}
+ */
+export function shiftClock(minutes) {
+  jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
+}
+
+/**
+ * @param {Runtime} runtime
+ * @returns {Promise<number>}
+ */
+export function readBalanceMinutes({ database }) {
+  return database.runRead(getBalanceMinutes);
+}
+
+/**
+ * @param {Runtime} runtime
+ * @returns {Promise<{ reason: string, delta: number }[]>} The `unlock` and `expiry` entries, in order.
+ */
+export function listUnlockEntries(runtime) {
+  return selectRows(
+    runtime,
+    "SELECT reason, delta FROM ledger_entries WHERE reason <> 'answer' ORDER BY sequence",
+  );
+}
