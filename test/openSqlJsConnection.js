@@ -24,6 +24,7 @@ export async function openSqlJsConnection() {
 
   return {
     getAllAsync,
+    serializeAsync: async () => database.export(),
     getFirstAsync: async (sql, parameters) => (await getAllAsync(sql, parameters))[0] ?? null,
     async runAsync(sql, parameters = []) {
       database.run(sql, parameters);

@@ -1,3 +1,5 @@
+import './preview.css';
+
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 

@@ -1,7 +1,16 @@
 import { View } from 'react-native';
 
+import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { ModalSheet } from './ModalSheet';
+
+function getRadioProps(isSelected) {
+  return {
+    role: 'radio',
+    'aria-checked': isSelected,
+    accessory: isSelected && <Icon name="checkmark-circle" size={24} color="primary" />,
+  };
+}
 
 /**
  * A short menu for `showModal`, which resolves to the `value` of the chosen option.
@@ -16,15 +25,21 @@ import { ModalSheet } from './ModalSheet';
  *     tone?: import('../theme/colorPalettes').Tone,
  *     isDestructive?: boolean,
  *   }[],
+ *   selectedValue?: unknown,
  *   onClose: (value?: unknown) => void,
- * }} props
+ * }} props With `selectedValue` the options are radio buttons.
  */
-export function MenuModal({ title, options, onClose }) {
+export function MenuModal({ title, options, selectedValue, onClose }) {
   return (
     <ModalSheet title={title} onClose={onClose}>
       <View>
         {options.map(({ value, ...rowProps }) => (
-          <ListRow key={rowProps.title} {...rowProps} onPress={() => onClose(value)} />
+          <ListRow
+            key={rowProps.title}
+            {...rowProps}
+            {...(selectedValue !== undefined && getRadioProps(value === selectedValue))}
+            onPress={() => onClose(value)}
+          />
         ))}
       </View>
     </ModalSheet>

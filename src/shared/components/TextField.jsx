@@ -55,8 +55,14 @@ export function TextField({
           cursorColor={palette.primary}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           {...inputProps}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
           style={[styles.input, textStyle, inputProps.multiline && { lineHeight }, inputStyle]}
         />
       </View>

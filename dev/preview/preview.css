@@ -1,0 +1,4 @@
+/* A phone grows a multiline TextInput with its text. */
+textarea {
+  field-sizing: content;
+}
