@@ -5,7 +5,7 @@ import {
 } from './deviceActivity/createFakeAuthorization';
 import { createFakeMonitoring } from './deviceActivity/createFakeMonitoring';
 import { createFakeShield } from './deviceActivity/createFakeShield';
-import { INSTALLED_APPS } from './deviceActivity/fakeSelections';
+import { listSelectedApps } from './deviceActivity/fakeSelections';
 
 /** What the library keeps in the app group's UserDefaults. */
 const EMPTY_USER_DEFAULTS = {
@@ -63,13 +63,7 @@ export function createFakeDeviceActivityLibrary({ deviceStorage, notifications }
     },
 
     store,
-    listShieldedApps() {
-      const entries = listShieldedEntries();
-      return INSTALLED_APPS.filter(
-        ({ name, category }) =>
-          entries.includes(`application:${name}`) || entries.includes(`category:${category}`),
-      ).map((app) => app.name);
-    },
+    listShieldedApps: () => listSelectedApps(listShieldedEntries()),
     pressShieldButton(buttonName) {
       for (const { payload } of store.getState().shieldActions[buttonName].actions) {
         const { userInfo, ...content } = payload;

@@ -1,4 +1,72 @@
-/** @returns {object} */
-export function BlockedAppPanel() {
-  return null;
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { AppButton } from '../../src/shared/components/AppButton';
+import { ListRow } from '../../src/shared/components/ListRow';
+import { StyledText } from '../../src/shared/components/StyledText';
+import { SurfaceCard } from '../../src/shared/components/SurfaceCard';
+import { SECOND_MS } from '../../src/shared/domain/timeUnits';
+import { AppLauncher } from './AppLauncher';
+
+/**
+ * Plays iOS for blocking: other apps and their shield, delivered notifications, and the switches
+ * of the Settings app.
+ *
+ * @param {{
+ *   services: ReturnType<import('../browser/createBrowserServices').createBrowserServices>,
+ * }} props
+ */
+export function BlockedAppPanel({ services }) {
+  const { deviceActivityLibrary: library, foregroundStore, notifications } = services;
+  const { delivered, permissionStatus } = useStore(notifications.store);
+  const authorizationStatus = useStore(library.store, (state) => state.authorizationStatus);
+  const canNotify = permissionStatus === 'granted';
+
+  useEffect(() => {
+    const intervalId = setInterval(() => {
+      library.fireDueCallbacks();
+      notifications.deliverDueNotifications();
+    }, SECOND_MS);
+    return () => clearInterval(intervalId);
+  }, [library, notifications]);
+
+  function toggleNotifications() {
+    foregroundStore.setState({ isForeground: false });
+    notifications.store.setState({ permissionStatus: canNotify ? 'denied' : 'granted' });
+    foregroundStore.setState({ isForeground: true });
+  }
+
+  return (
+    <SurfaceCard>
+      <StyledText role="heading" variant="overline" color="onSurfaceVariant" language="en">
+        Other apps on this iPhone
+      </StyledText>
+      <AppLauncher library={library} />
+      {delivered.map(({ identifier, title, body }) => (
+        <ListRow
+          key={identifier}
+          icon="notifications"
+          title={title}
+          subtitle={body}
+          onPress={() => notifications.tapNotification(identifier)}
+        />
+      ))}
+      {authorizationStatus === library.AuthorizationStatus.approved && (
+        <AppButton
+          variant="tonal"
+          label="Revoke Screen Time access"
+          isCompact
+          onPress={library.revokeInSettings}
+        />
+      )}
+      {permissionStatus !== 'undetermined' && (
+        <AppButton
+          variant="tonal"
+          label={canNotify ? 'Turn notifications off' : 'Turn notifications on'}
+          isCompact
+          onPress={toggleNotifications}
+        />
+      )}
+    </SurfaceCard>
+  );
 }

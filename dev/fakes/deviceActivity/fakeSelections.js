@@ -3,13 +3,24 @@
 /** @typedef {`${'application' | 'category' | 'webDomain'}:${string}`} SelectionEntry */
 
 export const INSTALLED_APPS = [
-  { name: 'Clips', category: 'Entertainment' },
-  { name: 'Chatter', category: 'Social' },
-  { name: 'Photo Feed', category: 'Social' },
-  { name: 'Streamer', category: 'Entertainment' },
-  { name: 'Block Puzzle', category: 'Games' },
-  { name: 'Kart Race', category: 'Games' },
+  { name: 'Clips', category: 'Entertainment', icon: 'play-circle', tone: 'error' },
+  { name: 'Chatter', category: 'Social', icon: 'chatbubbles', tone: 'success' },
+  { name: 'Photo Feed', category: 'Social', icon: 'camera', tone: 'streak' },
+  { name: 'Streamer', category: 'Entertainment', icon: 'tv', tone: 'primary' },
+  { name: 'Block Puzzle', category: 'Games', icon: 'extension-puzzle', tone: 'warning' },
+  { name: 'Kart Race', category: 'Games', icon: 'car-sport', tone: 'success' },
 ];
+
+/**
+ * @param {SelectionEntry[]} entries
+ * @returns {string[]} The names of the installed apps that `entries` cover, directly or by category.
+ */
+export function listSelectedApps(entries) {
+  return INSTALLED_APPS.filter(
+    ({ name, category }) =>
+      entries.includes(`application:${name}`) || entries.includes(`category:${category}`),
+  ).map((app) => app.name);
+}
 
 /**
  * @param {number} applicationCount Installed apps come first, in order.

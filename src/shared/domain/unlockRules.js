@@ -1,6 +1,8 @@
 import { UNLOCK_DURATIONS_MINUTES } from './settingsLimits';
 import { MINUTE_MS } from './timeUnits';
 
+export const MIN_UNLOCK_MINUTES = Math.min(...UNLOCK_DURATIONS_MINUTES);
+
 /** @typedef {{ startedAt: number, unlockUntil: number }} UnlockInterval Epoch milliseconds. */
 
 /**

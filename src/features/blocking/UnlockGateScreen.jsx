@@ -1,0 +1,33 @@
+import { useStore } from 'zustand';
+
+import { QueryFallback } from '../../shared/components/QueryFallback';
+import { MIN_UNLOCK_MINUTES } from '../../shared/domain/unlockRules';
+import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
+import { useRuntime } from '../../shared/hooks/useRuntime';
+import { DurationGate } from './components/DurationGate';
+import { GateLayout } from './components/GateLayout';
+import { LowBalanceGate } from './components/LowBalanceGate';
+import { SetupGate } from './components/SetupGate';
+import { UnlockedGate } from './components/UnlockedGate';
+import { loadGateSummary } from './loadGateSummary';
+
+/** Where a blocked app leads: spend minutes, or earn them first. */
+export function UnlockGateScreen() {
+  const { status, unlock } = useStore(useRuntime().blocking.store);
+  const query = useDatabaseQuery(loadGateSummary);
+  const summary = query.data;
+
+  if (status === 'unlocked') {
+    return <UnlockedGate unlock={unlock} />;
+  }
+  if (!summary) {
+    return <GateLayout>{query.error && <QueryFallback query={query} />}</GateLayout>;
+  }
+  if (status !== 'blocked') {
+    return <SetupGate status={status} studyStatus={summary.studyStatus} />;
+  }
+  if (summary.balanceMinutes < MIN_UNLOCK_MINUTES) {
+    return <LowBalanceGate summary={summary} />;
+  }
+  return <DurationGate summary={summary} />;
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppButton } from '../../../shared/components/AppButton';
+import { IconSquare } from '../../../shared/components/IconSquare';
+import { StyledText } from '../../../shared/components/StyledText';
+import { MINUTE_MS } from '../../../shared/domain/timeUnits';
+import { selectUnlockMinutes } from '../../../shared/domain/unlockRules';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
+import { useSettings } from '../../../shared/hooks/useSettings';
+import { formatClockTime, formatDecimal } from '../../../shared/i18n/formatters';
+import { DurationPicker } from './DurationPicker';
+import { EarnMinutesButton } from './EarnMinutesButton';
+import { GateLayout } from './GateLayout';
+
+function BalanceFigure({ balanceMinutes }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible>
+      <StyledText variant="overline" color="onSurfaceVariant" isCentered>
+        {t('blocking.gate.balance')}
+      </StyledText>
+      <View style={styles.figureRow}>
+        <StyledText variant="figure">{formatDecimal(balanceMinutes)}</StyledText>
+        <StyledText variant="heading">{t('common.minuteUnit')}</StyledText>
+      </View>
+    </View>
+  );
+}
+
+/**
+ * The gate while the balance covers at least the shortest unlock.
+ *
+ * @param {{ summary: import('../loadGateSummary').GateSummary }} props
+ */
+export function DurationGate({ summary: { balanceMinutes, studyStatus, loadedAt } }) {
+  const { t } = useTranslation();
+  const { blocking, haptics } = useRuntime();
+  const isShortWindow = useIsShortWindow();
+  const [preferredMinutes, setPreferredMinutes] = useState(useSettings().defaultUnlockMinutes);
+  const minutes = selectUnlockMinutes(balanceMinutes, preferredMinutes);
+
+  const [unlockApps, isUnlocking] = useAsyncAction(async () => {
+    await blocking.startUnlock(minutes);
+    if (blocking.store.getState().status === 'unlocked') {
+      haptics.playSuccess();
+    }
+  });
+
+  const footer = (
+    <>
+      <AppButton
+        label={t('blocking.gate.unlock', { count: minutes })}
+        isLoading={isUnlocking}
+        onPress={unlockApps}
+      />
+      <EarnMinutesButton studyStatus={studyStatus} variant="tonal" />
+    </>
+  );
+
+  return (
+    <GateLayout footer={footer}>
+      {!isShortWindow && <IconSquare icon="lock-open" size={104} isRound />}
+      <View style={styles.balance}>
+        <BalanceFigure balanceMinutes={balanceMinutes} />
+        <StyledText role="heading" color="onSurfaceVariant" isCentered>
+          {t('blocking.gate.question')}
+        </StyledText>
+      </View>
+      <DurationPicker
+        balanceMinutes={balanceMinutes}
+        selectedMinutes={minutes}
+        onChange={setPreferredMinutes}
+      />
+      <StyledText variant="caption" color="onSurfaceVariant" isCentered>
+        {t('blocking.gate.outcome', {
+          time: formatClockTime(loadedAt + minutes * MINUTE_MS),
+          count: balanceMinutes - minutes,
+        })}
+      </StyledText>
+    </GateLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  balance: { alignSelf: 'stretch', gap: 6 },
+  figureRow: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'center', gap: 5 },
+});

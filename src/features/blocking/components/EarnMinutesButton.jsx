@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { AppButton } from '../../../shared/components/AppButton';
+
+const STUDY_STATUS_ACTIONS = {
+  ready: {
+    icon: 'play',
+    labelKey: 'blocking.studyNow',
+    openScreen: (navigation) => navigation.navigate('Study', { isFromGate: true }),
+  },
+  preparing: {
+    icon: 'library',
+    labelKey: 'blocking.gate.viewCourses',
+    openScreen: (navigation) => navigation.popTo('Tabs', { screen: 'Courses' }),
+  },
+  noItems: {
+    icon: 'add',
+    labelKey: 'common.addCourse',
+    openScreen: (navigation) => navigation.navigate('Import'),
+  },
+};
+
+/**
+ * Leads to the next step toward earning minutes, so that the gate is never a dead end.
+ *
+ * @param {{ studyStatus: keyof typeof STUDY_STATUS_ACTIONS, variant?: 'primary' | 'tonal' | 'text' }} props
+ */
+export function EarnMinutesButton({ studyStatus, variant = 'primary' }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { icon, labelKey, openScreen } = STUDY_STATUS_ACTIONS[studyStatus];
+  return (
+    <AppButton
+      variant={variant}
+      icon={variant === 'primary' ? icon : undefined}
+      label={t(labelKey)}
+      onPress={() => openScreen(navigation)}
+    />
+  );
+}

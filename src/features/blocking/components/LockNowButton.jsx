@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppButton } from '../../../shared/components/AppButton';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
+
+/**
+ * @param {{
+ *   unlock: import('../../../shared/domain/unlockRules').UnlockInterval,
+ *   isCompact?: boolean,
+ * }} props
+ */
+export function LockNowButton({ unlock, isCompact }) {
+  const { t } = useTranslation();
+  const { blocking, haptics } = useRuntime();
+  // The seconds are rounded up, so one is subtracted to never promise more than the refund.
+  const refundMinutes = Math.floor((useRemainingSeconds(unlock.unlockUntil) - 1) / 60);
+
+  const [lockApps] = useAsyncAction(async () => {
+    haptics.playSelection();
+    await blocking.endUnlock();
+  });
+
+  return (
+    <AppButton
+      variant="tonal"
+      icon="lock-closed"
+      label={
+        refundMinutes > 0
+          ? t('blocking.unlocked.lockNowAndKeep', { count: refundMinutes })
+          : t('blocking.unlocked.lockNow')
+      }
+      isCompact={isCompact}
+      onPress={lockApps}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { useSelectionEditor } from '../../../shared/blocking/useSelectionEditor';
+import { EarnMinutesButton } from './EarnMinutesButton';
+import { GateLayout } from './GateLayout';
+import { SetupButtons } from './SetupButtons';
+import { SetupMessage } from './SetupMessage';
+
+/**
+ * The gate while nothing is blocked. It offers no unlock, so no minute is spent for nothing.
+ *
+ * @param {{
+ *   status: Parameters<typeof SetupButtons>[0]['status'],
+ *   studyStatus: import('../loadGateSummary').GateSummary['studyStatus'],
+ * }} props
+ */
+export function SetupGate({ status, studyStatus }) {
+  const { editSelection, pickerSheet } = useSelectionEditor();
+  const footer = (
+    <>
+      <SetupButtons status={status} onChooseApps={editSelection} />
+      <EarnMinutesButton
+        studyStatus={studyStatus}
+        variant={status === 'denied' ? 'text' : 'tonal'}
+      />
+    </>
+  );
+  return (
+    <GateLayout footer={footer}>
+      <SetupMessage status={status} />
+      {pickerSheet}
+    </GateLayout>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CountdownRing } from '../../../shared/components/CountdownRing';
+import { StyledText } from '../../../shared/components/StyledText';
+import { TonePill } from '../../../shared/components/TonePill';
+import { SECOND_MS } from '../../../shared/domain/timeUnits';
+import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
+import { formatClockTime, formatCountdown } from '../../../shared/i18n/formatters';
+
+/**
+ * @param {{
+ *   unlock: import('../../../shared/domain/unlockRules').UnlockInterval,
+ *   isCompact?: boolean,
+ * }} props
+ */
+export function UnlockCountdown({ unlock, isCompact = false }) {
+  const { t } = useTranslation();
+  const remainingSeconds = useRemainingSeconds(unlock.unlockUntil);
+  const countdown = formatCountdown(remainingSeconds);
+  const time = formatClockTime(unlock.unlockUntil);
+  return (
+    <>
+      <TonePill tone="success" icon="lock-open" label={t('blocking.unlocked.title')} />
+      <CountdownRing
+        totalSeconds={(unlock.unlockUntil - unlock.startedAt) / SECOND_MS}
+        remainingSeconds={remainingSeconds}
+        size={isCompact ? 180 : 248}
+        color="success"
+      >
+        <View
+          accessible
+          role="timer"
+          aria-label={t('blocking.unlocked.timerLabel', { countdown, time })}
+        >
+          <StyledText variant={isCompact ? 'figureSmall' : 'figure'} isCentered>
+            {countdown}
+          </StyledText>
+          <StyledText variant="caption" color="onSurfaceVariant" isCentered>
+            {t('blocking.unlocked.until', { time })}
+          </StyledText>
+        </View>
+      </CountdownRing>
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppButton } from '../../shared/components/AppButton';
+import { BlockedAppsIllustration } from '../../shared/components/BlockedAppsIllustration';
+import { PadlockIllustration } from '../../shared/components/PadlockIllustration';
+import { ScreenLayout } from '../../shared/components/ScreenLayout';
+import { TonePill } from '../../shared/components/TonePill';
+import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
+import { useRuntime } from '../../shared/hooks/useRuntime';
+import { IntroPanel } from './components/IntroPanel';
+import { PageIndicator } from './components/PageIndicator';
+import { QuizIllustration } from './components/QuizIllustration';
+import { SwipePager } from './components/SwipePager';
+
+const PANELS = [
+  { name: 'block', Illustration: BlockedAppsIllustration },
+  { name: 'study', Illustration: QuizIllustration },
+  { name: 'earn', Illustration: PadlockIllustration },
+];
+
+/** The three panels that explain the app: block, study, earn. */
+export function OnboardingCarouselScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canBlock = useStore(useRuntime().blocking.store, (state) => state.status !== 'unsupported');
+  const [panelIndex, setPanelIndex] = useState(0);
+  const isLastPanel = panelIndex === PANELS.length - 1;
+  useAnnouncement(t(`onboarding.panels.${PANELS[panelIndex].name}.title`));
+
+  function openPermissions() {
+    navigation.navigate(canBlock ? 'ScreenTimePermission' : 'NotificationPermission');
+  }
+
+  const header = (
+    <AppButton
+      variant="text"
+      label={t('onboarding.skip')}
+      isCompact
+      onPress={openPermissions}
+      style={styles.trailingButton}
+    />
+  );
+  const footer = (
+    <>
+      <PageIndicator pageIndex={panelIndex} pageCount={PANELS.length} />
+      <AppButton
+        label={isLastPanel ? t('onboarding.getStarted') : t('onboarding.next')}
+        onPress={isLastPanel ? openPermissions : () => setPanelIndex(panelIndex + 1)}
+      />
+    </>
+  );
+
+  return (
+    <ScreenLayout header={header} footer={footer}>
+      <SwipePager pageIndex={panelIndex} onPageChange={setPanelIndex}>
+        {PANELS.map(({ name, Illustration }, index) => (
+          <IntroPanel
+            key={name}
+            Illustration={Illustration}
+            overline={t('onboarding.step', { step: index + 1, total: PANELS.length })}
+            title={t(`onboarding.panels.${name}.title`)}
+            message={t(`onboarding.panels.${name}.message`)}
+          >
+            {name === 'block' && !canBlock && (
+              <TonePill
+                tone="warning"
+                icon="information-circle"
+                label={t('blocking.status.unsupported.title')}
+              />
+            )}
+          </IntroPanel>
+        ))}
+      </SwipePager>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  trailingButton: { alignSelf: 'flex-end' },
+});

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import { IconSquare } from '../../../shared/components/IconSquare';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { ScreenLayout } from '../../../shared/components/ScreenLayout';
+import { StyledText } from '../../../shared/components/StyledText';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
+
+/**
+ * A permission step: why it is requested, or what came of the request.
+ *
+ * @param {{
+ *   icon: import('../../../shared/components/Icon').IconName,
+ *   tone?: import('../../../shared/theme/colorPalettes').Tone,
+ *   title: string,
+ *   message: string,
+ *   footer: import('react').ReactNode,
+ *   children?: import('react').ReactNode,
+ * }} props
+ */
+export function PermissionLayout({ icon, tone, title, message, footer, children }) {
+  const isShortWindow = useIsShortWindow();
+  useAnnouncement(title);
+  return (
+    <ScreenLayout header={<ScreenHeader navigationButton="back" />} footer={footer}>
+      <View style={styles.content}>
+        {!(isShortWindow && children) && (
+          <View style={styles.icon}>
+            <IconSquare icon={icon} tone={tone} size={104} isRound />
+          </View>
+        )}
+        <View style={styles.text}>
+          <StyledText role="heading" variant={isShortWindow ? 'heading' : 'title'} isCentered>
+            {title}
+          </StyledText>
+          <StyledText color="onSurfaceVariant" isCentered style={styles.message}>
+            {message}
+          </StyledText>
+        </View>
+        {children}
+      </View>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: 20 },
+  icon: { alignItems: 'center' },
+  text: { alignItems: 'center', gap: 8 },
+  message: { maxWidth: 320 },
+});
