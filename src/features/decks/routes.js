@@ -1,1 +1,3 @@
-export const DECK_ROUTES = [];
+import { DeckImportScreen } from './DeckImportScreen';
+
+export const DECK_ROUTES = [{ name: 'DeckImport', component: DeckImportScreen }];

@@ -35,13 +35,14 @@ function createTable(rows, hasHeaderRow) {
 }
 
 /** Rejoins the definitions that an unquoted export split at a line break or at `delimiter`. */
-function rejoinDefinitions(rows, { delimiter, columnCount }) {
+function rejoinDefinitions(rows, { delimiter, hasHeaderRow }, columnCount) {
   const joinedRows = [];
   const warnings = [];
   rows.forEach((row, rowIndex) => {
     const { lineNumber, cells } = row;
     const previousCells = joinedRows.at(-1)?.cells;
-    if (cells.length === 1 && previousCells?.length === 2) {
+    // Quizlet writes no header. Under one, a row with a single cell is an unfinished card.
+    if (!hasHeaderRow && cells.length === 1 && previousCells?.length === 2) {
       previousCells[1] += '\n'.repeat(lineNumber - rows[rowIndex - 1].lineNumber) + cells[0];
       warnings.push({ lineNumber, reason: 'joinedLine' });
     } else if (delimiter !== '\t' && cells.slice(columnCount).some((cell) => cell.trim() !== '')) {
@@ -86,7 +87,7 @@ export function readDelimitedTable(text, options) {
     return table;
   }
   const columnCount = countIntendedColumns(table, options);
-  const rejoined = rejoinDefinitions(table.rows, { delimiter, columnCount });
+  const rejoined = rejoinDefinitions(table.rows, options, columnCount);
   const quoteWarnings = malformedRow ? createDiagnostics([malformedRow], 'literalQuotes') : [];
   return { ...table, rows: rejoined.rows, warnings: [...quoteWarnings, ...rejoined.warnings] };
 }

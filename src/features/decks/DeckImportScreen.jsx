@@ -1,0 +1,103 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppButton } from '../../shared/components/AppButton';
+import { CourseTitleField } from '../../shared/components/CourseTitleField';
+import { LanguageField } from '../../shared/components/LanguageField';
+import { LinearProgress } from '../../shared/components/LinearProgress';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { ScreenLayout } from '../../shared/components/ScreenLayout';
+import { suggestCourseTitle, validateCourseTitle } from '../../shared/domain/courseTitle';
+import { getBaseLanguage } from '../../shared/domain/languageTags';
+import { DeckDiagnostics } from './components/DeckDiagnostics';
+import { DeckErrorNotice } from './components/DeckErrorNotice';
+import { DeckOptionFields } from './components/DeckOptionFields';
+import { DeckPreviewCard } from './components/DeckPreviewCard';
+import { DeckSourceFields } from './components/DeckSourceFields';
+import { ExportInstructions } from './components/ExportInstructions';
+import { useDeckImport } from './hooks/useDeckImport';
+import { useDeckPreview } from './hooks/useDeckPreview';
+import { useDeckSource } from './hooks/useDeckSource';
+import { CARDS_PER_BATCH } from './importDeck';
+
+function DeckStatus({ source, preview, language }) {
+  if (source.text === null) {
+    return <ExportInstructions />;
+  }
+  if (preview.errorCode) {
+    return <DeckErrorNotice code={preview.errorCode} />;
+  }
+  return <DeckPreviewCard preview={preview} language={language} />;
+}
+
+/** Imports flashcards from a file or from pasted text, without the server. */
+export function DeckImportScreen() {
+  const { t, i18n } = useTranslation();
+  const source = useDeckSource();
+  const preview = useDeckPreview(source.text, source.options);
+  const titleInputRef = useRef(null);
+  const [typedTitle, setTypedTitle] = useState(null);
+  const [languageOverride, setLanguageOverride] = useState(null);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const { startImport, isImporting, progressRatio } = useDeckImport(
+    Boolean(source.document || source.pastedText),
+  );
+
+  const { deck, detectedLanguage } = preview;
+  const cards = deck?.cards ?? [];
+  const document = source.sourceType === 'file' ? source.document : undefined;
+  const title = typedTitle ?? suggestCourseTitle(document?.name ?? '');
+  const titleErrorKey = validateCourseTitle(title);
+  const language = languageOverride ?? detectedLanguage ?? getBaseLanguage(i18n.language);
+
+  function submitDeck() {
+    setHasSubmitted(true);
+    if (titleErrorKey) {
+      titleInputRef.current.focus();
+    } else {
+      startImport({ title, language, cards });
+    }
+  }
+
+  const footer = (
+    <>
+      {isImporting && cards.length > CARDS_PER_BATCH && (
+        <LinearProgress ratio={progressRatio} label={t('decks.progress')} />
+      )}
+      <AppButton
+        icon="download-outline"
+        label={t(cards.length > 0 ? 'decks.importCards' : 'decks.import', { count: cards.length })}
+        disabled={cards.length === 0 || preview.isStale}
+        isLoading={isImporting}
+        onPress={submitDeck}
+      />
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader title={t('decks.title')} navigationButton="close" />}
+      footer={footer}
+    >
+      <DeckSourceFields source={source} />
+      <DeckStatus source={source} preview={preview} language={language} />
+      {deck && (
+        <>
+          <DeckDiagnostics deck={deck} />
+          <DeckOptionFields key={document?.uri} deck={deck} source={source} />
+          <CourseTitleField
+            ref={titleInputRef}
+            value={title}
+            errorKey={hasSubmitted ? titleErrorKey : undefined}
+            onChangeText={setTypedTitle}
+          />
+          <LanguageField
+            value={languageOverride}
+            detectedLanguage={detectedLanguage}
+            onChange={setLanguageOverride}
+          />
+        </>
+      )}
+    </ScreenLayout>
+  );
+}

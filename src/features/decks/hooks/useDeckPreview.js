@@ -1,0 +1,56 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { detectLanguage } from '../../../shared/language/detectLanguage';
+import { DeckError } from '../DeckError';
+import { parseDeck } from '../parseDeck';
+
+const DEBOUNCE_MS = 200;
+const LANGUAGE_SAMPLE_CARD_COUNT = 100;
+
+/**
+ * @typedef {object} DeckPreview
+ * @property {import('../parseDeck').ParsedDeck} [deck] Absent without text, or if it is refused.
+ * @property {string | null} [detectedLanguage]
+ * @property {DeckError['code']} [errorCode]
+ * @property {boolean} isStale Whether the result is that of an earlier input.
+ */
+
+function computePreview({ text, options }) {
+  if (text === null) {
+    return {};
+  }
+  try {
+    const deck = parseDeck(text, options);
+    const sampleCards = deck.cards.slice(0, LANGUAGE_SAMPLE_CARD_COUNT);
+    const sampleText = sampleCards.map(({ front, back }) => `${front}\n${back}`).join('\n');
+    return { deck, detectedLanguage: detectLanguage(sampleText) };
+  } catch (error) {
+    if (error instanceof DeckError) {
+      return { errorCode: error.code };
+    }
+    throw error;
+  }
+}
+
+/**
+ * Parses `text` after a debounce, so that typing does not wait for the parser and the busy state
+ * is drawn before a large file blocks the thread.
+ *
+ * @param {string | null} text
+ * @param {import('../parseDeck').DeckOptions} options Compared by identity.
+ * @returns {DeckPreview}
+ */
+export function useDeckPreview(text, options) {
+  const [parsedInput, setParsedInput] = useState({ text, options });
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setParsedInput({ text, options }), DEBOUNCE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [text, options]);
+
+  const preview = useMemo(() => computePreview(parsedInput), [parsedInput]);
+  if (text === null) {
+    return { isStale: false };
+  }
+  return { ...preview, isStale: parsedInput.text !== text || parsedInput.options !== options };
+}
