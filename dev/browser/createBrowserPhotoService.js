@@ -1,4 +1,1 @@
-/** @returns {object} */
-export function createBrowserPhotoService() {
-  return {};
-}
+export { createPhotoService as createBrowserPhotoService } from '../../src/shared/services/photoService';

@@ -1,4 +1,49 @@
-/** @returns {object} */
+const CACHE_NAME_PREFIX = 'sources/';
+
+function openCourseCache(courseId) {
+  return caches.open(CACHE_NAME_PREFIX + courseId);
+}
+
+async function copyFile(courseId, fileName, sourceUri) {
+  const blob = await (await fetch(sourceUri)).blob();
+  const cache = await openCourseCache(courseId);
+  await cache.put(`/${fileName}`, new Response(blob));
+}
+
+async function readBase64File(uri) {
+  const blob = await (await fetch(uri)).blob();
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result.split(',')[1]);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
+/**
+ * Keeps source files in Cache Storage, so that an import survives a reload.
+ *
+ * @returns {import('../../src/shared/services/sourceFileService').SourceFileService}
+ */
 export function createBrowserSourceFileService() {
-  return {};
+  return {
+    copyFile,
+    writeBase64File: (courseId, fileName, base64) =>
+      copyFile(courseId, fileName, `data:application/octet-stream;base64,${base64}`),
+    async findFileUri(courseId, fileName) {
+      const cache = await openCourseCache(courseId);
+      const response = await cache.match(`/${fileName}`);
+      return response ? URL.createObjectURL(await response.blob()) : null;
+    },
+    readBase64File,
+    async listCourseIds() {
+      const cacheNames = await caches.keys();
+      return cacheNames
+        .filter((cacheName) => cacheName.startsWith(CACHE_NAME_PREFIX))
+        .map((cacheName) => cacheName.slice(CACHE_NAME_PREFIX.length));
+    },
+    async deleteCourseFiles(courseId) {
+      await caches.delete(CACHE_NAME_PREFIX + courseId);
+    },
+  };
 }

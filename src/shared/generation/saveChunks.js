@@ -1,0 +1,33 @@
+import { insertChunks } from '../database/chunkRepository';
+import { findCourse, updateCourse } from '../database/courseRepository';
+import { getBaseLanguage } from '../domain/languageTags';
+import { detectLanguage } from '../language/detectLanguage';
+
+/**
+ * Stores the chunks of a course and settles its language: the override, else the detected one,
+ * else the phone's.
+ *
+ * @param {Pick<import('../createRuntime').Dependencies, 'createId' | 'getLocalePreferences'>} dependencies
+ * @param {import('../database/openDatabase').Connection} connection
+ * @param {string} courseId
+ * @param {import('./text/pagedChunks').PagedChunk[]} chunks
+ * @returns {Promise<void>}
+ */
+export async function saveChunks({ createId, getLocalePreferences }, connection, courseId, chunks) {
+  await insertChunks(
+    connection,
+    chunks.map((chunk, chunkIndex) => ({
+      id: createId(),
+      courseId,
+      chunkIndex,
+      status: 'pending',
+      ...chunk,
+    })),
+  );
+  const { languageOverride } = await findCourse(connection, courseId);
+  const language =
+    languageOverride ??
+    detectLanguage(chunks.map((chunk) => chunk.text).join('')) ??
+    getBaseLanguage(getLocalePreferences().languageTags[0]);
+  await updateCourse(connection, courseId, { language });
+}
