@@ -1,1 +1,3 @@
-export const COURSE_LIST_ROUTES = [];
+import { CourseListScreen } from './CourseListScreen';
+
+export const COURSE_LIST_ROUTES = [{ name: 'Courses', component: CourseListScreen, isTab: true }];

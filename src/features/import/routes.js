@@ -1,1 +1,3 @@
-export const IMPORT_ROUTES = [];
+import { CourseImportScreen } from './CourseImportScreen';
+
+export const IMPORT_ROUTES = [{ name: 'Import', component: CourseImportScreen }];

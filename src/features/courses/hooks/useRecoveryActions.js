@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmationModal } from '../../../shared/components/ConfirmationModal';
+import { updateCourse } from '../../../shared/database/courseRepository';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useIsOnline } from '../../../shared/hooks/useIsOnline';
+import { useOverlays } from '../../../shared/hooks/useOverlays';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
+import { PdfPasswordModal } from '../components/PdfPasswordModal';
+import { describeFailedParts, isPasswordFailure } from '../failureMessages';
+import { useCourseDeletion } from './useCourseDeletion';
+
+/** These call for another file. Retry is left out where there is no request to repeat. */
+const SOURCE_FAILURE_ACTIONS = {
+  no_text: ['delete'],
+  source_missing: ['delete'],
+  pdf_too_large: ['delete', 'retry'],
+  pdf_unreadable: ['delete', 'retry'],
+};
+
+function listActionNames({ course, progress, code }) {
+  if (course.status === 'ready' && course.error) {
+    return ['dismiss', 'retry'];
+  }
+  return SOURCE_FAILURE_ACTIONS[code] ?? (progress.canExclude ? ['exclude', 'retry'] : ['retry']);
+}
+
+/**
+ * @param {{
+ *   course: import('../../../shared/database/courseRepository').Course,
+ *   progress: import('../loadGenerationProgress').GenerationProgress,
+ *   code: string,
+ * }} interruption `code` is the result of `useInterruptionCode`.
+ * @returns {{ label: string, icon: string, onPress: () => void }[]} The buttons that apply to it.
+ */
+export function useRecoveryActions(interruption) {
+  const { course, progress, code } = interruption;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { database, generationQueue } = useRuntime();
+  const { showModal, showSnackbar } = useOverlays();
+  const isOnline = useIsOnline();
+  const confirmAndDelete = useCourseDeletion();
+
+  const [retryCourse] = useAsyncAction(async () => {
+    if (isPasswordFailure(code)) {
+      const password = await showModal(PdfPasswordModal);
+      if (password) {
+        await generationQueue.retryCourse(course.id, password);
+      }
+    } else if (code === 'offline' && !isOnline) {
+      showSnackbar({ tone: 'error', message: t('courseList.stillOffline') });
+    } else {
+      await generationQueue.retryCourse(course.id);
+    }
+  });
+
+  const [excludeParts] = useAsyncAction(async () => {
+    const isConfirmed = await showModal(ConfirmationModal, {
+      icon: 'eye-off',
+      title: t(`courseList.exclusion.${progress.unit}`, describeFailedParts(progress)),
+      message: t('courseList.exclusion.message'),
+      confirmLabel: t('courseList.exclusion.confirm'),
+    });
+    if (isConfirmed) {
+      await generationQueue.excludeFailedParts(course.id);
+    }
+  });
+
+  const [dismissFailure] = useAsyncAction(() =>
+    database.runTransaction((connection) => updateCourse(connection, course.id, { error: null })),
+  );
+
+  const [deleteCourse] = useAsyncAction(async () => {
+    if (await confirmAndDelete(course)) {
+      navigation.popTo('Tabs', { screen: 'Courses' });
+    }
+  });
+
+  const actions = {
+    retry: { label: t('common.retry'), icon: 'refresh', onPress: retryCourse },
+    exclude: { label: t('courseList.exclude'), icon: 'eye-off-outline', onPress: excludeParts },
+    dismiss: { label: t('courseList.dismiss'), icon: 'close', onPress: dismissFailure },
+    delete: { label: t('common.delete'), icon: 'trash-outline', onPress: deleteCourse },
+  };
+  return listActionNames(interruption).map((actionName) => actions[actionName]);
+}

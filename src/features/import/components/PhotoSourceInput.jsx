@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppButton } from '../../../shared/components/AppButton';
+import { Callout } from '../../../shared/components/Callout';
+import { DocumentPickerCard } from '../../../shared/components/DocumentPickerCard';
+import { FieldFrame } from '../../../shared/components/FieldFrame';
+import { StyledText } from '../../../shared/components/StyledText';
+import { SOURCE_LIMITS } from '../../../shared/domain/sourceLimits';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
+import { formatNumberRanges } from '../../../shared/i18n/formatNumberRanges';
+import { GAP } from '../../../shared/theme/dimensions';
+import { PhotoThumbnailGrid } from './PhotoThumbnailGrid';
+
+const ORIGIN_ICONS = { camera: 'camera', library: 'images' };
+
+function CameraDeniedNotice() {
+  const { t } = useTranslation();
+  const { linking } = useRuntime();
+  return (
+    <Callout
+      role="alert"
+      tone="warning"
+      icon="camera"
+      title={t('import.photo.cameraDeniedTitle')}
+      message={t('import.photo.cameraDeniedMessage')}
+    >
+      <AppButton
+        label={t('common.openSettings')}
+        isCompact
+        onPress={linking.openSystemSettings}
+        style={styles.settingsButton}
+      />
+    </Callout>
+  );
+}
+
+/** @param {{ selection: import('../hooks/usePhotoSelection').PhotoSelection, errorMessage?: string }} props */
+export function PhotoSourceInput({ selection, errorMessage }) {
+  const { t } = useTranslation();
+  const { isCameraDenied, isOverLimit, undecodedNumbers } = selection.problems;
+  const photoCount = selection.uris.length;
+  const problemMessages = [
+    undecodedNumbers.length > 0 &&
+      t('import.photo.unopened', {
+        count: undecodedNumbers.length,
+        numbers: formatNumberRanges(undecodedNumbers),
+      }),
+    isOverLimit && t('import.photo.tooMany', SOURCE_LIMITS),
+  ].filter(Boolean);
+
+  return (
+    <>
+      <FieldFrame errorMessage={problemMessages.join('\n') || errorMessage}>
+        {photoCount < SOURCE_LIMITS.maxPhotoCount && (
+          <View style={styles.pickers}>
+            {Object.entries(ORIGIN_ICONS).map(([origin, icon]) => (
+              <DocumentPickerCard
+                key={origin}
+                icon={icon}
+                title={t(`import.photo.${origin}`)}
+                isLoading={selection.pendingOrigin === origin}
+                onPress={() => selection.addPhotos(origin)}
+                style={styles.picker}
+              />
+            ))}
+          </View>
+        )}
+        <StyledText variant="caption" color="onSurfaceVariant">
+          {t(photoCount < 2 ? 'import.photo.tip' : 'import.photo.orderTip', SOURCE_LIMITS)}
+        </StyledText>
+      </FieldFrame>
+      {isCameraDenied && <CameraDeniedNotice />}
+      {photoCount > 0 && <PhotoThumbnailGrid selection={selection} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pickers: { flexDirection: 'row', gap: GAP },
+  picker: { flex: 1, paddingHorizontal: 8, paddingVertical: 18 },
+  settingsButton: { alignSelf: 'flex-start', marginTop: 8 },
+});

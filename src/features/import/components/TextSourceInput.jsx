@@ -1,0 +1,91 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppButton } from '../../../shared/components/AppButton';
+import { FieldFrame } from '../../../shared/components/FieldFrame';
+import { StyledText } from '../../../shared/components/StyledText';
+import { SurfaceCard } from '../../../shared/components/SurfaceCard';
+import { TextField } from '../../../shared/components/TextField';
+import { SOURCE_LIMITS } from '../../../shared/domain/sourceLimits';
+
+const LONG_TEXT_LENGTH = 10_000;
+const EXCERPT_LENGTH = 400;
+
+/**
+ * The field for pasted notes. A native input lays out all of its text, so a long paste is shown as
+ * an excerpt until the student asks to edit it.
+ *
+ * @type {import('react').FunctionComponent<{
+ *   text: string,
+ *   characterCount: number,
+ *   language: string | null,
+ *   errorMessage?: string,
+ *   onChange: (text: string) => void,
+ * }>}
+ */
+export const TextSourceInput = memo(function TextSourceField({
+  text,
+  characterCount,
+  language,
+  errorMessage,
+  onChange,
+}) {
+  const { t } = useTranslation();
+  const [isCollapsed, setIsCollapsed] = useState(text.length > LONG_TEXT_LENGTH);
+  const frameProps = {
+    label: t('import.text.label'),
+    hint: t('import.lengthCounter', { length: characterCount, max: SOURCE_LIMITS.maxTextLength }),
+    errorMessage,
+  };
+
+  function changeText(nextText) {
+    setIsCollapsed(nextText.length - text.length > LONG_TEXT_LENGTH);
+    onChange(nextText);
+  }
+
+  if (!isCollapsed) {
+    return (
+      <TextField
+        {...frameProps}
+        multiline
+        placeholder={t('import.text.placeholder')}
+        language={language}
+        value={text}
+        onChangeText={changeText}
+        inputStyle={styles.input}
+      />
+    );
+  }
+
+  const buttonProps = { variant: 'tonal', isCompact: true, style: styles.button };
+  return (
+    <FieldFrame {...frameProps}>
+      <SurfaceCard>
+        <StyledText language={language} numberOfLines={5}>
+          {text.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ').trim()}
+        </StyledText>
+        <View style={styles.buttons}>
+          <AppButton
+            {...buttonProps}
+            icon="close"
+            label={t('import.text.clear')}
+            onPress={() => changeText('')}
+          />
+          <AppButton
+            {...buttonProps}
+            icon="create-outline"
+            label={t('import.text.edit')}
+            onPress={() => setIsCollapsed(false)}
+          />
+        </View>
+      </SurfaceCard>
+    </FieldFrame>
+  );
+});
+
+const styles = StyleSheet.create({
+  input: { height: 198 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,20 @@
+import { validateCourseTitle } from '../../shared/domain/courseTitle';
+import { SOURCE_LIMITS } from '../../shared/domain/sourceLimits';
+
+function validateSource({ type, text, uris }) {
+  if (type !== 'text') {
+    return uris.length === 0 ? `import.${type}.required` : undefined;
+  }
+  if (text.length < SOURCE_LIMITS.minTextLength) {
+    return 'import.text.tooShort';
+  }
+  return text.length > SOURCE_LIMITS.maxTextLength ? 'import.text.tooLong' : undefined;
+}
+
+/**
+ * @param {import('../../shared/generation/saveImport').CourseImport} courseImport
+ * @returns {{ source?: string, title?: string }} Message keys of the invalid fields.
+ */
+export function validateImport({ title, source }) {
+  return { source: validateSource(source), title: validateCourseTitle(title) };
+}
