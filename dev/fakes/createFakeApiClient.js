@@ -1,5 +1,5 @@
 import { ApiRequestError } from '../../src/shared/api/ApiRequestError';
-import { rejectOnAbort, waitForDelay } from '../../src/shared/api/cancellation';
+import { waitForDelay } from '../../src/shared/api/cancellation';
 import { extractFakePdfPages, recognizeFakeImage } from './fakeSourceFiles';
 
 const ITEM_TYPES = ['quiz', 'quiz', 'flashcard', 'flashcard', 'oral'];
@@ -58,6 +58,9 @@ export function createFakeApiClient(fileSystem) {
   };
 
   async function handleRequest(methodName, request, signal) {
+    if (signal.aborted) {
+      throw new ApiRequestError('cancelled');
+    }
     requests.push({ methodName, request });
     if (mode.delayMs > 0) {
       await waitForDelay(mode.delayMs, signal);
@@ -76,7 +79,7 @@ export function createFakeApiClient(fileSystem) {
   const methodEntries = Object.keys(cannedResponders).map((methodName) => [
     methodName,
     (request, { signal = new AbortController().signal } = {}) =>
-      rejectOnAbort(handleRequest(methodName, request, signal), signal),
+      handleRequest(methodName, request, signal),
   ]);
 
   return {

@@ -1,0 +1,88 @@
+import { PDFDocument } from 'pdf-lib';
+
+import { createLectureNotes } from '../dev/seeds/createLectureNotes';
+import { expect, test } from './support/fixtures';
+
+async function createPdfFile(name, pageCount) {
+  const pdf = await PDFDocument.create();
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    const text = createLectureNotes(1500, pageIndex * 100);
+    pdf.addPage().drawText(text, { x: 50, y: 780, size: 12, lineHeight: 18, maxWidth: 490 });
+  }
+  return { name, mimeType: 'application/pdf', buffer: Buffer.from(await pdf.save()) };
+}
+
+async function importPdf({ page, app }, file) {
+  await app.getByRole('button', { name: 'Import your first course' }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await app.getByRole('button', { name: 'Choose a PDF' }).click();
+  await (await fileChooser).setFiles(file);
+  await expect(app.getByText(file.name)).toBeVisible();
+  await app.getByRole('button', { name: 'Generate' }).click();
+}
+
+test('6,000 pasted characters become a ready course of two covered chunks', async ({
+  app,
+  launchApp,
+  selectRows,
+}) => {
+  await launchApp({});
+
+  await app.getByRole('button', { name: 'Import your first course' }).click();
+  await app.getByRole('radio', { name: 'Text' }).click();
+  await app.getByRole('textbox', { name: 'Your notes' }).fill(createLectureNotes(6000));
+  await app.getByRole('textbox', { name: 'Title' }).fill('Cell Biology');
+  await app.getByRole('button', { name: 'Generate' }).click();
+
+  await expect(app.getByRole('button', { name: /Cell Biology.*0% mastered/ })).toBeVisible();
+  expect(await selectRows('SELECT status FROM courses')).toEqual([{ status: 'ready' }]);
+  expect(await selectRows('SELECT status FROM source_chunks')).toEqual([
+    { status: 'covered' },
+    { status: 'covered' },
+  ]);
+  expect((await selectRows('SELECT id FROM items')).length).toBeGreaterThanOrEqual(10);
+});
+
+test('a PDF imported offline needs a connection, and is ready after reconnecting and Retry', async ({
+  page,
+  context,
+  app,
+  launchApp,
+  selectRows,
+}) => {
+  await launchApp({});
+  await context.setOffline(true);
+  await importPdf({ page, app }, await createPdfFile('cell-biology.pdf', 3));
+  await expect(app.getByText('Needs a connection')).toBeVisible();
+
+  // Reconnecting resumes the import by itself, so the server stays unreachable until Retry.
+  await page.route('**/pdf', async (route) => {
+    const isRetryPressed = await page.evaluate(() => window.isRetryPressed);
+    await (isRetryPressed ? route.continue() : route.abort());
+  });
+  await page.evaluate(() =>
+    window.addEventListener('click', () => (window.isRetryPressed = true), { capture: true }),
+  );
+  await context.setOffline(false);
+  await app.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(app.getByRole('button', { name: /Cell biology.*0% mastered/ })).toBeVisible();
+  expect(await selectRows('SELECT status, pageCount FROM courses')).toEqual([
+    { status: 'ready', pageCount: 3 },
+  ]);
+});
+
+test('swiping a course offers to delete it', async ({ page, app, launchApp }) => {
+  await launchApp({ courses: [{ title: 'Cell Biology', items: [{}] }] });
+  await app.getByRole('tab', { name: 'Courses' }).click();
+  const row = await app.getByRole('button', { name: /Cell Biology/ }).boundingBox();
+
+  await page.mouse.move(row.x + row.width - 20, row.y + 30);
+  await page.mouse.down();
+  await page.mouse.move(row.x + row.width - 160, row.y + 30, { steps: 8 });
+  await page.mouse.up();
+  await app.getByRole('button', { name: 'Delete', exact: true }).click();
+  await app.getByRole('button', { name: 'Delete course' }).click();
+
+  await expect(app.getByText('No courses yet')).toBeVisible();
+});

@@ -1,0 +1,188 @@
+import { createFakeItems } from '../../../dev/fakes/createFakeApiClient';
+import { createLectureNotes } from '../../../dev/seeds/createLectureNotes';
+import {
+  advanceQueue,
+  getCourseRow,
+  importText,
+  launchQueue,
+  listRequests,
+  selectValues,
+} from '../../../test/generationTestUtils';
+
+const ROUND_TRIP_MS = 1000;
+const FRENCH_NOTES =
+  'La mitochondrie produit la plus grande partie de l’énergie de la cellule. Elle possède deux membranes et son propre matériel génétique.';
+const ITEMS = createFakeItems(createLectureNotes(3000));
+
+let runtime;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  runtime = await launchQueue();
+});
+
+function enqueueItems(...responses) {
+  responses.forEach((items) => runtime.apiClient.enqueueResponse('generateItems', { items }));
+}
+
+describe('scheduling', () => {
+  beforeEach(() => runtime.apiClient.setDelayMs(ROUND_TRIP_MS));
+
+  test('keeps four requests in flight across all courses', async () => {
+    await importText(runtime, { chunkCount: 3 });
+    await importText(runtime, { chunkCount: 3 });
+
+    expect(listRequests(runtime)).toHaveLength(4);
+  });
+
+  test('stores the first items after one round trip, while the course is processing', async () => {
+    await importText(runtime, { chunkCount: 10 });
+
+    await advanceQueue(ROUND_TRIP_MS);
+
+    expect(await selectValues(runtime, 'SELECT DISTINCT sortOrder FROM items')).toEqual([
+      0, 1, 2, 3,
+    ]);
+    expect(await getCourseRow(runtime)).toMatchObject({ status: 'processing' });
+  });
+
+  test('finishes a short course without waiting for a long one', async () => {
+    await importText(runtime, { chunkCount: 40 });
+    await importText(runtime, { chunkCount: 1 });
+
+    await advanceQueue(2 * ROUND_TRIP_MS);
+
+    expect(await selectValues(runtime, 'SELECT status FROM courses')).toEqual([
+      'processing',
+      'ready',
+    ]);
+  });
+
+  test('sends only the unfinished chunks after a kill', async () => {
+    await importText(runtime, { chunkCount: 6 });
+    await advanceQueue(ROUND_TRIP_MS);
+    runtime.apiClient.requests.length = 0;
+
+    runtime = await launchQueue(runtime);
+    await advanceQueue(ROUND_TRIP_MS);
+
+    expect(listRequests(runtime)).toHaveLength(2);
+    expect(await selectValues(runtime, 'SELECT COUNT(*) FROM items')).toEqual([30]);
+  });
+
+  test('sends and stores nothing more for a course deleted midway', async () => {
+    const courseId = await importText(runtime, { chunkCount: 10 });
+
+    await runtime.generationQueue.deleteCourse(courseId);
+    await advanceQueue(10 * ROUND_TRIP_MS);
+
+    expect(listRequests(runtime)).toHaveLength(4);
+    expect(await selectValues(runtime, 'SELECT id FROM items')).toEqual([]);
+  });
+
+  test('deletes a course without waiting for the slots that another course holds', async () => {
+    const firstCourseId = await importText(runtime, { chunkCount: 4 });
+    const secondCourseId = await importText(runtime);
+
+    await runtime.generationQueue.deleteCourse(secondCourseId);
+
+    expect(await selectValues(runtime, 'SELECT id FROM courses')).toEqual([firstCourseId]);
+  });
+
+  test('stores nothing while suspended', async () => {
+    await importText(runtime);
+
+    const itemIds = await runtime.generationQueue.runWhileSuspended(async () => {
+      await advanceQueue(ROUND_TRIP_MS);
+      return selectValues(runtime, 'SELECT id FROM items');
+    });
+
+    expect(itemIds).toEqual([]);
+  });
+
+  test('resumes after a suspension whose function rejects', async () => {
+    await importText(runtime);
+
+    const suspension = runtime.generationQueue.runWhileSuspended(() =>
+      Promise.reject(new Error('restore failed')),
+    );
+    await expect(suspension).rejects.toThrow('restore failed');
+    await advanceQueue(ROUND_TRIP_MS);
+
+    expect(await getCourseRow(runtime)).toMatchObject({ status: 'ready' });
+  });
+});
+
+describe('language', () => {
+  test('asks for French when French notes are imported on an English phone', async () => {
+    await importText(runtime, { text: FRENCH_NOTES });
+
+    expect(listRequests(runtime)).toMatchObject([{ language: 'fr' }]);
+  });
+
+  test('prefers the override to the detected language', async () => {
+    await importText(runtime, { text: FRENCH_NOTES, languageOverride: 'de' });
+
+    expect(listRequests(runtime)).toMatchObject([{ language: 'de' }]);
+  });
+
+  test('falls back to the language of the phone', async () => {
+    await importText(runtime, { text: '12 + 30 = 42; '.repeat(20) });
+
+    expect(listRequests(runtime)).toMatchObject([{ language: 'en' }]);
+  });
+});
+
+describe('coverage', () => {
+  test('accumulates distinct items over three requests', async () => {
+    enqueueItems(ITEMS.slice(0, 2), ITEMS.slice(1, 4), ITEMS.slice(3));
+
+    await importText(runtime);
+
+    expect(await selectValues(runtime, 'SELECT prompt FROM items')).toEqual(
+      ITEMS.map((item) => item.prompt),
+    );
+  });
+
+  test('requests the chunk again in place of a quiz with three choices', async () => {
+    const invalidQuiz = { ...ITEMS[0], prompt: 'Invalid', choices: ['A', 'B', 'C'] };
+    enqueueItems([invalidQuiz, ...ITEMS.slice(1)]);
+
+    await importText(runtime);
+
+    expect(await selectValues(runtime, 'SELECT prompt FROM items ORDER BY prompt')).toEqual(
+      ITEMS.map((item) => item.prompt),
+    );
+  });
+
+  test('fails the course after three requests with too few items', async () => {
+    enqueueItems(...Array(3).fill(ITEMS.slice(0, 4)));
+
+    await importText(runtime);
+
+    expect(listRequests(runtime)).toHaveLength(3);
+    expect(await getCourseRow(runtime)).toMatchObject({ status: 'failed', error: 'too_few_items' });
+  });
+
+  test('becomes ready without another request when the failed chunk is excluded', async () => {
+    enqueueItems(ITEMS, [], [], []);
+    const courseId = await importText(runtime, { chunkCount: 2 });
+
+    await runtime.generationQueue.excludeFailedParts(courseId);
+    await advanceQueue();
+
+    expect(listRequests(runtime)).toHaveLength(4);
+    expect(await getCourseRow(runtime)).toMatchObject({ status: 'ready', error: null });
+  });
+
+  test('sends only the failed chunk on retry', async () => {
+    enqueueItems(ITEMS, [], [], []);
+    const courseId = await importText(runtime, { chunkCount: 2 });
+    const failedRequest = listRequests(runtime).at(-1);
+
+    await runtime.generationQueue.retryCourse(courseId);
+    await advanceQueue();
+
+    expect(listRequests(runtime).slice(4)).toEqual([failedRequest]);
+  });
+});

@@ -1,0 +1,110 @@
+import { createFakePdf } from '../dev/fakes/fakeSourceFiles';
+import { createLectureNotes } from '../dev/seeds/createLectureNotes';
+import { createRuntime } from '../src/shared/createRuntime';
+import { createTestRuntime, selectRows } from './createTestRuntime';
+
+/** @typedef {import('../src/shared/createRuntime').Runtime & { stopQueue: () => void }} QueueRuntime */
+
+/**
+ * Runs the queue until it is idle or waits for a timer later than `elapsedMs`.
+ *
+ * @param {number} [elapsedMs]
+ * @returns {Promise<void>}
+ */
+export function advanceQueue(elapsedMs = 0) {
+  return jest.advanceTimersByTimeAsync(elapsedMs);
+}
+
+/**
+ * Starts the generation queue, and no other controller. Callers use fake timers.
+ *
+ * @param {QueueRuntime} [killedRuntime] Stopped first; the new runtime reopens its data.
+ * @returns {Promise<QueueRuntime>}
+ */
+export async function launchQueue(killedRuntime) {
+  killedRuntime?.stopQueue();
+  await advanceQueue();
+  const runtime = await (killedRuntime ? createRuntime(killedRuntime) : createTestRuntime());
+  const stopQueue = runtime.generationQueue.start();
+  await advanceQueue();
+  return { ...runtime, stopQueue };
+}
+
+async function importSource({ generationQueue }, source, languageOverride = null) {
+  const courseImport = { title: 'Cell Biology', languageOverride, source };
+  const courseId = await generationQueue.importCourse(courseImport, Date.now());
+  await advanceQueue();
+  return courseId;
+}
+
+/**
+ * @param {QueueRuntime} runtime
+ * @param {{ chunkCount?: number, text?: string, languageOverride?: string }} [options]
+ * @returns {Promise<string>} The course's ID.
+ */
+export function importText(runtime, options = {}) {
+  const { chunkCount = 1, text = createLectureNotes(chunkCount * 3000) } = options;
+  return importSource(runtime, { type: 'text', text }, options.languageOverride);
+}
+
+/**
+ * @param {QueueRuntime} runtime
+ * @param {{ text: string, isScan?: boolean }[]} pages
+ * @param {{ requiredPassword?: string, password?: string }} [options]
+ * @returns {Promise<string>} The course's ID.
+ */
+export async function importPdf(runtime, pages, { requiredPassword, password } = {}) {
+  runtime.documents.setNextDocument('notes.pdf', createFakePdf(pages, requiredPassword));
+  const { uri } = await runtime.documents.pickDocument();
+  return importSource(runtime, { type: 'pdf', uris: [uri], password });
+}
+
+/**
+ * @param {QueueRuntime} runtime
+ * @param {string[]} texts The text that each photo shows.
+ * @param {string} [languageOverride]
+ * @returns {Promise<string>} The course's ID.
+ */
+export async function importPhotos(runtime, texts, languageOverride) {
+  runtime.photos.setNextPhotos(texts);
+  const uris = (await runtime.photos.pickLibraryPhotos()).map((photo) => photo.uri);
+  return importSource(runtime, { type: 'photo', uris }, languageOverride);
+}
+
+/**
+ * @param {number} pageCount
+ * @returns {{ text: string }[]} Pages of 1,000 characters. Page 3 starts with "Experiment 300".
+ */
+export function createTextPages(pageCount) {
+  return Array.from({ length: pageCount }, (_, pageIndex) => ({
+    text: createLectureNotes(1000, (pageIndex + 1) * 100),
+  }));
+}
+
+/**
+ * @param {Pick<QueueRuntime, 'apiClient'>} runtime
+ * @param {string} [methodName]
+ * @returns {object[]}
+ */
+export function listRequests({ apiClient }, methodName = 'generateItems') {
+  return apiClient.requests
+    .filter((call) => call.methodName === methodName)
+    .map((call) => call.request);
+}
+
+/**
+ * @param {QueueRuntime} runtime
+ * @param {string} sql Selects one column.
+ * @returns {Promise<unknown[]>}
+ */
+export async function selectValues(runtime, sql) {
+  return (await selectRows(runtime, sql)).flatMap(Object.values);
+}
+
+/**
+ * @param {QueueRuntime} runtime
+ * @returns {Promise<object>} The row of the only course.
+ */
+export async function getCourseRow(runtime) {
+  return (await selectRows(runtime, 'SELECT * FROM courses'))[0];
+}
