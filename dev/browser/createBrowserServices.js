@@ -6,13 +6,13 @@ import { computeSha256, createId } from '../../src/shared/services/cryptoService
 import { loadFonts } from '../../src/shared/services/fontService';
 import { createForegroundStore } from '../../src/shared/services/foregroundService';
 import { getLocalePreferences } from '../../src/shared/services/localizationService';
+import { createPhotoService } from '../../src/shared/services/photoService';
 import { openSqliteConnection } from '../../src/shared/services/sqliteService';
 import { createFakeDeviceServices } from '../fakes/createFakeDeviceServices';
 import { getApiBaseUrl } from '../getApiBaseUrl';
 import { createBrowserAudioRecorderService } from './createBrowserAudioRecorderService';
 import { createBrowserDatePickerService } from './createBrowserDatePickerService';
 import { createBrowserDocumentService } from './createBrowserDocumentService';
-import { createBrowserPhotoService } from './createBrowserPhotoService';
 import { createBrowserSourceFileService } from './createBrowserSourceFileService';
 
 /** React Native uploads a `{ uri, name, type }` part by itself; a browser needs a `File`. */
@@ -45,7 +45,7 @@ export function createBrowserServices() {
     loadFonts,
     logError: console.error,
     openSqliteConnection,
-    photos: createBrowserPhotoService(),
+    photos: createPhotoService(),
     sourceFiles: createBrowserSourceFileService(),
   };
 }

@@ -92,7 +92,7 @@ export function CourseImportScreen() {
         isCompact
         icon="albums-outline"
         label={t('import.deckLink')}
-        onPress={() => navigation.navigate('DeckImport')}
+        onPress={() => navigation.replace('DeckImport')}
       />
     </ScreenLayout>
   );

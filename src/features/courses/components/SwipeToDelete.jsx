@@ -10,6 +10,9 @@ import { useLayoutDirection } from '../../../shared/hooks/useLayoutDirection';
 import { CORNER_RADII } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 
+// Swipeable places its actions by I18nManager, which keeps the direction of the app's launch.
+const CONTAINER_STYLE = { overflow: 'visible', direction: I18nManager.isRTL ? 'rtl' : 'ltr' };
+
 /**
  * Reveals a Delete button at the trailing edge of a row.
  *
@@ -51,7 +54,7 @@ export function SwipeToDelete({ onDelete, renderRow }) {
       overshootFriction={8}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
-      containerStyle={styles.container}
+      containerStyle={CONTAINER_STYLE}
       childrenContainerStyle={{ direction }}
     >
       {renderRow(isSwiped)}
@@ -60,8 +63,6 @@ export function SwipeToDelete({ onDelete, renderRow }) {
 }
 
 const defineStyles = (palette) => ({
-  // Swipeable places its actions by I18nManager, which keeps the direction of the app's launch.
-  container: { overflow: 'visible', direction: I18nManager.isRTL ? 'rtl' : 'ltr' },
   button: {
     flex: 1,
     minWidth: 80,

@@ -1,1 +1,0 @@
-export { createPhotoService as createBrowserPhotoService } from '../../src/shared/services/photoService';
