@@ -1,1 +1,3 @@
-export const STATS_ROUTES = [];
+import { StatisticsScreen } from './StatisticsScreen';
+
+export const STATS_ROUTES = [{ name: 'Stats', component: StatisticsScreen, isTab: true }];

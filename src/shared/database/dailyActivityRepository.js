@@ -12,14 +12,16 @@ import { shiftLocalDate } from '../domain/localDate';
  * @property {number} minutesSpent
  */
 
-const COUNTER_NAMES = [
-  'attemptCount',
-  'correctCount',
-  'newItemCount',
-  'studySeconds',
-  'minutesEarned',
-  'minutesSpent',
-];
+/** @type {ActivityCounters} */
+export const EMPTY_ACTIVITY_COUNTERS = {
+  attemptCount: 0,
+  correctCount: 0,
+  newItemCount: 0,
+  studySeconds: 0,
+  minutesEarned: 0,
+  minutesSpent: 0,
+};
+const COUNTER_NAMES = Object.keys(EMPTY_ACTIVITY_COUNTERS);
 
 /**
  * @param {Connection} connection
@@ -79,4 +81,21 @@ export async function getStreakDayCount(connection, today) {
     (await countConsecutiveStudyDays(connection, today)) ||
     (await countConsecutiveStudyDays(connection, shiftLocalDate(today, -1)))
   );
+}
+
+/**
+ * @param {Connection} connection
+ * @returns {Promise<number>} The length of the longest streak ever, the current one included.
+ */
+export async function getBestStreakDayCount(connection) {
+  // Within a streak the day number and the row number rise together, so their difference is its id.
+  const longestStreak = await connection.getFirstAsync(
+    `SELECT COUNT(*) AS dayCount
+     FROM (
+       SELECT julianday(localDate) - ROW_NUMBER() OVER (ORDER BY localDate) AS streakId
+       FROM daily_activity WHERE attemptCount > 0
+     )
+     GROUP BY streakId ORDER BY dayCount DESC LIMIT 1`,
+  );
+  return longestStreak?.dayCount ?? 0;
 }

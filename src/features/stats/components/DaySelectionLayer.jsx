@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { useLayoutDirection } from '../../../shared/hooks/useLayoutDirection';
+import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
+import { findColumnIndex } from '../findColumnIndex';
+
+/** A touch that first moves this far sideways selects days; one that moves vertically scrolls. */
+const DRAG_THRESHOLD = 8;
+
+/**
+ * @typedef {object} DaySelection
+ * @property {{
+ *   dayName: string,
+ *   entries: import('./ChartLegend').LegendEntry[],
+ *   accessibleLabel: string,
+ * }[]} dayDescriptions
+ * @property {number | null} selectedIndex
+ * @property {(dayIndex: number | null) => void} onSelect
+ */
+
+/**
+ * Divides the area of `children` into one button per day, with no gaps, so that every tap selects
+ * a day. A horizontal drag moves the selection with the finger.
+ *
+ * @param {DaySelection & { children: import('react').ReactNode }} props
+ */
+export function DaySelectionLayer({ dayDescriptions, selectedIndex, onSelect, children }) {
+  const styles = useStyleSheet(defineStyles);
+  const direction = useLayoutDirection();
+  const [width, setWidth] = useState(0);
+  const columnCount = dayDescriptions.length;
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onUpdate(({ x }) => onSelect(findColumnIndex(x, { width, columnCount, direction })));
+
+  return (
+    <GestureDetector gesture={dragGesture}>
+      <View collapsable={false} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        <View style={styles.columns}>
+          {dayDescriptions.map(({ dayName, accessibleLabel }, dayIndex) => {
+            const isSelected = dayIndex === selectedIndex;
+            return (
+              <Pressable
+                key={dayName}
+                role="button"
+                aria-label={accessibleLabel}
+                aria-selected={isSelected}
+                onPress={() => onSelect(isSelected ? null : dayIndex)}
+                style={({ pressed }) => [
+                  styles.column,
+                  (isSelected || pressed) && styles.selectedColumn,
+                ]}
+              />
+            );
+          })}
+        </View>
+        <View aria-hidden style={styles.drawing}>
+          {children}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const defineStyles = (palette) => ({
+  columns: { position: 'absolute', inset: 0, flexDirection: 'row' },
+  column: { flex: 1, borderRadius: 8 },
+  selectedColumn: { backgroundColor: palette.primaryMuted, opacity: 0.6 },
+  drawing: { pointerEvents: 'none' },
+});

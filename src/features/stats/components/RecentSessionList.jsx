@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { ListRow } from '../../../shared/components/ListRow';
+import { SectionHeading } from '../../../shared/components/SectionHeading';
+import { TonePill } from '../../../shared/components/TonePill';
+import { getLocalDate } from '../../../shared/domain/localDate';
+import { formatClockTime } from '../../../shared/i18n/formatters';
+import { formatTimeSpan } from '../../../shared/i18n/formatTimeSpan';
+import { formatDayName } from '../formatDayName';
+
+const KIND_APPEARANCES = {
+  study: { icon: 'school', tone: 'primary' },
+  unlockStudy: { icon: 'lock-open', tone: 'streak' },
+  pomodoro: { icon: 'timer', tone: 'success' },
+};
+
+function RecentSessionRow({ session, today }) {
+  const { t } = useTranslation();
+  const { kind, startedAt, itemsAnswered, correctCount, minutesEarned, studySeconds } = session;
+  const title =
+    kind === 'pomodoro'
+      ? t('stats.sessions.pomodoro', { duration: formatTimeSpan(studySeconds) })
+      : t('stats.sessions.study', { correctCount, attemptCount: itemsAnswered });
+
+  return (
+    <ListRow
+      accessible
+      {...KIND_APPEARANCES[kind]}
+      title={title}
+      subtitle={t('stats.sessions.startedAt', {
+        day: formatDayName(getLocalDate(startedAt), today),
+        time: formatClockTime(startedAt),
+      })}
+      accessory={
+        minutesEarned > 0 && (
+          <TonePill tone="success" label={t('common.minutesEarned', { count: minutesEarned })} />
+        )
+      }
+    />
+  );
+}
+
+/**
+ * @param {{
+ *   sessions: import('../loadStatsSummary').StatsSummary['recentSessions'],
+ *   today: string,
+ * }} props
+ */
+export function RecentSessionList({ sessions, today }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeading title={t('stats.sessions.title')} />
+      <ListGroup>
+        {sessions.map((session) => (
+          <RecentSessionRow key={session.id} session={session} today={today} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
