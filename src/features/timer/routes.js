@@ -1,1 +1,3 @@
-export const TIMER_ROUTES = [];
+import { PomodoroTimerScreen } from './PomodoroTimerScreen';
+
+export const TIMER_ROUTES = [{ name: 'Timer', component: PomodoroTimerScreen, isTab: true }];

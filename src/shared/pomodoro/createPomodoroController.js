@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { MINUTE_MS } from '../domain/timeUnits';
 import { createLiveActivitySync } from './createLiveActivitySync';
 import { createRunRecorder } from './createRunRecorder';
+import { dismissPhaseNotifications, syncPhaseNotifications } from './phaseNotifications';
 import { loadRunPreferencesStore } from './runPreferences';
 import {
   advanceRun,
@@ -13,7 +14,6 @@ import {
   resumeRun,
   skipRunPhase,
 } from './runTransitions';
-import { syncPhaseNotifications } from './syncPhaseNotifications';
 
 /** Keeps the statistics current, and bounds the time lost when the clock is set back. */
 const CHECKPOINT_INTERVAL_MS = MINUTE_MS;
@@ -102,8 +102,9 @@ export async function createPomodoroController(dependencies) {
     }
   }
 
-  function stopRun() {
-    return replaceRun(() => null);
+  async function stopRun() {
+    await replaceRun(() => null);
+    await dismissPhaseNotifications(notifications).catch(logError);
   }
 
   function start() {

@@ -1,13 +1,18 @@
 import i18next from 'i18next';
 
+import { TIMER_URL } from '../domain/deepLinks';
 import { SECOND_MS } from '../domain/timeUnits';
 import { RUN_PREFERENCE_RANGES } from './runPreferences';
 import { listPhaseBoundaries } from './runTransitions';
 
 const MAX_BOUNDARY_COUNT = 2 * RUN_PREFERENCE_RANGES.cycleCount.max;
+const NOTIFICATION_IDENTIFIERS = Array.from(
+  { length: MAX_BOUNDARY_COUNT },
+  (_, boundaryIndex) => `pomodoro-${boundaryIndex}`,
+);
 
 /** On iOS, expo-notifications truncates the date to seconds and rejects one that is then past. */
-const MIN_LEAD_TIME_MS = SECOND_MS;
+const MIN_LEAD_TIME_MS = 2 * SECOND_MS;
 
 function createNotification(identifier, boundary) {
   const { phase, cycleNumber, cycleCount, workMinutes, breakMinutes, updatedAt } = boundary;
@@ -17,7 +22,7 @@ function createNotification(identifier, boundary) {
     title: i18next.t(`timer.notification.${phase}.title`),
     body: i18next.t(`timer.notification.${phase}.body`, values),
     deliverAt: updatedAt,
-    url: 'unlatch://timer',
+    url: TIMER_URL,
   };
 }
 
@@ -33,12 +38,23 @@ export async function syncPhaseNotifications(notifications, run) {
     (boundary) => boundary.updatedAt - run.updatedAt > MIN_LEAD_TIME_MS,
   );
   await Promise.all(
-    Array.from({ length: MAX_BOUNDARY_COUNT }, (_, boundaryIndex) => {
-      const identifier = `pomodoro-${boundaryIndex}`;
+    NOTIFICATION_IDENTIFIERS.map((identifier, boundaryIndex) => {
       const boundary = boundaries[boundaryIndex];
       return boundary
         ? notifications.scheduleNotification(createNotification(identifier, boundary))
         : notifications.cancelNotification(identifier);
     }),
+  );
+}
+
+/**
+ * Removes the delivered phase notifications from the notification center.
+ *
+ * @param {import('../services/notificationService').NotificationService} notifications
+ * @returns {Promise<void>}
+ */
+export async function dismissPhaseNotifications(notifications) {
+  await Promise.all(
+    NOTIFICATION_IDENTIFIERS.map((identifier) => notifications.dismissNotification(identifier)),
   );
 }

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CircularProgress } from '../../../shared/components/CircularProgress';
+import { Icon } from '../../../shared/components/Icon';
+import { SlideInView } from '../../../shared/components/SlideInView';
+import { StyledText } from '../../../shared/components/StyledText';
+import { MINUTE_MS, SECOND_MS } from '../../../shared/domain/timeUnits';
+import { formatTimeSpan } from '../../../shared/i18n/formatTimeSpan';
+import { GAP } from '../../../shared/theme/dimensions';
+
+/**
+ * The work time of a finished run, in a ring that shows its share of the planned time.
+ *
+ * @param {{ run: import('../../../shared/pomodoro/runTransitions').PomodoroRun }} props
+ */
+export function FinishedRunSummary({ run: { workedMs, workMinutes, cycleCount } }) {
+  const { t } = useTranslation();
+  const plannedWorkMs = workMinutes * cycleCount * MINUTE_MS;
+  const hasWorked = workedMs >= MINUTE_MS;
+  return (
+    <SlideInView style={styles.summary}>
+      <CircularProgress
+        ratio={workedMs / plannedWorkMs}
+        size={208}
+        strokeWidth={14}
+        color="success"
+      >
+        <Icon
+          name={hasWorked ? 'checkmark-circle' : 'play-skip-forward'}
+          size={32}
+          color="success"
+        />
+        <StyledText variant="figureSmall" numberOfLines={1} adjustsFontSizeToFit>
+          {formatTimeSpan(workedMs / SECOND_MS)}
+        </StyledText>
+        <StyledText
+          variant="caption"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {t('timer.finished.workTime')}
+        </StyledText>
+      </CircularProgress>
+      <StyledText role="heading" variant="title" isCentered style={styles.title}>
+        {t('timer.finished.title')}
+      </StyledText>
+      <StyledText color="onSurfaceVariant" isCentered>
+        {t(hasWorked ? 'timer.finished.message' : 'timer.finished.skippedMessage')}
+      </StyledText>
+    </SlideInView>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 4 },
+  title: { marginTop: GAP },
+});

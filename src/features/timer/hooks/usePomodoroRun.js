@@ -1,0 +1,97 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { ConfirmationModal } from '../../../shared/components/ConfirmationModal';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useOverlays } from '../../../shared/hooks/useOverlays';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
+import { RunPreferencesModal } from '../components/RunPreferencesModal';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+/** A transition commits faster than the second tap of a double tap arrives, so taps are timed. */
+function useRunTransition(applyTransition) {
+  const { haptics } = useRuntime();
+  const lastPressedAtRef = useRef(0);
+  const [handlePress] = useAsyncAction(async () => {
+    if (Math.abs(Date.now() - lastPressedAtRef.current) < DOUBLE_TAP_INTERVAL_MS) {
+      return;
+    }
+    lastPressedAtRef.current = Date.now();
+    haptics.playSelection();
+    await applyTransition();
+  });
+  return handlePress;
+}
+
+function getPrimaryControlName(run) {
+  if (!run || run.phase === 'done') {
+    return 'start';
+  }
+  return run.isPaused ? 'resume' : 'pause';
+}
+
+/**
+ * @returns {{
+ *   run: import('../../../shared/pomodoro/runTransitions').PomodoroRun | null,
+ *   preferences: import('../../../shared/pomodoro/runPreferences').RunPreferences,
+ *   areNotificationsDenied: boolean,
+ *   primaryControlName: 'start' | 'pause' | 'resume',
+ * } & Record<
+ *   'toggleRun' | 'skipRunPhase' | 'confirmStop' | 'dismissRun' | 'editPreferences',
+ *   () => Promise<void>
+ * >}
+ */
+export function usePomodoroRun() {
+  const { t } = useTranslation();
+  const { pomodoro } = useRuntime();
+  const { showModal } = useOverlays();
+  const { runStatus: run, areNotificationsDenied } = useStore(pomodoro.store);
+  const preferences = useStore(pomodoro.preferencesStore);
+  const primaryControlName = getPrimaryControlName(run);
+  const primaryTransitions = {
+    start: pomodoro.startRun,
+    pause: pomodoro.pauseRun,
+    resume: pomodoro.resumeRun,
+  };
+
+  const toggleRun = useRunTransition(primaryTransitions[primaryControlName]);
+  const skipRunPhase = useRunTransition(pomodoro.skipRunPhase);
+  const dismissRun = useRunTransition(pomodoro.stopRun);
+
+  const [confirmStop] = useAsyncAction(async () => {
+    const isConfirmed = await showModal(ConfirmationModal, {
+      icon: 'stop',
+      title: t('timer.stop.title'),
+      message: t('timer.stop.message'),
+      confirmLabel: t('timer.stop.confirm'),
+      cancelLabel: t('timer.stop.cancel'),
+    });
+    if (isConfirmed) {
+      await pomodoro.stopRun();
+    }
+  });
+
+  const [editPreferences] = useAsyncAction(async () => {
+    const editedPreferences = await showModal(RunPreferencesModal, {
+      preferences,
+      isRunActive: primaryControlName !== 'start',
+    });
+    if (editedPreferences) {
+      await pomodoro.preferencesStore.saveState(editedPreferences);
+    }
+  });
+
+  return {
+    run,
+    preferences,
+    areNotificationsDenied,
+    primaryControlName,
+    toggleRun,
+    skipRunPhase,
+    confirmStop,
+    dismissRun,
+    editPreferences,
+  };
+}

@@ -1,0 +1,53 @@
+import { createRuntime } from '../src/shared/createRuntime';
+import { MINUTE_MS } from '../src/shared/domain/timeUnits';
+import { createTestRuntime } from './createTestRuntime';
+
+/** @typedef {import('../src/shared/createRuntime').Runtime} Runtime */
+
+/**
+ * Advances the fake clock and runs its timers, as in the foreground.
+ *
+ * @param {number} minutes
+ * @returns {Promise<void>}
+ */
+export function advanceMinutes(minutes) {
+  return jest.advanceTimersByTimeAsync(minutes * MINUTE_MS);
+}
+
+async function startController(runtime) {
+  runtime.pomodoro.start();
+  await advanceMinutes(0);
+  return runtime;
+}
+
+/**
+ * @param {Parameters<typeof createTestRuntime>[1]} [serviceOverrides]
+ * @returns {Promise<Runtime>} A runtime in which only the Pomodoro controller is started.
+ */
+export async function createPomodoroRuntime(serviceOverrides) {
+  return startController(await createTestRuntime({}, serviceOverrides));
+}
+
+/**
+ * @param {Runtime} runtime
+ * @param {number} minutes The change of the clock between the kill and the relaunch.
+ * @returns {Promise<Runtime>}
+ */
+export async function killAndRelaunch(runtime, minutes) {
+  // A new fake clock drops the timers of the killed runtime.
+  jest.useFakeTimers({ now: Date.now() + minutes * MINUTE_MS });
+  return startController(await createRuntime(runtime));
+}
+
+/**
+ * @param {Runtime} runtime
+ * @param {number} minutes The change of the clock in the background, where no timer runs.
+ * @returns {Promise<void>}
+ */
+export async function suspendAndResume({ foregroundStore }, minutes) {
+  foregroundStore.setState({ isForeground: false });
+  await advanceMinutes(0);
+  jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
+  foregroundStore.setState({ isForeground: true });
+  await advanceMinutes(0);
+}
