@@ -54,6 +54,7 @@ async function releaseRecorder(recorder) {
 }
 
 async function startRecording({ maxDurationSeconds }) {
+  // eslint-disable-next-line import/namespace -- AudioModule is a native object, not an ES module.
   const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
   try {
     await setAudioModeAsync({

@@ -1,0 +1,29 @@
+import { useStore } from 'zustand';
+
+import { ActiveSession } from './components/ActiveSession';
+import { QueueSelection } from './components/QueueSelection';
+import { SessionRecap } from './components/SessionRecap';
+import { TapGuard } from './components/TapGuard';
+import { useStudyFlow } from './hooks/useStudyFlow';
+
+function SessionContent({ flow }) {
+  const session = useStore(flow.sessionStore);
+  if (session.step) {
+    return <ActiveSession flow={flow} session={session} />;
+  }
+  return session.totals.attemptCount > 0 && <SessionRecap flow={flow} session={session} />;
+}
+
+/**
+ * Selects a queue, runs it one item at a time, and summarizes it.
+ *
+ * @param {{ route: { params?: { courseId?: string, isFromGate?: boolean } } }} props
+ */
+export function StudyScreen({ route }) {
+  const flow = useStudyFlow(route.params ?? {});
+  return (
+    <TapGuard>
+      {flow.sessionStore ? <SessionContent flow={flow} /> : <QueueSelection flow={flow} />}
+    </TapGuard>
+  );
+}

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SlideInView } from '../../../shared/components/SlideInView';
+import { StyledText } from '../../../shared/components/StyledText';
+import { CORNER_RADII, GAP, GUTTER } from '../../../shared/theme/dimensions';
+import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
+import { FeedbackActions } from './FeedbackActions';
+import { OutcomeHeading } from './OutcomeHeading';
+import { SourceCitation } from './SourceCitation';
+
+/**
+ * The result of a quiz or flashcard. It rises from the bottom edge, below the safe area.
+ *
+ * @param {{ step: import('../createSessionStore').SessionStep, onContinue: () => unknown }} props
+ */
+export function FeedbackPanel({ step, onContinue }) {
+  const { t } = useTranslation();
+  const styles = useStyleSheet(defineStyles);
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  const { item, result } = step;
+  const correctChoice =
+    item.type === 'quiz' && !result.isCorrect && item.choices[item.correctIndex];
+
+  return (
+    <SlideInView
+      distance={64}
+      style={[styles.panel, { marginBottom: -bottomInset, paddingBottom: bottomInset + GAP }]}
+    >
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <OutcomeHeading
+          title={t(result.isCorrect ? 'study.feedback.correct' : 'study.feedback.incorrect')}
+          icon={result.isCorrect ? 'checkmark-circle' : 'close-circle'}
+          color={result.isCorrect ? 'success' : 'error'}
+          outcome={result}
+          announcedDetail={
+            correctChoice && t('study.quiz.correctChoice', { choice: correctChoice })
+          }
+        />
+        {correctChoice && (
+          <View>
+            <StyledText variant="overline" color="success">
+              {t('study.feedback.correctAnswer')}
+            </StyledText>
+            <StyledText variant="bodyStrong" language={item.language}>
+              {correctChoice}
+            </StyledText>
+          </View>
+        )}
+        {item.explanation ? (
+          <StyledText language={item.language}>{item.explanation}</StyledText>
+        ) : null}
+        <SourceCitation item={item} />
+      </ScrollView>
+      <View style={styles.actions}>
+        <FeedbackActions step={step} onContinue={onContinue} />
+      </View>
+    </SlideInView>
+  );
+}
+
+const defineStyles = (palette) => ({
+  panel: {
+    maxHeight: '66%',
+    borderTopLeftRadius: CORNER_RADII.sheet,
+    borderTopRightRadius: CORNER_RADII.sheet,
+    backgroundColor: palette.surface,
+    boxShadow: `0 -1px 0 ${palette.outline}, 0 -10px 24px ${palette.shadow}`,
+  },
+  content: { gap: 10, paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 4 },
+  actions: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 10 },
+});

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppButton } from '../../../shared/components/AppButton';
+import { StyledText } from '../../../shared/components/StyledText';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
+import { FeedbackPanel } from './FeedbackPanel';
+import { GradeButtons } from './GradeButtons';
+import { StepLayout } from './StepLayout';
+import { useTapGuard } from './TapGuard';
+import { TwoSidedCard } from './TwoSidedCard';
+
+/** @param {import('./ActiveSession').StepProps} props */
+export function FlashcardStep({ step, actions, notice }) {
+  const { t } = useTranslation();
+  const { haptics } = useRuntime();
+  const guardTap = useTapGuard();
+  const [flipCount, setFlipCount] = useState(0);
+  const isRevealed = flipCount > 0;
+  const isBackVisible = flipCount % 2 === 1;
+  useAnnouncement(isBackVisible ? step.item.answer : step.item.prompt);
+
+  const toggleSide = guardTap(() => {
+    haptics.playSelection();
+    setFlipCount(flipCount + 1);
+  });
+
+  const controls = (
+    <>
+      <StyledText variant="caption" color="onSurfaceVariant" isCentered>
+        {t(isRevealed ? 'study.flashcard.gradeHint' : 'study.flashcard.recallHint')}
+      </StyledText>
+      {isRevealed ? (
+        <GradeButtons step={step} onGrade={(grade) => actions.submitResponse({ grade })} />
+      ) : (
+        <AppButton label={t('study.flashcard.showAnswer')} onPress={toggleSide} />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <StepLayout controls={!step.result && controls}>
+        {notice}
+        <TwoSidedCard
+          step={step}
+          isRevealed={isRevealed}
+          isBackVisible={isBackVisible}
+          onPress={toggleSide}
+        />
+      </StepLayout>
+      {step.result && <FeedbackPanel step={step} onContinue={actions.showNextItem} />}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TonePill } from '../../../shared/components/TonePill';
+import { getEarnableMinutes } from '../../../shared/domain/earning';
+import { getLocalDate } from '../../../shared/domain/localDate';
+import { isPractice } from '../../../shared/domain/scheduling';
+import { useSettings } from '../../../shared/hooks/useSettings';
+
+const DIFFICULTY_TONES = { 1: 'success', 2: 'streak', 3: 'streak' };
+
+/**
+ * The course of an item, its difficulty, and what it can earn.
+ *
+ * @param {{ step: import('../createSessionStore').SessionStep }} props
+ */
+export function ItemPills({ step: { item, displayedAt } }) {
+  const { t } = useTranslation();
+  const earnableMinutes = getEarnableMinutes(item, useSettings(), displayedAt);
+  const difficulty = t(`common.difficulty.${item.difficulty}`);
+  const rewardKey = item.type === 'oral' ? 'oral.reward' : 'study.reward';
+
+  return (
+    <View style={styles.row}>
+      <TonePill
+        icon={item.type === 'oral' ? 'mic' : undefined}
+        label={item.courseTitle}
+        language={item.language}
+        numberOfLines={1}
+      />
+      {earnableMinutes > 0 ? (
+        <TonePill
+          tone={DIFFICULTY_TONES[item.difficulty]}
+          label={t(rewardKey, { difficulty, count: earnableMinutes })}
+        />
+      ) : (
+        <TonePill tone="neutral" label={difficulty} />
+      )}
+      {isPractice(item, getLocalDate(displayedAt)) && (
+        <TonePill tone="neutral" icon="barbell" label={t('study.offers.queue.practice.title')} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+});

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Callout } from '../../../shared/components/Callout';
+import { PressableScale } from '../../../shared/components/PressableScale';
+import { StyledText } from '../../../shared/components/StyledText';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
+import { MIN_TOUCH_TARGET } from '../../../shared/theme/dimensions';
+import { useTapGuard } from './TapGuard';
+
+const REASON_APPEARANCES = {
+  denied: { tone: 'warning', icon: 'mic-off', titleKey: 'oral.skipped.deniedTitle' },
+  offline: { tone: 'warning', icon: 'cloud-offline', titleKey: 'common.needsConnection' },
+  declined: { tone: 'primary', icon: 'volume-mute', titleKey: 'oral.skipped.declinedTitle' },
+};
+
+/** @param {{ reason: import('../createSessionStore').OralSkipReason }} props */
+export function OralSkipNotice({ reason }) {
+  const { t } = useTranslation();
+  const { linking } = useRuntime();
+  const guardTap = useTapGuard();
+  const { tone, icon, titleKey } = REASON_APPEARANCES[reason];
+
+  return (
+    <Callout tone={tone} icon={icon} title={t(titleKey)} message={t('oral.skipped.message')}>
+      {reason === 'denied' && (
+        <PressableScale onPress={guardTap(linking.openSystemSettings)} style={styles.link}>
+          <StyledText variant="labelSmall" color="warning" style={styles.linkText}>
+            {t('common.openSettings')}
+          </StyledText>
+        </PressableScale>
+      )}
+    </Callout>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_TARGET,
+    marginVertical: -10,
+  },
+  linkText: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,74 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useColorPalette } from '../../../shared/theme/useColorPalette';
+
+const DURATION_MS = 1800;
+const PARTICLE_COUNT = 28;
+const FALL_DISTANCE = 24;
+const COLOR_ROLES = ['primary', 'success', 'shackle', 'primaryMuted'];
+const DISTANCE_RATIOS = [1, 0.78, 0.92, 0.72, 0.86];
+const SHAPES = [
+  { width: 7, height: 14, borderRadius: 3 },
+  { width: 9, height: 9, borderRadius: 5 },
+  { width: 8, height: 8, borderRadius: 2 },
+];
+
+function Particle({ index, radius, progress }) {
+  const palette = useColorPalette();
+  const angle = (2 * Math.PI * index) / PARTICLE_COUNT;
+  const finalDistance = radius * DISTANCE_RATIOS[index % DISTANCE_RATIOS.length];
+  const backgroundColor = palette[COLOR_ROLES[index % COLOR_ROLES.length]];
+
+  const motionStyle = useAnimatedStyle(() => {
+    const distance = interpolate(progress.get(), [0, 1], [radius / 2, finalDistance]);
+    return {
+      opacity: interpolate(progress.get(), [0, 0.15, 0.9, 1], [0, 1, 1, 0]),
+      transform: [
+        { translateX: Math.cos(angle) * distance },
+        { translateY: Math.sin(angle) * distance + progress.get() ** 4 * FALL_DISTANCE },
+        { rotate: `${angle + progress.get() * 4}rad` },
+      ],
+    };
+  });
+
+  return (
+    <Animated.View
+      style={[styles.particle, SHAPES[index % SHAPES.length], { backgroundColor }, motionStyle]}
+    />
+  );
+}
+
+/**
+ * Confetti that spreads once from the center of its parent. Under Reduce Motion, Reanimated jumps
+ * to the last frame, in which it is invisible.
+ *
+ * @param {{ radius: number }} props
+ */
+export function ParticleBurst({ radius }) {
+  const progress = useSharedValue(0);
+
+  useEffect(() => {
+    progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.out(Easing.cubic) }));
+  }, [progress]);
+
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.origin]}>
+      {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
+        <Particle key={index} index={index} radius={radius} progress={progress} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  origin: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  particle: { position: 'absolute' },
+});

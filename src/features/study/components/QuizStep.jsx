@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import { getQuizGrade } from '../../../shared/domain/grades';
+import { shuffleIndices } from '../shuffleIndices';
+import { FeedbackPanel } from './FeedbackPanel';
+import { PromptCard } from './PromptCard';
+import { QuizChoice } from './QuizChoice';
+import { StepLayout } from './StepLayout';
+import { useTapGuard } from './TapGuard';
+
+function getChoiceState({ item, result }, choiceIndex) {
+  if (!result) {
+    return 'unanswered';
+  }
+  if (choiceIndex === item.correctIndex) {
+    return 'correct';
+  }
+  return choiceIndex === result.choiceIndex ? 'incorrect' : 'unselected';
+}
+
+/** @param {import('./ActiveSession').StepProps} props */
+export function QuizStep({ step, actions, notice }) {
+  const { item, result } = step;
+  const guardTap = useTapGuard();
+  const [displayOrder] = useState(() => shuffleIndices(item.choices.length));
+
+  function selectChoice(choiceIndex) {
+    const grade = getQuizGrade(choiceIndex === item.correctIndex);
+    return actions.submitResponse({ grade, choiceIndex });
+  }
+
+  return (
+    <>
+      <StepLayout>
+        {notice}
+        <PromptCard step={step} />
+        {displayOrder.map((choiceIndex) => (
+          <QuizChoice
+            key={choiceIndex}
+            text={item.choices[choiceIndex]}
+            language={item.language}
+            state={getChoiceState(step, choiceIndex)}
+            onPress={guardTap(() => selectChoice(choiceIndex))}
+          />
+        ))}
+      </StepLayout>
+      {result && <FeedbackPanel step={step} onContinue={actions.showNextItem} />}
+    </>
+  );
+}

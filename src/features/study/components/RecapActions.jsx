@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { AppButton } from '../../../shared/components/AppButton';
+import { useUnlockOffer } from '../hooks/useUnlockOffer';
+import { useTapGuard } from './TapGuard';
+
+/** Returns the primary and the secondary action. One of them always leaves the screen. */
+function selectActionNames({ isFromGate, canUnlock, hasNextSession }) {
+  if (isFromGate) {
+    return canUnlock ? ['unlock', 'study'] : ['study', 'done'];
+  }
+  if (hasNextSession) {
+    return ['study', 'done'];
+  }
+  return ['done', canUnlock ? 'unlock' : 'study'];
+}
+
+/**
+ * @param {{
+ *   flow: import('../hooks/useStudyFlow').StudyFlow,
+ *   recap: import('../loadSessionRecap').SessionRecapData,
+ * }} props
+ */
+export function RecapActions({ flow, recap: { balanceMinutes, offers } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const guardTap = useTapGuard();
+  const { isFromGate, canUnlock, openGate } = useUnlockOffer(balanceMinutes);
+  // A student who came for minutes sees the offers first if the scheduled items cannot earn.
+  const nextQueue = isFromGate
+    ? offers.defaultQueue
+    : offers.queues.find((queue) => queue.kind === 'scheduled');
+
+  const buttonProps = {
+    done: { label: t('common.done'), onPress: guardTap(navigation.goBack) },
+    unlock: { label: t('study.summary.unlock'), icon: 'lock-open', onPress: guardTap(openGate) },
+    study: nextQueue
+      ? {
+          label: t('study.summary.nextSession', { count: nextQueue.entries.length }),
+          icon: 'play',
+          onPress: guardTap(() => flow.startQueue(nextQueue, offers)),
+        }
+      : { label: t('study.summary.keepStudying'), onPress: guardTap(flow.showOffers) },
+  };
+  const [primaryName, secondaryName] = selectActionNames({
+    isFromGate,
+    canUnlock,
+    hasNextSession: Boolean(nextQueue),
+  });
+
+  return (
+    <>
+      <AppButton {...buttonProps[primaryName]} />
+      <AppButton {...buttonProps[secondaryName]} variant="tonal" />
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import { useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MetricTile, MetricTileRow } from '../../../shared/components/MetricTile';
+import { QueryFallback } from '../../../shared/components/QueryFallback';
+import { ScreenLayout } from '../../../shared/components/ScreenLayout';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { SlideInView } from '../../../shared/components/SlideInView';
+import { StyledText } from '../../../shared/components/StyledText';
+import { computeAccuracyRatio } from '../../../shared/domain/accuracy';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
+import { formatDecimal, formatPercentage } from '../../../shared/i18n/formatters';
+import { useUnlockOffer } from '../hooks/useUnlockOffer';
+import { loadSessionRecap } from '../loadSessionRecap';
+import { EarnedMinutesRing } from './EarnedMinutesRing';
+import { OralSkipNotice } from './OralSkipNotice';
+import { RecapActions } from './RecapActions';
+
+function RecapContent({ totals, recap }) {
+  const { t } = useTranslation();
+  const { haptics } = useRuntime();
+  const { isFromGate, missingMinutes } = useUnlockOffer(recap.balanceMinutes);
+  const accuracyRatio = computeAccuracyRatio([totals]);
+  const title = t('study.summary.title');
+  const balanceMessage =
+    isFromGate && missingMinutes > 0
+      ? t('study.summary.missing', { count: missingMinutes })
+      : t('study.summary.balance', { count: recap.balanceMinutes });
+
+  useAnnouncement(`${title}. ${balanceMessage}`);
+  useEffect(() => {
+    haptics.playSuccess();
+  }, [haptics]);
+
+  return (
+    <SlideInView style={styles.content}>
+      <EarnedMinutesRing minutes={totals.minutesEarned} accuracyRatio={accuracyRatio} />
+      <View style={styles.titleColumn}>
+        <StyledText role="heading" variant="title" isCentered>
+          {title}
+        </StyledText>
+        <StyledText color="onSurfaceVariant" isCentered>
+          {balanceMessage}
+        </StyledText>
+      </View>
+      <MetricTileRow>
+        <MetricTile
+          icon="albums"
+          color="primary"
+          value={formatDecimal(totals.attemptCount)}
+          label={t('study.summary.items')}
+        />
+        <MetricTile
+          icon="checkmark-circle"
+          color="success"
+          value={formatPercentage(accuracyRatio)}
+          label={t('study.summary.accuracy')}
+        />
+        <MetricTile
+          icon="flame"
+          color="streak"
+          value={formatDecimal(recap.streakDayCount)}
+          label={t('study.summary.streak')}
+        />
+      </MetricTileRow>
+    </SlideInView>
+  );
+}
+
+/**
+ * The summary of a finished session, with the ways to go on.
+ *
+ * @param {{
+ *   flow: import('../hooks/useStudyFlow').StudyFlow,
+ *   session: import('../createSessionStore').SessionState,
+ * }} props
+ */
+export function SessionRecap({ flow, session: { totals, noticeReason } }) {
+  const { queueOptions } = flow;
+  const query = useDatabaseQuery(
+    useCallback(
+      (connection, now) => loadSessionRecap(connection, { ...queueOptions, now }),
+      [queueOptions],
+    ),
+  );
+
+  if (!query.data) {
+    return (
+      <ScreenLayout header={<ScreenHeader navigationButton="close" />}>
+        <QueryFallback query={query} />
+      </ScreenLayout>
+    );
+  }
+  return (
+    <ScreenLayout footer={<RecapActions flow={flow} recap={query.data} />}>
+      {noticeReason && <OralSkipNotice reason={noticeReason} />}
+      <RecapContent totals={totals} recap={query.data} />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 18, paddingTop: 8 },
+  titleColumn: { alignSelf: 'stretch', gap: 4 },
+});

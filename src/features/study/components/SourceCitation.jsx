@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { StyledText } from '../../../shared/components/StyledText';
+import { CORNER_RADII } from '../../../shared/theme/dimensions';
+import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
+
+/**
+ * The sentence that an item was generated from. Other items render nothing.
+ *
+ * @param {{ item: import('../../../shared/database/itemRepository').Item }} props
+ */
+export function SourceCitation({ item: { sourceQuote, sourcePage, language } }) {
+  const { t } = useTranslation();
+  const styles = useStyleSheet(defineStyles);
+  if (!sourceQuote) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      <View style={styles.rule} />
+      <View style={styles.textColumn}>
+        <StyledText variant="pill" color="onPrimaryContainer">
+          {sourcePage
+            ? t('study.feedback.sourceWithPage', { page: sourcePage })
+            : t('study.feedback.source')}
+        </StyledText>
+        <StyledText variant="caption" color="onSurfaceVariant" language={language}>
+          {sourceQuote}
+        </StyledText>
+      </View>
+    </View>
+  );
+}
+
+const defineStyles = (palette) => ({
+  row: { flexDirection: 'row', gap: 10 },
+  rule: { width: 3, borderRadius: CORNER_RADII.pill, backgroundColor: palette.primaryMuted },
+  textColumn: { flex: 1 },
+});

@@ -1,0 +1,24 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useStore } from 'zustand';
+
+import { UNLOCK_DURATIONS_MINUTES } from '../../../shared/domain/settingsLimits';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
+
+/**
+ * @param {number} balanceMinutes
+ * @returns {{ isFromGate: boolean, canUnlock: boolean, missingMinutes: number, openGate: () => void }}
+ *   `missingMinutes` is what the shortest unlock still needs. `openGate` returns to the gate that
+ *   opened this screen, or else replaces this screen with one.
+ */
+export function useUnlockOffer(balanceMinutes) {
+  const navigation = useNavigation();
+  const isFromGate = Boolean(useRoute().params?.isFromGate);
+  const isBlocked = useStore(useRuntime().blocking.store, (state) => state.status === 'blocked');
+  const missingMinutes = Math.max(0, UNLOCK_DURATIONS_MINUTES[0] - balanceMinutes);
+  return {
+    isFromGate,
+    canUnlock: missingMinutes === 0 && (isFromGate || isBlocked),
+    missingMinutes,
+    openGate: () => navigation.popTo('UnlockGate'),
+  };
+}

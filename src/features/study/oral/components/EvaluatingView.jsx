@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Easing,
+  useDerivedValue,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { AppButton } from '../../../../shared/components/AppButton';
+import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
+import { useTapGuard } from '../../components/TapGuard';
+import { LEVEL_HISTORY_LENGTH } from '../createOralStore';
+import { LevelMeter } from './LevelMeter';
+import { OralMessage } from './OralMessage';
+
+const WAVE_PERIOD_MS = 1400;
+const PHASE_OFFSETS = Array.from({ length: LEVEL_HISTORY_LENGTH }, (_, index) => index * 0.6);
+
+/** Runs a sine wave through the level meter while the server works. */
+export function EvaluatingStatus() {
+  const { t } = useTranslation();
+  const phase = useSharedValue(0);
+  const levelRatios = useDerivedValue(() =>
+    PHASE_OFFSETS.map((offset) => 0.5 + 0.4 * Math.cos(phase.get() - offset)),
+  );
+
+  useAnnouncement(t('oral.evaluating.title'));
+  useEffect(() => {
+    const period = withTiming(2 * Math.PI, { duration: WAVE_PERIOD_MS, easing: Easing.linear });
+    phase.set(withRepeat(period, -1));
+  }, [phase]);
+
+  return (
+    <OralMessage title={t('oral.evaluating.title')} message={t('oral.evaluating.message')}>
+      <LevelMeter levelRatios={levelRatios} color="primary" />
+    </OralMessage>
+  );
+}
+
+/** @param {import('./OralStep').OralViewProps} props */
+export function EvaluatingControls({ store }) {
+  const { t } = useTranslation();
+  const guardTap = useTapGuard();
+  return (
+    <AppButton
+      variant="text"
+      label={t('common.cancel')}
+      onPress={guardTap(store.getState().resetExercise)}
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { Icon } from '../../../../shared/components/Icon';
+import { IconSquare } from '../../../../shared/components/IconSquare';
+import { PressableScale } from '../../../../shared/components/PressableScale';
+import { StyledText } from '../../../../shared/components/StyledText';
+import { useAnimatedRatio } from '../../../../shared/hooks/useAnimatedRatio';
+import { CORNER_RADII, MIN_TOUCH_TARGET } from '../../../../shared/theme/dimensions';
+import { useStyleSheet } from '../../../../shared/theme/useStyleSheet';
+import { CANCEL_TARGET_DISTANCE, useHoldToRecord } from '../useHoldToRecord';
+import { DeclineButton } from './DeclineButton';
+
+const BUTTON_SIZE = 92;
+const HALO_GROWTH_RATIO = 0.3;
+
+function getInstructionKey(isRecording, isOverCancelTarget) {
+  if (!isRecording) {
+    return 'oral.recorder.hold';
+  }
+  return isOverCancelTarget ? 'oral.recorder.releaseToCancel' : 'oral.recorder.releaseToFinish';
+}
+
+/** @param {import('./OralStep').OralViewProps} props */
+export function RecorderControls({ store, actions }) {
+  const { t } = useTranslation();
+  const styles = useStyleSheet(defineStyles);
+  const isRecording = useStore(store, (state) => state.phase === 'recording');
+  const { viewProps, translateX, isOverCancelTarget } = useHoldToRecord(store);
+  const haloRatio = useAnimatedRatio(Number(isRecording));
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: translateX.get() }] }));
+  const haloStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: 1 + haloRatio.get() * HALO_GROWTH_RATIO }],
+  }));
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.track}>
+        <View style={styles.trackEnd}>
+          {isRecording && (
+            <PressableScale
+              aria-label={t('oral.recorder.cancel')}
+              onPress={() => store.getState().endRecording('cancelled')}
+            >
+              <IconSquare icon="trash-outline" tone="error" isRound />
+            </PressableScale>
+          )}
+        </View>
+        <Animated.View
+          accessible
+          role="button"
+          aria-label={t(isRecording ? 'oral.recorder.finish' : 'oral.recorder.start')}
+          {...viewProps}
+          style={slideStyle}
+        >
+          <Animated.View
+            style={[
+              StyleSheet.absoluteFill,
+              styles.halo,
+              isOverCancelTarget && styles.cancelHalo,
+              haloStyle,
+            ]}
+          />
+          <View style={[styles.button, isOverCancelTarget && styles.cancelButton]}>
+            <Icon name={isOverCancelTarget ? 'trash' : 'mic'} size={40} color="onPrimary" />
+          </View>
+        </Animated.View>
+        <View style={styles.trackEnd} />
+      </View>
+      <StyledText
+        aria-hidden
+        variant="bodyStrong"
+        color={isOverCancelTarget ? 'error' : 'onSurface'}
+        isCentered
+      >
+        {t(getInstructionKey(isRecording, isOverCancelTarget))}
+      </StyledText>
+      {isRecording ? (
+        <View aria-hidden style={[styles.slideHint, isOverCancelTarget && styles.invisible]}>
+          <Icon name="chevron-back" size={16} color="onSurfaceVariant" />
+          <StyledText variant="caption" color="onSurfaceVariant">
+            {t('oral.recorder.slideToCancel')}
+          </StyledText>
+        </View>
+      ) : (
+        <DeclineButton actions={actions} />
+      )}
+    </View>
+  );
+}
+
+const defineStyles = (palette) => ({
+  container: { alignItems: 'center', userSelect: 'none' },
+  track: {
+    width: 2 * CANCEL_TARGET_DISTANCE + MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: 6,
+    marginBottom: 18,
+  },
+  trackEnd: { width: MIN_TOUCH_TARGET },
+  halo: { borderRadius: CORNER_RADII.pill, backgroundColor: palette.primaryMuted, opacity: 0.5 },
+  cancelHalo: { backgroundColor: palette.error, opacity: 0.15 },
+  button: {
+    width: BUTTON_SIZE,
+    height: BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER_RADII.pill,
+    backgroundColor: palette.primary,
+  },
+  cancelButton: { backgroundColor: palette.error },
+  slideHint: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  invisible: { opacity: 0 },
+});

@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getOralGrade } from '../../../shared/domain/grades';
+import { useIsScreenVisible } from '../../../shared/hooks/useIsScreenVisible';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
+import { createOralStore } from './createOralStore';
+
+/**
+ * Creates the store of one oral item. A recording ends when the screen is hidden, and its file is
+ * deleted on unmount. The arguments of the first render are used.
+ *
+ * @param {import('../../../shared/database/itemRepository').Item} item
+ * @param {import('../hooks/useSessionActions').SessionActions['submitResponse']} submitResponse
+ * @returns {ReturnType<typeof createOralStore>}
+ */
+export function useOralStore({ prompt, answer, language }, submitResponse) {
+  const { i18n } = useTranslation();
+  const runtime = useRuntime();
+  const isScreenVisible = useIsScreenVisible();
+  const [store] = useState(() =>
+    createOralStore(runtime, {
+      question: { prompt, referenceAnswer: answer, language: language ?? i18n.resolvedLanguage },
+      onEvaluated: (evaluation) =>
+        submitResponse({ grade: getOralGrade(evaluation.score), evaluation }),
+    }),
+  );
+
+  useEffect(() => {
+    if (!isScreenVisible) {
+      store.getState().endRecording('interrupted');
+    }
+  }, [store, isScreenVisible]);
+  useEffect(() => store.getState().resetExercise, [store]);
+
+  return store;
+}
