@@ -42,10 +42,9 @@ export function RootNavigator() {
   );
   useDeepLinks(navigationRef);
 
-  const routes =
-    hasCompletedOnboarding || ONBOARDING_ROUTES.length === 0
-      ? [{ name: 'Tabs', component: TabNavigator }, ...STACK_ROUTES]
-      : ONBOARDING_ROUTES;
+  const routes = hasCompletedOnboarding
+    ? [{ name: 'Tabs', component: TabNavigator }, ...STACK_ROUTES]
+    : ONBOARDING_ROUTES;
 
   return (
     <NavigationContainer
