@@ -49,7 +49,7 @@ test('summarizes the last 7 days', async () => {
 
   expect(await screen.findByLabelText('Day streak, 2, best 2')).toBeOnTheScreen();
   expect(screen.getByLabelText('Accuracy, 80%')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Study time, 1h 10')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Study time, 1h, 10 min')).toBeOnTheScreen();
   expect(screen.getByText('10 min a day')).toBeOnTheScreen();
 });
 

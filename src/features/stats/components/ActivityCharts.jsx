@@ -63,6 +63,7 @@ export function ActivityCharts({ days, today }) {
         days={days}
         today={today}
         series={[{ color: 'primary', getValue: (day) => computeAccuracyRatio([day]) ?? 0 }]}
+        scaleMax={1}
         formatValue={formatPercentage}
         describeDays={describeAccuracy}
       />

@@ -7,6 +7,7 @@ import { useAnimatedRatio } from '../../../shared/hooks/useAnimatedRatio';
 import { useColorPalette } from '../../../shared/theme/useColorPalette';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 
+const DEFAULT_PLOT_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 3;
 /** The share of a column's width that its bars fill. */
 const BAR_GROUP_PERCENTAGE = 72;
@@ -18,27 +19,29 @@ const BAR_GROUP_PERCENTAGE = 72;
  */
 
 /**
- * Draws one bar per series and day, under a gridline at the highest value.
+ * Draws one bar per series and day, under a gridline at `scaleMax` or else the highest value.
  *
  * @param {{
  *   days: { localDate: string }[],
  *   series: ChartSeries[],
- *   height: number,
+ *   plotHeight?: number,
+ *   scaleMax?: number,
  *   formatValue: (value: number) => string,
  * }} props
  */
-export function DailyBarPlot({ days, series, height, formatValue }) {
+export function DailyBarPlot({ days, series, plotHeight = DEFAULT_PLOT_HEIGHT, scaleMax, formatValue }) {
   const { t } = useTranslation();
   const palette = useColorPalette();
   const styles = useStyleSheet(defineStyles);
   const growthRatio = useAnimatedRatio(1);
   const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: growthRatio.get() }] }));
   const maxValue = Math.max(...series.flatMap(({ getValue }) => days.map(getValue)));
+  const gridlineValue = scaleMax ?? maxValue;
 
   function getBarStyle(value, color) {
     return {
       width: `${BAR_GROUP_PERCENTAGE / series.length}%`,
-      height: value > 0 ? (value / maxValue) * height : 0,
+      height: value > 0 ? (value / gridlineValue) * plotHeight : 0,
       backgroundColor: palette[value > 0 ? color : 'outline'],
     };
   }
@@ -48,7 +51,7 @@ export function DailyBarPlot({ days, series, height, formatValue }) {
       {maxValue > 0 ? (
         <View style={styles.scale}>
           <StyledText variant="tab" color="onSurfaceVariant">
-            {formatValue(maxValue)}
+            {formatValue(gridlineValue)}
           </StyledText>
         </View>
       ) : (
@@ -56,12 +59,12 @@ export function DailyBarPlot({ days, series, height, formatValue }) {
           variant="caption"
           color="onSurfaceVariant"
           isCentered
-          style={[styles.emptyMessage, { top: height / 4 }]}
+          style={[styles.emptyMessage, { top: plotHeight / 4 }]}
         >
           {t('stats.chart.noValues')}
         </StyledText>
       )}
-      <Animated.View style={[styles.columns, { height }, growthStyle]}>
+      <Animated.View style={[styles.columns, { height: plotHeight }, growthStyle]}>
         {days.map((day) => (
           <View key={day.localDate} style={styles.column}>
             {series.map(({ color, getValue }) => (

@@ -13,8 +13,6 @@ import { DateAxis } from './DateAxis';
 import { DaySelectionLayer } from './DaySelectionLayer';
 import { SelectedDayBar } from './SelectedDayBar';
 
-const DEFAULT_PLOT_HEIGHT = 56;
-
 /**
  * A bar chart with one column per day. Its header shows the period, or the selected day.
  *
@@ -25,6 +23,7 @@ const DEFAULT_PLOT_HEIGHT = 56;
  *   today: string,
  *   series: import('./DailyBarPlot').ChartSeries[],
  *   plotHeight?: number,
+ *   scaleMax?: number,
  *   formatValue: (value: number) => string,
  *   describeDays: (t: import('i18next').TFunction, days: Day[]) => import('./ChartLegend').LegendEntry[],
  * }} props `describeDays` receives every day, or only the selected one.
@@ -33,10 +32,8 @@ export function DailyChartCard({
   title,
   days,
   today,
-  series,
-  plotHeight = DEFAULT_PLOT_HEIGHT,
-  formatValue,
   describeDays,
+  ...plotProps
 }) {
   const { t } = useTranslation();
   const dayDescriptions = days.map((day) => {
@@ -57,8 +54,8 @@ export function DailyChartCard({
   return (
     <SurfaceCard role="group" aria-label={title} style={styles.card}>
       <SelectableChart periodHeader={periodHeader} dayDescriptions={dayDescriptions}>
-        <DailyBarPlot days={days} series={series} height={plotHeight} formatValue={formatValue} />
-        <DateAxis localDates={days.map((day) => day.localDate)} today={today} />
+        <DailyBarPlot days={days} {...plotProps} />
+<DateAxis localDates={days.map((day) => day.localDate)} today={today} />
       </SelectableChart>
     </SurfaceCard>
   );
@@ -95,5 +92,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: GAP,
+    paddingVertical: 8,
   },
 });

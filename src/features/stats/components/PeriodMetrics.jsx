@@ -4,9 +4,21 @@ import { MetricTile, MetricTileRow } from '../../../shared/components/MetricTile
 import { computeAccuracyRatio } from '../../../shared/domain/accuracy';
 import { sumProperty } from '../../../shared/domain/sumProperty';
 import { formatDecimal, formatPercentage } from '../../../shared/i18n/formatters';
-import { formatTimeSpan } from '../../../shared/i18n/formatTimeSpan';
+import { splitTimeSpan } from '../../../shared/i18n/formatTimeSpan';
 
 const MISSING_VALUE = '–';
+
+/** Only the largest unit is set in large type, so that the text fits a tile in every language. */
+function formatStudyTime(t, studySeconds) {
+  const { hours, minutes } = splitTimeSpan(studySeconds);
+  if (hours === 0) {
+    return { value: formatDecimal(minutes), detail: t('common.minuteUnit') };
+  }
+  return {
+    value: t('timer.duration.hours', { hours }),
+    detail: minutes > 0 ? t('common.minutes', { count: minutes }) : undefined,
+  };
+}
 
 /**
  * @param {{
@@ -14,7 +26,7 @@ const MISSING_VALUE = '–';
  *   days: import('../loadStatsSummary').ActivityDay[],
  * }} props `days` is the chosen period.
  */
-export function PeriodMetrics({ summary, days }) {
+export function PeriodMetrics({ summary: { streakDayCount, bestStreakDayCount }, days }) {
   const { t } = useTranslation();
   const accuracyRatio = computeAccuracyRatio(days);
   return (
@@ -23,8 +35,8 @@ export function PeriodMetrics({ summary, days }) {
         icon="flame"
         color="streak"
         label={t('stats.streak')}
-        value={formatDecimal(summary.streakDayCount)}
-        detail={t('stats.bestStreak', { count: summary.bestStreakDayCount })}
+        value={formatDecimal(streakDayCount)}
+        detail={bestStreakDayCount > 0 ? t('stats.bestStreak', { count: bestStreakDayCount }) : undefined}
       />
       <MetricTile
         icon="checkmark-circle"
@@ -36,7 +48,7 @@ export function PeriodMetrics({ summary, days }) {
         icon="time"
         color="primary"
         label={t('stats.studyTime.title')}
-        value={formatTimeSpan(sumProperty(days, 'studySeconds'))}
+        {...formatStudyTime(t, sumProperty(days, 'studySeconds'))}
       />
     </MetricTileRow>
   );

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CircularProgress } from '../../../shared/components/CircularProgress';
 import { Icon } from '../../../shared/components/Icon';
 import { SlideInView } from '../../../shared/components/SlideInView';
 import { StyledText } from '../../../shared/components/StyledText';
-import { MINUTE_MS, SECOND_MS } from '../../../shared/domain/timeUnits';
-import { formatTimeSpan } from '../../../shared/i18n/formatTimeSpan';
+import { MINUTE_MS } from '../../../shared/domain/timeUnits';
+import { formatDecimal } from '../../../shared/i18n/formatters';
 import { GAP } from '../../../shared/theme/dimensions';
 
 /**
@@ -17,7 +17,8 @@ import { GAP } from '../../../shared/theme/dimensions';
 export function FinishedRunSummary({ run: { workedMs, workMinutes, cycleCount } }) {
   const { t } = useTranslation();
   const plannedWorkMs = workMinutes * cycleCount * MINUTE_MS;
-  const hasWorked = workedMs >= MINUTE_MS;
+  const workedMinutes = Math.round(workedMs / MINUTE_MS);
+  const hasWorked = workedMinutes > 0;
   return (
     <SlideInView style={styles.summary}>
       <CircularProgress
@@ -31,9 +32,7 @@ export function FinishedRunSummary({ run: { workedMs, workMinutes, cycleCount } 
           size={32}
           color="success"
         />
-        <StyledText variant="figureSmall" numberOfLines={1} adjustsFontSizeToFit>
-          {formatTimeSpan(workedMs / SECOND_MS)}
-        </StyledText>
+        <StyledText variant="figure">{formatDecimal(workedMinutes)}</StyledText>
         <StyledText
           variant="caption"
           color="onSurfaceVariant"

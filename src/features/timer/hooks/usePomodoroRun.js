@@ -11,10 +11,10 @@ import { RunPreferencesModal } from '../components/RunPreferencesModal';
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** A transition commits faster than the second tap of a double tap arrives, so taps are timed. */
-function useRunTransition(applyTransition) {
+function useTransitionHandler() {
   const { haptics } = useRuntime();
   const lastPressedAtRef = useRef(0);
-  const [handlePress] = useAsyncAction(async () => {
+  const [handleTransition] = useAsyncAction(async (applyTransition) => {
     if (Math.abs(Date.now() - lastPressedAtRef.current) < DOUBLE_TAP_INTERVAL_MS) {
       return;
     }
@@ -22,7 +22,7 @@ function useRunTransition(applyTransition) {
     haptics.playSelection();
     await applyTransition();
   });
-  return handlePress;
+  return handleTransition;
 }
 
 function getPrimaryControlName(run) {
@@ -56,9 +56,7 @@ export function usePomodoroRun() {
     resume: pomodoro.resumeRun,
   };
 
-  const toggleRun = useRunTransition(primaryTransitions[primaryControlName]);
-  const skipRunPhase = useRunTransition(pomodoro.skipRunPhase);
-  const dismissRun = useRunTransition(pomodoro.stopRun);
+  const handleTransition = useTransitionHandler();
 
   const [confirmStop] = useAsyncAction(async () => {
     const isConfirmed = await showModal(ConfirmationModal, {
@@ -88,10 +86,10 @@ export function usePomodoroRun() {
     preferences,
     areNotificationsDenied,
     primaryControlName,
-    toggleRun,
-    skipRunPhase,
+    toggleRun: () => handleTransition(primaryTransitions[primaryControlName]),
+    skipRunPhase: () => handleTransition(pomodoro.skipRunPhase),
+    dismissRun: () => handleTransition(pomodoro.stopRun),
     confirmStop,
-    dismissRun,
     editPreferences,
   };
 }
