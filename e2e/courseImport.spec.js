@@ -34,7 +34,7 @@ test('6,000 pasted characters become a ready course of two covered chunks', asyn
   await app.getByRole('textbox', { name: 'Title' }).fill('Cell Biology');
   await app.getByRole('button', { name: 'Generate' }).click();
 
-  await expect(app.getByRole('button', { name: /Cell Biology.*0% mastered/ })).toBeVisible();
+  await expect(app.getByRole('progressbar', { name: '0% mastered' })).toBeVisible();
   expect(await selectRows('SELECT status FROM courses')).toEqual([{ status: 'ready' }]);
   expect(await selectRows('SELECT status FROM source_chunks')).toEqual([
     { status: 'covered' },
@@ -66,7 +66,7 @@ test('a PDF imported offline needs a connection, and is ready after reconnecting
   await context.setOffline(false);
   await app.getByRole('button', { name: 'Retry' }).click();
 
-  await expect(app.getByRole('button', { name: /Cell biology.*0% mastered/ })).toBeVisible();
+  await expect(app.getByRole('progressbar', { name: '0% mastered' })).toBeVisible();
   expect(await selectRows('SELECT status, pageCount FROM courses')).toEqual([
     { status: 'ready', pageCount: 3 },
   ]);
