@@ -1,3 +1,5 @@
+import { MASTERED_INTERVAL_DAYS } from '../domain/mastery';
+import { createSearchGlob } from './createSearchGlob';
 import { insertRows } from './insertRows';
 
 /** @typedef {import('./openDatabase').Connection} Connection */
@@ -33,6 +35,30 @@ import { insertRows } from './insertRows';
 
 /** @typedef {NewItem & ReviewState & { courseTitle: string, language: string | null }} Item */
 
+/** @typedef {Pick<Item, 'id' | 'type' | 'difficulty' | 'prompt' | 'dueDate' | 'intervalDays'>} ItemSummary */
+
+/**
+ * @typedef {Record<
+ *   'itemCount' | 'newCount' | 'masteredCount' | 'quizCount' | 'flashcardCount' | 'oralCount',
+ *   number
+ * >} ItemCounts
+ */
+
+/** More than the lines of a list row can show. */
+const SUMMARY_PROMPT_LENGTH = 300;
+
+function serializeContent(item) {
+  return {
+    type: item.type,
+    difficulty: item.difficulty,
+    prompt: item.prompt,
+    answer: item.answer,
+    choices: item.choices ? JSON.stringify(item.choices) : null,
+    correctIndex: item.correctIndex ?? null,
+    explanation: item.explanation ?? '',
+  };
+}
+
 /**
  * @param {Connection} connection
  * @param {NewItem[]} items
@@ -44,14 +70,8 @@ export function insertItems(connection, items) {
     courseId: item.courseId,
     chunkId: item.chunkId ?? null,
     sortOrder: item.sortOrder,
-    type: item.type,
     origin: item.origin,
-    difficulty: item.difficulty,
-    prompt: item.prompt,
-    answer: item.answer,
-    choices: item.choices ? JSON.stringify(item.choices) : null,
-    correctIndex: item.correctIndex ?? null,
-    explanation: item.explanation ?? '',
+    ...serializeContent(item),
     sourceQuote: item.sourceQuote ?? null,
     sourcePage: item.sourcePage ?? null,
   }));
@@ -71,4 +91,82 @@ export async function findItem(connection, itemId) {
     [itemId],
   );
   return row && { ...row, choices: JSON.parse(row.choices) };
+}
+
+/**
+ * Replaces the content and marks the item as edited. Its review state is not written.
+ *
+ * @param {Connection} connection
+ * @param {string} itemId
+ * @param {import('../domain/itemValidation').ItemContent} content
+ * @returns {Promise<boolean>} Whether the item exists.
+ */
+export async function updateItemContent(connection, itemId, content) {
+  const columns = serializeContent(content);
+  const assignments = Object.keys(columns).map((columnName) => `${columnName} = ?`);
+  const { changes } = await connection.runAsync(
+    `UPDATE items SET ${assignments.join(', ')}, isEdited = 1 WHERE id = ?`,
+    [...Object.values(columns), itemId],
+  );
+  return changes > 0;
+}
+
+/**
+ * Deletes an item and, through a foreign key, its attempts.
+ *
+ * @param {Connection} connection
+ * @param {string} itemId
+ * @returns {Promise<void>}
+ */
+export async function deleteItemRow(connection, itemId) {
+  await connection.runAsync('DELETE FROM items WHERE id = ?', [itemId]);
+}
+
+/**
+ * @param {Connection} connection
+ * @param {string} courseId
+ * @returns {Promise<ItemCounts>}
+ */
+export function countCourseItems(connection, courseId) {
+  return connection.getFirstAsync(
+    `SELECT COUNT(*) AS itemCount,
+       COUNT(*) - COUNT(dueDate) AS newCount,
+       COUNT(*) FILTER (WHERE intervalDays >= ?) AS masteredCount,
+       COUNT(*) FILTER (WHERE type = 'quiz') AS quizCount,
+       COUNT(*) FILTER (WHERE type = 'flashcard') AS flashcardCount,
+       COUNT(*) FILTER (WHERE type = 'oral') AS oralCount
+     FROM items WHERE courseId = ?`,
+    [MASTERED_INTERVAL_DAYS, courseId],
+  );
+}
+
+/**
+ * Lists, in course order, the first `maxCount` items whose prompt or answer contains `searchText`.
+ *
+ * @param {Connection} connection
+ * @param {{ courseId: string, searchText: string, maxCount: number }} filter
+ * @returns {Promise<ItemSummary[]>}
+ */
+export function searchCourseItems(connection, { courseId, searchText, maxCount }) {
+  return connection.getAllAsync(
+    `SELECT id, type, difficulty, dueDate, intervalDays,
+       substr(prompt, 1, ${SUMMARY_PROMPT_LENGTH}) AS prompt
+     FROM items
+     WHERE courseId = $courseId AND (items.prompt GLOB $glob OR answer GLOB $glob)
+     ORDER BY sortOrder, rowid
+     LIMIT $maxCount`,
+    { $courseId: courseId, $glob: createSearchGlob(searchText), $maxCount: maxCount },
+  );
+}
+
+/**
+ * @param {Connection} connection
+ * @param {string} courseId
+ * @returns {Promise<Pick<Item, 'prompt' | 'answer'>[]>} In course order.
+ */
+export function listPromptsAndAnswers(connection, courseId) {
+  return connection.getAllAsync(
+    'SELECT prompt, answer FROM items WHERE courseId = ? ORDER BY sortOrder, rowid',
+    [courseId],
+  );
 }

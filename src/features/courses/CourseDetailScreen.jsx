@@ -1,0 +1,68 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyListMessage } from '../../shared/components/EmptyListMessage';
+import { QueryFallback } from '../../shared/components/QueryFallback';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { ScreenLayout } from '../../shared/components/ScreenLayout';
+import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
+import { CourseDetailFooter } from './components/CourseDetailFooter';
+import { CourseItemList } from './components/CourseItemList';
+import { CourseMenuButton } from './components/CourseMenuButton';
+import { CourseStatusPanel } from './components/CourseStatusPanel';
+import { CourseSummary } from './components/CourseSummary';
+import { ExamCard } from './components/ExamCard';
+import { OmittedPartsNotice } from './components/OmittedPartsNotice';
+import { useItemSearch } from './hooks/useItemSearch';
+import { loadCourseDetail } from './loadCourseDetail';
+
+/**
+ * One course: its progress, its exam plan and its items.
+ *
+ * @param {{ route: { params: { courseId: string } } }} props
+ */
+export function CourseDetailScreen({ route }) {
+  const { courseId } = route.params;
+  const { t } = useTranslation();
+  const search = useItemSearch(courseId);
+  const query = useDatabaseQuery(
+    useCallback((connection, now) => loadCourseDetail(connection, courseId, now), [courseId]),
+  );
+  const detail = query.data;
+
+  if (!detail) {
+    return (
+      <ScreenLayout header={<ScreenHeader navigationButton="back" />}>
+        {detail === null ? (
+          <EmptyListMessage
+            icon="trash"
+            tone="neutral"
+            title={t('courseDetail.missing.title')}
+            message={t('courseDetail.missing.message')}
+          />
+        ) : (
+          <QueryFallback query={query} />
+        )}
+      </ScreenLayout>
+    );
+  }
+
+  const { course } = detail;
+  const header = (
+    <ScreenHeader title={course.title} language={course.language} navigationButton="back">
+      <CourseMenuButton detail={detail} />
+    </ScreenHeader>
+  );
+  const footer = search.isActive ? null : <CourseDetailFooter detail={detail} />;
+
+  return (
+    <ScreenLayout header={header} footer={footer} isScrollable={false}>
+      <CourseItemList detail={detail} search={search}>
+        <CourseStatusPanel course={course} />
+        <CourseSummary detail={detail} />
+        <OmittedPartsNotice course={course} />
+        <ExamCard detail={detail} />
+      </CourseItemList>
+    </ScreenLayout>
+  );
+}

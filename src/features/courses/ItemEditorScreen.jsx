@@ -1,0 +1,122 @@
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { AppButton } from '../../shared/components/AppButton';
+import { Callout } from '../../shared/components/Callout';
+import { EmptyListMessage } from '../../shared/components/EmptyListMessage';
+import { QueryFallback } from '../../shared/components/QueryFallback';
+import { ScreenHeader } from '../../shared/components/ScreenHeader';
+import { ScreenLayout } from '../../shared/components/ScreenLayout';
+import { SquareIconButton } from '../../shared/components/SquareIconButton';
+import { StyledText } from '../../shared/components/StyledText';
+import { findCourse } from '../../shared/database/courseRepository';
+import { findItem } from '../../shared/database/itemRepository';
+import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
+import { ItemFields } from './components/ItemFields';
+import { useItemForm } from './hooks/useItemForm';
+
+/**
+ * @typedef {object} EditorTarget
+ * @property {import('../../shared/database/courseRepository').Course} course
+ * @property {import('../../shared/database/itemRepository').Item | null} item Null for a new item.
+ */
+
+async function loadEditorTarget(connection, { itemId, courseId }) {
+  const item = itemId ? await findItem(connection, itemId) : null;
+  if (itemId && !item) {
+    return null;
+  }
+  const course = await findCourse(connection, item?.courseId ?? courseId);
+  return course && { course, item };
+}
+
+function SourceQuoteCallout({ item: { sourceQuote, sourcePage, language } }) {
+  const { t } = useTranslation();
+  const title = sourcePage
+    ? t('itemEditor.source.page', { page: sourcePage })
+    : t('itemEditor.source.title');
+  return (
+    <Callout icon="document-text-outline" title={title}>
+      <StyledText language={language} selectable>
+        {sourceQuote}
+      </StyledText>
+    </Callout>
+  );
+}
+
+function LoadedItemEditor({ target }) {
+  const { course, item } = target;
+  const { t } = useTranslation();
+  const scrollRef = useRef(null);
+
+  function scrollToErrors(errorKeys) {
+    Keyboard.dismiss();
+    if (errorKeys.prompt) {
+      scrollRef.current.scrollTo({ y: 0 });
+    } else {
+      scrollRef.current.scrollToEnd();
+    }
+  }
+
+  const form = useItemForm(target, scrollToErrors);
+  const header = (
+    <ScreenHeader
+      title={t(item ? 'itemEditor.editTitle' : 'itemEditor.newTitle')}
+      navigationButton="close"
+    >
+      {item && (
+        <SquareIconButton
+          icon="trash-outline"
+          label={t('itemEditor.delete.button')}
+          isDestructive
+          onPress={form.confirmDeletion}
+        />
+      )}
+    </ScreenHeader>
+  );
+  const footer = (
+    <AppButton label={t('common.save')} isLoading={form.isSaving} onPress={form.submitDraft} />
+  );
+
+  return (
+    <ScreenLayout header={header} footer={footer} scrollRef={scrollRef}>
+      <ItemFields form={form} language={course.language} canChangeType={!item} />
+      {item?.sourceQuote ? <SourceQuoteCallout item={item} /> : null}
+    </ScreenLayout>
+  );
+}
+
+/**
+ * Edits the item `itemId`, or adds an item to the course `courseId`.
+ *
+ * @param {{ route: { params: { itemId?: string, courseId?: string } } }} props
+ */
+export function ItemEditorScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const query = useDatabaseQuery(
+    useCallback((connection) => loadEditorTarget(connection, params), [params]),
+  );
+  // The first result is kept, so that no later commit unmounts a form with unsaved text.
+  const [target, setTarget] = useState(null);
+  if (!target && query.data) {
+    setTarget(query.data);
+  }
+
+  if (target) {
+    return <LoadedItemEditor target={target} />;
+  }
+  return (
+    <ScreenLayout header={<ScreenHeader navigationButton="close" />}>
+      {query.data === null ? (
+        <EmptyListMessage
+          icon="help-circle"
+          title={t('itemEditor.missing.title')}
+          message={t('itemEditor.missing.message')}
+        />
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </ScreenLayout>
+  );
+}

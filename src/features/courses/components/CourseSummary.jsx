@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { CircularProgress } from '../../../shared/components/CircularProgress';
+import { MetricTile, MetricTileRow } from '../../../shared/components/MetricTile';
+import { StyledText } from '../../../shared/components/StyledText';
+import { SurfaceCard } from '../../../shared/components/SurfaceCard';
+import { ITEM_TYPES } from '../../../shared/domain/itemValidation';
+import { computeMasteryRatio } from '../../../shared/domain/mastery';
+import { formatDecimal, formatPercentage } from '../../../shared/i18n/formatters';
+import { getLanguageName } from '../../../shared/language/getLanguageName';
+import { ITEM_TYPE_ICONS } from '../itemTypeIcons';
+import { CourseCoverage } from './CourseCoverage';
+
+const MIN_TEXT_COLUMN_WIDTH = 130;
+
+function describeSource(t, { sourceType, pageCount, language }) {
+  const details = [
+    t(`courseDetail.source.${sourceType}`),
+    pageCount && t('courseDetail.pageCount', { count: pageCount }),
+    language && getLanguageName(language),
+  ];
+  return details.filter(Boolean).join(' · ');
+}
+
+/**
+ * The mastery ring, the source and the item counts by type.
+ *
+ * @param {{ detail: import('../loadCourseDetail').CourseDetail }} props
+ */
+export function CourseSummary({ detail: { course, counts } }) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const masteryRatio = computeMasteryRatio(counts);
+  return (
+    <>
+      <SurfaceCard accessible style={styles.card}>
+        <CircularProgress ratio={masteryRatio} size={96} strokeWidth={9} color="success">
+          <StyledText variant="heading" maxFontSizeMultiplier={1.15}>
+            {formatPercentage(masteryRatio)}
+          </StyledText>
+        </CircularProgress>
+        <View style={[styles.textColumn, { flexBasis: MIN_TEXT_COLUMN_WIDTH * fontScale }]}>
+          <StyledText variant="label">{t('courseDetail.mastered', counts)}</StyledText>
+          <StyledText variant="caption" color="onSurfaceVariant">
+            {describeSource(t, course)}
+          </StyledText>
+          <CourseCoverage course={course} />
+        </View>
+      </SurfaceCard>
+      <MetricTileRow>
+        {ITEM_TYPES.map((type) => (
+          <MetricTile
+            key={type}
+            {...ITEM_TYPE_ICONS[type]}
+            value={formatDecimal(counts[`${type}Count`])}
+            label={t(`courseDetail.typeCount.${type}`)}
+          />
+        ))}
+      </MetricTileRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 16 },
+  textColumn: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 4 },
+});
