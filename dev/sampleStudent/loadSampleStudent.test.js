@@ -1,0 +1,42 @@
+import { loadHomeSummary } from '../../src/features/home/loadHomeSummary';
+import { validateItem } from '../../src/shared/domain/itemValidation';
+import { createTestRuntime, selectRows } from '../../test/createTestRuntime';
+import { loadSampleStudent } from './loadSampleStudent';
+
+const NOW = new Date(2027, 2, 10, 12).getTime();
+let runtime;
+
+function loadSummary() {
+  const options = { now: NOW, settings: runtime.settingsStore.getState(), includesOral: true };
+  return runtime.database.runRead((connection) => loadHomeSummary(connection, options));
+}
+
+beforeAll(async () => {
+  runtime = await createTestRuntime();
+  await loadSampleStudent(runtime, NOW);
+});
+
+test('adds only valid items', async () => {
+  const rows = await selectRows(runtime, 'SELECT * FROM items');
+
+  const errors = rows.map((row) => validateItem({ ...row, choices: JSON.parse(row.choices) }));
+
+  expect(errors).toEqual(Array(58).fill({}));
+});
+
+test('has a 12-day streak', async () => {
+  expect((await loadSummary()).streakDayCount).toBe(12);
+});
+
+test('has reviews due today', async () => {
+  expect((await loadSummary()).reviewCount).toBeGreaterThan(0);
+});
+
+test('has a balance equal to the minutes earned less the minutes spent', async () => {
+  const [{ netMinutes }] = await selectRows(
+    runtime,
+    'SELECT SUM(minutesEarned - minutesSpent) AS netMinutes FROM daily_activity',
+  );
+
+  expect((await loadSummary()).balanceMinutes).toBe(netMinutes);
+});
