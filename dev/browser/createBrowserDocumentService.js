@@ -47,9 +47,6 @@ export function createBrowserDocumentService() {
     readDocumentChunks: (uri) => filesByUri.get(uri).stream(),
     writeDocument,
     shareDocument,
-    async shareTextDocument({ name, text }) {
-      await shareDocument({ uri: await writeDocument(name, [text]) });
-    },
     deleteDocument,
     async deleteCachedFiles() {
       await Promise.all([...filesByUri.keys()].map(deleteDocument));

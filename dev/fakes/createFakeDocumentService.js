@@ -47,9 +47,6 @@ export function createFakeDocumentService(fileSystem) {
       const text = new TextDecoder().decode(fileSystem.get(uri));
       sharedDocuments.push({ name: uri.slice(CACHE_URI.length), mimeType, text });
     },
-    async shareTextDocument(sharedDocument) {
-      sharedDocuments.push(sharedDocument);
-    },
     async deleteDocument(uri) {
       fileSystem.delete(uri);
     },

@@ -8,12 +8,13 @@ import { deleteAllRows } from './collectionRepository';
  * @returns {Promise<void>}
  */
 export async function deleteAllData(runtime) {
-  const { blocking, pomodoro, generationQueue, database, documents, settingsStore } = runtime;
+  const { database } = runtime;
 
-  await blocking.reset();
-  await pomodoro.reset();
-  await documents.deleteCachedFiles();
-  await generationQueue.runWhileSuspended(() => database.runBulkTransaction(deleteAllRows));
+  await runtime.blocking.reset();
+  await runtime.pomodoro.reset();
+  await runtime.audioRecorder.deleteAllRecordings();
+  await runtime.documents.deleteCachedFiles();
+  await runtime.generationQueue.runWhileSuspended(() => database.runBulkTransaction(deleteAllRows));
   await database.vacuum();
-  await settingsStore.resetState();
+  await runtime.settingsStore.resetState();
 }

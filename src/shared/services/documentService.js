@@ -5,13 +5,11 @@ import { shareAsync } from 'expo-sharing';
 const READ_CHUNK_BYTES = 256 * 1024;
 const EXPORT_DIRECTORY_NAME = 'Exports';
 
-/** Where Expo's modules cache user content. expo-audio uses ExpoAudio on iOS, Audio on Android. */
+/** Expo's pickers and image manipulator write to the first three, on iOS and Android alike. */
 const USER_CONTENT_DIRECTORY_NAMES = [
   'DocumentPicker',
   'ImagePicker',
   'ImageManipulator',
-  'ExpoAudio',
-  'Audio',
   EXPORT_DIRECTORY_NAME,
 ];
 
@@ -26,9 +24,8 @@ const USER_CONTENT_DIRECTORY_NAMES = [
  * @property {(name: string, textChunks: AsyncIterable<string> | string[]) => Promise<string>} writeDocument
  *   Resolves to the URI of a cached file, which replaces the previously written one.
  * @property {(document: { uri: string, mimeType: string }) => Promise<void>} shareDocument
- * @property {(document: { name: string, mimeType: string, text: string }) => Promise<void>} shareTextDocument
  * @property {(uri: string) => Promise<void>} deleteDocument
- * @property {() => Promise<void>} deleteCachedFiles Deletes every pick, recording and export.
+ * @property {() => Promise<void>} deleteCachedFiles Deletes every picked file and export.
  */
 
 function deleteIfExists(fileOrDirectory) {
@@ -80,10 +77,6 @@ async function writeDocument(name, textChunks) {
   return file.uri;
 }
 
-function shareDocument({ uri, mimeType }) {
-  return shareAsync(uri, { mimeType });
-}
-
 /** @returns {DocumentService} */
 export function createDocumentService() {
   return {
@@ -91,10 +84,7 @@ export function createDocumentService() {
     readDocumentBytes: (uri) => new File(uri).bytes(),
     readDocumentChunks,
     writeDocument,
-    shareDocument,
-    async shareTextDocument({ name, mimeType, text }) {
-      await shareDocument({ uri: await writeDocument(name, [text]), mimeType });
-    },
+    shareDocument: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
     deleteDocument: async (uri) => deleteIfExists(new File(uri)),
     async deleteCachedFiles() {
       for (const directoryName of USER_CONTENT_DIRECTORY_NAMES) {

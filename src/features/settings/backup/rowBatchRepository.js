@@ -41,10 +41,12 @@ export async function* selectRowBatches(connection, tableName) {
  */
 export async function insertRowBatch(connection, { tableName, columns, rowsJson }) {
   const knownColumns = BACKUP_TABLES[tableName].columns.filter((name) => columns.includes(name));
-  const expressions = knownColumns.map((name) => `value ->> ${columns.indexOf(name)}`);
+  const expressions = knownColumns.map((name) => `fields ->> '$[${columns.indexOf(name)}]'`);
+  // Materializing each row as JSONB parses it once, not once per column.
   await connection.runAsync(
-    `INSERT INTO ${tableName} (${knownColumns.join(', ')})
-     SELECT ${expressions.join(', ')} FROM json_each(?)`,
+    `WITH batch AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
+     INSERT INTO ${tableName} (${knownColumns.join(', ')})
+     SELECT ${expressions.join(', ')} FROM batch`,
     [rowsJson],
   );
 }
