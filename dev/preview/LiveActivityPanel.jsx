@@ -77,7 +77,13 @@ export function LiveActivityPanel({ services: { liveActivityLibrary } }) {
   return (
     <SurfaceCard>
       <View style={styles.row}>
-        <StyledText role="heading" variant="label" style={styles.textColumn}>
+        <StyledText
+          role="heading"
+          variant="overline"
+          color="onSurfaceVariant"
+          language="en"
+          style={styles.textColumn}
+        >
           Live Activities
         </StyledText>
         <Switch
@@ -92,7 +98,7 @@ export function LiveActivityPanel({ services: { liveActivityLibrary } }) {
         <LockScreenActivity key={activity.id} {...activity} />
       ))}
       {activities.length === 0 && (
-        <StyledText variant="caption" color="onSurfaceVariant">
+        <StyledText variant="caption" color="onSurfaceVariant" language="en">
           A running timer appears here, as on the Lock Screen.
         </StyledText>
       )}

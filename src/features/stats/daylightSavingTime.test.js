@@ -31,18 +31,35 @@ test.each([
 ])('the environment changes the UTC offset of %s on %s', (timeZone, localDate, expectedOffsets) => {
   setTimeZone(timeZone);
 
-  const offsets = ['00:00', '12:00'].map((time) => new Date(`${localDate}T${time}`).getTimezoneOffset());
+  const offsets = ['00:00', '12:00'].map((time) =>
+    new Date(`${localDate}T${time}`).getTimezoneOffset(),
+  );
 
   expect(offsets).toEqual(expectedOffsets);
 });
 
 test('keeps the streak across the end of DST in Paris, then in New York', async () => {
   setTimeZone('Europe/Paris');
-  await submitAnswersAt(['2027-10-30T00:05', '2027-10-31T23:55', '2027-11-01T00:05', '2027-11-02T23:55', '2027-11-03T00:05']);
+  await submitAnswersAt([
+    '2027-10-30T00:05',
+    '2027-10-31T23:55',
+    '2027-11-01T00:05',
+    '2027-11-02T23:55',
+    '2027-11-03T00:05',
+  ]);
   setTimeZone('America/New_York');
-  await submitAnswersAt(['2027-11-04T23:55', '2027-11-05T00:05', '2027-11-06T00:05', '2027-11-07T23:55', '2027-11-08T00:05']);
+  await submitAnswersAt([
+    '2027-11-04T23:55',
+    '2027-11-05T00:05',
+    '2027-11-06T00:05',
+    '2027-11-07T23:55',
+    '2027-11-08T00:05',
+  ]);
 
-  expect(await loadSummaryAt('2027-11-08T12:00')).toMatchObject({ streakDayCount: 10, bestStreakDayCount: 10 });
+  expect(await loadSummaryAt('2027-11-08T12:00')).toMatchObject({
+    streakDayCount: 10,
+    bestStreakDayCount: 10,
+  });
 });
 
 test.each([

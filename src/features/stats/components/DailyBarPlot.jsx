@@ -29,7 +29,13 @@ const BAR_GROUP_PERCENTAGE = 72;
  *   formatValue: (value: number) => string,
  * }} props
  */
-export function DailyBarPlot({ days, series, plotHeight = DEFAULT_PLOT_HEIGHT, scaleMax, formatValue }) {
+export function DailyBarPlot({
+  days,
+  series,
+  plotHeight = DEFAULT_PLOT_HEIGHT,
+  scaleMax,
+  formatValue,
+}) {
   const { t } = useTranslation();
   const palette = useColorPalette();
   const styles = useStyleSheet(defineStyles);

@@ -28,13 +28,7 @@ import { SelectedDayBar } from './SelectedDayBar';
  *   describeDays: (t: import('i18next').TFunction, days: Day[]) => import('./ChartLegend').LegendEntry[],
  * }} props `describeDays` receives every day, or only the selected one.
  */
-export function DailyChartCard({
-  title,
-  days,
-  today,
-  describeDays,
-  ...plotProps
-}) {
+export function DailyChartCard({ title, days, today, describeDays, ...plotProps }) {
   const { t } = useTranslation();
   const dayDescriptions = days.map((day) => {
     const dayName = formatDayName(day.localDate, today);
@@ -55,7 +49,7 @@ export function DailyChartCard({
     <SurfaceCard role="group" aria-label={title} style={styles.card}>
       <SelectableChart periodHeader={periodHeader} dayDescriptions={dayDescriptions}>
         <DailyBarPlot days={days} {...plotProps} />
-<DateAxis localDates={days.map((day) => day.localDate)} today={today} />
+        <DateAxis localDates={days.map((day) => day.localDate)} today={today} />
       </SelectableChart>
     </SurfaceCard>
   );

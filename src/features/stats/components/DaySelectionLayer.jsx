@@ -30,13 +30,23 @@ export function DaySelectionLayer({ dayDescriptions, selectedIndex, onSelect, ch
   const styles = useStyleSheet(defineStyles);
   const direction = useLayoutDirection();
   const [width, setWidth] = useState(0);
+  const [hasDragged, setHasDragged] = useState(false);
   const columnCount = dayDescriptions.length;
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onBegin(() => setHasDragged(false))
+    .onStart(() => setHasDragged(true))
     .onUpdate(({ x }) => onSelect(findColumnIndex(x, { width, columnCount, direction })));
+
+  function toggleDay(dayIndex) {
+    // The release that ends a drag is not a tap.
+    if (!hasDragged) {
+      onSelect(dayIndex === selectedIndex ? null : dayIndex);
+    }
+  }
 
   return (
     <GestureDetector gesture={dragGesture}>
@@ -50,7 +60,7 @@ export function DaySelectionLayer({ dayDescriptions, selectedIndex, onSelect, ch
                 role="button"
                 aria-label={accessibleLabel}
                 aria-selected={isSelected}
-                onPress={() => onSelect(isSelected ? null : dayIndex)}
+                onPress={() => toggleDay(dayIndex)}
                 style={({ pressed }) => [
                   styles.column,
                   (isSelected || pressed) && styles.selectedColumn,

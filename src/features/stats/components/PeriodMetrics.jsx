@@ -36,7 +36,9 @@ export function PeriodMetrics({ summary: { streakDayCount, bestStreakDayCount },
         color="streak"
         label={t('stats.streak')}
         value={formatDecimal(streakDayCount)}
-        detail={bestStreakDayCount > 0 ? t('stats.bestStreak', { count: bestStreakDayCount }) : undefined}
+        detail={
+          bestStreakDayCount > 0 ? t('stats.bestStreak', { count: bestStreakDayCount }) : undefined
+        }
       />
       <MetricTile
         icon="checkmark-circle"
