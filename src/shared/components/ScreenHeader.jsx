@@ -59,7 +59,7 @@ export function ScreenHeader({ title, language, navigationButton, onNavigationPr
 
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: GAP },
-  tabHeader: { flexWrap: 'wrap' },
+  tabHeader: { flexWrap: 'wrap', alignContent: 'center' },
   titleContainer: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
   title: { flexShrink: 1 },
 });
