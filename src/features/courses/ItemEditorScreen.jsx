@@ -49,17 +49,20 @@ function LoadedItemEditor({ target }) {
   const { course, item } = target;
   const { t } = useTranslation();
   const scrollRef = useRef(null);
+  const fieldOffsetsRef = useRef({});
 
-  function scrollToErrors(errorKeys) {
-    Keyboard.dismiss();
-    if (errorKeys.prompt) {
-      scrollRef.current.scrollTo({ y: 0 });
-    } else {
-      scrollRef.current.scrollToEnd();
-    }
+  function recordFieldOffset(fieldName, offset) {
+    fieldOffsetsRef.current[fieldName] = offset;
   }
 
-  const form = useItemForm(target, scrollToErrors);
+  function scrollToField(fieldName) {
+    const offsets = fieldOffsetsRef.current;
+    Keyboard.dismiss();
+    // `choices` and `correctIndex` are laid out in place of `answer`.
+    scrollRef.current.scrollTo({ y: offsets[fieldName] ?? offsets.answer });
+  }
+
+  const form = useItemForm(target, scrollToField);
   const header = (
     <ScreenHeader
       title={t(item ? 'itemEditor.editTitle' : 'itemEditor.newTitle')}
@@ -81,7 +84,12 @@ function LoadedItemEditor({ target }) {
 
   return (
     <ScreenLayout header={header} footer={footer} scrollRef={scrollRef}>
-      <ItemFields form={form} language={course.language} canChangeType={!item} />
+      <ItemFields
+        form={form}
+        language={course.language}
+        canChangeType={!item}
+        onFieldLayout={recordFieldOffset}
+      />
       {item?.sourceQuote ? <SourceQuoteCallout item={item} /> : null}
     </ScreenLayout>
   );

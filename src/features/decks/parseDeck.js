@@ -1,8 +1,8 @@
 import { DeckError } from './DeckError';
 import { MAX_DECK_CARD_COUNT } from './deckLimits';
-import { convertRow } from './parsing/convertRow';
+import { convertField, convertRow } from './parsing/convertRow';
 import { parseAnkiHeaders } from './parsing/parseAnkiHeaders';
-import { readAnkiTable, readDelimitedTable } from './parsing/readTable';
+import { countColumns, readAnkiTable, readDelimitedTable } from './parsing/readTable';
 import { detectDelimiter } from './parsing/splitRows';
 
 /** Anki has four kinds of metadata column, so two of the first six columns are fields. */
@@ -25,7 +25,8 @@ const LEADING_COLUMNS = [1, 2, 3, 4, 5, 6];
  * @property {import('./parsing/readTable').RowDiagnostic[]} skippedRows
  * @property {import('./parsing/readTable').RowDiagnostic[]} warnings
  * @property {Required<DeckOptions>} options The options in effect.
- * @property {number} columnCount
+ * @property {number} columnCount The columns that can be chosen.
+ * @property {number} unusedColumnCount The columns whose text is in no card.
  * @property {string[]} columnLabels The header's cells, else those of the first row with a card.
  */
 
@@ -77,6 +78,7 @@ export function parseDeck(text, options = {}) {
     }
   }
 
+  const labelCells = columnNames.length > 0 ? columnNames : (firstCardCells ?? []);
   return {
     cards,
     skippedRowCount: skippedRows.length,
@@ -84,6 +86,7 @@ export function parseDeck(text, options = {}) {
     warnings,
     options: resolvedOptions,
     columnCount,
-    columnLabels: columnNames.length > 0 ? columnNames : (firstCardCells ?? []),
+    unusedColumnCount: Math.max(0, countColumns(rows) - 2),
+    columnLabels: labelCells.map((cell) => convertField(cell, ankiHeaders)),
   };
 }

@@ -40,6 +40,10 @@ describe('a spreadsheet', () => {
     expect(deck.cards).toEqual(ANIMAL_CARDS);
   });
 
+  test('counts the unused columns', () => {
+    expect(parseDeck('chat,cat,noun\nchien,dog,noun').unusedColumnCount).toBe(1);
+  });
+
   test('labels the columns with the header row', () => {
     const deck = parseDeck('French,English\nchat,cat\nchien,dog', { hasHeaderRow: true });
 
@@ -117,6 +121,7 @@ describe('a Quizlet export', () => {
     expect(parseDeck('chat,cat, tomcat\nchien,dog')).toMatchObject({
       cards: [{ front: 'chat', back: 'cat, tomcat' }, ANIMAL_CARDS[1]],
       warnings: [{ lineNumber: 1, reason: 'extraDelimiter' }],
+      unusedColumnCount: 0,
     });
   });
 

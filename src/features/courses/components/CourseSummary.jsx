@@ -32,6 +32,7 @@ export function CourseSummary({ detail: { course, counts } }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const masteryRatio = computeMasteryRatio(counts);
+  const hasItems = counts.itemCount > 0;
   return (
     <>
       <SurfaceCard accessible style={styles.card}>
@@ -41,23 +42,27 @@ export function CourseSummary({ detail: { course, counts } }) {
           </StyledText>
         </CircularProgress>
         <View style={[styles.textColumn, { flexBasis: MIN_TEXT_COLUMN_WIDTH * fontScale }]}>
-          <StyledText variant="label">{t('courseDetail.mastered', counts)}</StyledText>
+          <StyledText variant="label">
+            {hasItems ? t('courseDetail.mastered', counts) : t('common.itemCount', { count: 0 })}
+          </StyledText>
           <StyledText variant="caption" color="onSurfaceVariant">
             {describeSource(t, course)}
           </StyledText>
           <CourseCoverage course={course} />
         </View>
       </SurfaceCard>
-      <MetricTileRow>
-        {ITEM_TYPES.map((type) => (
-          <MetricTile
-            key={type}
-            {...ITEM_TYPE_ICONS[type]}
-            value={formatDecimal(counts[`${type}Count`])}
-            label={t(`courseDetail.typeCount.${type}`)}
-          />
-        ))}
-      </MetricTileRow>
+      {hasItems && (
+        <MetricTileRow>
+          {ITEM_TYPES.map((type) => (
+            <MetricTile
+              key={type}
+              {...ITEM_TYPE_ICONS[type]}
+              value={formatDecimal(counts[`${type}Count`])}
+              label={t(`courseDetail.typeCount.${type}`)}
+            />
+          ))}
+        </MetricTileRow>
+      )}
     </>
   );
 }

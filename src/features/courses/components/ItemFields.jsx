@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { FieldFrame } from '../../../shared/components/FieldFrame';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
@@ -19,15 +20,20 @@ const ANSWER_INPUT_STYLE = { minHeight: 92 };
  *   form: import('../hooks/useItemForm').ItemForm,
  *   language: string | null,
  *   canChangeType: boolean,
+ *   onFieldLayout: (fieldName: string, offset: number) => void,
  * }} props
  */
-export function ItemFields({ form, language, canChangeType }) {
+export function ItemFields({ form, language, canChangeType, onFieldLayout }) {
   const { t } = useTranslation();
   const { minutesByDifficulty } = useSettings();
   const { draft, errorKeys, changeDraft } = form;
 
   function getErrorMessage(fieldName) {
     return errorKeys[fieldName] && t(errorKeys[fieldName], { max: MAX_FIELD_LENGTHS[fieldName] });
+  }
+
+  function createLayoutHandler(fieldName) {
+    return (event) => onFieldLayout(fieldName, event.nativeEvent.layout.y);
   }
 
   function getTextFieldProps(fieldName) {
@@ -55,26 +61,32 @@ export function ItemFields({ form, language, canChangeType }) {
           onChange={(type) => changeDraft({ type })}
         />
       )}
-      <TextField label={t(`itemEditor.prompt.${draft.type}`)} {...getTextFieldProps('prompt')} />
-      {draft.type === 'quiz' ? (
-        <ChoiceFields
-          form={form}
-          language={language}
-          errorMessage={getErrorMessage('choices') ?? getErrorMessage('correctIndex')}
-        />
-      ) : (
+      <View onLayout={createLayoutHandler('prompt')}>
+        <TextField label={t(`itemEditor.prompt.${draft.type}`)} {...getTextFieldProps('prompt')} />
+      </View>
+      <View onLayout={createLayoutHandler('answer')}>
+        {draft.type === 'quiz' ? (
+          <ChoiceFields
+            form={form}
+            language={language}
+            errorMessage={getErrorMessage('choices') ?? getErrorMessage('correctIndex')}
+          />
+        ) : (
+          <TextField
+            label={t(`itemEditor.answer.${draft.type}`)}
+            hint={draft.type === 'oral' ? t('itemEditor.answer.oralHint') : undefined}
+            inputStyle={ANSWER_INPUT_STYLE}
+            {...getTextFieldProps('answer')}
+          />
+        )}
+      </View>
+      <View onLayout={createLayoutHandler('explanation')}>
         <TextField
-          label={t(`itemEditor.answer.${draft.type}`)}
-          hint={draft.type === 'oral' ? t('itemEditor.answer.oralHint') : undefined}
-          inputStyle={ANSWER_INPUT_STYLE}
-          {...getTextFieldProps('answer')}
+          label={t('itemEditor.explanation')}
+          hint={t('itemEditor.optional')}
+          {...getTextFieldProps('explanation')}
         />
-      )}
-      <TextField
-        label={t('itemEditor.explanation')}
-        hint={t('itemEditor.optional')}
-        {...getTextFieldProps('explanation')}
-      />
+      </View>
       <FieldFrame
         label={t('itemEditor.difficulty')}
         hint={t('itemEditor.earns', { count: minutesByDifficulty[draft.difficulty - 1] })}

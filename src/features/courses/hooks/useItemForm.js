@@ -37,7 +37,7 @@ function createDraft({ course, item }) {
 
 /**
  * @param {import('../ItemEditorScreen').EditorTarget} target
- * @param {(errorKeys: ItemForm['errorKeys']) => void} onInvalid Called when a save is refused.
+ * @param {(fieldName: string) => void} onInvalid Receives the first invalid field of a refused save.
  * @returns {ItemForm}
  */
 export function useItemForm(target, onInvalid) {
@@ -55,14 +55,17 @@ export function useItemForm(target, onInvalid) {
   function closeEditor(messageKey) {
     markSaved();
     showSnackbar({ message: t(messageKey) });
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   const [submitDraft, isSaving] = useAsyncAction(async () => {
     setHasSubmitted(true);
-    if (Object.keys(errorKeys).length > 0) {
+    const [invalidFieldName] = Object.keys(errorKeys);
+    if (invalidFieldName) {
       runtime.haptics.playWarning();
-      onInvalid(errorKeys);
+      onInvalid(invalidFieldName);
       return;
     }
     // An unchanged item is not marked as edited, so Regenerate may still replace it.

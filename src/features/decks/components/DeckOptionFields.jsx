@@ -10,6 +10,7 @@ import { StyledText } from '../../../shared/components/StyledText';
 import { TextField } from '../../../shared/components/TextField';
 import { ToggleSwitch } from '../../../shared/components/ToggleSwitch';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
+import { ColumnPickerRow } from './ColumnPickerRow';
 
 const DELIMITER_NAMES = new Map([
   ['\t', 'tab'],
@@ -20,44 +21,6 @@ const DELIMITER_NAMES = new Map([
 ]);
 const CUSTOM_DELIMITER_VALUE = 'custom';
 const MAX_DELIMITER_LENGTH = 10;
-const MAX_MENU_COLUMN_COUNT = 50;
-const MAX_COLUMN_LABEL_LENGTH = 32;
-
-function getColumnLabel({ columnLabels }, column) {
-  const characters = [...(columnLabels[column - 1] ?? '').replace(/\s+/g, ' ').trim()];
-  const ellipsis = characters.length > MAX_COLUMN_LABEL_LENGTH ? '…' : '';
-  return characters.slice(0, MAX_COLUMN_LABEL_LENGTH).join('') + ellipsis;
-}
-
-function ColumnRow({ deck, optionName, otherOptionName, onChange }) {
-  const { t } = useTranslation();
-  const { showModal } = useOverlays();
-  const title = t(`decks.options.${optionName}`);
-  const { [optionName]: currentColumn, [otherOptionName]: otherColumn } = deck.options;
-
-  async function pickColumn() {
-    const columnCount = Math.min(Math.max(deck.columnCount, 2), MAX_MENU_COLUMN_COUNT);
-    const options = Array.from({ length: columnCount }, (_, index) => ({
-      value: index + 1,
-      title: t('decks.options.column', { number: index + 1 }),
-      subtitle: getColumnLabel(deck, index + 1),
-    }));
-    const column = await showModal(MenuModal, { title, options, selectedValue: currentColumn });
-    if (column !== undefined) {
-      // Choosing the other side's column swaps the two sides.
-      const nextOtherColumn = column === otherColumn ? currentColumn : otherColumn;
-      onChange({ [optionName]: column, [otherOptionName]: nextOtherColumn });
-    }
-  }
-
-  const details = [
-    t('decks.options.column', { number: currentColumn }),
-    getColumnLabel(deck, currentColumn),
-  ];
-  return (
-    <ListRow title={title} subtitle={details.filter(Boolean).join(' · ')} onPress={pickColumn} />
-  );
-}
 
 /**
  * The options of `parseDeck`. They show the values in effect, whether chosen or default.
@@ -79,12 +42,18 @@ export function DeckOptionFields({ deck, source: { options, changeOptions } }) {
     return t(`decks.delimiters.${DELIMITER_NAMES.get(value) ?? CUSTOM_DELIMITER_VALUE}`);
   }
 
+  function formatExampleRow(value) {
+    const sides = [t('decks.options.frontColumn'), t('decks.options.backColumn')];
+    return DELIMITER_NAMES.has(value) ? sides.join(value.replace('\t', ' ⇥ ')) : undefined;
+  }
+
   async function pickDelimiter() {
     const pickedValue = await showModal(MenuModal, {
       title: t('decks.options.delimiter'),
       options: [...DELIMITER_NAMES.keys(), CUSTOM_DELIMITER_VALUE].map((value) => ({
         value,
         title: getDelimiterLabel(value),
+        subtitle: formatExampleRow(value),
       })),
       selectedValue,
     });
@@ -94,7 +63,6 @@ export function DeckOptionFields({ deck, source: { options, changeOptions } }) {
     }
   }
 
-  const columnProps = { deck, onChange: changeOptions };
   return (
     <>
       <SectionHeading title={t('decks.options.heading')} />
@@ -126,12 +94,12 @@ export function DeckOptionFields({ deck, source: { options, changeOptions } }) {
             style={styles.customField}
           />
         )}
-        <ColumnRow {...columnProps} optionName="frontColumn" otherOptionName="backColumn" />
-        <ColumnRow {...columnProps} optionName="backColumn" otherOptionName="frontColumn" />
+        <ColumnPickerRow deck={deck} optionName="frontColumn" onChange={changeOptions} />
+        <ColumnPickerRow deck={deck} optionName="backColumn" onChange={changeOptions} />
       </ListGroup>
-      {deck.columnCount > 2 && (
+      {deck.unusedColumnCount > 0 && (
         <StyledText variant="caption" color="onSurfaceVariant">
-          {t('decks.options.unusedColumns', { count: deck.columnCount - 2 })}
+          {t('decks.options.unusedColumns', { count: deck.unusedColumnCount })}
         </StyledText>
       )}
     </>

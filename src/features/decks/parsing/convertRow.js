@@ -5,7 +5,12 @@ import { expandClozes } from './expandClozes';
 const SOUND_REFERENCE_PATTERN = /\[sound:[^[\]]*\]/g;
 const MEDIA_PATTERN = /<(img|audio|video)\b|\[sound:/i;
 
-function convertField(field, ankiHeaders) {
+/**
+ * @param {string} field
+ * @param {import('./parseAnkiHeaders').AnkiHeaders | null} ankiHeaders
+ * @returns {string} Trimmed plain text.
+ */
+export function convertField(field, ankiHeaders) {
   const text = ankiHeaders ? field.replace(SOUND_REFERENCE_PATTERN, '') : field;
   return ankiHeaders?.isHtml ? convertHtmlToText(text) : text.trim();
 }

@@ -7,7 +7,7 @@ import { splitRows } from './splitRows';
  * @typedef {object} DeckTable
  * @property {DeckRow[]} rows The rows that may hold a card.
  * @property {string[]} columnNames Empty without a header.
- * @property {number} columnCount
+ * @property {number} columnCount Before any cells are rejoined.
  * @property {RowDiagnostic[]} skippedRows
  * @property {RowDiagnostic[]} warnings Ambiguous lines, whose text was kept.
  */
@@ -16,7 +16,11 @@ function createDiagnostics(rows, reason) {
   return rows.map(({ lineNumber }) => ({ lineNumber, reason }));
 }
 
-function countColumns(rows) {
+/**
+ * @param {DeckRow[]} rows
+ * @returns {number} The cell count of the longest row.
+ */
+export function countColumns(rows) {
   return rows.reduce((columnCount, row) => Math.max(columnCount, row.cells.length), 0);
 }
 
