@@ -1,5 +1,8 @@
 import sharp from 'sharp';
 
+export const WHITE = 255;
+/** On a white background, the lightest level that counts as ink. It includes pencil. */
+export const MAX_INK_LEVEL = 195;
 const MIN_EDGE_CONTRAST = 24;
 
 /**

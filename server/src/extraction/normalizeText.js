@@ -6,7 +6,7 @@ const NON_TEXT_CHARACTERS = /(?![\t\n])[\p{Cc}\p{Co}\p{Cs}\p{Noncharacter_Code_P
 const INVISIBLE_CHARACTERS = /[\p{Bidi_Control}\u00AD\u200B\uFEFF]/gu;
 // Kangxi radicals, Latin ligatures and Arabic positional forms: glyph variants of plain letters.
 const PRESENTATION_FORMS = /[\u2F00-\u2FD5\uFB00-\uFB06\uFB50-\uFDEF\uFE70-\uFEFC]/g;
-const HYPHENATION_BREAKS = /-\n(?<=\p{Ll}-\n)(?=\p{Ll})/gu;
+const HYPHENATION_BREAKS = /-\n(?<=(\p{Ll}+)-\n)(?=(\p{Ll}+))/gu;
 
 /**
  * Returns `text` in NFC with LF line ends, single spaces, whole words and no control characters.
@@ -16,7 +16,7 @@ const HYPHENATION_BREAKS = /-\n(?<=\p{Ll}-\n)(?=\p{Ll})/gu;
  * @returns {string}
  */
 export function normalizeText(text) {
-  return text
+  const cleanText = text
     .replace(LINE_BREAKS, '\n')
     .replace(NON_TEXT_CHARACTERS, '')
     .replace(INVISIBLE_CHARACTERS, '')
@@ -24,7 +24,14 @@ export function normalizeText(text) {
     .replace(SPACE_RUNS, ' ')
     .replace(/ ?\n ?/g, '\n')
     .replace(/\n{3,}/g, '\n\n')
-    .normalize('NFC')
-    .replace(HYPHENATION_BREAKS, '')
-    .trim();
+    .trim()
+    .normalize('NFC');
+  return joinHyphenatedWords(cleanText);
+}
+
+// A hyphen stays if the text has the same compound within a line, as in "one-half".
+function joinHyphenatedWords(text) {
+  return text.replace(HYPHENATION_BREAKS, (_, wordStart, wordEnd) =>
+    text.includes(`${wordStart}-${wordEnd}`) ? '-' : '',
+  );
 }

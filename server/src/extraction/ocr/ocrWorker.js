@@ -1,33 +1,13 @@
-import sharp from 'sharp';
-import { createWorker, OEM, PSM } from 'tesseract.js';
-import { ApiError } from '../../errors.js';
-import { normalizeText } from '../normalizeText.js';
 import { createTaskHandler } from '../workerPool.js';
-import { findModelByLanguage } from './languageModels.js';
+import { convertToJpeg } from './decodeImage.js';
+import { recognizeImage } from './recognizeImage.js';
 
-const MIN_CONFIDENCE = 60;
-
-async function recognizeImage({ imageBuffer, language = 'en', languageModels }) {
-  const model = findModelByLanguage(languageModels, language);
-  if (!model) {
-    throw new ApiError('ocr_language_unsupported', `No OCR data for language ${language}.`);
-  }
-  const pngBuffer = await sharp(imageBuffer, { autoOrient: true, limitInputPixels: 50_000_000 })
-    .resize(2400, 2400, { fit: 'inside', withoutEnlargement: true })
-    .grayscale()
-    .png()
-    .toBuffer()
-    .catch(() => {
-      throw new ApiError('image_unreadable', 'The image cannot be decoded.');
-    });
-  const { code, langPath, gzip } = model;
-  const engine = await createWorker(code, OEM.LSTM_ONLY, { langPath, gzip, cacheMethod: 'none' });
-  const { data } = await engine.recognize(pngBuffer, { tessedit_pageseg_mode: PSM.AUTO });
-  await engine.terminate();
-  if (data.text.trim() && data.confidence < MIN_CONFIDENCE) {
-    throw new ApiError('image_unreadable', 'The text is blurred or handwritten.');
-  }
-  return normalizeText(data.text);
+// The vision model's JPEG is made here, so that the pool bounds the memory of every image decode.
+async function processImage({ hasVisionModel, ...task }) {
+  const { text, isComplete, refusal } = await recognizeImage(task);
+  const needsVisionModel = hasVisionModel && !isComplete;
+  const jpegBytes = needsVisionModel ? await convertToJpeg(task.imageBuffer) : undefined;
+  return { text, refusal, jpegBytes };
 }
 
-export default createTaskHandler(recognizeImage);
+export default createTaskHandler(processImage);

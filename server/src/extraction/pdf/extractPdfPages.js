@@ -1,7 +1,6 @@
-import { ApiError } from '../../errors.js';
+import { LIMITS } from '../../contract.js';
 import { createPageCursor, selectReplyPages } from './pageCursor.js';
 
-const MAX_PDF_BYTES = 50 * 1024 * 1024;
 const MAX_REPLY_BYTES = 12_000_000;
 const MAX_REPLY_DURATION_MS = 20_000;
 // Each thread has its own PDFium heap. Three full heaps keep one request under 1 GB.
@@ -28,12 +27,6 @@ const MAX_WORKERS_PER_PDF = 3;
  * @returns {Promise<PdfReply>}
  */
 export async function extractPdfPages({ pdfBuffer, password, firstPage = 1, signal }, pool) {
-  if (pdfBuffer.length > MAX_PDF_BYTES) {
-    throw new ApiError(
-      'payload_too_large',
-      `The PDF has ${pdfBuffer.length} bytes; the limit is ${MAX_PDF_BYTES}.`,
-    );
-  }
   const pdfBytes = new Uint8Array(new SharedArrayBuffer(pdfBuffer.length));
   pdfBytes.set(pdfBuffer);
   const cursor = createPageCursor({
@@ -42,9 +35,10 @@ export async function extractPdfPages({ pdfBuffer, password, firstPage = 1, sign
     deadline: Date.now() + MAX_REPLY_DURATION_MS,
   });
 
+  const task = { pdfBytes, password, cursor, maxPageCount: LIMITS.maxPdfPageCount };
   const taskCount = Math.max(1, Math.min(pool.getIdleWorkerCount(), MAX_WORKERS_PER_PDF));
   const results = await Promise.all(
-    Array.from({ length: taskCount }, () => pool.runTask({ pdfBytes, password, cursor }, signal)),
+    Array.from({ length: taskCount }, () => pool.runTask(task, signal)),
   );
 
   const { pageCount } = results[0];

@@ -4,15 +4,13 @@ import { extractPage } from './extractPage.js';
 import { openDocument } from './openDocument.js';
 import { claimPageNumber, recordPage } from './pageCursor.js';
 
-const MAX_PAGE_COUNT = 1000;
-
-async function extractClaimedPages({ pdfBytes, password, cursor }) {
+async function extractClaimedPages({ pdfBytes, password, cursor, maxPageCount }) {
   const document = await openDocument(pdfBytes, password);
   const { pageCount } = document;
-  if (pageCount > MAX_PAGE_COUNT) {
+  if (pageCount > maxPageCount) {
     throw new ApiError(
       'payload_too_large',
-      `The PDF has ${pageCount} pages; the limit is ${MAX_PAGE_COUNT}.`,
+      `The PDF has ${pageCount} pages; the limit is ${maxPageCount}.`,
     );
   }
   if (cursor.firstPage > pageCount) {

@@ -1,0 +1,95 @@
+import { countMatchedCharacters } from '../countMatchedCharacters.js';
+import { cleanOcrText } from './cleanOcrText.js';
+
+// Tesseract's confidence runs from 0 to 100. Print scores above 70, and handwriting about 35.
+const MIN_LINE_CONFIDENCE = 60;
+export const MIN_TEXT_CONFIDENCE = 70;
+// Specks and parts of figures come back as one or two characters, sometimes with fair confidence.
+const MIN_FRAGMENT_CONFIDENCE = 85;
+
+// A rejected line of this shape is writing. Textures and drawings give short, compact lines.
+const MIN_WRITTEN_LINE_LENGTH = 10;
+const MIN_WRITTEN_ASPECT_RATIO = 7;
+const MIN_ILLEGIBLE_LENGTH = 20;
+const MAX_ILLEGIBLE_TO_LEGIBLE_RATIO = 0.5;
+const MIN_OMISSION_LENGTH = 80;
+
+const ALPHANUMERICS = /[\p{L}\p{M}\p{N}]/gu;
+const WORD = /[\p{L}\p{M}\p{N}]{3}/u;
+
+/**
+ * @typedef {object} Assessment
+ * @property {string} text The lines that were read with confidence.
+ * @property {number} characterCount Letters and digits in all lines, rejected ones included.
+ * @property {number} confidence Mean over all lines, from 0 to 100.
+ * @property {boolean} isIllegible `text` lacks a substantial part of the writing.
+ * @property {boolean} hasOmissions `text` lacks a sentence or more, such as a handwritten note.
+ */
+
+/**
+ * Separates text from noise in Tesseract's output.
+ *
+ * @param {import('tesseract.js').Paragraph[]} paragraphs
+ * @returns {Assessment}
+ */
+export function assessParagraphs(paragraphs) {
+  const linesByParagraph = paragraphs.map((paragraph) =>
+    paragraph.lines.map((line) => assessLine(line, paragraph)),
+  );
+  const lines = linesByParagraph.flat();
+  const confidentLines = lines.filter((line) => line.isConfident);
+  const hasText =
+    confidentLines.some((line) => WORD.test(line.text)) &&
+    computeMeanConfidence(confidentLines) >= MIN_TEXT_CONFIDENCE;
+  const isAccepted = (line) => hasText && line.isConfident;
+
+  const legibleLength = sumLengths(lines.filter(isAccepted));
+  const illegibleLength = sumLengths(lines.filter((line) => line.isWriting && !isAccepted(line)));
+  const paragraphTexts = linesByParagraph.map((paragraphLines) =>
+    paragraphLines
+      .filter(isAccepted)
+      .map((line) => line.text)
+      .join('\n'),
+  );
+  return {
+    text: cleanOcrText(paragraphTexts.join('\n\n')),
+    characterCount: sumLengths(lines),
+    confidence: computeMeanConfidence(lines),
+    isIllegible: isMostlyIllegible(legibleLength, illegibleLength),
+    hasOmissions: illegibleLength >= MIN_OMISSION_LENGTH,
+  };
+}
+
+function isMostlyIllegible(legibleLength, illegibleLength) {
+  // Beside a legible title or caption, a few illegible words are the labels of a figure.
+  const hasCaption = legibleLength >= MIN_WRITTEN_LINE_LENGTH;
+  return (
+    illegibleLength >= (hasCaption ? MIN_OMISSION_LENGTH : MIN_ILLEGIBLE_LENGTH) &&
+    illegibleLength > MAX_ILLEGIBLE_TO_LEGIBLE_RATIO * legibleLength
+  );
+}
+
+function assessLine(line, paragraph) {
+  const text = line.text.trim();
+  const length = countMatchedCharacters(text, ALPHANUMERICS);
+  const { x0, x1, y0, y1 } = line.bbox;
+  // A weak line in a strong paragraph, as near a book's spine, is mostly right.
+  const contextConfidence = Math.max(line.confidence, (line.confidence + paragraph.confidence) / 2);
+  return {
+    text,
+    length,
+    confidence: line.confidence,
+    isConfident:
+      contextConfidence >= (WORD.test(text) ? MIN_LINE_CONFIDENCE : MIN_FRAGMENT_CONFIDENCE),
+    isWriting: length >= MIN_WRITTEN_LINE_LENGTH && x1 - x0 >= MIN_WRITTEN_ASPECT_RATIO * (y1 - y0),
+  };
+}
+
+function sumLengths(lines) {
+  return lines.reduce((total, line) => total + line.length, 0);
+}
+
+function computeMeanConfidence(lines) {
+  const weightedTotal = lines.reduce((total, line) => total + line.confidence * line.length, 0);
+  return weightedTotal / Math.max(1, sumLengths(lines));
+}

@@ -1,0 +1,82 @@
+import { createPipeline, toGrayImage } from '../grayImage.js';
+import { MIN_TEXT_CONFIDENCE } from './assessParagraphs.js';
+import { estimateSkew } from './estimateSkew.js';
+import { findModelByLanguage, findModelsByScript } from './languageModels.js';
+import { detectOrientation, readText } from './tesseract.js';
+
+const MIN_PRINT_ORIENTATION_CONFIDENCE = 4;
+const MIN_SCRIPT_CONFIDENCE = 1;
+// A wrong rotation or script does not reach this confidence, so the search can stop.
+const CONCLUSIVE_CONFIDENCE = 80;
+const MIN_CONFIDENCE_GAIN = 8;
+const MIN_CHARACTER_COVERAGE = 0.25;
+
+/** @typedef {import('./tesseract.js').Reading} Reading */
+
+/**
+ * Reads an image at its likely rotations and in its likely scripts, until a reading is conclusive.
+ *
+ * @param {import('../grayImage.js').GrayImage} image Dark text on white.
+ * @param {import('./languageModels.js').LanguageModel[]} languageModels
+ * @param {import('./languageModels.js').LanguageModel} [requestedModel] Is tried first.
+ * @returns {Promise<{ reading: Reading, printedScriptName: string | null }>} The most confident
+ *   reading, and the script if the image is clearly print.
+ */
+export async function readFirstPass(image, languageModels, requestedModel) {
+  const deskewDegrees = -estimateSkew(image);
+  const orientation = await detectOrientation(await rotateImage(image, deskewDegrees));
+  const isPrint = orientation.confidence >= MIN_PRINT_ORIENTATION_CONFIDENCE;
+
+  const scriptModels = findModelsByScript(languageModels, orientation.scriptName);
+  const nonLatinModels = scriptModels.filter((model) => model.script !== 'Latn');
+  const latinModel =
+    requestedModel?.script === 'Latn' ? requestedModel : findModelByLanguage(languageModels, 'en');
+  const likelyModels =
+    isPrint && orientation.scriptConfidence >= MIN_SCRIPT_CONFIDENCE
+      ? [...nonLatinModels, latinModel]
+      : [latinModel, ...nonLatinModels];
+  const models = [...new Set([requestedModel, ...likelyModels])].filter(Boolean);
+
+  // The last rotation is for a page whose skew was estimated from the lines of a figure.
+  const rotations = isPrint
+    ? [deskewDegrees + orientation.degrees, orientation.degrees]
+    : [deskewDegrees, deskewDegrees + orientation.degrees, 0];
+  const [likelyDegrees, ...otherRotations] = new Set(rotations);
+
+  const reading = await findBestReading(image, [
+    ...models.map((model) => ({ degrees: likelyDegrees, model })),
+    ...otherRotations.map((degrees) => ({ degrees, model: models[0] })),
+  ]);
+  return { reading, printedScriptName: isPrint ? orientation.scriptName : null };
+}
+
+async function findBestReading(image, attempts) {
+  let bestReading;
+  for (const { degrees, model } of attempts) {
+    const reading = await readText(await rotateImage(image, degrees), model);
+    if (!bestReading || isBetterReading(reading, bestReading)) {
+      bestReading = reading;
+    }
+    if (bestReading.text && bestReading.confidence >= CONCLUSIVE_CONFIDENCE) {
+      break;
+    }
+  }
+  return bestReading;
+}
+
+function isBetterReading(reading, bestReading) {
+  const foundNothing = bestReading.text === '' && !bestReading.isIllegible;
+  if (foundNothing && reading.isIllegible) {
+    return true;
+  }
+  // Among several attempts at handwriting or a figure, one may turn up a stray word by chance.
+  const confidenceToBeat = bestReading.text ? bestReading.confidence + MIN_CONFIDENCE_GAIN : 0;
+  return (
+    reading.confidence >= Math.max(MIN_TEXT_CONFIDENCE, confidenceToBeat) &&
+    reading.text.length > MIN_CHARACTER_COVERAGE * bestReading.characterCount
+  );
+}
+
+function rotateImage(image, degrees) {
+  return toGrayImage(createPipeline(image).rotate(degrees, { background: 'white' }));
+}

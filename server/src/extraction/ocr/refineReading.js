@@ -1,0 +1,49 @@
+import { detectLanguage } from './detectLanguage.js';
+import { dewarpImage } from './dewarpImage.js';
+import { findModelByLanguage } from './languageModels.js';
+import { readText } from './tesseract.js';
+
+const MIN_FLAT_PAGE_CONFIDENCE = 91;
+// A model that reads with this confidence lacks none of the letters on the page.
+const MIN_SUFFICIENT_MODEL_CONFIDENCE = 93;
+// The detected language's model is preferred even at a slightly lower confidence, because the
+// first model can be sure of a word from which it dropped the accents.
+const SECOND_PASS_TOLERANCE = 3;
+
+/** @typedef {import('./tesseract.js').Reading} Reading */
+
+/**
+ * Reads an image again with its lines straightened, and then in its detected language, keeping
+ * each result that is better.
+ *
+ * @param {Reading} firstReading
+ * @param {import('./languageModels.js').LanguageModel[]} languageModels
+ * @returns {Promise<{ reading: Reading, unsupportedLanguage?: string }>} `unsupportedLanguage` is
+ *   set if the text needs a model that is not installed.
+ */
+export async function refineReading(firstReading, languageModels) {
+  const reading = await readDewarped(firstReading);
+  const detection = detectLanguage(reading.text);
+  if (!detection || detection.language === reading.model.language) {
+    return { reading };
+  }
+
+  const model = findModelByLanguage(languageModels, detection.language);
+  if (!model) {
+    const needsModel = detection.isCertain && reading.confidence < MIN_SUFFICIENT_MODEL_CONFIDENCE;
+    return { reading, unsupportedLanguage: needsModel ? detection.language : undefined };
+  }
+
+  const secondReading = await readText(reading.image, model);
+  const tolerance = detection.isCertain ? SECOND_PASS_TOLERANCE : 0;
+  const isBetter = secondReading.confidence + tolerance >= reading.confidence;
+  return { reading: isBetter ? secondReading : reading };
+}
+
+async function readDewarped(reading) {
+  if (reading.text === '' || reading.confidence >= MIN_FLAT_PAGE_CONFIDENCE) {
+    return reading;
+  }
+  const dewarpedReading = await readText(dewarpImage(reading.image), reading.model);
+  return dewarpedReading.confidence > reading.confidence ? dewarpedReading : reading;
+}
