@@ -19,10 +19,15 @@ import { subscribeToForeground } from '../stores/subscribeToForeground';
 export async function createMicrophoneController({ audioRecorder, foregroundStore, logError }) {
   const store = createStore(() => ({ permissionStatus: 'undetermined' }));
 
+  function applyReportedStatus(permissionStatus) {
+    // Android would ask again after a first refusal. The refusal holds until the next launch.
+    if (permissionStatus !== 'undetermined' || store.getState().permissionStatus !== 'denied') {
+      store.setState({ permissionStatus });
+    }
+  }
+
   function refreshPermission() {
-    return audioRecorder
-      .getPermissionStatus()
-      .then((permissionStatus) => store.setState({ permissionStatus }), logError);
+    return audioRecorder.getPermissionStatus().then(applyReportedStatus, logError);
   }
 
   await refreshPermission();

@@ -4,19 +4,18 @@ import { View } from 'react-native';
 import { CircularProgress } from '../../../shared/components/CircularProgress';
 import { StyledText } from '../../../shared/components/StyledText';
 import { useCountUp } from '../hooks/useCountUp';
+import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
 import { ParticleBurst } from './ParticleBurst';
-
-const RING_SIZE = 200;
-const BURST_RADIUS = 170;
 
 /** @param {{ minutes: number, accuracyRatio: number }} props The ring fills to `accuracyRatio`. */
 export function EarnedMinutesRing({ minutes, accuracyRatio }) {
   const { t } = useTranslation();
   const displayedMinutes = useCountUp(minutes);
+  const ringSize = useIsShortWindow() ? 176 : 200;
   return (
     <View accessible aria-label={t('study.sessionMinutes', { count: minutes })}>
-      {minutes > 0 && <ParticleBurst radius={BURST_RADIUS} />}
-      <CircularProgress ratio={accuracyRatio} size={RING_SIZE} strokeWidth={14} color="success">
+      {minutes > 0 && <ParticleBurst ringSize={ringSize} />}
+      <CircularProgress ratio={accuracyRatio} size={ringSize} strokeWidth={14} color="success">
         <StyledText variant="figure" color={minutes > 0 ? 'success' : 'onSurfaceVariant'}>
           {t('study.summary.figure', { minutes: displayedMinutes })}
         </StyledText>

@@ -1,6 +1,5 @@
 import { StyledText } from '../../../shared/components/StyledText';
-
-const MAX_HEADING_LENGTH = 140;
+import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
 
 /**
  * A prompt or an answer. Long text is set smaller, so that more of it fits on the screen.
@@ -8,8 +7,9 @@ const MAX_HEADING_LENGTH = 140;
  * @param {import('react').ComponentProps<typeof StyledText> & { text: string }} props
  */
 export function ItemHeadline({ text, ...textProps }) {
+  const maxHeadingLength = useIsShortWindow() ? 60 : 140;
   return (
-    <StyledText variant={text.length > MAX_HEADING_LENGTH ? 'label' : 'heading'} {...textProps}>
+    <StyledText variant={text.length > maxHeadingLength ? 'label' : 'heading'} {...textProps}>
       {text}
     </StyledText>
   );

@@ -20,29 +20,36 @@ export function ItemPills({ step: { item, displayedAt } }) {
   const difficulty = t(`common.difficulty.${item.difficulty}`);
   const rewardKey = item.type === 'oral' ? 'oral.reward' : 'study.reward';
 
+  const rewardProps =
+    earnableMinutes > 0
+      ? {
+          tone: DIFFICULTY_TONES[item.difficulty],
+          label: t(rewardKey, { difficulty, count: earnableMinutes }),
+        }
+      : { tone: 'neutral', label: difficulty };
+
   return (
-    <View style={styles.row}>
-      <TonePill
-        icon={item.type === 'oral' ? 'mic' : undefined}
-        label={item.courseTitle}
-        language={item.language}
-        numberOfLines={1}
-      />
-      {earnableMinutes > 0 ? (
+    <View style={[styles.row, styles.wrappingRow]}>
+      <View style={styles.row}>
         <TonePill
-          tone={DIFFICULTY_TONES[item.difficulty]}
-          label={t(rewardKey, { difficulty, count: earnableMinutes })}
+          icon={item.type === 'oral' ? 'mic' : undefined}
+          label={item.courseTitle}
+          language={item.language}
+          numberOfLines={1}
+          style={styles.coursePill}
         />
-      ) : (
-        <TonePill tone="neutral" label={difficulty} />
-      )}
+        <TonePill {...rewardProps} style={styles.rewardPill} />
+      </View>
       {isPractice(item, getLocalDate(displayedAt)) && (
-        <TonePill tone="neutral" icon="barbell" label={t('study.offers.queue.practice.title')} />
+        <TonePill tone="neutral" label={t('study.offers.queue.practice.title')} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  row: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  wrappingRow: { flexWrap: 'wrap' },
+  coursePill: { flexShrink: 1 },
+  rewardPill: { maxWidth: 180 },
 });

@@ -11,24 +11,23 @@ import Animated, {
 import { useColorPalette } from '../../../shared/theme/useColorPalette';
 
 const DURATION_MS = 1800;
-const PARTICLE_COUNT = 28;
-const FALL_DISTANCE = 24;
+const PARTICLE_SPACING = 22;
+const FALL_DISTANCE = 12;
 const COLOR_ROLES = ['primary', 'success', 'shackle', 'primaryMuted'];
-const DISTANCE_RATIOS = [1, 0.78, 0.92, 0.72, 0.86];
+const DISTANCE_RATIOS = [1.7, 1.35, 1.55, 1.25, 1.45];
 const SHAPES = [
   { width: 7, height: 14, borderRadius: 3 },
   { width: 9, height: 9, borderRadius: 5 },
   { width: 8, height: 8, borderRadius: 2 },
 ];
 
-function Particle({ index, radius, progress }) {
+function Particle({ index, angle, radius, progress }) {
   const palette = useColorPalette();
-  const angle = (2 * Math.PI * index) / PARTICLE_COUNT;
   const finalDistance = radius * DISTANCE_RATIOS[index % DISTANCE_RATIOS.length];
   const backgroundColor = palette[COLOR_ROLES[index % COLOR_ROLES.length]];
 
   const motionStyle = useAnimatedStyle(() => {
-    const distance = interpolate(progress.get(), [0, 1], [radius / 2, finalDistance]);
+    const distance = interpolate(progress.get(), [0, 1], [radius * 0.9, finalDistance]);
     return {
       opacity: interpolate(progress.get(), [0, 0.15, 0.9, 1], [0, 1, 1, 0]),
       transform: [
@@ -47,12 +46,13 @@ function Particle({ index, radius, progress }) {
 }
 
 /**
- * Confetti that spreads once from the center of its parent. Under Reduce Motion, Reanimated jumps
- * to the last frame, in which it is invisible.
+ * Confetti that spreads once from a ring centered in its parent. Under Reduce Motion, Reanimated
+ * jumps to the last frame, in which it is invisible.
  *
- * @param {{ radius: number }} props
+ * @param {{ ringSize: number }} props
  */
-export function ParticleBurst({ radius }) {
+export function ParticleBurst({ ringSize }) {
+  const particleCount = Math.round((Math.PI * ringSize) / PARTICLE_SPACING);
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -61,8 +61,14 @@ export function ParticleBurst({ radius }) {
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.origin]}>
-      {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
-        <Particle key={index} index={index} radius={radius} progress={progress} />
+      {Array.from({ length: particleCount }, (_, index) => (
+        <Particle
+          key={index}
+          index={index}
+          angle={(2 * Math.PI * index) / particleCount}
+          radius={ringSize / 2}
+          progress={progress}
+        />
       ))}
     </View>
   );

@@ -3,7 +3,6 @@ import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '../../../shared/components/AppButton';
-import { EmptyListMessage } from '../../../shared/components/EmptyListMessage';
 import { QueryFallback } from '../../../shared/components/QueryFallback';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { ScreenLayout } from '../../../shared/components/ScreenLayout';
@@ -13,6 +12,7 @@ import { loadStudyOffers } from '../loadStudyOffers';
 import { translateFutureTime } from '../translateFutureTime';
 import { OralSkipNotice } from './OralSkipNotice';
 import { QueueOfferCard } from './QueueOfferCard';
+import { StatusMessage } from './StatusMessage';
 import { useTapGuard } from './TapGuard';
 
 const STATUS_APPEARANCES = {
@@ -38,7 +38,7 @@ function OffersMessage({ offers }) {
   const messageKey = `study.offers.${status}.message`;
   const times = { timestamp: offers.nextEarningAt, now: offers.loadedAt };
   return (
-    <EmptyListMessage
+    <StatusMessage
       {...STATUS_APPEARANCES[status]}
       title={t(`study.offers.${status}.title`)}
       message={status === 'waiting' ? translateFutureTime(t, messageKey, times) : t(messageKey)}

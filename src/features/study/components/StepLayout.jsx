@@ -7,14 +7,26 @@ import { GAP, GUTTER } from '../../../shared/theme/dimensions';
 /**
  * The scrolling content of one item, above its fixed controls.
  *
- * @param {{ controls?: import('react').ReactNode, children: import('react').ReactNode }} props
+ * @param {{
+ *   status?: import('react').ReactNode,
+ *   controls?: import('react').ReactNode,
+ *   children: import('react').ReactNode,
+ * }} props `status` fills the space between them, and stays visible when the content overflows.
  */
-export function StepLayout({ controls, children }) {
+export function StepLayout({ status, controls, children }) {
   return (
     <SlideInView distance={GAP} style={styles.fill}>
-      <ScrollView style={styles.fill} contentContainerStyle={SCREEN_CONTENT_STYLE}>
+      <ScrollView
+        style={status ? styles.contentAboveStatus : styles.fill}
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
+      {status && (
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.status}>
+          {status}
+        </ScrollView>
+      )}
       {controls && <View style={styles.controls}>{controls}</View>}
     </SlideInView>
   );
@@ -22,5 +34,9 @@ export function StepLayout({ controls, children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // The content shrinks to its minimum before the status starts to shrink.
+  contentAboveStatus: { flexGrow: 0, flexShrink: 1000, minHeight: 96 },
+  content: { ...SCREEN_CONTENT_STYLE, paddingBottom: GAP },
+  status: { ...SCREEN_CONTENT_STYLE, paddingBottom: 4 },
   controls: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: GAP },
 });

@@ -11,7 +11,7 @@ import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 import { ItemHeadline } from './ItemHeadline';
 import { ItemPills } from './ItemPills';
 
-const PERSPECTIVE = 1600;
+const PERSPECTIVE = 2400;
 
 /** The visible face sets the height of the card. The other one is laid over it. */
 function CardFace({ step, flipRatio, offsetDegrees, isVisible, children }) {

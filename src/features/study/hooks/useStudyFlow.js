@@ -53,9 +53,11 @@ export function useStudyFlow({ courseId, isFromGate }) {
     await sessionStore.getState().showNextItem(skipReason);
     const { step, totals } = sessionStore.getState();
     if (!step && totals.attemptCount === 0) {
-      // There is nothing to summarize, and the next queue must not repeat the skipped items.
-      setRequestedSkipReason(skipReason ?? 'declined');
       setSessionStore(null);
+      if (!skipReason) {
+        // Every item was skipped one by one, and the next queue must not repeat them.
+        setRequestedSkipReason('declined');
+      }
     }
   }
 

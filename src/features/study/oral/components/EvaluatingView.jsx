@@ -13,7 +13,7 @@ import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
 import { useTapGuard } from '../../components/TapGuard';
 import { LEVEL_HISTORY_LENGTH } from '../createOralStore';
 import { LevelMeter } from './LevelMeter';
-import { OralMessage } from './OralMessage';
+import { StatusMessage } from '../../components/StatusMessage';
 
 const WAVE_PERIOD_MS = 1400;
 const PHASE_OFFSETS = Array.from({ length: LEVEL_HISTORY_LENGTH }, (_, index) => index * 0.6);
@@ -33,9 +33,9 @@ export function EvaluatingStatus() {
   }, [phase]);
 
   return (
-    <OralMessage title={t('oral.evaluating.title')} message={t('oral.evaluating.message')}>
+    <StatusMessage title={t('oral.evaluating.title')} message={t('oral.evaluating.message')}>
       <LevelMeter levelRatios={levelRatios} color="primary" />
-    </OralMessage>
+    </StatusMessage>
   );
 }
 

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useColorPalette } from '../../../../shared/theme/useColorPalette';
+import { useIsShortWindow } from '../../../../shared/hooks/useIsShortWindow';
 
 const BAR_WIDTH = 6;
-const METER_HEIGHT = 72;
 
 /** The relative height of a bar at full level, by its distance from the center. */
 const BAR_SCALES = [1, 0.72, 0.9, 0.55, 0.8, 0.95, 0.5, 0.68, 0.4, 0.26, 0.12];
@@ -13,8 +13,8 @@ const BAR_OFFSETS = Array.from(
   (_, index) => index - BAR_SCALES.length + 1,
 );
 
-function LevelBar({ levelRatios, distance, backgroundColor }) {
-  const heightRange = (METER_HEIGHT - BAR_WIDTH) * BAR_SCALES[distance];
+function LevelBar({ levelRatios, distance, maxHeight, backgroundColor }) {
+  const heightRange = (maxHeight - BAR_WIDTH) * BAR_SCALES[distance];
   const heightStyle = useAnimatedStyle(() => ({
     height: BAR_WIDTH + heightRange * levelRatios.get()[distance],
   }));
@@ -31,13 +31,15 @@ function LevelBar({ levelRatios, distance, backgroundColor }) {
  */
 export function LevelMeter({ levelRatios, color }) {
   const palette = useColorPalette();
+  const height = useIsShortWindow() ? 36 : 80;
   return (
-    <View aria-hidden style={styles.meter}>
+    <View aria-hidden style={[styles.meter, { height }]}>
       {BAR_OFFSETS.map((offset) => (
         <LevelBar
           key={offset}
           levelRatios={levelRatios}
           distance={Math.abs(offset)}
+          maxHeight={height}
           backgroundColor={palette[color]}
         />
       ))}
@@ -46,6 +48,6 @@ export function LevelMeter({ levelRatios, color }) {
 }
 
 const styles = StyleSheet.create({
-  meter: { height: METER_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 5 },
+  meter: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   bar: { width: BAR_WIDTH, borderRadius: BAR_WIDTH / 2 },
 });

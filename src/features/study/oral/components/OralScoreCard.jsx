@@ -30,7 +30,7 @@ export function OralScoreCard({ result }) {
   return (
     <SurfaceCard style={styles.card}>
       <View accessible aria-label={scoreLabel}>
-        {hasCelebration && <ParticleBurst radius={RING_SIZE} />}
+        {hasCelebration && <ParticleBurst ringSize={RING_SIZE} />}
         <CircularProgress
           ratio={score / MAX_ORAL_SCORE}
           size={RING_SIZE}

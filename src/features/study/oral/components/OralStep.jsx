@@ -1,6 +1,8 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
-import { useOralUnavailableReason } from '../../../../shared/hooks/useCanStudyOral';
+import { useAsyncAction } from '../../../../shared/hooks/useAsyncAction';
+import { useCanStudyOral } from '../../../../shared/hooks/useCanStudyOral';
 import { useMicrophonePermission } from '../../../../shared/hooks/useMicrophonePermission';
 import { PromptCard } from '../../components/PromptCard';
 import { StepLayout } from '../../components/StepLayout';
@@ -11,7 +13,6 @@ import { OralResult } from './OralResult';
 import { PermissionControls, PermissionRationale } from './PermissionView';
 import { RecorderControls } from './RecorderControls';
 import { RecorderStatus } from './RecorderStatus';
-import { UnavailableControls, UnavailableStatus } from './UnavailableView';
 
 /**
  * @typedef {object} OralViewProps
@@ -19,41 +20,40 @@ import { UnavailableControls, UnavailableStatus } from './UnavailableView';
  * @property {import('../../hooks/useSessionActions').SessionActions} actions
  */
 
-const RECORDER_VIEW = { Status: RecorderStatus, Controls: RecorderControls };
-const VIEWS = {
-  unavailable: { Status: UnavailableStatus, Controls: UnavailableControls },
-  permission: { Status: PermissionRationale, Controls: PermissionControls },
-  idle: RECORDER_VIEW,
-  recording: RECORDER_VIEW,
+const PERMISSION_VIEW = { Status: PermissionRationale, Controls: PermissionControls };
+const PHASE_VIEWS = {
+  idle: { Status: RecorderStatus, Controls: RecorderControls },
+  recording: { Status: RecorderStatus, Controls: RecorderControls },
   evaluating: { Status: EvaluatingStatus, Controls: EvaluatingControls },
   failed: { Status: FailureStatus, Controls: FailureControls },
 };
 
-function useViewName(store) {
-  const phase = useStore(store, (state) => state.phase);
-  const unavailableReason = useOralUnavailableReason();
-  const permissionStatus = useMicrophonePermission();
-  if (phase !== 'idle') {
-    return phase;
-  }
-  if (unavailableReason) {
-    return 'unavailable';
-  }
-  return permissionStatus === 'granted' ? 'idle' : 'permission';
-}
-
 /** @param {import('../../components/ActiveSession').StepProps} props */
 export function OralStep({ step, actions }) {
   const store = useOralStore(step.item, actions.submitResponse);
-  const { Status, Controls } = VIEWS[useViewName(store)];
+  const phase = useStore(store, (state) => state.phase);
+  const needsPermission = useMicrophonePermission() !== 'granted' && phase === 'idle';
+  const { Status, Controls } = needsPermission ? PERMISSION_VIEW : PHASE_VIEWS[phase];
+
+  // A recording in progress outlasts a lost connection, so that it can be sent later.
+  const mustSkip = !useCanStudyOral() && phase === 'idle' && !step.result;
+  const [showNextItem] = useAsyncAction(actions.showNextItem);
+  const skipItem = useEffectEvent(showNextItem);
+  useEffect(() => {
+    if (mustSkip) {
+      skipItem();
+    }
+  }, [mustSkip]);
 
   if (step.result) {
     return <OralResult step={step} onContinue={actions.showNextItem} />;
   }
   return (
-    <StepLayout controls={<Controls store={store} actions={actions} />}>
+    <StepLayout
+      status={<Status store={store} />}
+      controls={<Controls store={store} actions={actions} />}
+    >
       <PromptCard step={step} />
-      <Status store={store} />
     </StepLayout>
   );
 }

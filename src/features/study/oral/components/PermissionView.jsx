@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '../../../../shared/components/AppButton';
-import { IconSquare } from '../../../../shared/components/IconSquare';
 import { useRuntime } from '../../../../shared/hooks/useRuntime';
 import { useTapGuard } from '../../components/TapGuard';
 import { DeclineButton } from './DeclineButton';
-import { OralMessage } from './OralMessage';
+import { StatusMessage } from '../../components/StatusMessage';
 
 /** Gives the reason for the microphone before the system asks for it. */
 export function PermissionRationale() {
   const { t } = useTranslation();
   return (
-    <OralMessage title={t('oral.permission.title')} message={t('oral.permission.message')}>
-      <IconSquare icon="mic" size={64} isRound />
-    </OralMessage>
+    <StatusMessage
+      icon="chatbubbles"
+      title={t('oral.permission.title')}
+      message={t('oral.permission.message')}
+    />
   );
 }
 
@@ -23,18 +24,12 @@ export function PermissionControls({ actions }) {
   const { microphone } = useRuntime();
   const guardTap = useTapGuard();
 
-  async function requestMicrophone() {
-    if ((await microphone.requestPermission()) === 'denied') {
-      await actions.skipOralItems('denied');
-    }
-  }
-
   return (
     <>
       <AppButton
         icon="mic"
         label={t('oral.permission.request')}
-        onPress={guardTap(requestMicrophone)}
+        onPress={guardTap(microphone.requestPermission)}
       />
       <DeclineButton actions={actions} />
     </>

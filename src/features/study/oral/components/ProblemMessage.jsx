@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconSquare } from '../../../../shared/components/IconSquare';
 import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
 import { useRuntime } from '../../../../shared/hooks/useRuntime';
-import { OralMessage } from './OralMessage';
+import { StatusMessage } from '../../components/StatusMessage';
 
 const PROBLEM_ICONS = {
-  tooShort: 'finger-print',
+  tooShort: 'hand-left',
   silent: 'ear',
   interrupted: 'pause',
   recorderFailed: 'mic-off',
@@ -32,8 +31,6 @@ export function ProblemMessage({ problem }) {
   }, [haptics]);
 
   return (
-    <OralMessage title={title} message={message}>
-      <IconSquare icon={PROBLEM_ICONS[problem]} tone="warning" size={64} isRound />
-    </OralMessage>
+    <StatusMessage icon={PROBLEM_ICONS[problem]} tone="warning" title={title} message={message} />
   );
 }

@@ -10,10 +10,10 @@ import { StyledText } from '../../../../shared/components/StyledText';
 import { useAnimatedRatio } from '../../../../shared/hooks/useAnimatedRatio';
 import { CORNER_RADII, MIN_TOUCH_TARGET } from '../../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../../shared/theme/useStyleSheet';
+import { useIsShortWindow } from '../../../../shared/hooks/useIsShortWindow';
 import { CANCEL_TARGET_DISTANCE, useHoldToRecord } from '../useHoldToRecord';
 import { DeclineButton } from './DeclineButton';
 
-const BUTTON_SIZE = 92;
 const HALO_GROWTH_RATIO = 0.3;
 
 function getInstructionKey(isRecording, isOverCancelTarget) {
@@ -29,6 +29,7 @@ export function RecorderControls({ store, actions }) {
   const styles = useStyleSheet(defineStyles);
   const isRecording = useStore(store, (state) => state.phase === 'recording');
   const { viewProps, translateX, isOverCancelTarget } = useHoldToRecord(store);
+  const buttonSize = useIsShortWindow() ? 72 : 92;
   const haloRatio = useAnimatedRatio(Number(isRecording));
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: translateX.get() }] }));
   const haloStyle = useAnimatedStyle(() => ({
@@ -63,8 +64,18 @@ export function RecorderControls({ store, actions }) {
               haloStyle,
             ]}
           />
-          <View style={[styles.button, isOverCancelTarget && styles.cancelButton]}>
-            <Icon name={isOverCancelTarget ? 'trash' : 'mic'} size={40} color="onPrimary" />
+          <View
+            style={[
+              styles.button,
+              { width: buttonSize },
+              isOverCancelTarget && styles.cancelButton,
+            ]}
+          >
+            <Icon
+              name={isOverCancelTarget ? 'trash' : 'mic'}
+              size={buttonSize * 0.44}
+              color="onPrimary"
+            />
           </View>
         </Animated.View>
         <View style={styles.trackEnd} />
@@ -99,14 +110,13 @@ const defineStyles = (palette) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     marginTop: 6,
-    marginBottom: 18,
+    marginBottom: 16,
   },
   trackEnd: { width: MIN_TOUCH_TARGET },
   halo: { borderRadius: CORNER_RADII.pill, backgroundColor: palette.primaryMuted, opacity: 0.5 },
   cancelHalo: { backgroundColor: palette.error, opacity: 0.15 },
   button: {
-    width: BUTTON_SIZE,
-    height: BUTTON_SIZE,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER_RADII.pill,

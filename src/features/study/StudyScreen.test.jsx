@@ -1,0 +1,178 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { createTestRuntime, selectRows } from '../../../test/createTestRuntime';
+import { pressButton, renderApp } from '../../../test/renderApp';
+import {
+  advanceScreenTimers,
+  openStudyScreen,
+  pressStudyButtons,
+} from '../../../test/studyScreenActions';
+
+const QUIZ = { type: 'quiz', difficulty: 3 };
+const FLASHCARD = { type: 'flashcard' };
+const YESTERDAY_EVENING = new Date(2027, 2, 9, 22).getTime();
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2027, 2, 10, 12) });
+});
+
+async function studyItems(items) {
+  const runtime = await createTestRuntime({ courses: [{ items }] });
+  await openStudyScreen(runtime);
+  return runtime;
+}
+
+function executeSql({ database }, sql) {
+  return act(() => database.runTransaction((connection) => connection.execAsync(sql)));
+}
+
+describe('feedback', () => {
+  test('shows the explanation and the source', async () => {
+    await studyItems([
+      { ...QUIZ, explanation: 'Because.', sourceQuote: 'It is so.', sourcePage: 14 },
+    ]);
+
+    await pressStudyButtons('Wrong answer A');
+
+    expect(screen.getByText('Because.')).toBeOnTheScreen();
+    expect(screen.getByText('From your notes, page 14')).toBeOnTheScreen();
+    expect(screen.getByText('It is so.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Right answer', /^Correct. 3 minutes earned/],
+    ['Wrong answer A', /^Not quite. Correct answer: Right answer/],
+  ])('on %s is announced', async (choice, expectedPattern) => {
+    await studyItems([QUIZ]);
+
+    await pressStudyButtons(choice);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(expectedPattern),
+    );
+  });
+
+  test('shows an item as it was saved in the editor', async () => {
+    await studyItems([QUIZ]);
+    await pressStudyButtons('Right answer', 'Edit this item');
+
+    fireEvent.changeText(screen.getByDisplayValue('Question 1'), 'A clearer question');
+    await pressStudyButtons('Save');
+
+    expect(screen.getByRole('heading', { name: 'A clearer question' })).toBeOnTheScreen();
+  });
+
+  test('gives way to the next item if its item was deleted meanwhile', async () => {
+    const runtime = await studyItems([QUIZ, QUIZ]);
+    await pressStudyButtons('Right answer', 'Edit this item');
+
+    await executeSql(runtime, 'DELETE FROM items WHERE sortOrder = 0');
+    await pressStudyButtons(/^(Back|Close)$/);
+
+    expect(screen.getByRole('heading', { name: 'Question 2' })).toBeOnTheScreen();
+  });
+});
+
+test('a flashcard shows the interval of each grade', async () => {
+  await studyItems([{ ...FLASHCARD, dueDate: '2027-03-10', repetitions: 2, intervalDays: 6 }]);
+
+  await pressStudyButtons('Show answer');
+
+  expect(screen.getByRole('button', { name: 'Again, 1 day' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Good, 15 days' })).toBeOnTheScreen();
+});
+
+test.each([
+  { item: FLASHCARD, setup: [], taps: ['Question 1', 'Right answer'], attemptCount: 0 },
+  { item: FLASHCARD, setup: [], taps: ['Show answer', /^Good/], attemptCount: 0 },
+  { item: FLASHCARD, setup: ['Show answer'], taps: [/^Good/, 'Continue'], attemptCount: 1 },
+  { item: QUIZ, setup: [], taps: ['Right answer', 'Continue'], attemptCount: 1 },
+  { item: QUIZ, setup: ['Right answer'], taps: ['Continue', 'Wrong answer A'], attemptCount: 1 },
+])(
+  'ignores the second of the taps $taps, 100 ms apart',
+  async ({ item, setup, taps, attemptCount }) => {
+    const runtime = await studyItems([item, item]);
+    await pressStudyButtons(...setup);
+
+    await pressButton(taps[0]);
+    await advanceScreenTimers(100);
+    await pressStudyButtons(taps[1]);
+
+    expect(screen.getByRole('button', { name: taps[1] })).toBeEnabled();
+    expect(await selectRows(runtime, 'SELECT * FROM attempts')).toHaveLength(attemptCount);
+  },
+);
+
+test('counts simultaneous presses on two choices as the first one', async () => {
+  const runtime = await studyItems([QUIZ]);
+
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Wrong answer A' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Right answer' }));
+  });
+
+  expect(await selectRows(runtime, 'SELECT grade FROM attempts')).toEqual([{ grade: 1 }]);
+});
+
+test('lays out an Arabic course right to left in the English interface', async () => {
+  const prompt = 'DNA هو المادة الوراثية!';
+  const courses = [{ language: 'ar', items: [{ ...QUIZ, prompt }] }];
+
+  await openStudyScreen(await createTestRuntime({ courses }));
+
+  expect(screen.getByText(prompt)).toHaveStyle({ writingDirection: 'rtl', direction: 'rtl' });
+});
+
+test('excludes time in the background from study time', async () => {
+  const runtime = await studyItems([QUIZ]);
+  await advanceScreenTimers(19_500);
+  await act(async () => runtime.foregroundStore.setState({ isForeground: false }));
+  await advanceScreenTimers(120_000);
+  await act(async () => runtime.foregroundStore.setState({ isForeground: true }));
+
+  await pressStudyButtons('Right answer');
+
+  expect(await selectRows(runtime, 'SELECT studySeconds FROM sessions')).toEqual([
+    { studySeconds: 20 },
+  ]);
+});
+
+describe('the summary', () => {
+  test('shows the items, accuracy and minutes of the session', async () => {
+    await studyItems([QUIZ, QUIZ]);
+
+    await pressStudyButtons('Right answer', 'Continue', 'Wrong answer A', 'Continue');
+
+    expect(screen.getByLabelText('Items, 2')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Accuracy, 50%')).toBeOnTheScreen();
+    expect(screen.getByLabelText('3 minutes earned in this session')).toBeOnTheScreen();
+  });
+
+  test('starts the next session', async () => {
+    await studyItems([QUIZ, { ...QUIZ, dueDate: '2027-03-11' }]);
+    jest.setSystemTime(new Date(2027, 2, 11, 0, 1));
+
+    await pressStudyButtons('Right answer', 'Continue', 'Study 1 more');
+
+    expect(screen.getByRole('heading', { name: 'Question 2' })).toBeOnTheScreen();
+  });
+});
+
+test('says when an item earns again and offers a new course if nothing can earn', async () => {
+  await studyItems([{ ...QUIZ, dueDate: '2027-03-15', lastEarnedAt: YESTERDAY_EVENING }]);
+
+  expect(screen.getByText(/You can earn again at 22:00/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add course' })).toBeOnTheScreen();
+});
+
+test('offers the way back to the gate once the balance covers an unlock', async () => {
+  const courses = [{ items: [QUIZ, QUIZ, QUIZ] }];
+  await renderApp(await createTestRuntime({ courses, blocking: { applicationCount: 1 } }));
+
+  await pressStudyButtons('Unlock', 'Study now', 'Right answer');
+  expect(screen.queryByRole('button', { name: /^Unlock apps/ })).toBeNull();
+
+  await pressStudyButtons('Continue', 'Right answer', /^Unlock apps/);
+  expect(screen.getByRole('button', { name: 'Unlock for 5 min' })).toBeOnTheScreen();
+});

@@ -1,0 +1,50 @@
+import * as Audio from 'expo-audio';
+
+import { createAudioRecorderService } from './audioRecorderService';
+
+const mockRecorder = {
+  uri: 'file:///cache/ExpoAudio/recording.m4a',
+  prepareToRecordAsync: jest.fn(),
+  record: jest.fn(),
+  stop: jest.fn(),
+  release: jest.fn(),
+};
+
+// expo-audio throws on import without its native module.
+jest.mock('expo-audio', () => ({
+  AudioModule: { AudioRecorder: jest.fn(() => mockRecorder) },
+  RecordingPresets: { HIGH_QUALITY: {} },
+  getRecordingPermissionsAsync: jest.fn(),
+  setAudioModeAsync: jest.fn(),
+  setIsAudioActiveAsync: jest.fn(),
+}));
+
+const service = createAudioRecorderService();
+
+beforeEach(() => jest.clearAllMocks());
+
+test.each([
+  [{ status: 'granted', granted: true, canAskAgain: true }, 'granted'],
+  [{ status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
+  [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+])('maps the permission %j to %s', async (response, expectedStatus) => {
+  Audio.getRecordingPermissionsAsync.mockResolvedValueOnce(response);
+
+  expect(await service.getPermissionStatus()).toBe(expectedStatus);
+});
+
+test('releases the recorder and the audio session if preparation fails', async () => {
+  mockRecorder.prepareToRecordAsync.mockRejectedValueOnce(new Error('Failed to prepare recorder'));
+
+  await expect(service.startRecording({ maxDurationSeconds: 180 })).rejects.toThrow('prepare');
+
+  expect(mockRecorder.release).toHaveBeenCalledTimes(1);
+  expect(Audio.setIsAudioActiveAsync).toHaveBeenCalledWith(false);
+});
+
+test('returns the file if the audio session cannot be deactivated', async () => {
+  const recording = await service.startRecording({ maxDurationSeconds: 180 });
+  Audio.setIsAudioActiveAsync.mockRejectedValueOnce(new Error('Session is busy'));
+
+  expect(await recording.stop()).toMatchObject({ uri: mockRecorder.uri, type: 'audio/mp4' });
+});
