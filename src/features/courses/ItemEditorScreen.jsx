@@ -49,7 +49,7 @@ function LoadedItemEditor({ target }) {
   const { course, item } = target;
   const { t } = useTranslation();
   const scrollRef = useRef(null);
-  const fieldOffsetsRef = useRef({});
+  const fieldOffsetsRef = useRef({ prompt: 0 });
 
   function recordFieldOffset(fieldName, offset) {
     fieldOffsetsRef.current[fieldName] = offset;

@@ -1,4 +1,4 @@
-import { listPromptsAndAnswers } from '../../shared/database/itemRepository';
+import { listCourseItems } from '../../shared/database/itemRepository';
 import { formatAnkiDeck } from './formatAnkiDeck';
 
 /** A file name takes 255 bytes, and a character up to four. */
@@ -17,9 +17,7 @@ function createFileName(title) {
  * @returns {Promise<void>}
  */
 export async function exportCourse({ database, documents }, course) {
-  const items = await database.runRead((connection) =>
-    listPromptsAndAnswers(connection, course.id),
-  );
+  const items = await database.runRead((connection) => listCourseItems(connection, course.id));
   const uri = await documents.writeDocument(createFileName(course.title), [formatAnkiDeck(items)]);
   await documents.shareDocument({ uri, mimeType: 'text/plain' });
 }

@@ -63,6 +63,12 @@ describe('a spreadsheet', () => {
     });
   });
 
+  test('skips a title that contains the delimiter', () => {
+    const text = 'Animals, week 3\nFrench,Kind,English\nchat,noun,cat\nchien,noun,dog';
+
+    expect(parseDeck(text, { hasHeaderRow: true, backColumn: 3 }).cards).toEqual(ANIMAL_CARDS);
+  });
+
   test.each([
     ['emptySide', 'oiseau,'],
     ['noDelimiter', 'oiseau'],

@@ -1,5 +1,4 @@
 import { MASTERED_INTERVAL_DAYS } from '../domain/mastery';
-import { createSearchGlob } from './createSearchGlob';
 import { insertRows } from './insertRows';
 
 /** @typedef {import('./openDatabase').Connection} Connection */
@@ -35,7 +34,7 @@ import { insertRows } from './insertRows';
 
 /** @typedef {NewItem & ReviewState & { courseTitle: string, language: string | null }} Item */
 
-/** @typedef {Pick<Item, 'id' | 'type' | 'difficulty' | 'prompt' | 'dueDate' | 'intervalDays'>} ItemSummary */
+/** @typedef {Pick<Item, 'id' | 'type' | 'difficulty' | 'prompt' | 'answer' | 'dueDate' | 'intervalDays'>} ItemSummary */
 
 /**
  * @typedef {Record<
@@ -43,9 +42,6 @@ import { insertRows } from './insertRows';
  *   number
  * >} ItemCounts
  */
-
-/** More than the lines of a list row can show. */
-const SUMMARY_PROMPT_LENGTH = 300;
 
 function serializeContent(item) {
   return {
@@ -141,32 +137,15 @@ export function countCourseItems(connection, courseId) {
 }
 
 /**
- * Lists, in course order, the first `maxCount` items whose prompt or answer contains `searchText`.
- *
- * @param {Connection} connection
- * @param {{ courseId: string, searchText: string, maxCount: number }} filter
- * @returns {Promise<ItemSummary[]>}
- */
-export function searchCourseItems(connection, { courseId, searchText, maxCount }) {
-  return connection.getAllAsync(
-    `SELECT id, type, difficulty, dueDate, intervalDays,
-       substr(prompt, 1, ${SUMMARY_PROMPT_LENGTH}) AS prompt
-     FROM items
-     WHERE courseId = $courseId AND (items.prompt GLOB $glob OR answer GLOB $glob)
-     ORDER BY sortOrder, rowid
-     LIMIT $maxCount`,
-    { $courseId: courseId, $glob: createSearchGlob(searchText), $maxCount: maxCount },
-  );
-}
-
-/**
  * @param {Connection} connection
  * @param {string} courseId
- * @returns {Promise<Pick<Item, 'prompt' | 'answer'>[]>} In course order.
+ * @param {number} [maxCount] Defaults to no limit.
+ * @returns {Promise<ItemSummary[]>} In course order.
  */
-export function listPromptsAndAnswers(connection, courseId) {
+export function listCourseItems(connection, courseId, maxCount = -1) {
   return connection.getAllAsync(
-    'SELECT prompt, answer FROM items WHERE courseId = ? ORDER BY sortOrder, rowid',
-    [courseId],
+    `SELECT id, type, difficulty, prompt, answer, dueDate, intervalDays
+     FROM items WHERE courseId = ? ORDER BY sortOrder, rowid LIMIT ?`,
+    [courseId, maxCount],
   );
 }

@@ -44,7 +44,7 @@ function EmptyItemList({ course, search: { query, searchText } }) {
 export function CourseItemList({ detail: { course, today }, search, children }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
-  const items = search.query.data;
+  const { items } = search;
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });

@@ -86,5 +86,5 @@ const defineStyles = (palette) => ({
   },
   divider: { height: 1, backgroundColor: palette.outline },
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP, paddingVertical: 10 },
-  textColumn: { flex: 1 },
+  textColumn: { flex: 1, alignItems: 'flex-start' },
 });

@@ -49,7 +49,10 @@ export function CourseMenuButton({ detail: { course, counts } }) {
   ].filter(Boolean);
 
   const [openMenu] = useAsyncAction(async () => {
-    const performAction = await showModal(MenuModal, { title: course.title, options });
+    const performAction = await showModal(MenuModal, {
+      title: t('courseDetail.menu.button'),
+      options,
+    });
     await performAction?.();
   });
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -13,6 +14,8 @@ import { ITEM_TYPE_ICONS } from '../itemTypeIcons';
 import { CourseCoverage } from './CourseCoverage';
 
 const MIN_TEXT_COLUMN_WIDTH = 130;
+/** In a narrower card the coverage pill moves under the ring, where it fits on one line. */
+const MIN_WIDE_CARD_WIDTH = 330;
 
 function describeSource(t, { sourceType, pageCount, language }) {
   const details = [
@@ -31,11 +34,17 @@ function describeSource(t, { sourceType, pageCount, language }) {
 export function CourseSummary({ detail: { course, counts } }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const [cardWidth, setCardWidth] = useState(Infinity);
+  const isWide = cardWidth >= MIN_WIDE_CARD_WIDTH * fontScale;
   const masteryRatio = computeMasteryRatio(counts);
   const hasItems = counts.itemCount > 0;
   return (
     <>
-      <SurfaceCard accessible style={styles.card}>
+      <SurfaceCard
+        accessible
+        onLayout={(event) => setCardWidth(event.nativeEvent.layout.width)}
+        style={styles.card}
+      >
         <CircularProgress ratio={masteryRatio} size={96} strokeWidth={9} color="success">
           <StyledText variant="heading" maxFontSizeMultiplier={1.15}>
             {formatPercentage(masteryRatio)}
@@ -48,8 +57,9 @@ export function CourseSummary({ detail: { course, counts } }) {
           <StyledText variant="caption" color="onSurfaceVariant">
             {describeSource(t, course)}
           </StyledText>
-          <CourseCoverage course={course} />
+          {isWide && <CourseCoverage course={course} />}
         </View>
+        {!isWide && <CourseCoverage course={course} />}
       </SurfaceCard>
       {hasItems && (
         <MetricTileRow>
@@ -68,6 +78,6 @@ export function CourseSummary({ detail: { course, counts } }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 16 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 16 },
   textColumn: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 4 },
 });

@@ -38,7 +38,6 @@ function ShortfallAdvice({ plan, schedule, itemCount }) {
       ))}
       {plan.missedCountAtMaxLimit < plan.missedCount && (
         <AppButton
-          icon="trending-up"
           label={t(`courseDetail.exam.${plan.requiredDailyLimit ? 'coverAll' : 'raiseToMax'}`, {
             limit,
           })}

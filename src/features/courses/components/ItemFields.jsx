@@ -61,9 +61,7 @@ export function ItemFields({ form, language, canChangeType, onFieldLayout }) {
           onChange={(type) => changeDraft({ type })}
         />
       )}
-      <View onLayout={createLayoutHandler('prompt')}>
-        <TextField label={t(`itemEditor.prompt.${draft.type}`)} {...getTextFieldProps('prompt')} />
-      </View>
+      <TextField label={t(`itemEditor.prompt.${draft.type}`)} {...getTextFieldProps('prompt')} />
       <View onLayout={createLayoutHandler('answer')}>
         {draft.type === 'quiz' ? (
           <ChoiceFields

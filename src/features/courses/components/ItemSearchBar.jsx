@@ -5,9 +5,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { SquareIconButton } from '../../../shared/components/SquareIconButton';
 import { TextField } from '../../../shared/components/TextField';
 
-/** Keeps the GLOB pattern under SQLite's limit of 50,000 bytes. */
-const MAX_SEARCH_LENGTH = 100;
-
 /**
  * The search field, beside a button that adds an item or, during a search, closes the search.
  *
@@ -19,7 +16,7 @@ export function ItemSearchBar({ courseId, search }) {
 
   function closeSearch() {
     Keyboard.dismiss();
-    search.changeSearchText('');
+    search.setSearchText('');
     search.setIsActive(false);
   }
 
@@ -41,9 +38,8 @@ export function ItemSearchBar({ courseId, search }) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxLength={MAX_SEARCH_LENGTH}
         value={search.searchText}
-        onChangeText={search.changeSearchText}
+        onChangeText={search.setSearchText}
         onFocus={() => search.setIsActive(true)}
         style={styles.field}
       />

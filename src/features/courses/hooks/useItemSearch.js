@@ -1,51 +1,57 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
-import { searchCourseItems } from '../../../shared/database/itemRepository';
+import { listCourseItems } from '../../../shared/database/itemRepository';
+import { foldSearchText } from '../../../shared/domain/foldSearchText';
 import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
 
-const INITIAL_MAX_COUNT = 50;
+const INITIAL_ITEM_LIMIT = 50;
 
 /** @typedef {import('../../../shared/database/itemRepository').ItemSummary} ItemSummary */
 
 /**
  * @typedef {object} ItemSearch
  * @property {import('../../../shared/hooks/useDatabaseQuery').DatabaseQuery<ItemSummary[]>} query
+ * @property {ItemSummary[] | undefined} items The loaded items whose prompt or answer matches.
  * @property {string} searchText
- * @property {(searchText: string) => void} changeSearchText
+ * @property {(searchText: string) => void} setSearchText
  * @property {boolean} isActive True from the focus of the search field until the search is closed.
  * @property {(isActive: boolean) => void} setIsActive
- * @property {() => void} loadMoreItems
+ * @property {() => void} loadMoreItems Doubles the limit, so a full scroll reads a linear number of rows.
  */
 
 /**
- * Loads the first items that match the search text. `loadMoreItems` doubles their number, so
- * scrolling through a whole course reads a number of rows that is linear in its size.
+ * Loads the first items of a course, or all of them during a search. They are matched here and not
+ * in SQL, because SQLite folds the case of ASCII only.
  *
  * @param {string} courseId
  * @returns {ItemSearch}
  */
 export function useItemSearch(courseId) {
-  const [filter, setFilter] = useState({ searchText: '', maxCount: INITIAL_MAX_COUNT });
+  const [searchText, setSearchText] = useState('');
   const [isActive, setIsActive] = useState(false);
+  const [itemLimit, setItemLimit] = useState(INITIAL_ITEM_LIMIT);
+  const maxCount = isActive ? undefined : itemLimit;
   const query = useDatabaseQuery(
     useCallback(
-      (connection) => searchCourseItems(connection, { courseId, ...filter }),
-      [courseId, filter],
+      (connection) => listCourseItems(connection, courseId, maxCount),
+      [courseId, maxCount],
     ),
   );
 
+  const foldedTexts = useMemo(
+    () => query.data?.map(({ prompt, answer }) => foldSearchText(`${prompt} ${answer}`)),
+    [query.data],
+  );
+  const items = useMemo(() => {
+    const foldedSearchText = foldSearchText(searchText);
+    return query.data?.filter((_, index) => foldedTexts[index].includes(foldedSearchText));
+  }, [query.data, foldedTexts, searchText]);
+
   function loadMoreItems() {
-    if (query.data?.length === filter.maxCount) {
-      setFilter({ ...filter, maxCount: 2 * filter.maxCount });
+    if (query.data?.length === itemLimit) {
+      setItemLimit(2 * itemLimit);
     }
   }
 
-  return {
-    query,
-    searchText: filter.searchText,
-    changeSearchText: (searchText) => setFilter({ searchText, maxCount: INITIAL_MAX_COUNT }),
-    isActive,
-    setIsActive,
-    loadMoreItems,
-  };
+  return { query, items, searchText, setSearchText, isActive, setIsActive, loadMoreItems };
 }

@@ -44,7 +44,9 @@ export function DeckOptionFields({ deck, source: { options, changeOptions } }) {
 
   function formatExampleRow(value) {
     const sides = [t('decks.options.frontColumn'), t('decks.options.backColumn')];
-    return DELIMITER_NAMES.has(value) ? sides.join(value.replace('\t', ' ⇥ ')) : undefined;
+    return DELIMITER_NAMES.has(value)
+      ? sides.join(` ${value.replace('\t', '⇥').trim()} `)
+      : undefined;
   }
 
   async function pickDelimiter() {
@@ -91,6 +93,7 @@ export function DeckOptionFields({ deck, source: { options, changeOptions } }) {
             value={delimiter}
             // papaparse reserves the quotation mark, and would fall back to a comma.
             onChangeText={(text) => changeOptions({ delimiter: text.replaceAll('"', '') })}
+            inputStyle={styles.customInput}
             style={styles.customField}
           />
         )}
@@ -108,4 +111,6 @@ export function DeckOptionFields({ deck, source: { options, changeOptions } }) {
 
 const styles = StyleSheet.create({
   customField: { paddingVertical: 12 },
+  // A right-to-left field would mirror a separator such as `=>`.
+  customInput: { direction: 'ltr', writingDirection: 'ltr' },
 });

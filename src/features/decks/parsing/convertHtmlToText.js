@@ -5,6 +5,8 @@ const BLOCK_TAGS = new Set(
 );
 const HIDDEN_TAGS = new Set(['rp', 'script', 'style']);
 const PREFORMATTED_STYLE_PATTERN = /white-space:\s*pre/i;
+/** Each level formats the text of the levels inside it again, so the depth is bounded. */
+const MAX_FORMATTED_DEPTH = 32;
 const SCRIPT_SOURCE_CHARACTERS = '0123456789+-−';
 
 function formatScript(text, scriptCharacters, operator) {
@@ -65,7 +67,7 @@ function collectLines(html) {
       return;
     }
     const { line, fragmentIndex } = openElements.pop();
-    if (INLINE_FORMATTERS.has(tagName)) {
+    if (INLINE_FORMATTERS.has(tagName) && openElements.length <= MAX_FORMATTED_DEPTH) {
       const text = line.fragments.splice(fragmentIndex).join('');
       line.fragments.push(text.replace(/\S(.*\S)?/s, INLINE_FORMATTERS.get(tagName)));
     }

@@ -24,10 +24,15 @@ export function countColumns(rows) {
   return rows.reduce((columnCount, row) => Math.max(columnCount, row.cells.length), 0);
 }
 
-/** The header is the first row with two filled cells, so that a title above it is not taken for it. */
-function createTable(rows, hasHeaderRow) {
-  const headerIndex = hasHeaderRow
-    ? rows.findIndex((row) => row.cells.filter((cell) => cell.trim() !== '').length > 1)
+/** A title above the header fills one cell, or ends before the chosen columns. */
+function canBeHeader({ cells }, { frontColumn, backColumn }) {
+  const filledCellCount = cells.filter((cell) => cell.trim() !== '').length;
+  return filledCellCount > 1 && cells.length >= Math.max(frontColumn, backColumn);
+}
+
+function createTable(rows, options) {
+  const headerIndex = options.hasHeaderRow
+    ? rows.findIndex((row) => canBeHeader(row, options))
     : -1;
   return {
     rows: rows.slice(headerIndex + 1),
@@ -78,11 +83,11 @@ function countIntendedColumns(table, { frontColumn, backColumn }) {
  * @returns {DeckTable}
  */
 export function readDelimitedTable(text, options) {
-  const { delimiter, hasHeaderRow } = options;
+  const { delimiter } = options;
   const csvRows = splitRows(text, { delimiter, ignoresQuotes: false });
   const malformedRow = csvRows.find((row) => row.hasQuoteError);
   const rows = malformedRow ? splitRows(text, { delimiter, ignoresQuotes: true }) : csvRows;
-  const table = createTable(rows, hasHeaderRow);
+  const table = createTable(rows, options);
 
   const usesQuoting = rows.some(({ cells }) =>
     cells.some((cell) => cell.includes(delimiter) || cell.includes('\n')),
@@ -104,14 +109,15 @@ export function readDelimitedTable(text, options) {
  * @param {import('./parseAnkiHeaders').AnkiHeaders} ankiHeaders
  * @returns {DeckTable}
  */
-export function readAnkiTable(text, { delimiter, hasHeaderRow }, ankiHeaders) {
+export function readAnkiTable(text, options, ankiHeaders) {
+  const { delimiter } = options;
   const rows = splitRows(text, { delimiter, ignoresQuotes: false }).filter(
     (row) => !ankiHeaders.lineNumbers.has(row.lineNumber),
   );
   const malformedRows = rows.filter((row) => row.hasQuoteError);
   const commentRows = rows.filter((row) => !row.hasQuoteError && row.startsWithHash);
   const noteRows = rows.filter((row) => !row.hasQuoteError && !row.startsWithHash);
-  const table = createTable(noteRows, hasHeaderRow);
+  const table = createTable(noteRows, options);
   return {
     ...table,
     columnNames: ankiHeaders.columnNamesRow?.split(delimiter) ?? table.columnNames,
