@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingBottom: 8,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   body: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GAP },
   fixedBody: { flexShrink: 1 },
 });

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GAP, MIN_TOUCH_TARGET } from '../theme/dimensions';
 import { SquareIconButton } from './SquareIconButton';
 import { StyledText } from './StyledText';
 
 const NAVIGATION_ICONS = { back: 'chevron-back', close: 'close' };
+/** Below this width, in text-scaled points, a long word does not fit between two buttons. */
+const MIN_WIDTH_FOR_HEADING = 360;
 
 /**
  * The header of a tab, or with `navigationButton` of a pushed screen. `children` follow the title.
@@ -22,6 +24,8 @@ const NAVIGATION_ICONS = { back: 'chevron-back', close: 'close' };
 export function ScreenHeader({ title, language, navigationButton, onNavigationPress, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const pushedTitleVariant = width / fontScale < MIN_WIDTH_FOR_HEADING ? 'label' : 'heading';
 
   function closeScreen() {
     // The second tap of a double tap arrives after the screen has lost focus.
@@ -43,7 +47,7 @@ export function ScreenHeader({ title, language, navigationButton, onNavigationPr
         <View style={styles.titleContainer}>
           <StyledText
             role="heading"
-            variant={navigationButton ? 'heading' : 'title'}
+            variant={navigationButton ? pushedTitleVariant : 'title'}
             language={language}
             numberOfLines={2}
             style={styles.title}
