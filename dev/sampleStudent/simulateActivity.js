@@ -1,95 +1,134 @@
-import { incrementDailyActivity } from '../../src/shared/database/dailyActivityRepository';
-import { appendLedgerEntry, getBalanceMinutes } from '../../src/shared/database/ledgerRepository';
-import { FLASHCARD_GRADES, getOralGrade, getQuizGrade } from '../../src/shared/domain/grades';
+import { computeEarnedMinutes, getEarnableMinutes } from '../../src/shared/domain/earning';
+import {
+  FLASHCARD_GRADES,
+  getOralGrade,
+  getQuizGrade,
+  isPassingGrade,
+} from '../../src/shared/domain/grades';
 import { getLocalDate } from '../../src/shared/domain/localDate';
+import { computeNextSchedule, isPractice } from '../../src/shared/domain/scheduling';
 import { UNLOCK_DURATIONS_MINUTES } from '../../src/shared/domain/settingsLimits';
 import { MINUTE_MS, SECOND_MS } from '../../src/shared/domain/timeUnits';
-import { creditWorkTime } from '../../src/shared/pomodoro/creditWorkTime';
-import { createRun } from '../../src/shared/pomodoro/runTransitions';
-import { loadStudyQueue } from '../../src/shared/study/studyQueues';
-import { submitAnswer } from '../../src/shared/study/submitAnswer';
 
 const STUDY_SECONDS_BY_TYPE = { quiz: 35, flashcard: 20, oral: 110 };
-const MIN_SESSION_ITEM_COUNT = 7;
+const POMODORO_SECONDS = 25 * 60;
+const MIN_SESSION_ITEM_COUNT = 9;
 const MIN_BALANCE_MINUTES = 15;
 
 /** Answers cycle through these self-assessments. */
-const RECALL_SEQUENCE = 'good easy good good again good hard good easy'.split(' ');
+const RECALL_SEQUENCE = 'good easy good good again good hard good easy good easy'.split(' ');
 const ORAL_SCORES = { again: 32, hard: 55, good: 74, easy: 91 };
 
-/** @typedef {import('../../src/shared/createRuntime').Runtime} Runtime */
+/** @typedef {import('./loadSampleStudent').Simulation} Simulation */
 
-function gradeRecall(itemType, recall) {
-  const gradesByType = {
+function getBalanceMinutes({ rows }) {
+  return rows.ledger_entries.at(-1)?.balanceAfter ?? 0;
+}
+
+function addLedgerEntry(simulation, entry) {
+  const balanceAfter = getBalanceMinutes(simulation) + entry.delta;
+  simulation.rows.ledger_entries.push({ id: simulation.createId(), ...entry, balanceAfter });
+}
+
+function addSession({ rows, createId }, kind, startedAt) {
+  const counters = { itemsAnswered: 0, correctCount: 0, minutesEarned: 0, studySeconds: 0 };
+  rows.sessions.push({ id: createId(), kind, startedAt, endedAt: startedAt, ...counters });
+  return rows.sessions.at(-1);
+}
+
+function addStudyTime({ rows }, session, studySeconds) {
+  session.endedAt += studySeconds * SECOND_MS;
+  session.studySeconds += studySeconds;
+  rows.daily_activity.at(-1).studySeconds += studySeconds;
+}
+
+function createResponse(itemType, attemptIndex) {
+  const recall = RECALL_SEQUENCE[attemptIndex % RECALL_SEQUENCE.length];
+  const responsesByType = {
     quiz: { grade: getQuizGrade(recall !== 'again') },
     flashcard: { grade: FLASHCARD_GRADES[recall] },
     oral: { grade: getOralGrade(ORAL_SCORES[recall]), oralScore: ORAL_SCORES[recall] },
   };
-  return gradesByType[itemType];
+  return responsesByType[itemType];
 }
 
-async function listSessionEntries(connection, options) {
-  const { entries } = await loadStudyQueue(connection, 'scheduled', options);
-  const practiceQueue = await loadStudyQueue(connection, 'practice', options);
-  const itemCount = Math.max(entries.length, MIN_SESSION_ITEM_COUNT);
-  return [...entries, ...practiceQueue.entries].slice(0, itemCount);
+function simulateAnswer(simulation, session, item) {
+  const { rows, createId, settings } = simulation;
+  addStudyTime(simulation, session, STUDY_SECONDS_BY_TYPE[item.type]);
+  const now = session.endedAt;
+  const response = createResponse(item.type, rows.attempts.length);
+  const isCorrect = Number(isPassingGrade(response.grade));
+  const minutesEarned = computeEarnedMinutes(getEarnableMinutes(item, settings, now), response);
+
+  const keys = { id: createId(), itemId: item.id, sessionId: session.id };
+  const outcome = { oralScore: null, ...response, isCorrect, minutesEarned };
+  rows.attempts.push({ ...keys, ...outcome, answeredAt: now });
+
+  const activity = rows.daily_activity.at(-1);
+  session.itemsAnswered += 1;
+  activity.attemptCount += 1;
+  activity.newItemCount += Number(item.dueDate === null);
+  for (const counters of [session, activity]) {
+    counters.correctCount += isCorrect;
+    counters.minutesEarned += minutesEarned;
+  }
+
+  Object.assign(item, computeNextSchedule(item, response.grade, activity.localDate));
+  if (!isCorrect) {
+    item.lastFailedAt = now;
+  }
+  if (minutesEarned > 0) {
+    item.lastEarnedAt = now;
+    addLedgerEntry(simulation, { delta: minutesEarned, reason: 'answer', createdAt: now });
+  }
 }
 
 /**
- * Answers the scheduled queue, then practice items if it is short.
+ * Answers the due and new items, then practices those that earned longest ago if they are few.
  *
- * @param {Runtime} runtime
- * @param {{ kind: 'study' | 'unlockStudy', startedAt: number, recallOffset: number }} options
- *   `recallOffset` is the index in `RECALL_SEQUENCE` of the first answer.
- * @returns {Promise<void>}
+ * @param {Simulation} simulation
+ * @param {'study' | 'unlockStudy'} kind
+ * @param {number} startedAt Epoch milliseconds.
+ * @returns {void}
  */
-export async function simulateStudySession(runtime, { kind, startedAt, recallOffset }) {
-  const session = { id: runtime.createId(), kind, startedAt };
-  const settings = runtime.settingsStore.getState();
-  const entries = await runtime.database.runRead((connection) =>
-    listSessionEntries(connection, { now: startedAt, settings, includesOral: true }),
-  );
+export function simulateStudySession(simulation, kind, startedAt) {
+  const { items } = simulation.rows;
+  const today = getLocalDate(startedAt);
+  const scheduledItems = items.filter((item) => !isPractice(item, today));
+  const practiceItems = items
+    .filter((item) => isPractice(item, today))
+    .sort((first, second) => first.lastEarnedAt - second.lastEarnedAt)
+    .slice(0, Math.max(0, MIN_SESSION_ITEM_COUNT - scheduledItems.length));
 
-  let now = startedAt;
-  for (const [entryIndex, { id, type }] of entries.entries()) {
-    const recall = RECALL_SEQUENCE[(recallOffset + entryIndex) % RECALL_SEQUENCE.length];
-    const studySeconds = STUDY_SECONDS_BY_TYPE[type];
-    const answer = { itemId: id, session, studySeconds, ...gradeRecall(type, recall) };
-    now += studySeconds * SECOND_MS;
-    await submitAnswer(runtime, answer, now);
+  const session = addSession(simulation, kind, startedAt);
+  for (const item of [...scheduledItems, ...practiceItems]) {
+    simulateAnswer(simulation, session, item);
   }
 }
 
 /**
  * Records the longest unlock that leaves `MIN_BALANCE_MINUTES`, used to its end.
  *
- * @param {Runtime} runtime
+ * @param {Simulation} simulation
  * @param {number} startedAt Epoch milliseconds.
- * @returns {Promise<void>}
+ * @returns {void}
  */
-export function simulateUnlock({ database, createId }, startedAt) {
-  return database.runTransaction(async (connection) => {
-    const spareMinutes = (await getBalanceMinutes(connection)) - MIN_BALANCE_MINUTES;
-    const minutes = UNLOCK_DURATIONS_MINUTES.findLast((duration) => duration <= spareMinutes);
-    if (!minutes) {
-      return;
-    }
-    const debit = { delta: -minutes, reason: 'unlock', createdAt: startedAt };
-    const expiry = { delta: 0, reason: 'expiry', createdAt: startedAt + minutes * MINUTE_MS };
-    await appendLedgerEntry(connection, { id: createId(), ...debit });
-    await appendLedgerEntry(connection, { id: createId(), ...expiry });
-    await incrementDailyActivity(connection, getLocalDate(startedAt), { minutesSpent: minutes });
-  });
+export function simulateUnlock(simulation, startedAt) {
+  const spareMinutes = getBalanceMinutes(simulation) - MIN_BALANCE_MINUTES;
+  const minutes = UNLOCK_DURATIONS_MINUTES.findLast((duration) => duration <= spareMinutes);
+  if (minutes) {
+    const endedAt = startedAt + minutes * MINUTE_MS;
+    addLedgerEntry(simulation, { delta: -minutes, reason: 'unlock', createdAt: startedAt });
+    addLedgerEntry(simulation, { delta: 0, reason: 'expiry', createdAt: endedAt });
+    simulation.rows.daily_activity.at(-1).minutesSpent += minutes;
+  }
 }
 
 /**
- * Records a Pomodoro run that is stopped at `endedAt`.
- *
- * @param {Runtime} runtime
- * @param {{ startedAt: number, endedAt: number }} interval Epoch milliseconds.
- * @returns {Promise<void>}
+ * @param {Simulation} simulation
+ * @param {number} startedAt Epoch milliseconds.
+ * @returns {void}
  */
-export function simulatePomodoro({ database, createId, pomodoro }, { startedAt, endedAt }) {
-  const run = createRun(createId(), pomodoro.preferencesStore.getState(), startedAt);
-  return database.runTransaction((connection) => creditWorkTime(connection, run, endedAt));
+export function simulatePomodoro(simulation, startedAt) {
+  addStudyTime(simulation, addSession(simulation, 'pomodoro', startedAt), POMODORO_SECONDS);
 }

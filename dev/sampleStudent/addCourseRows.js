@@ -1,0 +1,35 @@
+import { createItemRow } from '../seeds/createItemRow';
+
+/**
+ * @typedef {object} SampleCourse
+ * @property {Partial<import('../../src/shared/database/courseRepository').Course>} course
+ * @property {object[][]} [sections] Generated items by chunk. Their quotes form the chunk's text.
+ * @property {{ prompt: string, answer: string }[]} [cards] The items of a deck.
+ */
+
+/**
+ * @param {import('./loadSampleStudent').Simulation} simulation
+ * @param {SampleCourse} sampleCourse
+ * @param {{ createdAt: number, examDate: string | null }} dates
+ * @returns {void}
+ */
+export function addCourseRows({ rows, createId }, { course, sections = [], cards = [] }, dates) {
+  const courseId = createId();
+  const addItem = (item) => rows.items.push(createItemRow({ id: createId(), courseId, ...item }));
+
+  rows.courses.push({ id: courseId, status: 'ready', pageCount: null, ...course, ...dates });
+  cards.forEach((card, sortOrder) => addItem({ ...card, origin: 'deck', sortOrder }));
+  sections.forEach((items, chunkIndex) => {
+    const chunkId = createId();
+    const sourcePage = course.pageCount ? chunkIndex + 1 : null;
+    rows.source_chunks.push({
+      id: chunkId,
+      courseId,
+      chunkIndex,
+      status: 'covered',
+      pageStarts: JSON.stringify(sourcePage ? [{ pageNumber: sourcePage, offset: 0 }] : []),
+      text: items.map((item) => item.sourceQuote).join(' '),
+    });
+    items.forEach((item) => addItem({ ...item, chunkId, sourcePage, sortOrder: chunkIndex }));
+  });
+}
