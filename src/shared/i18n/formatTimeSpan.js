@@ -1,5 +1,7 @@
 import i18next from 'i18next';
 
+import { formatDecimal } from './formatters';
+
 /**
  * @param {number} totalSeconds
  * @returns {{ hours: number, minutes: number }} Rounded to the nearest minute.
@@ -23,5 +25,8 @@ export function formatTimeSpan(totalSeconds) {
   }
   return minutes === 0
     ? i18next.t('timer.duration.hours', { hours })
-    : i18next.t('timer.duration.hoursAndMinutes', { hours, minutes });
+    : i18next.t('timer.duration.hoursAndMinutes', {
+        hours,
+        minutes: formatDecimal(minutes, { minimumIntegerDigits: 2 }),
+      });
 }

@@ -71,5 +71,5 @@ const defineStyles = (palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  values: { flex: 1, justifyContent: 'center' },
+  values: { flex: 1, justifyContent: 'center', paddingVertical: 2 },
 });

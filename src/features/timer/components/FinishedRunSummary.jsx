@@ -16,13 +16,12 @@ import { GAP } from '../../../shared/theme/dimensions';
  */
 export function FinishedRunSummary({ run: { workedMs, workMinutes, cycleCount } }) {
   const { t } = useTranslation();
-  const plannedWorkMs = workMinutes * cycleCount * MINUTE_MS;
   const workedMinutes = Math.round(workedMs / MINUTE_MS);
   const hasWorked = workedMinutes > 0;
   return (
     <SlideInView style={styles.summary}>
       <CircularProgress
-        ratio={workedMs / plannedWorkMs}
+        ratio={workedMinutes / (workMinutes * cycleCount)}
         size={208}
         strokeWidth={14}
         color="success"

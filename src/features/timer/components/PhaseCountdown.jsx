@@ -7,7 +7,7 @@ import { StyledText } from '../../../shared/components/StyledText';
 import { TonePill } from '../../../shared/components/TonePill';
 import { SECOND_MS } from '../../../shared/domain/timeUnits';
 import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
-import { formatClockTime, formatCountdown } from '../../../shared/i18n/formatters';
+import { formatClockTime, formatCountdown, formatDecimal } from '../../../shared/i18n/formatters';
 import {
   getPhaseDurationMs,
   getPhaseRemainingMs,
@@ -64,8 +64,8 @@ export function PhaseCountdown({ run, preferences }) {
       role="timer"
       aria-label={t('timer.countdownLabel', {
         phase: phaseName,
-        minutes: Math.floor(remainingSeconds / 60),
-        seconds: remainingSeconds % 60,
+        minutes: formatDecimal(Math.floor(remainingSeconds / 60)),
+        seconds: formatDecimal(remainingSeconds % 60),
         caption,
       })}
       onLayout={({ nativeEvent: { layout } }) =>
