@@ -14,7 +14,7 @@ import { useRuntime } from '../../shared/hooks/useRuntime';
 import { SourceSection } from './components/SourceSection';
 import { UploadDisclosure } from './components/UploadDisclosure';
 import { useImportForm } from './hooks/useImportForm';
-import { validateImport } from './validateImport';
+import { selectOverLimitErrors, validateImport } from './validateImport';
 
 /** Takes a PDF, photos or text, and hands it to the generation queue. */
 export function CourseImportScreen() {
@@ -29,7 +29,8 @@ export function CourseImportScreen() {
   const { courseImport } = form;
   const { source } = courseImport;
   const errorKeys = validateImport(courseImport);
-  const visibleErrorKeys = submittedSourceType === source.type ? errorKeys : {};
+  const visibleErrorKeys =
+    submittedSourceType === source.type ? errorKeys : selectOverLimitErrors(errorKeys);
 
   function revealErrors() {
     setSubmittedSourceType(source.type);

@@ -18,3 +18,14 @@ function validateSource({ type, text, uris }) {
 export function validateImport({ title, source }) {
   return { source: validateSource(source), title: validateCourseTitle(title) };
 }
+
+/**
+ * @param {ReturnType<typeof validateImport>} errorKeys
+ * @returns {ReturnType<typeof validateImport>} Those that more input cannot fix, which are shown
+ *   before the form is submitted.
+ */
+export function selectOverLimitErrors(errorKeys) {
+  return Object.fromEntries(
+    Object.entries(errorKeys).filter(([, key]) => key?.endsWith('.tooLong')),
+  );
+}

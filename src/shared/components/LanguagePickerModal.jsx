@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { getBaseLanguage } from '../domain/languageTags';
 import { useRuntime } from '../hooks/useRuntime';
 import { searchLanguages } from '../language/searchLanguages';
+import { useStyleSheet } from '../theme/useStyleSheet';
 import { EmptyListMessage } from './EmptyListMessage';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -22,6 +23,7 @@ import { TextField } from './TextField';
  */
 export function LanguagePickerModal({ value, detectedLanguage, onClose }) {
   const { t } = useTranslation();
+  const styles = useStyleSheet(defineStyles);
   const { getLocalePreferences } = useRuntime();
   const [query, setQuery] = useState('');
 
@@ -60,6 +62,7 @@ export function LanguagePickerModal({ value, detectedLanguage, onClose }) {
         data={query.trim() ? languages : [automaticOption, ...languages]}
         keyExtractor={(option) => String(option.tag)}
         renderItem={renderOption}
+        ItemSeparatorComponent={<View style={styles.divider} />}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <EmptyListMessage
@@ -74,7 +77,8 @@ export function LanguagePickerModal({ value, detectedLanguage, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({
+const defineStyles = (palette) => ({
+  divider: { height: 1, backgroundColor: palette.outline },
   // A fixed height keeps the search field in place while the results change.
   list: { height: 480, flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { subscribeToForeground } from '../stores/subscribeToForeground';
 import { isCourseQueued, queueRegeneration, requeueCourse } from './courseTransitions';
 import { createJobRunner } from './createJobRunner';
 import { saveImport } from './saveImport';
+import { getPageImageName } from './sourceFileNames';
 
 /**
  * Each command resolves once its change is stored; the job continues in the background.
@@ -14,6 +15,8 @@ import { saveImport } from './saveImport';
  * @property {() => () => void} start
  * @property {(courseImport: import('./saveImport').CourseImport, now: number) => Promise<string>} importCourse
  * @property {(courseId: string, password?: string) => Promise<void>} retryCourse
+ * @property {(courseId: string, pageNumber: number, uri: string) => Promise<void>} replacePageImage
+ *   Also retries the course.
  * @property {(courseId: string) => Promise<void>} excludeFailedParts
  * @property {(courseId: string) => Promise<void>} regenerateCourse
  * @property {(courseId: string) => Promise<void>} deleteCourse
@@ -79,6 +82,11 @@ export function createGenerationQueue(dependencies) {
     return changeCourse(courseId, requeue, password);
   }
 
+  async function replacePageImage(courseId, pageNumber, uri) {
+    await sourceFiles.copyFile(courseId, getPageImageName(pageNumber), uri);
+    await resumeCourse(courseId, 'pending');
+  }
+
   async function deleteCourse(courseId) {
     await changeCourse(courseId, (connection) => deleteCourseRow(connection, courseId));
     await sourceFiles.deleteCourseFiles(courseId).catch(logError);
@@ -112,6 +120,8 @@ export function createGenerationQueue(dependencies) {
     start,
     importCourse: (courseImport, now) => runCommand(importCourse, courseImport, now),
     retryCourse: (courseId, password) => runCommand(resumeCourse, courseId, 'pending', password),
+    replacePageImage: (courseId, pageNumber, uri) =>
+      runCommand(replacePageImage, courseId, pageNumber, uri),
     excludeFailedParts: (courseId) => runCommand(resumeCourse, courseId, 'excluded'),
     regenerateCourse: (courseId) => runCommand(changeCourse, courseId, queueRegeneration),
     deleteCourse: (courseId) => runCommand(deleteCourse, courseId),

@@ -9,8 +9,8 @@ import { runCourseJob } from './job/runCourseJob';
 
 const MIN_BACKOFF_MS = 2 * SECOND_MS;
 const MAX_BACKOFF_MS = MINUTE_MS;
-/** A resumed job keeps its pause reason this long, so that a failed attempt causes no flicker. */
-const RESUME_GRACE_MS = SECOND_MS;
+/** A resumed job keeps its pause reason up to this long, so that a failed attempt does not flicker. */
+const RESUME_GRACE_MS = 5 * SECOND_MS;
 
 /**
  * @typedef {object} JobRunner
@@ -49,7 +49,11 @@ export function createJobRunner(dependencies) {
       course,
       signal,
       password: passwords.get(courseId),
-      sendRequest: (methodName, request) => scheduleRequest(methodName, request, signal),
+      async sendRequest(methodName, request) {
+        const response = await scheduleRequest(methodName, request, signal);
+        setPauseReason(courseId, undefined);
+        return response;
+      },
     });
     if (outcome === 'ready' || outcome === 'failed') {
       passwords.delete(courseId);

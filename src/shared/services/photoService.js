@@ -14,7 +14,7 @@ const JPEG_QUALITY = 0.8;
 /**
  * @typedef {object} PhotoService
  * @property {(maxPhotoCount: number) => Promise<PickedPhoto[]>} pickLibraryPhotos In the order of
- *   selection; empty if cancelled. Some Android pickers ignore `maxPhotoCount`.
+ *   selection; empty if cancelled.
  * @property {() => Promise<boolean>} requestCameraAccess
  * @property {() => Promise<PickedPhoto[]>} captureCameraPhotos One photo; empty if cancelled.
  * @property {(photo: PickedPhoto) => Promise<string>} convertPhoto Resolves to the URI of an

@@ -29,7 +29,7 @@ function prepareFile(courseId, fileName) {
 export function createSourceFileService() {
   return {
     async copyFile(courseId, fileName, sourceUri) {
-      await new File(sourceUri).copy(prepareFile(courseId, fileName));
+      await new File(sourceUri).copy(prepareFile(courseId, fileName), { overwrite: true });
     },
     async writeBase64File(courseId, fileName, base64) {
       prepareFile(courseId, fileName).write(base64, { encoding: 'base64' });

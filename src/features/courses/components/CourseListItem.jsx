@@ -79,11 +79,10 @@ export function CourseListItem(entry) {
   const confirmAndDelete = useCourseDeletion();
   const [requestDeletion] = useAsyncAction(() => confirmAndDelete(course));
 
-  function renderCard(isSwiped) {
-    return (
+  return (
+    <SwipeToDelete onDelete={requestDeletion}>
       <SurfaceCard style={styles.card}>
         <PressableScale
-          disabled={isSwiped}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={requestDeletion}
           onLongPress={requestDeletion}
@@ -100,10 +99,8 @@ export function CourseListItem(entry) {
           </View>
         )}
       </SurfaceCard>
-    );
-  }
-
-  return <SwipeToDelete onDelete={requestDeletion} renderRow={renderCard} />;
+    </SwipeToDelete>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton } from '../../../shared/components/AppButton';
 import { Callout } from '../../../shared/components/Callout';
 import { ConnectivityNotice } from '../../../shared/components/ConnectivityNotice';
+import { TonalButtonRow } from '../../../shared/components/TonalButtonRow';
 import { SOURCE_LIMITS } from '../../../shared/domain/sourceLimits';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { describeFailedParts, getFailureMessageKeys, isPasswordFailure } from '../failureMessages';
@@ -43,23 +43,11 @@ export function InterruptionNotice(interruption) {
   return (
     <View style={styles.notice}>
       <InterruptionCallout {...interruption} />
-      <View style={styles.buttons}>
-        {actions.map((action) => (
-          <AppButton
-            key={action.label}
-            {...action}
-            variant="tonal"
-            isCompact
-            style={styles.button}
-          />
-        ))}
-      </View>
+      <TonalButtonRow buttons={actions} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { gap: 8 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1 },
 });

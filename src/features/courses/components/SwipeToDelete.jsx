@@ -1,76 +1,103 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { I18nManager, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '../../../shared/components/Icon';
 import { PressableScale } from '../../../shared/components/PressableScale';
 import { StyledText } from '../../../shared/components/StyledText';
 import { useLayoutDirection } from '../../../shared/hooks/useLayoutDirection';
-import { CORNER_RADII } from '../../../shared/theme/dimensions';
+import { ANIMATION_DURATIONS_MS, CORNER_RADII } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 
-// Swipeable places its actions by I18nManager, which keeps the direction of the app's launch.
-const CONTAINER_STYLE = { overflow: 'visible', direction: I18nManager.isRTL ? 'rtl' : 'ltr' };
+const BUTTON_WIDTH = 88;
+const BUTTON_GAP = 8;
+const ACTIVATION_DISTANCE = 12;
+/** A released row opens or closes by where its velocity would take it in this time. */
+const PROJECTION_SECONDS = 0.1;
 
 /**
- * Reveals a Delete button at the trailing edge of a row.
+ * Reveals a Delete button at the trailing edge of a row. `ReanimatedSwipeable` cannot do so in a
+ * right-to-left layout: its empty right-hand layer covers the left-hand actions and takes their taps.
  *
- * @param {{
- *   onDelete: () => void,
- *   renderRow: (isSwiped: boolean) => import('react').ReactNode,
- * }} props
+ * @param {{ onDelete: () => void, children: import('react').ReactNode }} props
  */
-export function SwipeToDelete({ onDelete, renderRow }) {
+export function SwipeToDelete({ onDelete, children }) {
   const { t } = useTranslation();
   const styles = useStyleSheet(defineStyles);
-  const direction = useLayoutDirection();
-  const swipeableRef = useRef(null);
-  const [isSwiped, setIsSwiped] = useState(false);
+  const openingSign = useLayoutDirection() === 'rtl' ? 1 : -1;
+  const width = BUTTON_WIDTH * clamp(useWindowDimensions().fontScale, 1, 2);
+  const openDistance = width + BUTTON_GAP;
+  const distance = useSharedValue(0);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function settleRow(shouldOpen) {
+    setIsOpen(shouldOpen);
+    distance.set(
+      withTiming(shouldOpen ? openDistance : 0, { duration: ANIMATION_DURATIONS_MS.rise }),
+    );
+  }
 
   function requestDeletion() {
-    swipeableRef.current.close();
+    settleRow(false);
     onDelete();
   }
 
-  function renderAction() {
-    return (
-      <View aria-hidden={!isSwiped} style={{ direction, opacity: isSwiped ? 1 : 0 }}>
-        <PressableScale disabled={!isSwiped} onPress={requestDeletion} style={styles.button}>
+  const panGesture = Gesture.Pan()
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsOpen, true))
+    .onChange(({ changeX }) =>
+      distance.set(clamp(distance.get() + openingSign * changeX, 0, openDistance)),
+    )
+    .onEnd(({ velocityX }) => {
+      const projectedDistance = distance.get() + openingSign * velocityX * PROJECTION_SECONDS;
+      scheduleOnRN(settleRow, projectedDistance > openDistance / 2);
+    });
+  const rowStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: openingSign * distance.get() }],
+  }));
+  const actionStyle = useAnimatedStyle(() => ({ opacity: distance.get() / openDistance }));
+
+  return (
+    <View>
+      <Animated.View aria-hidden={!isOpen} style={[styles.action, { width }, actionStyle]}>
+        <PressableScale disabled={!isOpen} onPress={requestDeletion} style={styles.button}>
           <Icon name="trash" size={22} color="onPrimary" />
           <StyledText variant="labelSmall" color="onPrimary">
             {t('common.delete')}
           </StyledText>
         </PressableScale>
-      </View>
-    );
-  }
-
-  return (
-    <Swipeable
-      ref={swipeableRef}
-      renderLeftActions={direction === 'rtl' ? renderAction : undefined}
-      renderRightActions={direction === 'ltr' ? renderAction : undefined}
-      overshootFriction={8}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
-      containerStyle={CONTAINER_STYLE}
-      childrenContainerStyle={{ direction }}
-    >
-      {renderRow(isSwiped)}
-    </Swipeable>
+      </Animated.View>
+      <GestureDetector gesture={panGesture} touchAction="pan-y">
+        <Animated.View style={rowStyle}>
+          {children}
+          {isOpen && (
+            <Pressable
+              accessible={false}
+              onPress={() => settleRow(false)}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const defineStyles = (palette) => ({
+  action: { position: 'absolute', top: 0, bottom: 0, end: 0 },
   button: {
     flex: 1,
-    minWidth: 80,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    marginStart: 8,
-    paddingHorizontal: 12,
     borderRadius: CORNER_RADII.card,
     backgroundColor: palette.error,
   },

@@ -10,6 +10,7 @@ import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { PdfPasswordModal } from '../components/PdfPasswordModal';
 import { describeFailedParts, isPasswordFailure } from '../failureMessages';
 import { useCourseDeletion } from './useCourseDeletion';
+import { usePhotoReplacement } from './usePhotoReplacement';
 
 /** These call for another file. Retry is left out where there is no request to repeat. */
 const SOURCE_FAILURE_ACTIONS = {
@@ -23,7 +24,9 @@ function listActionNames({ course, progress, code }) {
   if (course.status === 'ready' && course.error) {
     return ['dismiss', 'retry'];
   }
-  return SOURCE_FAILURE_ACTIONS[code] ?? (progress.canExclude ? ['exclude', 'retry'] : ['retry']);
+  const canReplace = progress.unit === 'photo' && code === 'image_unreadable';
+  const partActionNames = [canReplace && 'replace', progress.canExclude && 'exclude'];
+  return SOURCE_FAILURE_ACTIONS[code] ?? [...partActionNames.filter(Boolean), 'retry'];
 }
 
 /**
@@ -42,6 +45,8 @@ export function useRecoveryActions(interruption) {
   const { showModal, showSnackbar } = useOverlays();
   const isOnline = useIsOnline();
   const confirmAndDelete = useCourseDeletion();
+  const replacePhoto = usePhotoReplacement();
+  const [firstFailedNumber] = progress.failedNumbers;
 
   const [retryCourse] = useAsyncAction(async () => {
     if (isPasswordFailure(code)) {
@@ -68,6 +73,8 @@ export function useRecoveryActions(interruption) {
     }
   });
 
+  const [replaceFirstPhoto] = useAsyncAction(() => replacePhoto(course.id, firstFailedNumber));
+
   const [dismissFailure] = useAsyncAction(() =>
     database.runTransaction((connection) => updateCourse(connection, course.id, { error: null })),
   );
@@ -80,6 +87,11 @@ export function useRecoveryActions(interruption) {
 
   const actions = {
     retry: { label: t('common.retry'), icon: 'refresh', onPress: retryCourse },
+    replace: {
+      label: t('courseList.replacement.title', { number: firstFailedNumber }),
+      icon: 'camera-outline',
+      onPress: replaceFirstPhoto,
+    },
     exclude: { label: t('courseList.exclude'), icon: 'eye-off-outline', onPress: excludeParts },
     dismiss: { label: t('courseList.dismiss'), icon: 'close', onPress: dismissFailure },
     delete: { label: t('common.delete'), icon: 'trash-outline', onPress: deleteCourse },

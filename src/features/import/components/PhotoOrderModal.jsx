@@ -1,17 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, useWindowDimensions, View } from 'react-native';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { ModalSheet } from '../../../shared/components/ModalSheet';
+import { PhotoPreviewSheet } from '../../../shared/components/PhotoPreviewSheet';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
-import { CORNER_RADII } from '../../../shared/theme/dimensions';
-import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
-
-const IMAGE_HEIGHT_RATIO = 0.55;
 
 /**
- * Shows a photo large enough to judge its sharpness, and moves it within the reading order.
+ * Enlarges a photo, and moves it within the reading order.
  *
  * @param {{
  *   uri: string,
@@ -23,43 +17,26 @@ const IMAGE_HEIGHT_RATIO = 0.55;
  */
 export function PhotoOrderModal({ uri, initialIndex, photoCount, onMove, onClose }) {
   const { t } = useTranslation();
-  const styles = useStyleSheet(defineStyles);
-  const height = useWindowDimensions().height * IMAGE_HEIGHT_RATIO;
   const [photoIndex, setPhotoIndex] = useState(initialIndex);
   const title = t('import.photo.name', { number: photoIndex + 1 });
   useAnnouncement(title);
 
-  function renderMoveButton(labelKey, icon, targetIndex) {
+  function createMoveButton(label, icon, targetIndex) {
     function movePhoto() {
       setPhotoIndex(targetIndex);
       onMove(uri, targetIndex);
     }
-    return (
-      <AppButton
-        variant="tonal"
-        isCompact
-        icon={icon}
-        label={t(labelKey)}
-        disabled={targetIndex < 0 || targetIndex >= photoCount}
-        onPress={movePhoto}
-        style={styles.button}
-      />
-    );
+    return {
+      label,
+      icon,
+      disabled: targetIndex < 0 || targetIndex >= photoCount,
+      onPress: movePhoto,
+    };
   }
 
-  return (
-    <ModalSheet title={title} onClose={onClose}>
-      <Image source={{ uri }} resizeMode="contain" style={[styles.image, { height }]} />
-      <View style={styles.buttons}>
-        {renderMoveButton('import.photo.moveEarlier', 'arrow-back', photoIndex - 1)}
-        {renderMoveButton('import.photo.moveLater', 'arrow-forward', photoIndex + 1)}
-      </View>
-    </ModalSheet>
-  );
+  const buttons = [
+    createMoveButton(t('import.photo.moveEarlier'), 'arrow-back', photoIndex - 1),
+    createMoveButton(t('import.photo.moveLater'), 'arrow-forward', photoIndex + 1),
+  ];
+  return <PhotoPreviewSheet uri={uri} title={title} buttons={buttons} onClose={onClose} />;
 }
-
-const defineStyles = (palette) => ({
-  image: { borderRadius: CORNER_RADII.card, backgroundColor: palette.surfaceContainer },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1 },
-});

@@ -71,9 +71,9 @@ export function PhotoThumbnailGrid({ selection: { uris, deletePhoto, movePhoto }
 
 const defineStyles = (palette) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  cell: { width: '25%', padding: CELL_PADDING },
+  cell: { width: '33.33%', padding: CELL_PADDING },
   image: {
-    aspectRatio: 3 / 4,
+    aspectRatio: 4 / 5,
     borderRadius: CORNER_RADII.input,
     borderWidth: 1,
     borderColor: palette.outline,

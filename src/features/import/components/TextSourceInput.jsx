@@ -1,12 +1,12 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppButton } from '../../../shared/components/AppButton';
 import { FieldFrame } from '../../../shared/components/FieldFrame';
 import { StyledText } from '../../../shared/components/StyledText';
 import { SurfaceCard } from '../../../shared/components/SurfaceCard';
 import { TextField } from '../../../shared/components/TextField';
+import { TonalButtonRow } from '../../../shared/components/TonalButtonRow';
 import { SOURCE_LIMITS } from '../../../shared/domain/sourceLimits';
 
 const LONG_TEXT_LENGTH = 10_000;
@@ -58,27 +58,17 @@ export const TextSourceInput = memo(function TextSourceField({
     );
   }
 
-  const buttonProps = { variant: 'tonal', isCompact: true, style: styles.button };
+  const buttons = [
+    { icon: 'close', label: t('import.text.clear'), onPress: () => changeText('') },
+    { icon: 'create-outline', label: t('import.text.edit'), onPress: () => setIsCollapsed(false) },
+  ];
   return (
     <FieldFrame {...frameProps}>
       <SurfaceCard>
         <StyledText language={language} numberOfLines={5}>
           {text.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ').trim()}
         </StyledText>
-        <View style={styles.buttons}>
-          <AppButton
-            {...buttonProps}
-            icon="close"
-            label={t('import.text.clear')}
-            onPress={() => changeText('')}
-          />
-          <AppButton
-            {...buttonProps}
-            icon="create-outline"
-            label={t('import.text.edit')}
-            onPress={() => setIsCollapsed(false)}
-          />
-        </View>
+        <TonalButtonRow buttons={buttons} />
       </SurfaceCard>
     </FieldFrame>
   );
@@ -86,6 +76,4 @@ export const TextSourceInput = memo(function TextSourceField({
 
 const styles = StyleSheet.create({
   input: { height: 198 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1 },
 });

@@ -1,16 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Icon } from '../../../shared/components/Icon';
 import { StyledText } from '../../../shared/components/StyledText';
 
 /**
- * Says what leaves the phone, beside the button that sends it.
+ * Says what leaves the phone, beside the button that sends it. It is hidden while the keyboard
+ * is open, to leave room for the focused field.
  *
  * @param {{ sourceType: 'pdf' | 'photo' | 'text' }} props
  */
 export function UploadDisclosure({ sourceType }) {
   const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  if (isKeyboardVisible) {
+    return null;
+  }
   return (
     <View style={styles.row}>
       <Icon name="shield-checkmark" size={16} color="onSurfaceVariant" />

@@ -1,0 +1,150 @@
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+
+import { BLURRED_IMAGE_TEXT } from '../../../dev/fakes/fakeSourceFiles';
+import { createLectureNotes } from '../../../dev/seeds/createLectureNotes';
+import { createTestRuntime } from '../../../test/createTestRuntime';
+import {
+  createTextPages,
+  importPdf,
+  importPhotos,
+  importText,
+} from '../../../test/generationTestUtils';
+import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { ApiRequestError } from '../../shared/api/ApiRequestError';
+
+const ROUND_TRIP_MS = 2000;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2027, 2, 10, 12) });
+});
+
+async function openCourses(runtime) {
+  await renderApp(runtime);
+  await pressControl('tab', 'Courses');
+}
+
+function findProgressBar(name) {
+  return screen.findByRole('progressbar', { name });
+}
+
+test('shows the item count, due count and mastery of a ready course', async () => {
+  const items = [{ dueDate: '2027-03-10' }, { dueDate: '2027-04-01', intervalDays: 21 }, {}, {}];
+
+  await openCourses(await createTestRuntime({ courses: [{ items }] }));
+
+  expect(await findProgressBar('25% mastered')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Cell Biology/ })).toHaveTextContent(/4 items.*1 due/);
+});
+
+test('shows pages being read, then sections being covered', async () => {
+  const runtime = await createTestRuntime();
+  runtime.apiClient.setDelayMs(ROUND_TRIP_MS);
+  await importPdf(runtime, createTextPages(30));
+
+  await openCourses(runtime);
+
+  expect(await findProgressBar('20 of 30 pages')).toBeOnTheScreen();
+  expect(await findProgressBar('4 of 10 sections')).toBeOnTheScreen();
+});
+
+test('Retry finishes a course that needed a connection', async () => {
+  const runtime = await createTestRuntime();
+  runtime.apiClient.setOffline(true);
+  await importText(runtime);
+  await openCourses(runtime);
+  await screen.findByText('Needs a connection');
+
+  runtime.apiClient.setOffline(false);
+  await pressButton('Retry');
+
+  expect(screen.getByText('5 items')).toBeOnTheScreen();
+});
+
+test('names a blurred photo, and finishes once it is excluded', async () => {
+  const runtime = await createTestRuntime();
+  await importPhotos(runtime, [createLectureNotes(600), BLURRED_IMAGE_TEXT]);
+  await openCourses(runtime);
+  await screen.findByText('Couldn’t read photo 2');
+
+  await pressButton('Exclude');
+  await pressButton('Exclude and continue');
+
+  expect(await screen.findByText('5 items')).toBeOnTheScreen();
+});
+
+test('finishes once a blurred photo is taken again', async () => {
+  const runtime = await createTestRuntime();
+  await importPhotos(runtime, [BLURRED_IMAGE_TEXT]);
+  await openCourses(runtime);
+  runtime.photos.setNextPhotos([createLectureNotes(600)]);
+
+  await pressButton('Replace photo 1');
+  await pressButton('Take a photo');
+
+  expect(await screen.findByText('5 items')).toBeOnTheScreen();
+});
+
+test('does not offer to exclude the only photo', async () => {
+  const runtime = await createTestRuntime();
+  await importPhotos(runtime, [BLURRED_IMAGE_TEXT]);
+
+  await openCourses(runtime);
+  await screen.findByText('Couldn’t read photo 1');
+
+  expect(screen.queryByRole('button', { name: 'Exclude' })).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['secret', '5 items'],
+  ['guess', /That password didn’t open the PDF/],
+])('Retry asks for the password of a locked PDF, and tries %s', async (password, expectedText) => {
+  const runtime = await createTestRuntime();
+  await importPdf(runtime, createTextPages(1), { requiredPassword: 'secret' });
+  await openCourses(runtime);
+
+  await pressButton('Retry');
+  await fireEventAsync.changeText(screen.getByLabelText('PDF password'), password);
+  await pressButton('Open PDF');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('shows a general message for an unknown failure code', async () => {
+  const runtime = await createTestRuntime();
+  runtime.apiClient.enqueueResponse(
+    'generateItems',
+    new ApiRequestError('added_in_a_later_release'),
+  );
+  await importText(runtime);
+
+  await openCourses(runtime);
+
+  expect(await screen.findByText('Something went wrong. Finished work is kept.')).toBeOnTheScreen();
+});
+
+test('dismisses the failure of a regeneration', async () => {
+  await openCourses(await createTestRuntime({ courses: [{ error: 'timeout', items: [{}] }] }));
+
+  await pressButton('Dismiss');
+
+  expect(await findProgressBar('0% mastered')).toBeOnTheScreen();
+});
+
+describe('a long press', () => {
+  beforeEach(async () => {
+    await openCourses(await createTestRuntime({ courses: [{ items: [{}] }] }));
+    await userEvent.longPress(await screen.findByRole('button', { name: /Cell Biology/ }));
+  });
+
+  test('deletes the course after confirmation', async () => {
+    await pressButton('Delete course');
+
+    expect(await screen.findByText('No courses yet')).toBeOnTheScreen();
+  });
+
+  test('keeps the course on Cancel', async () => {
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Cell Biology')).toBeOnTheScreen();
+  });
+});
