@@ -12,7 +12,7 @@ const ES_MODULE_PACKAGES = [
 
 module.exports = {
   preset: 'jest-expo/ios',
-  resolver: '<rootDir>/test/resolveModule.js',
+  resolver: 'react-native-worklets/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
