@@ -6,7 +6,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { getBaseLanguage } from '../domain/languageTags';
 import { CATALOGUES } from './catalogues';
-import { setClockPreference } from './formatters';
+import { formatDecimal, setClockPreference } from './formatters';
 
 const FALLBACK_LANGUAGE = 'en';
 
@@ -30,6 +30,8 @@ export function applyLocalePreferences({ languageTags, uses24HourClock }) {
       initAsync: false,
       interpolation: { escapeValue: false },
     });
+    // The built-in formatter keeps a new Intl.NumberFormat for every distinct set of values.
+    i18next.services.formatter.add('number', (value) => formatDecimal(value));
   } else if (i18next.language !== languageTag) {
     i18next.changeLanguage(languageTag);
   }
