@@ -52,7 +52,7 @@ export function ScreenTimePermissionScreen() {
       title: t('blocking.status.blocked.title'),
       message: formatSelectionCounts(selectionCounts),
       primaryButton: continueProps,
-      secondaryButton: { label: t('blocking.selectionLimit.edit'), onPress: editSelection },
+      secondaryButton: { label: t('blocking.editSelection'), onPress: editSelection },
     },
   };
   const { primaryButton, secondaryButton, ...layoutProps } =

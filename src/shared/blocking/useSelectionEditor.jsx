@@ -50,7 +50,7 @@ export function useSelectionEditor() {
       icon: 'apps',
       title: t('blocking.selectionLimit.title'),
       message: t('blocking.selectionLimit.message', { count: MAX_SELECTION_COUNT }),
-      confirmLabel: t('blocking.selectionLimit.edit'),
+      confirmLabel: t('blocking.editSelection'),
     });
     if (shouldEdit) {
       openPicker(selectionToken);
