@@ -1,8 +1,72 @@
+const PERMISSION_TEXTS = require('./config/permissionTexts.json');
+const { UNUSED_ANDROID_PERMISSIONS } = require('./config/unusedAndroidPermissions');
+const { version } = require('./package.json');
+
+const BRAND_COLOR = '#4F46E5';
+const SPLASH_IMAGE = './assets/splash-icon.png';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const bundleIdentifier = process.env.BUNDLE_IDENTIFIER || 'com.example.unlatch';
+
+// Xcode and Gradle bundle a release through `expo export:embed`.
+const isReleaseBuild =
+  process.argv.includes('export:embed') && process.env.NODE_ENV === 'production';
+if (isReleaseBuild && !apiUrl?.startsWith('https://')) {
+  throw new Error(
+    `EXPO_PUBLIC_API_URL must be an https URL in a release build, received ${apiUrl}`,
+  );
+}
+
 module.exports = {
   name: 'Unlatch',
   slug: 'unlatch',
   scheme: 'unlatch',
+  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  primaryColor: BRAND_COLOR,
+  locales: Object.fromEntries(
+    Object.entries(PERMISSION_TEXTS).map(([language, texts]) => [language, { ios: texts }]),
+  ),
+  ios: {
+    bundleIdentifier,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    // The Screen Time extensions target iOS 18. On an older iOS nothing would re-block.
+    deploymentTarget: '18.0',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { ...PERMISSION_TEXTS.en },
+  },
+  android: {
+    package: bundleIdentifier,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    // Without this, Android 12 and later may delay the timer's notifications.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+  },
+  plugins: [
+    // Listed after react-native-device-activity, it leaves the extensions with the wrong version.
+    'expo-live-activity',
+    './plugins/withLiveActivityUrlScheme',
+    ['react-native-device-activity', { appGroup: `group.${bundleIdentifier}` }],
+    './plugins/withoutPushEntitlement',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    ['expo-audio', { enableBackgroundPlayback: false }],
+    'expo-image-picker',
+    ['expo-localization', { supportsRTL: true, supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    [
+      'expo-splash-screen',
+      {
+        image: SPLASH_IMAGE,
+        imageWidth: 160,
+        backgroundColor: '#F6F8FC',
+        dark: { image: SPLASH_IMAGE, backgroundColor: '#0F141D' },
+      },
+    ],
+  ],
 };
