@@ -1,3 +1,4 @@
+import { createRuntime } from '../src/shared/createRuntime';
 import { getBalanceMinutes } from '../src/shared/database/ledgerRepository';
 import { MINUTE_MS } from '../src/shared/domain/timeUnits';
 import { createTestRuntime, selectRows } from './createTestRuntime';
@@ -17,13 +18,23 @@ export function createBlockedRuntime(seed, serviceOverrides) {
 }
 
 /**
+ * @param {import('../dev/seeds/applySeed').Seed} [seed]
+ * @returns {Promise<Runtime>} A runtime on a phone without Screen Time.
+ */
+export async function createAndroidRuntime(seed) {
+  const runtime = await createTestRuntime(seed);
+  runtime.deviceActivityLibrary.store.setState({ isAvailable: false });
+  return createRuntime(runtime);
+}
+
+/**
  * Changes the clock without running any timer, as happens to a suspended or killed app.
  *
  * @param {number} minutes
  * @returns {void}
  */
 export function shiftClock(minutes) {
-  jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
+  jest.setSystemTime(Date.now() + Math.round(minutes * MINUTE_MS));
 }
 
 /**

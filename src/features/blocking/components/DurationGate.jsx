@@ -9,6 +9,7 @@ import { MINUTE_MS } from '../../../shared/domain/timeUnits';
 import { selectUnlockMinutes } from '../../../shared/domain/unlockRules';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
+import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { useSettings } from '../../../shared/hooks/useSettings';
 import { formatClockTime, formatDecimal } from '../../../shared/i18n/formatters';
@@ -38,15 +39,18 @@ function BalanceFigure({ balanceMinutes }) {
  */
 export function DurationGate({ summary: { balanceMinutes, studyStatus, loadedAt } }) {
   const { t } = useTranslation();
-  const { blocking, haptics } = useRuntime();
+  const { blocking, haptics, logError } = useRuntime();
+  const { showSnackbar } = useOverlays();
   const isShortWindow = useIsShortWindow();
   const [preferredMinutes, setPreferredMinutes] = useState(useSettings().defaultUnlockMinutes);
   const minutes = selectUnlockMinutes(balanceMinutes, preferredMinutes);
 
   const [unlockApps, isUnlocking] = useAsyncAction(async () => {
-    await blocking.startUnlock(minutes);
+    await blocking.startUnlock(minutes).catch(logError);
     if (blocking.store.getState().status === 'unlocked') {
       haptics.playSuccess();
+    } else {
+      showSnackbar({ tone: 'error', message: t('blocking.gate.unlockFailed') });
     }
   });
 

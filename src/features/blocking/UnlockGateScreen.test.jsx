@@ -1,0 +1,150 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { createBlockedRuntime, listUnlockEntries } from '../../../test/blockingHelpers';
+import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { MINUTE_MS } from '../../shared/domain/timeUnits';
+
+const ITEM_PROMPT = 'Where is ATP made?';
+
+async function renderGate(seed, serviceOverrides) {
+  const runtime = await createBlockedRuntime(
+    {
+      courses: [{ items: [{ prompt: ITEM_PROMPT }] }],
+      ...seed,
+    },
+    serviceOverrides,
+  );
+  runtime.linking.emitUrl('unlatch://unlock');
+  await renderApp(runtime);
+  return runtime;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2027, 2, 10, 12) });
+});
+
+describe('with a balance that covers an unlock', () => {
+  test('preselects the default duration', async () => {
+    await renderGate({ balanceMinutes: 40 });
+
+    expect(await screen.findByRole('radio', { name: '15 min' })).toBeChecked();
+  });
+
+  test('preselects the longest covered duration when the default is not covered', async () => {
+    await renderGate({ balanceMinutes: 10 });
+
+    expect(await screen.findByRole('radio', { name: '5 min' })).toBeChecked();
+  });
+
+  test('disables a duration that is not covered', async () => {
+    await renderGate({ balanceMinutes: 23 });
+
+    expect(await screen.findByRole('radio', { name: '30 min, need 7 more' })).toBeDisabled();
+  });
+
+  test('states the outcome of the selected duration', async () => {
+    await renderGate({ balanceMinutes: 23 });
+
+    await pressControl('radio', '5 min');
+
+    expect(screen.getByText('Apps lock again at 12:05. You keep 18 min.')).toBeOnTheScreen();
+  });
+
+  test('debits once for two taps 100 ms apart', async () => {
+    const runtime = await renderGate({ balanceMinutes: 40 });
+    const { scheduleReblock } = runtime.screenTime;
+    jest.spyOn(runtime.screenTime, 'scheduleReblock').mockImplementation(async (unlock) => {
+      await new Promise((resolve) => setTimeout(resolve, 200));
+      await scheduleReblock(unlock);
+    });
+    const unlockButton = await screen.findByRole('button', { name: 'Unlock for 15 min' });
+
+    await fireEventAsync.press(unlockButton);
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    await fireEventAsync.press(unlockButton);
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(await listUnlockEntries(runtime)).toEqual([{ reason: 'unlock', delta: -15 }]);
+  });
+
+  test('says that no minutes were spent when iOS refuses the re-block', async () => {
+    const runtime = await renderGate({}, { logError: jest.fn() });
+    jest.spyOn(runtime.deviceActivityLibrary, 'startMonitoring').mockRejectedValue(new Error());
+
+    await pressButton('Unlock for 15 min');
+
+    expect(await screen.findByText(/No minutes were spent/)).toBeOnTheScreen();
+  });
+});
+
+describe('during an unlock', () => {
+  beforeEach(async () => {
+    await renderGate({ balanceMinutes: 23, settings: { defaultUnlockMinutes: 5 } });
+    await pressButton('Unlock for 5 min');
+    await screen.findByRole('timer');
+  });
+
+  test('announces its end time', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Apps are unlocked until 12:05',
+    );
+  });
+
+  test('"Lock now" returns the minutes that it promised', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(1.5 * MINUTE_MS));
+
+    await pressButton('Lock now, keep 3 min');
+
+    expect(await screen.findByText('21')).toBeOnTheScreen();
+  });
+
+  test('offers another unlock when the countdown ends', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(5 * MINUTE_MS));
+
+    expect(await screen.findByRole('button', { name: 'Unlock for 5 min' })).toBeOnTheScreen();
+  });
+});
+
+describe('with a balance under 5 minutes', () => {
+  test('estimates the answers that are left', async () => {
+    await renderGate({ balanceMinutes: 2 });
+
+    expect(await screen.findByText(/About 2 right answers/)).toBeOnTheScreen();
+  });
+
+  test('"Study now" starts a study session', async () => {
+    await renderGate({ balanceMinutes: 2 });
+
+    await pressButton('Study now');
+
+    expect(await screen.findByText(ITEM_PROMPT)).toBeOnTheScreen();
+  });
+
+  test('offers "Add course" without a course', async () => {
+    await renderGate({ balanceMinutes: 0, courses: [] });
+
+    expect(await screen.findByRole('button', { name: 'Add course' })).toBeOnTheScreen();
+  });
+
+  test('offers "View courses" while the first items are generated', async () => {
+    const runtime = await renderGate({ balanceMinutes: 0, courses: [{}] });
+
+    await act(() =>
+      runtime.database.runTransaction((connection) =>
+        connection.runAsync("UPDATE courses SET status = 'processing'"),
+      ),
+    );
+
+    expect(await screen.findByRole('button', { name: 'View courses' })).toBeOnTheScreen();
+  });
+});
+
+test('replaces the unlock offer with a notice when access is revoked', async () => {
+  const runtime = await renderGate();
+
+  await act(async () => runtime.deviceActivityLibrary.revokeInSettings());
+
+  expect(await screen.findByText('Screen time access is off')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Unlock for/ })).not.toBeOnTheScreen();
+});

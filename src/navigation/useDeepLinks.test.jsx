@@ -1,0 +1,87 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createBlockedRuntime } from '../../test/blockingHelpers';
+import { pressButton, pressControl, renderApp } from '../../test/renderApp';
+
+let runtime;
+
+const findGateHeading = () => screen.findByRole('heading', { name: 'How long do you need?' });
+const findTab = (name) => screen.findByRole('tab', { name });
+
+async function tapShieldNotification() {
+  runtime.deviceActivityLibrary.pressShieldButton('primary');
+  const [{ identifier }] = runtime.notifications.store.getState().delivered;
+  runtime.notifications.tapNotification(identifier);
+}
+
+async function openLink(url) {
+  runtime.linking.emitUrl(url);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(2027, 2, 10, 12) });
+  runtime = await createBlockedRuntime();
+});
+
+describe.each([
+  { source: 'the notification of the shield', openGate: tapShieldNotification },
+  { source: 'unlatch://unlock', openGate: () => openLink('unlatch://unlock') },
+])('$source', ({ openGate }) => {
+  test('opens the gate over Home on a cold start', async () => {
+    await openGate();
+    await renderApp(runtime);
+    await findGateHeading();
+
+    await pressButton('Close');
+
+    expect(await findTab('Home')).toBeSelected();
+  });
+
+  test('opens the gate over Home from another tab, each time', async () => {
+    await renderApp(runtime);
+
+    for (const tabName of ['Blocking', 'Timer']) {
+      await pressControl('tab', tabName);
+      await act(openGate);
+      await findGateHeading();
+      await pressButton('Close');
+
+      expect(await findTab('Home')).toBeSelected();
+    }
+  });
+});
+
+test('a second link does not stack a second gate', async () => {
+  await renderApp(runtime);
+  await act(() => openLink('unlatch://unlock'));
+  await act(() => openLink('unlatch://unlock'));
+
+  await pressButton('Close');
+
+  expect(await findTab('Home')).toBeSelected();
+});
+
+test('unlatch://timer opens the Timer tab on a cold start', async () => {
+  await openLink('unlatch://timer');
+
+  await renderApp(runtime);
+
+  expect(await findTab('Timer')).toBeSelected();
+});
+
+test('an unknown link is ignored', async () => {
+  await openLink('unlatch://settings');
+
+  await renderApp(runtime);
+
+  expect(await findTab('Home')).toBeSelected();
+});
+
+test('a link does not skip onboarding', async () => {
+  await runtime.settingsStore.saveState({ hasCompletedOnboarding: false });
+  await openLink('unlatch://unlock');
+
+  await renderApp(runtime);
+
+  expect(screen.getByRole('heading', { name: 'Block your distractions' })).toBeOnTheScreen();
+});
