@@ -37,6 +37,16 @@ module.exports = {
     deploymentTarget: '18.0',
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...PERMISSION_TEXTS.en },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          // Apple's code for data that is shared within an app group.
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+      ],
+    },
   },
   android: {
     package: bundleIdentifier,
@@ -50,7 +60,7 @@ module.exports = {
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
-    // Listed after react-native-device-activity, it leaves the extensions with the wrong version.
+    // This must precede react-native-device-activity, or the extensions get the wrong version.
     'expo-live-activity',
     './plugins/withLiveActivityUrlScheme',
     ['react-native-device-activity', { appGroup: `group.${bundleIdentifier}` }],

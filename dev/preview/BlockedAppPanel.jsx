@@ -38,8 +38,11 @@ export function BlockedAppPanel({ services }) {
 
   return (
     <SurfaceCard>
-      <StyledText role="heading" variant="overline" color="onSurfaceVariant" language="en">
-        Other apps on this iPhone
+      <StyledText role="heading" variant="label" language="en">
+        Other apps
+      </StyledText>
+      <StyledText variant="caption" color="onSurfaceVariant" language="en">
+        Tap one to open it. Blocked apps are grey.
       </StyledText>
       <AppLauncher library={library} />
       {delivered.map(({ identifier, title, body }) => (

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createBlockedRuntime } from '../../test/blockingHelpers';
 import { pressButton, pressControl, renderApp } from '../../test/renderApp';
@@ -59,6 +59,18 @@ test('a second link does not stack a second gate', async () => {
   await pressButton('Close');
 
   expect(await findTab('Home')).toBeSelected();
+});
+
+test('a link keeps the unsaved input of the current screen', async () => {
+  await renderApp(runtime);
+  await pressButton('Import your first course');
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Genetics');
+
+  await act(() => openLink('unlatch://unlock'));
+  await findGateHeading();
+  await pressButton('Close');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Genetics');
 });
 
 test('unlatch://timer opens the Timer tab on a cold start', async () => {

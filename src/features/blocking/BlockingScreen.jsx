@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useSelectionEditor } from '../../shared/blocking/useSelectionEditor';
+import { Callout } from '../../shared/components/Callout';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { ScreenLayout } from '../../shared/components/ScreenLayout';
 import { useRuntime } from '../../shared/hooks/useRuntime';
 import { BlockingOptionList } from './components/BlockingOptionList';
 import { BlockingStatusCard } from './components/BlockingStatusCard';
+import { NotificationsOffNotice } from './components/NotificationsOffNotice';
 import { SetupButtons } from './components/SetupButtons';
-import { SetupMessage } from './components/SetupMessage';
-import { ShieldHint } from './components/ShieldHint';
+import { StatusMessage } from './components/StatusMessage';
 
 const CONFIGURED_STATUSES = ['off', 'blocked', 'unlocked'];
 
@@ -20,6 +21,8 @@ export function BlockingScreen() {
   const { status, selectionCounts, unlock, notificationPermission } = blockingState;
   const { editSelection, pickerSheet } = useSelectionEditor();
   const isConfigured = CONFIGURED_STATUSES.includes(status);
+  const isEnabled = status !== 'off';
+  const canNotify = notificationPermission === 'granted';
 
   return (
     <ScreenLayout
@@ -28,16 +31,25 @@ export function BlockingScreen() {
     >
       {isConfigured ? (
         <>
+          {isEnabled && !canNotify && (
+            <NotificationsOffNotice permission={notificationPermission} />
+          )}
           <BlockingStatusCard status={status} unlock={unlock} />
           <BlockingOptionList
-            isEnabled={status !== 'off'}
+            isEnabled={isEnabled}
             selectionCounts={selectionCounts}
             onChooseApps={editSelection}
           />
-          {status !== 'off' && <ShieldHint notificationPermission={notificationPermission} />}
+          {isEnabled && canNotify && (
+            <Callout
+              icon="information-circle"
+              title={t('blocking.hint.title')}
+              message={t('blocking.hint.message')}
+            />
+          )}
         </>
       ) : (
-        <SetupMessage status={status} />
+        <StatusMessage status={status} isFullScreen />
       )}
       {pickerSheet}
     </ScreenLayout>

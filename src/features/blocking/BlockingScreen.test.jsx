@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createSelectionToken } from '../../../dev/fakes/deviceActivity/fakeSelections';
 import { createAndroidRuntime, createBlockedRuntime } from '../../../test/blockingHelpers';
@@ -16,8 +16,8 @@ function advanceSeconds(seconds) {
   return act(() => jest.advanceTimersByTimeAsync(seconds * SECOND_MS));
 }
 
-function setSwitch(isOn) {
-  return fireEventAsync(screen.getByRole('switch'), 'valueChange', isOn);
+function turnSwitchOff() {
+  fireEvent(screen.getByRole('switch'), 'valueChange', false);
 }
 
 async function toggleInPicker(appName) {
@@ -65,14 +65,14 @@ describe('while apps are blocked', () => {
   });
 
   test('the turn-off button is disabled before 10 seconds', async () => {
-    await setSwitch(false);
+    turnSwitchOff();
     await advanceSeconds(9);
 
     expect(screen.getByRole('button', { name: 'Turn off (1)' })).toBeDisabled();
   });
 
   test('confirming after 10 seconds removes the shield', async () => {
-    await setSwitch(false);
+    turnSwitchOff();
     await advanceSeconds(10);
 
     await pressButton('Turn off');
@@ -82,7 +82,7 @@ describe('while apps are blocked', () => {
   });
 
   test('"Keep blocking" keeps the shield', async () => {
-    await setSwitch(false);
+    turnSwitchOff();
 
     await pressButton('Keep blocking');
 

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createBlockedRuntime, listUnlockEntries } from '../../../test/blockingHelpers';
@@ -60,9 +60,9 @@ describe('with a balance that covers an unlock', () => {
     });
     const unlockButton = await screen.findByRole('button', { name: 'Unlock for 15 min' });
 
-    await fireEventAsync.press(unlockButton);
+    fireEvent.press(unlockButton);
     await act(() => jest.advanceTimersByTimeAsync(100));
-    await fireEventAsync.press(unlockButton);
+    fireEvent.press(unlockButton);
     await act(() => jest.advanceTimersByTimeAsync(1000));
 
     expect(await listUnlockEntries(runtime)).toEqual([{ reason: 'unlock', delta: -15 }]);
@@ -138,6 +138,16 @@ describe('with a balance under 5 minutes', () => {
 
     expect(await screen.findByRole('button', { name: 'View courses' })).toBeOnTheScreen();
   });
+});
+
+test('offers the system settings while notifications are off', async () => {
+  const runtime = await renderGate();
+  runtime.notifications.store.setState({ permissionStatus: 'denied' });
+  await act(() => runtime.blocking.reconcile());
+
+  await pressButton('Allow notifications');
+
+  expect(runtime.linking.store.getState().settingsOpenCount).toBe(1);
 });
 
 test('replaces the unlock offer with a notice when access is revoked', async () => {

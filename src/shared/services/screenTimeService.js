@@ -67,6 +67,14 @@ export function createScreenTimeService(library) {
     return { applicationCount, categoryCount, webDomainCount: webdomainCount };
   }
 
+  function isSelectionSubset(subsetToken, supersetToken) {
+    const surplus = library.difference(
+      { activitySelectionToken: subsetToken },
+      { activitySelectionToken: supersetToken },
+    );
+    return surplus.applicationCount + surplus.categoryCount + surplus.webdomainCount === 0;
+  }
+
   function applyShield(activitySelectionToken) {
     // Blocks accumulate. Removing only the surplus keeps the other apps shielded throughout.
     const surplus = library.difference({ currentBlocklist: true }, { activitySelectionToken });
@@ -103,11 +111,13 @@ export function createScreenTimeService(library) {
       familyActivitySelectionId: REBLOCK_SELECTION_ID,
       neverTriggerBefore: new Date(unlock.unlockUntil - EARLY_CALLBACK_TOLERANCE_MS),
     };
+    const monitors = buildReblockMonitors(unlock);
     const results = await Promise.allSettled(
-      buildReblockMonitors(unlock).map((monitor) => startMonitor(monitor, action)),
+      monitors.map((monitor) => startMonitor(monitor, action)),
     );
-    if (results.every((result) => result.status === 'rejected')) {
-      throw results[0].reason;
+    const activityNames = library.getActivities();
+    if (!monitors.some((monitor) => activityNames.includes(monitor.activityName))) {
+      throw new Error('startMonitoring registered no monitor', { cause: results[0].reason });
     }
   }
 
@@ -126,13 +136,7 @@ export function createScreenTimeService(library) {
     requestAuthorization,
     subscribeToAuthorization,
     getSelectionCounts,
-    isSelectionSubset: (subsetToken, supersetToken) => {
-      const surplus = library.difference(
-        { activitySelectionToken: subsetToken },
-        { activitySelectionToken: supersetToken },
-      );
-      return surplus.applicationCount + surplus.categoryCount + surplus.webdomainCount === 0;
-    },
+    isSelectionSubset,
     setShieldContent: (content) =>
       library.updateShield(buildShieldConfiguration(content), buildShieldActions(content)),
     isShieldActive: () => library.isShieldActive(),

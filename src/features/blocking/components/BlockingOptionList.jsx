@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 
 import { DelayedConfirmationModal } from '../../../shared/blocking/DelayedConfirmationModal';
 import { formatSelectionCounts } from '../../../shared/blocking/formatSelectionCounts';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
+import { ToggleSwitch } from '../../../shared/components/ToggleSwitch';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { useColorPalette } from '../../../shared/theme/useColorPalette';
 
 /**
  * @param {{
@@ -19,7 +18,6 @@ import { useColorPalette } from '../../../shared/theme/useColorPalette';
  */
 export function BlockingOptionList({ isEnabled, selectionCounts, onChooseApps }) {
   const { t } = useTranslation();
-  const palette = useColorPalette();
   const { blocking } = useRuntime();
   const { showModal } = useOverlays();
 
@@ -38,13 +36,7 @@ export function BlockingOptionList({ isEnabled, selectionCounts, onChooseApps })
   });
 
   const enabledSwitch = (
-    <Switch
-      aria-label={t('blocking.toggle.title')}
-      value={isEnabled}
-      onValueChange={setEnabled}
-      trackColor={{ true: palette.primary, false: palette.inputOutline }}
-      thumbColor={palette.onBrand}
-    />
+    <ToggleSwitch label={t('blocking.toggle.title')} value={isEnabled} onValueChange={setEnabled} />
   );
 
   return (

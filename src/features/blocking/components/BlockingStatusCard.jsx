@@ -1,28 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppButton } from '../../../shared/components/AppButton';
-import { BlockedAppsIllustration } from '../../../shared/components/BlockedAppsIllustration';
-import { IconSquare } from '../../../shared/components/IconSquare';
-import { StyledText } from '../../../shared/components/StyledText';
 import { SurfaceCard } from '../../../shared/components/SurfaceCard';
 import { LockNowButton } from './LockNowButton';
+import { StatusMessage } from './StatusMessage';
 import { UnlockCountdown } from './UnlockCountdown';
-
-function StatusText({ status }) {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.text}>
-      <StyledText role="heading" variant="heading" isCentered>
-        {t(`blocking.status.${status}.title`)}
-      </StyledText>
-      <StyledText color="onSurfaceVariant" isCentered>
-        {t(`blocking.status.${status}.message`)}
-      </StyledText>
-    </View>
-  );
-}
 
 /**
  * @param {{
@@ -35,23 +19,14 @@ export function BlockingStatusCard({ status, unlock }) {
   const navigation = useNavigation();
   return (
     <SurfaceCard style={styles.card}>
-      {status === 'off' && (
-        <>
-          <IconSquare icon="lock-open" tone="neutral" size={112} isRound />
-          <StatusText status={status} />
-        </>
-      )}
+      {status !== 'unlocked' && <StatusMessage status={status} />}
       {status === 'blocked' && (
-        <>
-          <BlockedAppsIllustration size={152} />
-          <StatusText status={status} />
-          <AppButton
-            icon="lock-open"
-            label={t('blocking.unlockApps')}
-            isCompact
-            onPress={() => navigation.navigate('UnlockGate')}
-          />
-        </>
+        <AppButton
+          icon="lock-open"
+          label={t('blocking.unlockApps')}
+          isCompact
+          onPress={() => navigation.navigate('UnlockGate')}
+        />
       )}
       {status === 'unlocked' && (
         <>
@@ -66,5 +41,4 @@ export function BlockingStatusCard({ status, unlock }) {
 const styles = StyleSheet.create({
   // One height for every status keeps the switch below from moving when it is toggled.
   card: { minHeight: 318, alignItems: 'center', justifyContent: 'center', paddingVertical: 20 },
-  text: { alignSelf: 'stretch', gap: 2 },
 });

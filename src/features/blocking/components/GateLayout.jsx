@@ -1,9 +1,35 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
+import { AppButton } from '../../../shared/components/AppButton';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { ScreenLayout } from '../../../shared/components/ScreenLayout';
 import { SlideInView } from '../../../shared/components/SlideInView';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { GUTTER } from '../../../shared/theme/dimensions';
+import { useEnableNotifications } from '../hooks/useEnableNotifications';
+
+function GateHeader() {
+  const { t } = useTranslation();
+  const { status, notificationPermission } = useStore(useRuntime().blocking.store);
+  const enableNotifications = useEnableNotifications();
+  const isEnabled = status === 'blocked' || status === 'unlocked';
+  return (
+    <ScreenHeader navigationButton="close">
+      {isEnabled && notificationPermission !== 'granted' && (
+        <AppButton
+          variant="tonal"
+          icon="notifications-off"
+          label={t('blocking.allowNotifications')}
+          isCompact
+          onPress={enableNotifications}
+          style={styles.headerButton}
+        />
+      )}
+    </ScreenHeader>
+  );
+}
 
 /**
  * The frame of each state of the gate: a close button, centered content and a footer.
@@ -12,7 +38,7 @@ import { GUTTER } from '../../../shared/theme/dimensions';
  */
 export function GateLayout({ footer, children }) {
   return (
-    <ScreenLayout header={<ScreenHeader navigationButton="close" />} footer={footer}>
+    <ScreenLayout header={<GateHeader />} footer={footer}>
       <SlideInView distance={0} style={styles.content}>
         {children}
       </SlideInView>
@@ -22,4 +48,5 @@ export function GateLayout({ footer, children }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: GUTTER },
+  headerButton: { flexShrink: 1, marginStart: 'auto' },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { AppButton } from '../../../shared/components/AppButton';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
@@ -20,6 +21,7 @@ export function LockNowButton({ unlock, isCompact }) {
   const [lockApps] = useAsyncAction(async () => {
     haptics.playSelection();
     await blocking.endUnlock();
+    AccessibilityInfo.announceForAccessibility(t('blocking.status.blocked.title'));
   });
 
   return (

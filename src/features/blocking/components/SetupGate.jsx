@@ -2,7 +2,7 @@ import { useSelectionEditor } from '../../../shared/blocking/useSelectionEditor'
 import { EarnMinutesButton } from './EarnMinutesButton';
 import { GateLayout } from './GateLayout';
 import { SetupButtons } from './SetupButtons';
-import { SetupMessage } from './SetupMessage';
+import { StatusMessage } from './StatusMessage';
 
 /**
  * The gate while nothing is blocked. It offers no unlock, so no minute is spent for nothing.
@@ -25,7 +25,7 @@ export function SetupGate({ status, studyStatus }) {
   );
   return (
     <GateLayout footer={footer}>
-      <SetupMessage status={status} />
+      <StatusMessage status={status} isFullScreen />
       {pickerSheet}
     </GateLayout>
   );

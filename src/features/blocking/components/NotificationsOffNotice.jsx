@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppButton } from '../../../shared/components/AppButton';
+import { Callout } from '../../../shared/components/Callout';
+import { useEnableNotifications } from '../hooks/useEnableNotifications';
+
+/**
+ * Warns that the shield's button cannot lead to the gate without notifications.
+ *
+ * @param {{ permission: 'denied' | 'undetermined' }} props
+ */
+export function NotificationsOffNotice({ permission }) {
+  const { t } = useTranslation();
+  const enableNotifications = useEnableNotifications();
+  const canRequest = permission === 'undetermined';
+  return (
+    <Callout
+      tone="warning"
+      icon="notifications-off"
+      title={t('blocking.notificationsOff.title')}
+      message={t('blocking.notificationsOff.message')}
+    >
+      <AppButton
+        label={canRequest ? t('blocking.allowNotifications') : t('common.openSettings')}
+        isCompact
+        onPress={enableNotifications}
+        style={styles.button}
+      />
+    </Callout>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: 8 },
+});
