@@ -1,6 +1,3 @@
-import { PDFDocument } from 'pdf-lib';
-import sharp from 'sharp';
-
 export const SENTENCES = [
   'The nucleus stores the genetic material of a eukaryotic cell.',
   'Mitochondria release energy from glucose by cellular respiration.',
@@ -69,23 +66,4 @@ export function createEvaluationOutput(overrides) {
     modelExplanation: SENTENCES[1],
     ...overrides,
   };
-}
-
-/**
- * @param {string[]} pageTexts One line of Latin text for each page.
- * @returns {Promise<Buffer>}
- */
-export async function createPdf(pageTexts) {
-  const document = await PDFDocument.create();
-  for (const text of pageTexts) {
-    document.addPage().drawText(text, { x: 40, y: 700, size: 12 });
-  }
-  return Buffer.from(await document.save());
-}
-
-/** @returns {Promise<Buffer>} A white PNG. */
-export function createBlankImage() {
-  return sharp({ create: { width: 200, height: 200, channels: 3, background: 'white' } })
-    .png()
-    .toBuffer();
 }

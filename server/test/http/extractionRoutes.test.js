@@ -1,0 +1,104 @@
+import { describe, expect, test } from 'vitest';
+import { expectProblem, expectToMatchContract } from '../support/assertions.js';
+import { postGenerate, postOcr, postPdf } from '../support/requests.js';
+import {
+  createBlankImage,
+  createEncryptedPdf,
+  createIllegibleImage,
+  createPdf,
+  createTextImage,
+} from '../support/sampleFiles.js';
+import { SENTENCES } from '../support/samples.js';
+import { replyWithOutput, TOKENS_PER_COMPLETION } from '../support/startModelServer.js';
+import { startServers } from '../support/startServers.js';
+
+const PAGE_TEXT = SENTENCES.join('\n');
+
+describe('/pdf', () => {
+  test('returns every page', async () => {
+    const { server } = await startServers();
+
+    const { body } = await postPdf(server, await createPdf(SENTENCES)).expect(200);
+
+    expectToMatchContract(body, 'PdfResponse');
+    expect(body.pages.map((page) => page.text)).toEqual(SENTENCES);
+  });
+
+  test('starts at firstPage', async () => {
+    const { server } = await startServers();
+
+    const { body } = await postPdf(server, await createPdf(SENTENCES), { firstPage: 3 });
+
+    expect(body).toEqual({
+      pageCount: 3,
+      pages: [{ pageNumber: 3, text: SENTENCES[2] }],
+      nextPage: null,
+    });
+  });
+
+  test('is pdf_password_required for a wrong password', async () => {
+    const { server } = await startServers();
+
+    const response = await postPdf(server, await createEncryptedPdf(), { password: 'wrong' });
+
+    expectProblem(response, 422, 'pdf_password_required');
+  });
+});
+
+describe('/ocr', () => {
+  test('returns the text of an image', async () => {
+    const { server } = await startServers();
+
+    const { body } = await postOcr(server, [await createTextImage(PAGE_TEXT)], {
+      language: 'en-GB',
+    });
+
+    expectToMatchContract(body, 'OcrResponse');
+    expect(body.text).toContain(SENTENCES[0]);
+  });
+
+  test('returns empty text for a blank image', async () => {
+    const { server } = await startServers();
+
+    expect((await postOcr(server, [await createBlankImage()])).body).toEqual({ text: '' });
+  });
+
+  test('spends the token budget on an image that VISION_MODEL reads', async () => {
+    const { server, chat } = await startServers({
+      VISION_MODEL: 'vision-model',
+      DAILY_TOKEN_BUDGET: TOKENS_PER_COMPLETION,
+    });
+    chat.enqueueReplies(replyWithOutput({ hasLegibleText: true, text: PAGE_TEXT }));
+
+    await postOcr(server, [await createIllegibleImage()]).expect(200, { text: PAGE_TEXT });
+
+    expectProblem(await postGenerate(server), 503, 'token_budget_exhausted');
+  });
+});
+
+describe('/generate with images', () => {
+  function postImage(server, imageBuffer) {
+    return postGenerate(server, { text: undefined, images: [imageBuffer.toString('base64')] });
+  }
+
+  test('quotes the recognized text', async () => {
+    const { server } = await startServers();
+
+    const { body } = await postImage(server, await createTextImage(PAGE_TEXT)).expect(200);
+
+    expect(body.items[0].sourceQuote).toBe(SENTENCES[1]);
+  });
+
+  test('is image_unreadable for a blank image', async () => {
+    const { server } = await startServers();
+
+    expectProblem(await postImage(server, await createBlankImage()), 422, 'image_unreadable');
+  });
+
+  test('is payload_too_large for more text than a chunk holds', async () => {
+    const { server, chat } = await startServers({ VISION_MODEL: 'vision-model' });
+    chat.enqueueReplies(replyWithOutput({ hasLegibleText: true, text: PAGE_TEXT.repeat(50) }));
+
+    expectProblem(await postImage(server, await createIllegibleImage()), 413, 'payload_too_large');
+  });
+});
