@@ -16,7 +16,11 @@ try {
     'npx',
     ['expo', 'export', '--source-maps', '--output-dir', outputDirectory, ...platformArguments],
     {
-      env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env },
+      env: {
+        EXPO_PUBLIC_API_URL: 'https://api.example.com',
+        APPLE_TEAM_ID: 'TEAMID0000',
+        ...process.env,
+      },
     },
   );
 

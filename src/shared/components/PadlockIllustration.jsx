@@ -20,7 +20,7 @@ export function PadlockIllustration({ size }) {
   const styles = useStyleSheet(defineStyles);
   const lineProps = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
+    <View aria-hidden style={{ width: size, height: size, direction: 'ltr' }}>
       <Svg width={size} height={size} viewBox="0 0 240 240">
         <Circle cx={120} cy={120} r={120} fill={palette.primaryContainer} />
         <Rect
@@ -59,7 +59,7 @@ export function PadlockIllustration({ size }) {
 const defineStyles = (palette) => ({
   badge: {
     position: 'absolute',
-    end: '2%',
+    right: '2%',
     bottom: '14%',
     borderRadius: CORNER_RADII.pill,
     backgroundColor: palette.success,
