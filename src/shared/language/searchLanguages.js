@@ -1,11 +1,8 @@
 import i18next from 'i18next';
 
+import { foldSearchText } from '../domain/foldSearchText';
 import { getLanguageName } from './getLanguageName';
 import { NATIVE_LANGUAGE_NAMES } from './nativeLanguageNames';
-
-function foldText(text) {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-}
 
 /**
  * @param {string} query Matched against both names, ignoring case and accents.
@@ -13,12 +10,14 @@ function foldText(text) {
  * @returns {{ tag: string, name: string, nativeName: string }[]}
  */
 export function searchLanguages(query, preferredTags) {
-  const foldedQuery = foldText(query.trim());
+  const foldedQuery = foldSearchText(query);
   const collator = new Intl.Collator(i18next.language);
   const getRank = ({ tag }) => (preferredTags.includes(tag) ? 0 : 1);
   return Object.entries(NATIVE_LANGUAGE_NAMES)
     .map(([tag, nativeName]) => ({ tag, name: getLanguageName(tag), nativeName }))
-    .filter(({ name, nativeName }) => foldText(`${name}\n${nativeName}`).includes(foldedQuery))
+    .filter(({ name, nativeName }) =>
+      foldSearchText(`${name}\n${nativeName}`).includes(foldedQuery),
+    )
     .sort(
       (left, right) => getRank(left) - getRank(right) || collator.compare(left.name, right.name),
     );

@@ -79,10 +79,11 @@ export function CourseListItem(entry) {
   const confirmAndDelete = useCourseDeletion();
   const [requestDeletion] = useAsyncAction(() => confirmAndDelete(course));
 
-  return (
-    <SwipeToDelete onDelete={requestDeletion}>
+  function renderCard(isSwiped) {
+    return (
       <SurfaceCard style={styles.card}>
         <PressableScale
+          disabled={isSwiped}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={requestDeletion}
           onLongPress={requestDeletion}
@@ -99,8 +100,10 @@ export function CourseListItem(entry) {
           </View>
         )}
       </SurfaceCard>
-    </SwipeToDelete>
-  );
+    );
+  }
+
+  return <SwipeToDelete onDelete={requestDeletion} renderRow={renderCard} />;
 }
 
 const styles = StyleSheet.create({

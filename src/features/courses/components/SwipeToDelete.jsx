@@ -27,9 +27,9 @@ const PROJECTION_SECONDS = 0.1;
  * Reveals a Delete button at the trailing edge of a row. `ReanimatedSwipeable` cannot do so in a
  * right-to-left layout: its empty right-hand layer covers the left-hand actions and takes their taps.
  *
- * @param {{ onDelete: () => void, children: import('react').ReactNode }} props
+ * @param {{ onDelete: () => void, renderRow: (isOpen: boolean) => import('react').ReactNode }} props
  */
-export function SwipeToDelete({ onDelete, children }) {
+export function SwipeToDelete({ onDelete, renderRow }) {
   const { t } = useTranslation();
   const styles = useStyleSheet(defineStyles);
   const openingSign = useLayoutDirection() === 'rtl' ? 1 : -1;
@@ -77,7 +77,7 @@ export function SwipeToDelete({ onDelete, children }) {
       </Animated.View>
       <GestureDetector gesture={panGesture} touchAction="pan-y">
         <Animated.View style={rowStyle}>
-          {children}
+          {renderRow(isOpen)}
           {isOpen && (
             <Pressable
               accessible={false}
