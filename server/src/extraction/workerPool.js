@@ -67,7 +67,8 @@ export function createWorkerPool(
 
 /**
  * Wraps a worker's function so that an ApiError reaches `runTask` with its code, which the
- * structured clone of a thrown error would drop.
+ * structured clone of a thrown error would drop. Any other error may have left WebAssembly memory
+ * corrupt, so it is rethrown as uncaught: the thread ends, and the task rejects with the error.
  *
  * @param {(task: any) => Promise<unknown>} executeTask
  * @returns {(task: any) => Promise<object>}
@@ -80,7 +81,11 @@ export function createTaskHandler(executeTask) {
       if (error instanceof ApiError) {
         return { apiError: { code: error.code, detail: error.message } };
       }
-      throw error;
+      return new Promise(() => {
+        setImmediate(() => {
+          throw error;
+        });
+      });
     }
   };
 }

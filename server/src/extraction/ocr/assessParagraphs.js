@@ -15,7 +15,9 @@ const MAX_ILLEGIBLE_TO_LEGIBLE_RATIO = 0.5;
 const MIN_OMISSION_LENGTH = 80;
 
 const ALPHANUMERICS = /[\p{L}\p{M}\p{N}]/gu;
-const WORD = /[\p{L}\p{M}\p{N}]{3}/u;
+const WORD = /[\p{L}\p{M}\p{N}]{3}|\p{sc=Han} ?\p{sc=Han}/u;
+// Hatching, a spiral binding or an ornament is read with confidence, as lllll or YYvvyy.
+const REPEATED_LETTERS = /^(?=\D{6})(\p{L})(?:\1| )*(?:(?!\1)(\p{L})(?:\1|\2| )*)?$/iu;
 
 /**
  * @typedef {object} Assessment
@@ -75,12 +77,12 @@ function assessLine(line, paragraph) {
   const { x0, x1, y0, y1 } = line.bbox;
   // A weak line in a strong paragraph, as near a book's spine, is mostly right.
   const contextConfidence = Math.max(line.confidence, (line.confidence + paragraph.confidence) / 2);
+  const minConfidence = WORD.test(text) ? MIN_LINE_CONFIDENCE : MIN_FRAGMENT_CONFIDENCE;
   return {
     text,
     length,
     confidence: line.confidence,
-    isConfident:
-      contextConfidence >= (WORD.test(text) ? MIN_LINE_CONFIDENCE : MIN_FRAGMENT_CONFIDENCE),
+    isConfident: contextConfidence >= minConfidence && !REPEATED_LETTERS.test(text),
     isWriting: length >= MIN_WRITTEN_LINE_LENGTH && x1 - x0 >= MIN_WRITTEN_ASPECT_RATIO * (y1 - y0),
   };
 }

@@ -1,27 +1,37 @@
 import { detect } from 'tinyld';
 
-const MIN_CERTAIN_WORD_COUNT = 30;
+const WORDS_PER_VOTE = 10;
+const MIN_CERTAIN_VOTE_COUNT = 3;
+const MIN_CERTAIN_VOTE_FRACTION = 0.6;
 // A list of anatomical or species names is no sign that the notes are in Latin.
 const LATIN = 'la';
 
 /**
- * Detects the language of OCR output. One misread character can decide tinyld's result, so the
- * result is certain only if both halves of the text give it too.
+ * Detects the language of OCR output. One misread word can decide tinyld's result for a whole
+ * text, so short runs of words vote.
  *
  * @param {string} text
  * @returns {{ language: string, isCertain: boolean } | null} `language` is a BCP 47 subtag.
  */
 export function detectLanguage(text) {
   const words = text.match(/[\p{L}\p{M}]+/gu) ?? [];
-  const language = detect(words.join(' '));
-  if (!language) {
+  const voteCountByLanguage = new Map();
+  for (let index = 0; index < words.length; index += WORDS_PER_VOTE) {
+    const vote = detect(words.slice(index, index + WORDS_PER_VOTE).join(' '));
+    if (vote) {
+      voteCountByLanguage.set(vote, (voteCountByLanguage.get(vote) ?? 0) + 1);
+    }
+  }
+  if (voteCountByLanguage.size === 0) {
     return null;
   }
-  const middleIndex = Math.floor(words.length / 2);
-  const halves = [words.slice(0, middleIndex), words.slice(middleIndex)];
+
+  const [[language, voteCount]] = [...voteCountByLanguage].sort(
+    ([, firstCount], [, secondCount]) => secondCount - firstCount,
+  );
   const isCertain =
     language !== LATIN &&
-    words.length >= MIN_CERTAIN_WORD_COUNT &&
-    halves.every((half) => detect(half.join(' ')) === language);
+    voteCount >= MIN_CERTAIN_VOTE_COUNT &&
+    voteCount >= (MIN_CERTAIN_VOTE_FRACTION * words.length) / WORDS_PER_VOTE;
   return { language, isCertain };
 }

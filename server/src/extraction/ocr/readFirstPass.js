@@ -52,8 +52,16 @@ export async function readFirstPass(image, languageModels, requestedModel) {
 
 async function findBestReading(image, attempts) {
   let bestReading;
+  // Finding lines does not depend on the model, so where one finds none the others are skipped.
+  const emptyRotations = new Set();
   for (const { degrees, model } of attempts) {
+    if (emptyRotations.has(degrees)) {
+      continue;
+    }
     const reading = await readText(await rotateImage(image, degrees), model);
+    if (reading.characterCount === 0) {
+      emptyRotations.add(degrees);
+    }
     if (!bestReading || isBetterReading(reading, bestReading)) {
       bestReading = reading;
     }

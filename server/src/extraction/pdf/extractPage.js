@@ -21,7 +21,7 @@ const PAGE_NUMBER_ONLY = /^[\s\p{P}]*\d{1,4}[\s\p{P}]*$/u;
 /**
  * Returns a page's text, or its image if the text layer is unusable.
  *
- * @param {import('./openDocument.js').PdfDocument} document
+ * @param {import('./withDocument.js').PdfDocument} document
  * @param {number} pageNumber Counts from 1.
  * @returns {Promise<ExtractedPage>}
  */

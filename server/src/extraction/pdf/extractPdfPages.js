@@ -1,10 +1,11 @@
 import { LIMITS } from '../../contract.js';
-import { createPageCursor, selectReplyPages } from './pageCursor.js';
+import { ApiError } from '../../errors.js';
+import { closeCursor, createPageCursor, selectReplyPages } from './pageCursor.js';
+import { HEAP_LIMIT_ERROR_CODE, MAX_HEAP_MEGABYTES } from './pdfium.js';
 
 const MAX_REPLY_BYTES = 12_000_000;
 const MAX_REPLY_DURATION_MS = 20_000;
-// Each thread has its own PDFium heap. Three full heaps keep one request under 1 GB.
-const MAX_WORKERS_PER_PDF = 3;
+const LARGE_PDF_BYTES = 16_000_000;
 
 /**
  * @typedef {object} PdfRequest
@@ -36,14 +37,26 @@ export async function extractPdfPages({ pdfBuffer, password, firstPage = 1, sign
   });
 
   const task = { pdfBytes, password, cursor, maxPageCount: LIMITS.maxPdfPageCount };
-  const taskCount = Math.max(1, Math.min(pool.getIdleWorkerCount(), MAX_WORKERS_PER_PDF));
-  const results = await Promise.all(
-    Array.from({ length: taskCount }, () => pool.runTask(task, signal)),
-  );
+  const results = await runOnIdleWorkers(task, pool, signal).finally(() => closeCursor(cursor));
 
   const { pageCount } = results[0];
   const extractedPages = results.flatMap((result) => result.pages);
   const pages = selectReplyPages(extractedPages, MAX_REPLY_BYTES);
   const nextPage = firstPage + pages.length;
   return { pageCount, pages, nextPage: nextPage <= pageCount ? nextPage : null };
+}
+
+async function runOnIdleWorkers(task, pool, signal) {
+  // Each thread has a PDFium heap. These counts keep full heaps and the upload under 1 GB.
+  const maxTaskCount = task.pdfBytes.length > LARGE_PDF_BYTES ? 2 : 3;
+  const taskCount = Math.max(1, Math.min(pool.getIdleWorkerCount(), maxTaskCount));
+  try {
+    return await Promise.all(Array.from({ length: taskCount }, () => pool.runTask(task, signal)));
+  } catch (error) {
+    if (error.code === HEAP_LIMIT_ERROR_CODE) {
+      const detail = `A page of the PDF needs more than ${MAX_HEAP_MEGABYTES} MB of memory.`;
+      throw new ApiError('payload_too_large', detail, { cause: error });
+    }
+    throw error;
+  }
 }

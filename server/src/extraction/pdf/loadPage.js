@@ -8,7 +8,7 @@ import { ApiError } from '../../errors.js';
  */
 
 /**
- * @param {import('./openDocument.js').PdfDocument} document
+ * @param {import('./withDocument.js').PdfDocument} document
  * @param {number} pageNumber Counts from 1.
  * @returns {PdfPage} To be passed to `closePage`.
  */

@@ -51,6 +51,15 @@ export function recordPage({ counters }, page) {
 }
 
 /**
+ * Makes the threads stop after their current page.
+ *
+ * @param {PageCursor} cursor
+ */
+export function closeCursor({ counters }) {
+  Atomics.store(counters, REMAINING_BYTES_INDEX, 0);
+}
+
+/**
  * Sorts the threads' pages and drops those past `maxBytes`, except for the first.
  *
  * @param {import('./extractPage.js').ExtractedPage[]} pages

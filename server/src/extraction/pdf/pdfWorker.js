@@ -1,11 +1,13 @@
 import { ApiError } from '../../errors.js';
 import { createTaskHandler } from '../workerPool.js';
 import { extractPage } from './extractPage.js';
-import { openDocument } from './openDocument.js';
 import { claimPageNumber, recordPage } from './pageCursor.js';
+import { createPdfium } from './pdfium.js';
+import { withDocument } from './withDocument.js';
 
-async function extractClaimedPages({ pdfBytes, password, cursor, maxPageCount }) {
-  const document = await openDocument(pdfBytes, password);
+const api = await createPdfium();
+
+async function extractClaimedPages(document, { cursor, maxPageCount }) {
   const { pageCount } = document;
   if (pageCount > maxPageCount) {
     throw new ApiError(
@@ -30,4 +32,6 @@ async function extractClaimedPages({ pdfBytes, password, cursor, maxPageCount })
   return { pageCount, pages };
 }
 
-export default createTaskHandler(extractClaimedPages);
+export default createTaskHandler(({ pdfBytes, password, ...task }) =>
+  withDocument({ api, pdfBytes, password }, (document) => extractClaimedPages(document, task)),
+);
