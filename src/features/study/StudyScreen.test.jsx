@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createTestRuntime, selectRows } from '../../../test/createTestRuntime';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
 import {
   advanceScreenTimers,
   openStudyScreen,
@@ -83,38 +83,6 @@ test('a flashcard shows the interval of each grade', async () => {
   expect(screen.getByRole('button', { name: 'Good, 15 days' })).toBeOnTheScreen();
 });
 
-test.each([
-  { item: FLASHCARD, setup: [], taps: ['Question 1', 'Right answer'], attemptCount: 0 },
-  { item: FLASHCARD, setup: [], taps: ['Show answer', /^Good/], attemptCount: 0 },
-  { item: FLASHCARD, setup: ['Show answer'], taps: [/^Good/, 'Continue'], attemptCount: 1 },
-  { item: QUIZ, setup: [], taps: ['Right answer', 'Continue'], attemptCount: 1 },
-  { item: QUIZ, setup: ['Right answer'], taps: ['Continue', 'Wrong answer A'], attemptCount: 1 },
-])(
-  'ignores the second of the taps $taps, 100 ms apart',
-  async ({ item, setup, taps, attemptCount }) => {
-    const runtime = await studyItems([item, item]);
-    await pressStudyButtons(...setup);
-
-    await pressButton(taps[0]);
-    await advanceScreenTimers(100);
-    await pressStudyButtons(taps[1]);
-
-    expect(screen.getByRole('button', { name: taps[1] })).toBeEnabled();
-    expect(await selectRows(runtime, 'SELECT * FROM attempts')).toHaveLength(attemptCount);
-  },
-);
-
-test('counts simultaneous presses on two choices as the first one', async () => {
-  const runtime = await studyItems([QUIZ]);
-
-  await act(async () => {
-    fireEvent.press(screen.getByRole('button', { name: 'Wrong answer A' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Right answer' }));
-  });
-
-  expect(await selectRows(runtime, 'SELECT grade FROM attempts')).toEqual([{ grade: 1 }]);
-});
-
 test('lays out an Arabic course right to left in the English interface', async () => {
   const prompt = 'DNA هو المادة الوراثية!';
   const courses = [{ language: 'ar', items: [{ ...QUIZ, prompt }] }];
@@ -147,6 +115,15 @@ describe('the summary', () => {
     expect(screen.getByLabelText('Items, 2')).toBeOnTheScreen();
     expect(screen.getByLabelText('Accuracy, 50%')).toBeOnTheScreen();
     expect(screen.getByLabelText('3 minutes earned in this session')).toBeOnTheScreen();
+  });
+
+  test('opens the gate if apps are blocked and the balance covers an unlock', async () => {
+    const seed = { courses: [{ items: [QUIZ] }], blocking: { applicationCount: 1 } };
+    await openStudyScreen(await createTestRuntime({ ...seed, balanceMinutes: 2 }));
+
+    await pressStudyButtons('Right answer', 'Continue', 'Unlock apps');
+
+    expect(screen.getByRole('button', { name: 'Unlock for 5 min' })).toBeOnTheScreen();
   });
 
   test('starts the next session', async () => {

@@ -7,7 +7,7 @@ import { subscribeToForeground } from '../stores/subscribeToForeground';
 /**
  * @typedef {object} MicrophoneController
  * @property {import('zustand').StoreApi<{ permissionStatus: PermissionStatus }>} store
- * @property {() => Promise<PermissionStatus>} requestPermission
+ * @property {() => Promise<void>} requestPermission
  * @property {() => () => void} start Deletes the recordings that a killed process left, and follows
  *   permission changes made in the system settings.
  */
@@ -34,9 +34,7 @@ export async function createMicrophoneController({ audioRecorder, foregroundStor
   return {
     store,
     async requestPermission() {
-      const permissionStatus = await audioRecorder.requestPermission();
-      store.setState({ permissionStatus });
-      return permissionStatus;
+      store.setState({ permissionStatus: await audioRecorder.requestPermission() });
     },
     start() {
       audioRecorder.deleteAllRecordings().catch(logError);

@@ -26,7 +26,7 @@ export function StatusMessage({ icon, tone, title, message, children }) {
         role="heading"
         variant={isShortWindow ? 'label' : 'heading'}
         isCentered
-        style={!isShortWindow && styles.title}
+        style={styles.title}
       >
         {title}
       </StyledText>
@@ -39,6 +39,6 @@ export function StatusMessage({ icon, tone, title, message, children }) {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 4 },
-  title: { marginTop: 12 },
+  title: { marginTop: 8 },
   message: { maxWidth: 320 },
 });

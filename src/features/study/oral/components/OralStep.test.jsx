@@ -142,6 +142,16 @@ describe('oral items are skipped with a notice', () => {
     expect(screen.getByText('Question 3')).toBeOnTheScreen();
   });
 
+  test('in a session that starts offline', async () => {
+    const runtime = await createTestRuntime({ courses: [{ items: [ORAL, QUIZ] }] });
+    runtime.connectivityStore.setState({ isOnline: false });
+
+    await openStudyScreen(runtime);
+
+    expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+    expect(screen.getByText('Question 2')).toBeOnTheScreen();
+  });
+
   test('when the connection is lost', async () => {
     const runtime = await openRecorder();
 
