@@ -5,6 +5,8 @@ import { UNLOCK_DURATIONS_MINUTES } from '../../../shared/domain/settingsLimits'
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 /**
+ * Both flags are false unless apps are blocked, because there is then nothing to unlock.
+ *
  * @param {number} balanceMinutes
  * @returns {{ isFromGate: boolean, canUnlock: boolean, missingMinutes: number, openGate: () => void }}
  *   `missingMinutes` is what the shortest unlock still needs. `openGate` returns to the gate that
@@ -12,12 +14,12 @@ import { useRuntime } from '../../../shared/hooks/useRuntime';
  */
 export function useUnlockOffer(balanceMinutes) {
   const navigation = useNavigation();
-  const isFromGate = Boolean(useRoute().params?.isFromGate);
+  const { params } = useRoute();
   const isBlocked = useStore(useRuntime().blocking.store, (state) => state.status === 'blocked');
   const missingMinutes = Math.max(0, UNLOCK_DURATIONS_MINUTES[0] - balanceMinutes);
   return {
-    isFromGate,
-    canUnlock: missingMinutes === 0 && (isFromGate || isBlocked),
+    isFromGate: isBlocked && Boolean(params?.isFromGate),
+    canUnlock: isBlocked && missingMinutes === 0,
     missingMinutes,
     openGate: () => navigation.popTo('UnlockGate'),
   };
