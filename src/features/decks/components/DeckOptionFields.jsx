@@ -21,6 +21,8 @@ const DELIMITER_NAMES = new Map([
 ]);
 const CUSTOM_DELIMITER_VALUE = 'custom';
 const MAX_DELIMITER_LENGTH = 10;
+/** A right-to-left field would mirror a delimiter such as `=>`. */
+const DELIMITER_FIELD_LANGUAGE = 'en';
 
 /**
  * The options of `parseDeck`. They show the values in effect, whether chosen or default.
@@ -93,7 +95,7 @@ export function DeckOptionFields({ deck, source: { options, changeOptions } }) {
             value={delimiter}
             // papaparse reserves the quotation mark, and would fall back to a comma.
             onChangeText={(text) => changeOptions({ delimiter: text.replaceAll('"', '') })}
-            inputStyle={styles.customInput}
+            language={DELIMITER_FIELD_LANGUAGE}
             style={styles.customField}
           />
         )}
@@ -111,6 +113,4 @@ export function DeckOptionFields({ deck, source: { options, changeOptions } }) {
 
 const styles = StyleSheet.create({
   customField: { paddingVertical: 12 },
-  // A right-to-left field would mirror a separator such as `=>`.
-  customInput: { direction: 'ltr', writingDirection: 'ltr' },
 });
