@@ -72,6 +72,20 @@ test('names a blurred photo, and finishes once it is excluded', async () => {
   expect(await screen.findByText('5 items')).toBeOnTheScreen();
 });
 
+test('Course detail lists the blank and the excluded pages', async () => {
+  const runtime = await createTestRuntime();
+  const blurredScan = { text: BLURRED_IMAGE_TEXT, isScan: true };
+  await importPdf(runtime, [{ text: '' }, { text: '' }, ...createTextPages(1), blurredScan]);
+  await openCourses(runtime);
+  await pressButton('Exclude');
+  await pressButton('Exclude and continue');
+
+  await pressButton(/Cell Biology/);
+
+  expect(await screen.findByText('Pages 1–2 have no text.')).toBeOnTheScreen();
+  expect(screen.getByText('You excluded page 4.')).toBeOnTheScreen();
+});
+
 test('finishes once a blurred photo is taken again', async () => {
   const runtime = await createTestRuntime();
   await importPhotos(runtime, [BLURRED_IMAGE_TEXT]);

@@ -111,7 +111,7 @@ export function createGenerationQueue(dependencies) {
     return function stopQueue() {
       isStarted = false;
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-      jobRunner.stopAllJobs();
+      runCommand(jobRunner.stopAllJobs);
     };
   }
 

@@ -70,6 +70,16 @@ describe('scheduling', () => {
     expect(await selectValues(runtime, 'SELECT COUNT(*) FROM items')).toEqual([30]);
   });
 
+  test('resumes if it is started again right after a stop', async () => {
+    await importText(runtime);
+
+    runtime.stopQueue();
+    runtime.generationQueue.start();
+    await advanceQueue(ROUND_TRIP_MS);
+
+    expect(await getCourseRow(runtime)).toMatchObject({ status: 'ready' });
+  });
+
   test('sends and stores nothing more for a course deleted midway', async () => {
     const courseId = await importText(runtime, { chunkCount: 10 });
 
