@@ -52,13 +52,21 @@ export async function replaceChecksum({ computeSha256 }, text) {
 
 /**
  * @param {Runtime} runtime
- * @returns {Promise<{ settings: object, tables: Record<string, object[]> }>} The stored settings,
- *   and every row of every table in storage order.
+ * @returns {Promise<{ indexes: object[], settings: object, tables: Record<string, object[]> }>}
+ *   `tables` holds every row in storage order.
  */
 export async function readStoredData(runtime) {
   const tables = {};
   for (const tableName of await runtime.database.runRead(listTableNames)) {
     tables[tableName] = await selectRows(runtime, `SELECT * FROM ${tableName} NOT INDEXED`);
   }
-  return { settings: (await loadSettingsStore(runtime.keyValueStorage)).getState(), tables };
+  const indexes = await selectRows(
+    runtime,
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' ORDER BY name",
+  );
+  return {
+    indexes,
+    settings: (await loadSettingsStore(runtime.keyValueStorage)).getState(),
+    tables,
+  };
 }

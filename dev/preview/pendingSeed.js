@@ -1,3 +1,5 @@
+import { backupDatabaseAsync, deserializeDatabaseAsync } from 'expo-sqlite';
+
 import { deleteAllData } from '../../src/features/settings/deleteAllData';
 import { createRuntime } from '../../src/shared/createRuntime';
 import { loadSampleStudent } from '../sampleStudent/loadSampleStudent';
@@ -6,9 +8,22 @@ import { applySeed } from '../seeds/applySeed';
 const PENDING_SEED_KEY = 'preview.pendingSeed';
 
 /**
- * @typedef {import('../seeds/applySeed').Seed & { hasSampleStudent?: boolean }} PreviewSeed
- *   With `hasSampleStudent`, the sample student first replaces all stored data.
+ * @typedef {import('../seeds/applySeed').Seed & {
+ *   hasSampleStudent?: boolean,
+ *   databaseUrl?: string,
+ * }} PreviewSeed The sample student, or the SQLite file at `databaseUrl`, first replaces all rows.
  */
+
+async function replaceDatabase(services, databaseUrl) {
+  const response = await fetch(databaseUrl);
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const sourceDatabase = await deserializeDatabaseAsync(bytes);
+  await backupDatabaseAsync({
+    sourceDatabase,
+    destDatabase: await services.openSqliteConnection(),
+  });
+  await sourceDatabase.closeAsync();
+}
 
 /**
  * @param {PreviewSeed} seed
@@ -31,6 +46,9 @@ export async function applyPendingSeed(services) {
     return;
   }
   sessionStorage.removeItem(PENDING_SEED_KEY);
+  if (seed.databaseUrl) {
+    await replaceDatabase(services, seed.databaseUrl);
+  }
   const runtime = await createRuntime(services);
   if (seed.hasSampleStudent) {
     await deleteAllData(runtime);

@@ -16,7 +16,11 @@ const MIN_SESSION_ITEM_COUNT = 9;
 const MIN_BALANCE_MINUTES = 15;
 
 /** Answers cycle through these self-assessments. */
-const RECALL_SEQUENCE = 'good easy good good again good hard good easy good easy'.split(' ');
+const RECALL_SEQUENCE = `
+  good easy good again good hard again good easy good easy good good hard good
+  easy good good good again easy good hard good again again good easy good good easy`
+  .trim()
+  .split(/\s+/);
 const ORAL_SCORES = { again: 32, hard: 55, good: 74, easy: 91 };
 
 /** @typedef {import('./loadSampleStudent').Simulation} Simulation */

@@ -4,6 +4,8 @@ import { migrateDatabase } from './migrateDatabase';
 
 /** Without a limit, the write-ahead log keeps the size of the largest transaction. */
 const MAX_IDLE_LOG_BYTES = 8 * 1024 * 1024;
+/** The default 2 MB cache is smaller than the primary key index of 50,000 items. */
+const BULK_CACHE_KIB = 16 * 1024;
 
 /**
  * @typedef {Pick<import('expo-sqlite').SQLiteDatabase,
@@ -49,11 +51,12 @@ export async function openDatabase(connection) {
   }
 
   async function executeBulkTransaction(write) {
-    await connection.execAsync('PRAGMA foreign_keys = OFF');
+    const { cache_size: cacheSize } = await connection.getFirstAsync('PRAGMA cache_size');
+    await connection.execAsync(`PRAGMA foreign_keys = OFF; PRAGMA cache_size = -${BULK_CACHE_KIB}`);
     try {
       return await executeTransaction(write);
     } finally {
-      await connection.execAsync('PRAGMA foreign_keys = ON');
+      await connection.execAsync(`PRAGMA foreign_keys = ON; PRAGMA cache_size = ${cacheSize}`);
     }
   }
 

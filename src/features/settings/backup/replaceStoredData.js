@@ -1,9 +1,24 @@
 import { failCoursesWithUnreadPages } from '../../../shared/database/courseRepository';
-import { deleteAllRows, hasForeignKeyViolation } from '../collectionRepository';
+import { deleteAllRows, hasForeignKeyViolation, runWithoutIndexes } from '../collectionRepository';
 import { parseBatchLine } from './backupFormat';
 import { InvalidBackupError } from './InvalidBackupError';
 import { readBackup } from './readBackup';
 import { insertRowBatch } from './rowBatchRepository';
+
+async function replaceRows(connection, { runtime, document, onProgress }) {
+  await deleteAllRows(connection);
+  const header = await runWithoutIndexes(connection, () =>
+    readBackup(runtime, document, {
+      onBatchLine: (line) => insertRowBatch(connection, parseBatchLine(line)),
+      onProgress,
+    }),
+  );
+  if (await hasForeignKeyViolation(connection)) {
+    throw new InvalidBackupError('altered');
+  }
+  await failCoursesWithUnreadPages(connection);
+  return header;
+}
 
 /**
  * Replaces every row and the settings with those of a backup, or on any error keeps them all.
@@ -20,15 +35,8 @@ export async function replaceStoredData(runtime, document, onProgress) {
 
   try {
     await database.runBulkTransaction(async (connection) => {
-      await deleteAllRows(connection);
-      const { settings } = await readBackup(runtime, document, {
-        onBatchLine: (line) => insertRowBatch(connection, parseBatchLine(line)),
-        onProgress,
-      });
-      if (await hasForeignKeyViolation(connection)) {
-        throw new InvalidBackupError('altered');
-      }
-      await failCoursesWithUnreadPages(connection);
+      const { settings } = await replaceRows(connection, { runtime, document, onProgress });
+      onProgress?.(1);
       // Settings are outside SQLite. They are saved last, so that a failure rolls the rows back.
       await settingsStore.saveState(settings);
     });

@@ -62,7 +62,7 @@ export function CollectionSummaryTable({ columns }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 9 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 6 },
   label: { flex: 1 },
   cell: { width: '29%' },
 });

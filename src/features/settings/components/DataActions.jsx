@@ -34,7 +34,7 @@ export function DataActions() {
           onPress={() => runAction(exportBackup)}
         />
         <ListRow
-          icon="refresh"
+          icon="arrow-undo"
           title={t('settings.restore.action')}
           onPress={() => runAction(restoreBackup)}
         />

@@ -35,7 +35,7 @@ export function RestorePreviewModal({ header, currentSummary, onClose }) {
 
   return (
     <ConfirmationModal
-      icon="refresh"
+      icon="arrow-undo"
       title={t('settings.restore.title')}
       message={t(`settings.restore.${hasData ? 'replaceMessage' : 'message'}`, creationTime)}
       confirmLabel={t(`settings.restore.${hasData ? 'replaceConfirm' : 'confirm'}`)}

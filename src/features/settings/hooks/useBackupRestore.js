@@ -34,7 +34,7 @@ export function useBackupRestore() {
 
   function restoreDocument(document) {
     return runWithProgress(
-      { icon: 'refresh', title: t('settings.restore.progressTitle') },
+      { icon: 'arrow-undo', title: t('settings.restore.progressTitle') },
       async (onProgress) => {
         await restoreBackup(runtime, document, { onProgress });
         runtime.haptics.playSuccess();
