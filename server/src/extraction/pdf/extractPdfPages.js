@@ -28,15 +28,15 @@ const LARGE_PDF_BYTES = 16_000_000;
  * @returns {Promise<PdfReply>}
  */
 export async function extractPdfPages({ pdfBuffer, password, firstPage = 1, signal }, pool) {
-  const pdfBytes = new Uint8Array(new SharedArrayBuffer(pdfBuffer.length));
-  pdfBytes.set(pdfBuffer);
   const cursor = createPageCursor({
     firstPage,
     maxBytes: MAX_REPLY_BYTES,
     deadline: Date.now() + MAX_REPLY_DURATION_MS,
   });
 
-  const task = { pdfBytes, password, cursor, maxPageCount: LIMITS.maxPdfPageCount };
+  // Each thread gets a copy of the file. V8 does not count a SharedArrayBuffer as memory pressure,
+  // so shared files would accumulate between garbage collections.
+  const task = { pdfBytes: pdfBuffer, password, cursor, maxPageCount: LIMITS.maxPdfPageCount };
   const results = await runOnIdleWorkers(task, pool, signal).finally(() => closeCursor(cursor));
 
   const { pageCount } = results[0];

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { init } from '@embedpdf/pdfium';
 
-export const MAX_HEAP_MEGABYTES = 224;
+export const MAX_HEAP_MEGABYTES = 192;
 export const HEAP_LIMIT_ERROR_CODE = 'ERR_PDFIUM_HEAP_LIMIT';
 
 /**
