@@ -33,6 +33,7 @@ function createTextSchema(maxLength) {
     .min(1);
 }
 
+const sentenceIndex = z.int().min(0);
 const prompt = createTextSchema(LIMITS.maxPromptLength);
 const answer = createTextSchema(LIMITS.maxAnswerLength);
 const explanation = createTextSchema(LIMITS.maxExplanationLength);
@@ -47,14 +48,18 @@ const choices = z
   .refine((texts) => !hasDuplicates(texts));
 
 // The model writes properties in this order: it picks its evidence first and rates the item last.
-function createItemSchema(type, sentenceCount) {
-  const sentenceIndex = z
-    .int()
-    .min(0)
-    .max(sentenceCount - 1);
-  return type === 'quiz'
-    ? z.object({ sentenceIndex, prompt, choices, correctIndex, explanation, difficulty })
-    : z.object({ sentenceIndex, prompt, answer, explanation, difficulty });
+const ITEM_SCHEMAS = {
+  quiz: z.object({ sentenceIndex, prompt, choices, correctIndex, explanation, difficulty }),
+  flashcard: z.object({ sentenceIndex, prompt, answer, explanation, difficulty }),
+  oral: z.object({ sentenceIndex, prompt, answer, explanation, difficulty }),
+};
+
+const ITEM_JSON_SCHEMAS = z.toJSONSchema(z.object(ITEM_SCHEMAS)).properties;
+
+function createArrayJsonSchema(type, count, sentenceCount) {
+  const items = structuredClone(ITEM_JSON_SCHEMAS[type]);
+  items.properties.sentenceIndex.maximum = sentenceCount - 1;
+  return { type: 'array', minItems: count, maxItems: count, items };
 }
 
 /**
@@ -68,21 +73,25 @@ function createItemSchema(type, sentenceCount) {
 export function createOutputJsonSchema(itemCounts, sentenceCount) {
   const arraySchemas = Object.entries(itemCounts).map(([type, count]) => [
     type,
-    z.array(createItemSchema(type, sentenceCount)).length(count),
+    createArrayJsonSchema(type, count, sentenceCount),
   ]);
-  return z.toJSONSchema(z.object(Object.fromEntries(arraySchemas)));
+  return {
+    type: 'object',
+    properties: Object.fromEntries(arraySchemas),
+    required: Object.keys(itemCounts),
+    additionalProperties: false,
+  };
 }
 
 function parseItemsOfType(candidates, type, sentences) {
-  const itemSchema = createItemSchema(type, sentences.length);
   return (Array.isArray(candidates) ? candidates : [])
-    .map((candidate) => itemSchema.safeParse(candidate))
-    .filter((result) => result.success)
-    .map(({ data: { sentenceIndex, ...fields } }) => ({
+    .map((candidate) => ITEM_SCHEMAS[type].safeParse(candidate))
+    .filter((result) => result.success && result.data.sentenceIndex < sentences.length)
+    .map(({ data: { sentenceIndex: citedIndex, ...fields } }) => ({
       type,
       ...fields,
       answer: type === 'quiz' ? fields.choices[fields.correctIndex] : fields.answer,
-      sourceQuote: sentences[sentenceIndex],
+      sourceQuote: sentences[citedIndex],
     }));
 }
 
