@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { expectProblem } from '../support/assertions.js';
 import { postGenerate, postOral, postPdf } from '../support/requests.js';
-import { createPdf } from '../support/sampleFiles.js';
+import { createPdf } from '../extraction/fixtures/pdfFixtures.js';
 import { createGenerationOutput, SENTENCES } from '../support/samples.js';
 import { replyWithOutput, TOKENS_PER_COMPLETION } from '../support/startModelServer.js';
 import { startServers } from '../support/startServers.js';

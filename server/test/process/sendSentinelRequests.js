@@ -1,12 +1,9 @@
 import request from 'supertest';
 import { expect, vi } from 'vitest';
 import { postGenerate, postOcr, postOral, postPdf, sendInBackground } from '../support/requests.js';
-import {
-  createEncryptedPdf,
-  createIllegibleImage,
-  createPdf,
-  createTextImage,
-} from '../support/sampleFiles.js';
+import { createEncryptedPdf } from '../extraction/fixtures/createEncryptedPdf.js';
+import { createHandwritingImage, createTextImage } from '../extraction/fixtures/imageFixtures.js';
+import { createPdf } from '../extraction/fixtures/pdfFixtures.js';
 import { createEvaluationOutput, M4A_HEADER, SENTENCES } from '../support/samples.js';
 import { leaveUnanswered, replyWithJson, replyWithOutput } from '../support/startModelServer.js';
 
@@ -69,19 +66,19 @@ async function sendExtractionRequests(server, { chat }) {
   await expectError('pdf_unreadable', postPdf(server, Buffer.from(TEXT), pdfFields));
   await expectError(
     'pdf_password_required',
-    postPdf(server, await createEncryptedPdf(), pdfFields),
+    postPdf(server, await createEncryptedPdf([TEXT], 'secret'), pdfFields),
   );
 
   const image = await createTextImage(TEXT);
   await expectSuccess(postOcr(server, [image]));
   await expectError('image_unreadable', postOcr(server, [Buffer.from(TEXT)]));
 
-  const illegibleImage = await createIllegibleImage();
-  const postIllegibleImage = () => postOcr(server, [illegibleImage], { language: 'ja' });
+  const handwritingImage = await createHandwritingImage();
+  const postHandwritingImage = () => postOcr(server, [handwritingImage], { language: 'ja' });
   chat.enqueueReplies(replyWithOutput({ hasLegibleText: true, text: TEXT }));
-  await expectSuccess(postIllegibleImage());
+  await expectSuccess(postHandwritingImage());
   chat.enqueueReplies(replyWithOutput({ hasLegibleText: false, text: TEXT }));
-  await expectError('ocr_language_unsupported', postIllegibleImage());
+  await expectError('ocr_language_unsupported', postHandwritingImage());
 }
 
 async function sendOralRequests(server, { chat, speech }) {

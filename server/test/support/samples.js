@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 export const SENTENCES = [
   'The nucleus stores the genetic material of a eukaryotic cell.',
   'Mitochondria release energy from glucose by cellular respiration.',
@@ -66,4 +68,13 @@ export function createEvaluationOutput(overrides) {
     modelExplanation: SENTENCES[1],
     ...overrides,
   };
+}
+
+/**
+ * @param {number} [sideLength] Pixels.
+ * @returns {Promise<Buffer>} A white, square PNG.
+ */
+export function createBlankImage(sideLength = 200) {
+  const create = { width: sideLength, height: sideLength, channels: 3, background: 'white' };
+  return sharp({ create }).png().toBuffer();
 }
