@@ -1,5 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { setPendingSeed } from './setPendingSeed';
+
 /** Chromium logs every failed request, including those that a test causes on purpose. */
 const FAILED_REQUEST_MESSAGE = 'Failed to load resource';
 
@@ -26,15 +28,7 @@ export const test = baseTest.extend({
   /** Opens the app on a seed (see dev/seeds/applySeed.js), or without one as a fresh install. */
   launchApp: ({ page, app }, provideFixture) =>
     provideFixture(async (seed) => {
-      await page.addInitScript(
-        (seedJson) => {
-          if (!sessionStorage.getItem('e2e.hasLaunched')) {
-            sessionStorage.setItem('e2e.hasLaunched', 'true');
-            sessionStorage.setItem('preview.pendingSeed', seedJson);
-          }
-        },
-        JSON.stringify(seed ?? null),
-      );
+      await setPendingSeed(page, seed);
       await page.goto('/');
       await app.getByRole('button').first().waitFor();
     }),
