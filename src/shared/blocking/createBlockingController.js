@@ -56,7 +56,7 @@ export async function createBlockingController(dependencies) {
       if (context.configStore.getState().selectionToken) {
         await screenTime.waitForAuthorizationStatus();
       }
-      await reconcileShield(context, Date.now());
+      await reconcileShield(context);
     } finally {
       store.setState(await loadBlockingState(context, { now: Date.now(), isReconciled: true }));
     }

@@ -126,6 +126,18 @@ describe('on a relaunch during an unlock', () => {
   });
 });
 
+test('refunds nothing when the app is suspended mid-reconciliation until the unlock is over', async () => {
+  await runtime.blocking.startUnlock(5);
+  const { runRead } = runtime.database;
+  jest
+    .spyOn(runtime.database, 'runRead')
+    .mockImplementationOnce((read) => runRead(read).finally(() => shiftClock(6)));
+
+  await runtime.blocking.reconcile();
+
+  expect(await listUnlockEntries(runtime)).toEqual([DEBIT, { reason: 'expiry', delta: 0 }]);
+});
+
 test('restores a shield that iOS lost', async () => {
   library.store.setState({ shieldedEntries: [] });
 

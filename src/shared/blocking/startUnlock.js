@@ -33,6 +33,10 @@ export async function startUnlock(context, minutes, now) {
       await insertActiveUnlock(connection, unlock);
       await incrementDailyActivity(connection, unlock.localDate, { minutesSpent: minutes });
     });
+    // iOS can suspend the app at any await, and the monitors do not fire a second time.
+    if (Date.now() >= unlock.unlockUntil) {
+      throw new RangeError(`unlockUntil must be in the future, received ${unlock.unlockUntil}`);
+    }
     screenTime.removeShield();
   } catch (error) {
     await endUnlock(context, now);

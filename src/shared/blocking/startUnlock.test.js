@@ -93,6 +93,15 @@ describe.each([
     cause: 'iOS keeps the shield',
     injectFailure: () => jest.spyOn(library, 'resetBlocks').mockReturnValueOnce(),
   },
+  {
+    cause: 'the app is suspended until the unlock is over',
+    injectFailure() {
+      const unsubscribe = runtime.database.subscribeToCommits(() => {
+        unsubscribe();
+        shiftClock(6);
+      });
+    },
+  },
   { cause: 'the balance is too low', minutes: 30 },
 ])('when $cause', ({ injectFailure, minutes = 5 }) => {
   beforeEach(async () => {
