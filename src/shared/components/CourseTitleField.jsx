@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { countTitleCharacters, MAX_TITLE_LENGTH } from '../domain/courseTitle';
+import { countTitleCharacters, MAX_COURSE_TITLE_LENGTH } from '../domain/courseTitle';
 import { TextField } from './TextField';
 
 /**
@@ -9,7 +9,7 @@ import { TextField } from './TextField';
  */
 export function CourseTitleField({ value, errorKey, ...fieldProps }) {
   const { t } = useTranslation();
-  const lengths = { length: countTitleCharacters(value), max: MAX_TITLE_LENGTH };
+  const lengths = { length: countTitleCharacters(value), max: MAX_COURSE_TITLE_LENGTH };
   return (
     <TextField
       label={t('import.titleField.label')}

@@ -1,4 +1,4 @@
-export const MAX_TITLE_LENGTH = 80;
+export const MAX_COURSE_TITLE_LENGTH = 80;
 
 /**
  * @param {string} title As typed.
@@ -28,7 +28,7 @@ export function validateCourseTitle(title) {
   if (characterCount === 0) {
     return 'import.titleField.required';
   }
-  return characterCount > MAX_TITLE_LENGTH ? 'import.titleField.tooLong' : undefined;
+  return characterCount > MAX_COURSE_TITLE_LENGTH ? 'import.titleField.tooLong' : undefined;
 }
 
 /**
@@ -41,5 +41,5 @@ export function suggestCourseTitle(fileName) {
   const title = normalizeCourseTitle(baseName.replace(separatorPattern, ' '));
   // A first word with a capital of its own, such as "mRNA", is left as it is.
   const capitalizedTitle = title.replace(/^\p{Ll}(?!\S*\p{Lu})/u, (letter) => letter.toUpperCase());
-  return [...capitalizedTitle].slice(0, MAX_TITLE_LENGTH).join('').trim();
+  return [...capitalizedTitle].slice(0, MAX_COURSE_TITLE_LENGTH).join('').trim();
 }
