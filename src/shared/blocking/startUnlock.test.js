@@ -99,6 +99,7 @@ describe.each([
       const unsubscribe = runtime.database.subscribeToCommits(() => {
         unsubscribe();
         shiftClock(6);
+        library.fireDueCallbacks();
       });
     },
   },
