@@ -59,6 +59,19 @@ describe('text layer', () => {
     expect(text).toBe('3 × 10⁸ m/s');
   });
 
+  test('joins a word that is hyphenated across two lines', async () => {
+    expect((await extractSinglePage('a thin mem-\nbrane')).text).toBe('a thin membrane');
+  });
+
+  test('combines an accent that is printed apart from its letter', async () => {
+    const { text } = await extractSinglePage((page) => {
+      page.drawText('th´', { x: 100, y: 500, size: 12 });
+      page.drawText('eorie', { x: 109, y: 500, size: 12 });
+    });
+
+    expect(text).toBe('théorie');
+  });
+
   test('reads text that is printed sideways', async () => {
     const { text } = await extractSinglePage((page) =>
       page.drawText(ENGLISH_TEXT, { x: 200, y: 200, size: 12, rotate: degrees(90) }),

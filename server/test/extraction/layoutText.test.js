@@ -1,21 +1,29 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { GENERATED_SPACE } from '../../src/extraction/pdf/layout/glyphRun.js';
+import { GENERATED_LINE_BREAK, GENERATED_SPACE } from '../../src/extraction/pdf/glyph.js';
 import { layoutText } from '../../src/extraction/pdf/layout/layoutText.js';
-import { createBidirectionalGlyphs, createGlyphs, LINE_BREAK } from './fixtures/glyphFixtures.js';
+import { createBidirectionalGlyphs, createGlyphs } from './fixtures/glyphFixtures.js';
 
 const RAISED = { fontSize: 7, baseline: 104 };
 const LOWERED = { fontSize: 7, baseline: 98 };
 
 describe('lines', () => {
   test('keeps the break between two baselines', () => {
-    const glyphs = [...createGlyphs('one'), LINE_BREAK, ...createGlyphs('two', { baseline: 88 })];
+    const glyphs = [
+      ...createGlyphs('one'),
+      GENERATED_LINE_BREAK,
+      ...createGlyphs('two', { baseline: 88 }),
+    ];
 
     expect(layoutText(glyphs)).toBe('one\ntwo');
   });
 
   test('keeps the break between two columns on one baseline', () => {
-    const glyphs = [...createGlyphs('one'), LINE_BREAK, ...createGlyphs('two', { column: 40 })];
+    const glyphs = [
+      ...createGlyphs('one'),
+      GENERATED_LINE_BREAK,
+      ...createGlyphs('two', { column: 40 }),
+    ];
 
     expect(layoutText(glyphs)).toBe('one\ntwo');
   });
@@ -24,7 +32,7 @@ describe('lines', () => {
     const glyphs = [
       ...createGlyphs('H'),
       ...createGlyphs('2', { column: 1, ...LOWERED }),
-      LINE_BREAK,
+      GENERATED_LINE_BREAK,
       ...createGlyphs('O', { column: 2 }),
     ];
 

@@ -1,5 +1,4 @@
 import { countMatchedCharacters } from '../countMatchedCharacters.js';
-import { joinGlyphs } from './layout/glyphRun.js';
 
 const MAX_INVALID_FRACTION = 0.3;
 const MAX_UNMAPPED_FRACTION = 0.5;
@@ -18,7 +17,7 @@ const INVALID_SEQUENCES = [
  * Decides whether a text layer holds something other than the text that the page shows.
  * The thresholds leave room for formulas, whose large delimiters have no Unicode values.
  *
- * @param {import('./readGlyphs.js').Glyph[]} glyphs
+ * @param {import('./glyph.js').Glyph[]} glyphs
  * @returns {boolean}
  */
 export function isGarbled(glyphs) {
@@ -31,9 +30,13 @@ export function isGarbled(glyphs) {
 
   // TeX's bitmap fonts have no Unicode map, but their raw codes are ASCII and read correctly.
   // The glyph indexes of other fonts read as capitals and symbols: "The" becomes "7KH".
-  const unmappedCount = printedGlyphs.filter((glyph) => glyph.isUnmapped).length;
+  const unmappedText = joinGlyphs(printedGlyphs.filter((glyph) => glyph.isUnmapped));
   return (
-    unmappedCount > MAX_UNMAPPED_FRACTION * printedGlyphs.length &&
+    unmappedText.length > MAX_UNMAPPED_FRACTION * text.length &&
     measureFraction(/[a-z]/g) < MIN_LOWERCASE_FRACTION
   );
+}
+
+function joinGlyphs(glyphs) {
+  return glyphs.map((glyph) => glyph.text).join('');
 }

@@ -18,14 +18,14 @@ const MIN_EDGE_DENSITY_WITH_TEXT = 0.01;
  * Decides whether a page shows text that its text layer lacks.
  *
  * @param {import('./loadPage.js').PdfPage} page
- * @param {import('./readGlyphs.js').Glyph[]} glyphs
+ * @param {import('./glyph.js').Glyph[]} glyphs
  * @returns {boolean} False for a blank page.
  */
 export function needsOcr(page, glyphs) {
   if (isGarbled(glyphs)) {
     return true;
   }
-  if (glyphs.length > MAX_STAMP_LENGTH) {
+  if (page.api.FPDFText_CountChars(page.textHandle) > MAX_STAMP_LENGTH) {
     return false;
   }
   const bodyLength = measureBodyLength(page);

@@ -1,3 +1,5 @@
+import { GENERATED_LINE_BREAK, GENERATED_SPACE } from './glyph.js';
+
 // PDFium replaces a hyphen at the end of a line, and the line break after it, with this code.
 const LINE_END_HYPHEN_CODE = 0x02;
 const FPDF_OBJECT_STRING = 3;
@@ -5,26 +7,10 @@ const FPDF_OBJECT_STRING = 3;
 const SCRATCH_BYTES = 24;
 
 /**
- * Positions are in points along and across the text direction, so rotated text needs no special
- * case.
- *
- * @typedef {object} Glyph
- * @property {string} text
- * @property {boolean} isGenerated A space or line break that PDFium inferred. It has no position.
- * @property {boolean} [isUnmapped] The font has no Unicode value for it; `text` is its raw code.
- * @property {number} [objectId] Shared by the characters of one text object.
- * @property {number} [spanId] Shared by the characters of one ActualText span; otherwise 0.
- * @property {number} [left]
- * @property {number} [right]
- * @property {number} [baseline] Increases upwards.
- * @property {number} [fontSize]
- */
-
-/**
  * Reads a page's text layer in PDFium's reading order.
  *
  * @param {import('./loadPage.js').PdfPage} page
- * @returns {Glyph[]}
+ * @returns {import('./glyph.js').Glyph[]}
  */
 export function readGlyphs({ api, textHandle }) {
   // The wrappers on `api` convert their arguments, which is too slow for a call per character.
@@ -34,11 +20,16 @@ export function readGlyphs({ api, textHandle }) {
   const glyphs = [];
   let textObject;
 
-  const characterCount = wasmExports.FPDFText_CountChars(textHandle);
-  for (let index = 0; index < characterCount; index += 1) {
-    const code = wasmExports.FPDFText_GetUnicode(textHandle, index);
+  const codes = new Uint16Array(wasmExports.FPDFText_CountChars(textHandle)).map((_, index) =>
+    wasmExports.FPDFText_GetUnicode(textHandle, index),
+  );
+  const pageText = Buffer.from(codes.buffer).toString('utf16le');
+
+  let index = 0;
+  while (index < codes.length) {
     if (wasmExports.FPDFText_IsGenerated(textHandle, index)) {
-      glyphs.push({ text: String.fromCharCode(code), isGenerated: true });
+      glyphs.push(pageText[index] === ' ' ? GENERATED_SPACE : GENERATED_LINE_BREAK);
+      index += 1;
       continue;
     }
     const objectHandle = wasmExports.FPDFText_GetTextObject(textHandle, index);
@@ -46,12 +37,14 @@ export function readGlyphs({ api, textHandle }) {
       textObject = readTextObject(context, objectHandle, index);
     }
 
-    const glyph = readGlyph(context, textObject, index, code);
-    if (code === LINE_END_HYPHEN_CODE && wasmExports.FPDFText_IsHyphen(textHandle, index)) {
-      glyphs.push({ ...glyph, text: '-' }, { text: '\n', isGenerated: true });
+    const endIndex = findGlyphEnd(context, codes, objectHandle, index);
+    const glyph = readGlyph(context, textObject, index, pageText.slice(index, endIndex));
+    if (codes[index] === LINE_END_HYPHEN_CODE && wasmExports.FPDFText_IsHyphen(textHandle, index)) {
+      glyphs.push({ ...glyph, text: '-' }, GENERATED_LINE_BREAK);
     } else {
       glyphs.push(glyph);
     }
+    index = endIndex;
   }
   wasmExports.free(scratchPointer);
   return glyphs;
@@ -81,14 +74,52 @@ function findActualTextMark({ api, wasmExports }, objectHandle) {
   return 0;
 }
 
-function readGlyph({ api, wasmExports, textHandle, scratchPointer }, textObject, index, code) {
+function findGlyphEnd({ wasmExports, textHandle }, codes, objectHandle, startIndex) {
+  let endIndex = startIndex + 1;
+  while (
+    isEuropeanLetter(codes[startIndex]) &&
+    isEuropeanLetter(codes[endIndex]) &&
+    wasmExports.FPDFText_GetTextObject(textHandle, endIndex) === objectHandle
+  ) {
+    endIndex += 1;
+  }
+  return endIndex;
+}
+
+// a to z, A to Z, accented Latin, then Greek and Cyrillic.
+function isEuropeanLetter(code) {
+  return (
+    (code >= 0x61 && code <= 0x7a) ||
+    (code >= 0x41 && code <= 0x5a) ||
+    (code >= 0xc0 && code <= 0x24f) ||
+    (code >= 0x388 && code <= 0x481)
+  );
+}
+
+function readGlyph(context, textObject, index, text) {
+  const { api, wasmExports, textHandle, scratchPointer } = context;
   const { objectHandle, cosine, sine, fontSize, spanId } = textObject;
+  const firstExtent = readExtent(context, textObject, index);
+  const lastExtent = readExtent(context, textObject, index + text.length - 1);
 
   wasmExports.FPDFText_GetCharOrigin(textHandle, index, scratchPointer, scratchPointer + 8);
   const originX = api.pdfium.HEAPF64[scratchPointer / 8];
   const originY = api.pdfium.HEAPF64[scratchPointer / 8 + 1];
+  return {
+    text,
+    isGenerated: false,
+    isUnmapped: wasmExports.FPDFText_HasUnicodeMapError(textHandle, index) === 1,
+    objectId: objectHandle,
+    spanId,
+    left: Math.min(firstExtent.left, lastExtent.left),
+    right: Math.max(firstExtent.right, lastExtent.right),
+    baseline: originY * cosine - originX * sine,
+    fontSize,
+  };
+}
 
-  // The box is four floats: left, top, right, bottom.
+// Projects a character's box (four floats: left, top, right, bottom) onto the text direction.
+function readExtent({ api, wasmExports, textHandle, scratchPointer }, { cosine, sine }, index) {
   wasmExports.FPDFText_GetLooseCharBox(textHandle, index, scratchPointer);
   const floats = api.pdfium.HEAPF32;
   const boxIndex = scratchPointer / 4;
@@ -96,16 +127,8 @@ function readGlyph({ api, wasmExports, textHandle, scratchPointer }, textObject,
   const topTerm = floats[boxIndex + 1] * sine;
   const rightTerm = floats[boxIndex + 2] * cosine;
   const bottomTerm = floats[boxIndex + 3] * sine;
-
   return {
-    text: String.fromCharCode(code),
-    isGenerated: false,
-    isUnmapped: wasmExports.FPDFText_HasUnicodeMapError(textHandle, index) === 1,
-    objectId: objectHandle,
-    spanId,
     left: Math.min(leftTerm, rightTerm) + Math.min(topTerm, bottomTerm),
     right: Math.max(leftTerm, rightTerm) + Math.max(topTerm, bottomTerm),
-    baseline: originY * cosine - originX * sine,
-    fontSize,
   };
 }

@@ -7,18 +7,22 @@ const COMBINING_MARK_BY_ACCENT = new Map([
   ['ˇ', '\u030C'],
   ['¸', '\u0327'],
 ]);
+const FIRST_LETTER = /^\p{L}/u;
+const LAST_LETTER = /\p{L}$/u;
 
 /**
  * Merges an accent with the letter that it overlaps. TeX's default encoding prints é as ´ and e.
  *
- * @param {import('../readGlyphs.js').Glyph[]} glyphs
- * @returns {import('../readGlyphs.js').Glyph[]}
+ * @param {import('../glyph.js').Glyph[]} glyphs
+ * @returns {import('../glyph.js').Glyph[]}
  */
 export function combineAccents(glyphs) {
   const combinedGlyphs = [];
   for (const glyph of glyphs) {
     const previous = combinedGlyphs.at(-1);
-    const accented = previous && (applyAccent(previous, glyph) ?? applyAccent(glyph, previous));
+    const accented =
+      previous &&
+      (applyAccent(previous, glyph, FIRST_LETTER) ?? applyAccent(glyph, previous, LAST_LETTER));
     if (accented) {
       combinedGlyphs.pop();
     }
@@ -27,12 +31,13 @@ export function combineAccents(glyphs) {
   return combinedGlyphs;
 }
 
-function applyAccent(accent, letter) {
+function applyAccent(accent, base, letterPattern) {
   const center = (accent.left + accent.right) / 2;
-  const isOverlapping = center > letter.left && center < letter.right;
-  if (!isOverlapping || !COMBINING_MARK_BY_ACCENT.has(accent.text) || !/\p{L}/u.test(letter.text)) {
+  const mark =
+    center > base.left && center < base.right && COMBINING_MARK_BY_ACCENT.get(accent.text);
+  if (!mark || !letterPattern.test(base.text)) {
     return null;
   }
-  const text = letter.text.replace('ı', 'i') + COMBINING_MARK_BY_ACCENT.get(accent.text);
-  return { ...letter, text };
+  const text = base.text.replace(letterPattern, (letter) => letter.replace('ı', 'i') + mark);
+  return { ...base, text };
 }

@@ -1,3 +1,4 @@
+import { GENERATED_SPACE } from '../glyph.js';
 import { hasRightToLeftLetter } from './rightToLeft.js';
 
 /**
@@ -6,8 +7,8 @@ import { hasRightToLeftLetter } from './rightToLeft.js';
  * span whose glyphs interleave with those of the next, it reverses a right-to-left span, and it
  * infers a space after a span because it takes the span's width from the first glyph.
  *
- * @param {import('../readGlyphs.js').Glyph[]} glyphs
- * @returns {import('../readGlyphs.js').Glyph[]}
+ * @param {import('../glyph.js').Glyph[]} glyphs
+ * @returns {import('../glyph.js').Glyph[]}
  */
 export function combineSpans(glyphs) {
   if (!glyphs.some((glyph) => glyph.spanId)) {
@@ -18,8 +19,7 @@ export function combineSpans(glyphs) {
   const combinedGlyphs = [];
 
   glyphs.forEach((glyph, index) => {
-    const isInferredSpace = glyph.isGenerated && glyph.text === ' ';
-    if (isInferredSpace && hasStoredSpaces && glyphs[index - 1]?.spanId) {
+    if (glyph === GENERATED_SPACE && hasStoredSpaces && glyphs[index - 1]?.spanId) {
       return;
     }
     const span = spanById.get(glyph.spanId);

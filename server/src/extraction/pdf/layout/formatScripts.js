@@ -16,7 +16,7 @@ const ORDINAL_SUFFIX = /^(?:st|nd|rd|th|e|er|re|ère|ème|o)$/;
  * ordinary characters in a smaller font, so that 10⁸ would otherwise read as 108.
  * Numbers use the Unicode forms (10⁻⁷, H₂O), and anything else uses `^` or `_` (2^n, a_(t+1)).
  *
- * @param {import('../readGlyphs.js').Glyph[]} glyphs From left to right.
+ * @param {import('../glyph.js').Glyph[]} glyphs From left to right.
  * @returns {string}
  */
 export function formatScripts(glyphs) {

@@ -2,15 +2,12 @@ const MIN_WORD_GAP_EM = 0.12;
 
 /**
  * @typedef {object} GlyphRun
- * @property {import('../readGlyphs.js').Glyph[]} glyphs
+ * @property {import('../glyph.js').Glyph[]} glyphs
  * @property {number} left
  * @property {number} right
  * @property {number} baseline Of the largest glyph.
  * @property {number} fontSize Of the largest glyph.
  */
-
-/** @type {import('../readGlyphs.js').Glyph} */
-export const GENERATED_SPACE = { text: ' ', isGenerated: true };
 
 /**
  * @returns {GlyphRun} An empty run.
@@ -21,7 +18,7 @@ export function createRun() {
 
 /**
  * @param {GlyphRun} run Is modified.
- * @param {import('../readGlyphs.js').Glyph} glyph
+ * @param {import('../glyph.js').Glyph} glyph
  */
 export function appendGlyph(run, glyph) {
   run.glyphs.push(glyph);
@@ -52,12 +49,4 @@ export function measureGap(first, second) {
  */
 export function hasWordGap(first, second) {
   return measureGap(first, second) >= MIN_WORD_GAP_EM * first.fontSize;
-}
-
-/**
- * @param {import('../readGlyphs.js').Glyph[]} glyphs
- * @returns {string}
- */
-export function joinGlyphs(glyphs) {
-  return glyphs.map((glyph) => glyph.text).join('');
 }

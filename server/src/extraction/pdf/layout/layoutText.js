@@ -13,7 +13,7 @@ import { splitLines } from './splitLines.js';
 /**
  * Turns a page's glyphs into normalized text in reading order.
  *
- * @param {import('../readGlyphs.js').Glyph[]} glyphs
+ * @param {import('../glyph.js').Glyph[]} glyphs
  * @returns {string}
  */
 export function layoutText(glyphs) {

@@ -1,5 +1,6 @@
 import { countMatchedCharacters } from '../../countMatchedCharacters.js';
-import { appendGlyph, createRun, GENERATED_SPACE, hasWordGap } from './glyphRun.js';
+import { GENERATED_SPACE } from '../glyph.js';
+import { appendGlyph, createRun, hasWordGap } from './glyphRun.js';
 
 // PDFium gets each right-to-left word right, but reverses the Latin words between them and
 // misplaces brackets and the punctuation beside numbers. So such a line is sorted as printed, with
@@ -40,8 +41,8 @@ export function isMostlyRightToLeft(text) {
 /**
  * Sorts a line from left to right, keeping the letters of each right-to-left word in their order.
  *
- * @param {import('../readGlyphs.js').Glyph[]} glyphs
- * @returns {import('../readGlyphs.js').Glyph[]}
+ * @param {import('../glyph.js').Glyph[]} glyphs
+ * @returns {import('../glyph.js').Glyph[]}
  */
 export function sortVisually(glyphs) {
   const runs = [];

@@ -1,9 +1,10 @@
-import { appendGlyph, createRun, GENERATED_SPACE, hasWordGap, measureGap } from './glyphRun.js';
+import { GENERATED_LINE_BREAK, GENERATED_SPACE } from '../glyph.js';
+import { appendGlyph, createRun, hasWordGap, measureGap } from './glyphRun.js';
 
 const MAX_BASELINE_OFFSET_EM = 0.2;
 const MAX_FRAGMENT_GAP_EM = 1;
 
-/** @typedef {import('../readGlyphs.js').Glyph} Glyph */
+/** @typedef {import('../glyph.js').Glyph} Glyph */
 
 /**
  * Splits glyphs into printed lines. PDFium also breaks a line after a superscript, a subscript or
@@ -31,7 +32,7 @@ export function splitLines(glyphs) {
 function splitFragments(glyphs) {
   const fragments = [createRun()];
   for (const glyph of glyphs) {
-    if (glyph.isGenerated && glyph.text !== ' ') {
+    if (glyph === GENERATED_LINE_BREAK) {
       fragments.push(createRun());
     } else {
       appendGlyph(fragments.at(-1), glyph);
