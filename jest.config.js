@@ -8,6 +8,10 @@ const ES_MODULE_PACKAGES = [
   'htmlparser2',
   'dom(handler|utils|elementtype|-serializer)',
   'entities',
+  'franc',
+  'trigram-utils',
+  'n-gram',
+  'collapse-white-space',
 ];
 
 module.exports = {

@@ -1,20 +1,11 @@
-import { NATIVE_LANGUAGE_NAMES } from './nativeLanguageNames';
+import LANGUAGE_TAGS_BY_ISO_CODE from './languageTagsByIsoCode.json';
 
-const MAX_SAMPLE_COUNT = 9;
-const SAMPLE_LENGTH = 400;
-const MIN_SCRIPT_RATIO = 0.3;
-
-/** Languages that tinyld lacks, and that their script identifies. */
-const SCRIPT_PATTERNS = {
-  ka: /\p{Script=Georgian}/gu,
-  lo: /\p{Script=Lao}/gu,
-  ml: /\p{Script=Malayalam}/gu,
-  or: /\p{Script=Oriya}/gu,
-  pa: /\p{Script=Gurmukhi}/gu,
-  si: /\p{Script=Sinhala}/gu,
-};
-
-const TAGS_BY_TINYLD_CODE = { tl: 'fil' };
+const MAX_SAMPLE_COUNT = 7;
+const SAMPLE_LENGTH = 1000;
+const DETECTABLE_ISO_CODES = Object.keys(LANGUAGE_TAGS_BY_ISO_CODE);
+const CJK_PATTERN = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/gu;
+const LATIN_PATTERN = /\p{Script=Latin}/gu;
+const LATIN_LETTERS_PER_CJK_CHARACTER = 4;
 
 function listSamples(text) {
   const sampleCount = Math.min(MAX_SAMPLE_COUNT, Math.ceil(text.length / SAMPLE_LENGTH));
@@ -24,18 +15,12 @@ function listSamples(text) {
   });
 }
 
-function scoreSample(sample) {
-  const scriptTag = Object.keys(SCRIPT_PATTERNS).find(
-    (tag) => sample.match(SCRIPT_PATTERNS[tag])?.length > sample.length * MIN_SCRIPT_RATIO,
-  );
-  if (scriptTag) {
-    return [{ tag: scriptTag, score: 1 }];
-  }
-  // Loaded on first use: evaluating its n-gram tables would delay the start of the app.
-  const { detectAll } = require('tinyld');
-  return detectAll(sample)
-    .map(({ lang, accuracy }) => ({ tag: TAGS_BY_TINYLD_CODE[lang] ?? lang, score: accuracy }))
-    .filter(({ tag }) => tag in NATIVE_LANGUAGE_NAMES);
+// franc picks the script with the most characters, so formulas would outweigh Chinese prose.
+function removeIncidentalLatin(sample) {
+  const countMatches = (pattern) => sample.match(pattern)?.length ?? 0;
+  const isMainlyCjk =
+    countMatches(CJK_PATTERN) * LATIN_LETTERS_PER_CJK_CHARACTER > countMatches(LATIN_PATTERN);
+  return isMainlyCjk ? sample.replace(LATIN_PATTERN, '') : sample;
 }
 
 /**
@@ -46,12 +31,17 @@ function scoreSample(sample) {
  * @returns {string | null} A BCP 47 tag; null if no language is recognized.
  */
 export function detectLanguage(text) {
+  // Loaded on first use: building its trigram tables would delay the start of the app.
+  const { francAll } = require('franc');
+  const scores = listSamples(text).flatMap((sample) =>
+    francAll(removeIncidentalLatin(sample), { only: DETECTABLE_ISO_CODES }),
+  );
   const totalScores = new Map();
-  for (const { tag, score } of listSamples(text).flatMap(scoreSample)) {
-    totalScores.set(tag, (totalScores.get(tag) ?? 0) + score);
+  for (const [isoCode, score] of scores.filter(([code]) => code in LANGUAGE_TAGS_BY_ISO_CODE)) {
+    totalScores.set(isoCode, (totalScores.get(isoCode) ?? 0) + score);
   }
-  const rankedTags = [...totalScores.keys()].sort(
+  const [bestIsoCode] = [...totalScores.keys()].sort(
     (left, right) => totalScores.get(right) - totalScores.get(left),
   );
-  return rankedTags[0] ?? null;
+  return LANGUAGE_TAGS_BY_ISO_CODE[bestIsoCode] ?? null;
 }

@@ -21,6 +21,12 @@ test('ignores an abstract in another language', () => {
   expect(detectLanguage(createLectureNotes(3000) + GERMAN_SENTENCE.repeat(200))).toBe('de');
 });
 
+test('detects Chinese prose between formulas', () => {
+  expect(detectLanguage('随机变量的方差定义为 Var(X) = Cov(X, X)，标准差是 sqrt(Var(X))。')).toBe(
+    'zh',
+  );
+});
+
 test.each(['', '12 + 30 = 42'])('returns null for %j', (text) => {
   expect(detectLanguage(text)).toBeNull();
 });
