@@ -1,29 +1,45 @@
-import { HOME_ROUTES } from '../features/home/routes';
-import { COURSE_LIST_ROUTES } from '../features/courses/courseListRoutes';
-import { COURSE_DETAIL_ROUTES } from '../features/courses/courseDetailRoutes';
-import { IMPORT_ROUTES } from '../features/import/routes';
-import { DECK_ROUTES } from '../features/decks/routes';
-import { STUDY_ROUTES } from '../features/study/routes';
-import { BLOCKING_ROUTES } from '../features/blocking/routes';
-import { ONBOARDING_ROUTES } from '../features/onboarding/routes';
-import { TIMER_ROUTES } from '../features/timer/routes';
-import { STATS_ROUTES } from '../features/stats/routes';
-import { SETTINGS_ROUTES } from '../features/settings/routes';
+import { BlockingScreen } from '../features/blocking/BlockingScreen';
+import { UnlockGateScreen } from '../features/blocking/UnlockGateScreen';
+import { CourseDetailScreen } from '../features/courses/CourseDetailScreen';
+import { CourseListScreen } from '../features/courses/CourseListScreen';
+import { ItemEditorScreen } from '../features/courses/ItemEditorScreen';
+import { DeckImportScreen } from '../features/decks/DeckImportScreen';
+import { HomeScreen } from '../features/home/HomeScreen';
+import { MinuteHistoryScreen } from '../features/home/MinuteHistoryScreen';
+import { CourseImportScreen } from '../features/import/CourseImportScreen';
+import { NotificationPermissionScreen } from '../features/onboarding/NotificationPermissionScreen';
+import { OnboardingCarouselScreen } from '../features/onboarding/OnboardingCarouselScreen';
+import { ScreenTimePermissionScreen } from '../features/onboarding/ScreenTimePermissionScreen';
+import { AppSettingsScreen } from '../features/settings/AppSettingsScreen';
+import { DataDisclosureScreen } from '../features/settings/DataDisclosureScreen';
+import { StatisticsScreen } from '../features/stats/StatisticsScreen';
+import { StudyScreen } from '../features/study/StudyScreen';
+import { PomodoroTimerScreen } from '../features/timer/PomodoroTimerScreen';
 
-/** @type {{ name: string, component: import('react').ElementType, isTab?: boolean, options?: object }[]} */
-const ROUTES = [
-  ...HOME_ROUTES,
-  ...COURSE_LIST_ROUTES,
-  ...BLOCKING_ROUTES,
-  ...TIMER_ROUTES,
-  ...STATS_ROUTES,
-  ...COURSE_DETAIL_ROUTES,
-  ...IMPORT_ROUTES,
-  ...DECK_ROUTES,
-  ...STUDY_ROUTES,
-  ...SETTINGS_ROUTES,
+export const ONBOARDING_ROUTES = [
+  { name: 'Onboarding', component: OnboardingCarouselScreen },
+  { name: 'ScreenTimePermission', component: ScreenTimePermissionScreen },
+  { name: 'NotificationPermission', component: NotificationPermissionScreen },
 ];
 
-export const TAB_ROUTES = ROUTES.filter((route) => route.isTab);
-export const STACK_ROUTES = ROUTES.filter((route) => !route.isTab);
-export { ONBOARDING_ROUTES };
+export const TAB_ROUTES = [
+  { name: 'Home', component: HomeScreen },
+  { name: 'Courses', component: CourseListScreen },
+  { name: 'Blocking', component: BlockingScreen },
+  { name: 'Timer', component: PomodoroTimerScreen },
+  { name: 'Stats', component: StatisticsScreen },
+];
+
+/** Screens that are pushed over the tabs. */
+export const STACK_ROUTES = [
+  { name: 'MinuteHistory', component: MinuteHistoryScreen },
+  { name: 'Import', component: CourseImportScreen },
+  { name: 'DeckImport', component: DeckImportScreen },
+  { name: 'CourseDetail', component: CourseDetailScreen },
+  { name: 'ItemEditor', component: ItemEditorScreen },
+  // The iOS back swipe would take over the touch that slides to cancel a recording.
+  { name: 'Study', component: StudyScreen, options: { gestureEnabled: false } },
+  { name: 'UnlockGate', component: UnlockGateScreen },
+  { name: 'Settings', component: AppSettingsScreen },
+  { name: 'DataDisclosure', component: DataDisclosureScreen },
+];

@@ -1,3 +1,0 @@
-import { CourseImportScreen } from './CourseImportScreen';
-
-export const IMPORT_ROUTES = [{ name: 'Import', component: CourseImportScreen }];
