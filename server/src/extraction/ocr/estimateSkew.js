@@ -36,7 +36,8 @@ export function estimateSkew(image) {
   return Math.abs(best.degrees) >= MIN_SKEW_DEGREES ? best.degrees : 0;
 }
 
-// The interval counts ink pixels. Over all pixels it would form a lattice, whose diagonals are bands.
+// The interval counts ink pixels. Counting all pixels would sample a lattice, whose diagonals look
+// like skewed lines.
 function sampleInkPoints({ pixels, width }) {
   const points = [];
   let inkCount = 0;

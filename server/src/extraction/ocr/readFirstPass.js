@@ -25,29 +25,38 @@ const MIN_CHARACTER_COVERAGE = 0.25;
 export async function readFirstPass(image, languageModels, requestedModel) {
   const deskewDegrees = -estimateSkew(image);
   const orientation = await detectOrientation(await rotateImage(image, deskewDegrees));
-  const isPrint = orientation.confidence >= MIN_PRINT_ORIENTATION_CONFIDENCE;
-
-  const scriptModels = findModelsByScript(languageModels, orientation.scriptName);
-  const nonLatinModels = scriptModels.filter((model) => model.script !== 'Latn');
-  const latinModel =
-    requestedModel?.script === 'Latn' ? requestedModel : findModelByLanguage(languageModels, 'en');
-  const likelyModels =
-    isPrint && orientation.scriptConfidence >= MIN_SCRIPT_CONFIDENCE
-      ? [...nonLatinModels, latinModel]
-      : [latinModel, ...nonLatinModels];
-  const models = [...new Set([requestedModel, ...likelyModels])].filter(Boolean);
-
-  // The last rotation is for a page whose skew was estimated from the lines of a figure.
-  const rotations = isPrint
-    ? [deskewDegrees + orientation.degrees, orientation.degrees]
-    : [deskewDegrees, deskewDegrees + orientation.degrees, 0];
-  const [likelyDegrees, ...otherRotations] = new Set(rotations);
+  const models = listModels(orientation, languageModels, requestedModel);
+  const [likelyDegrees, ...otherRotations] = listRotations(orientation, deskewDegrees);
 
   const reading = await findBestReading(image, [
     ...models.map((model) => ({ degrees: likelyDegrees, model })),
     ...otherRotations.map((degrees) => ({ degrees, model: models[0] })),
   ]);
-  return { reading, printedScriptName: isPrint ? orientation.scriptName : null };
+  return { reading, printedScriptName: isPrint(orientation) ? orientation.scriptName : null };
+}
+
+function isPrint(orientation) {
+  return orientation.confidence >= MIN_PRINT_ORIENTATION_CONFIDENCE;
+}
+
+function listModels(orientation, languageModels, requestedModel) {
+  const scriptModels = findModelsByScript(languageModels, orientation.scriptName);
+  const nonLatinModels = scriptModels.filter((model) => model.script !== 'Latn');
+  const latinModel =
+    requestedModel?.script === 'Latn' ? requestedModel : findModelByLanguage(languageModels, 'en');
+  const likelyModels =
+    isPrint(orientation) && orientation.scriptConfidence >= MIN_SCRIPT_CONFIDENCE
+      ? [...nonLatinModels, latinModel]
+      : [latinModel, ...nonLatinModels];
+  return [...new Set([requestedModel, ...likelyModels])].filter(Boolean);
+}
+
+// The last rotation is for a page whose skew was estimated from the lines of a figure.
+function listRotations(orientation, deskewDegrees) {
+  const rotations = isPrint(orientation)
+    ? [deskewDegrees + orientation.degrees, orientation.degrees]
+    : [deskewDegrees, deskewDegrees + orientation.degrees, 0];
+  return [...new Set(rotations)];
 }
 
 async function findBestReading(image, attempts) {

@@ -9,6 +9,8 @@ const MIN_SUFFICIENT_MODEL_CONFIDENCE = 93;
 // The detected language's model is preferred even at a slightly lower confidence, because the
 // first model can be sure of a word from which it dropped the accents.
 const SECOND_PASS_TOLERANCE = 3;
+// Confidence also rises when a pass overlooks the hard lines.
+const MIN_RETAINED_TEXT_FRACTION = 0.8;
 
 /** @typedef {import('./tesseract.js').Reading} Reading */
 
@@ -36,8 +38,7 @@ export async function refineReading(firstReading, languageModels) {
 
   const secondReading = await readText(reading.image, model);
   const tolerance = detection.isCertain ? SECOND_PASS_TOLERANCE : 0;
-  const isBetter = secondReading.confidence + tolerance >= reading.confidence;
-  return { reading: isBetter ? secondReading : reading };
+  return { reading: selectReading(reading, secondReading, tolerance) };
 }
 
 async function readDewarped(reading) {
@@ -45,5 +46,12 @@ async function readDewarped(reading) {
     return reading;
   }
   const dewarpedReading = await readText(dewarpImage(reading.image), reading.model);
-  return dewarpedReading.confidence > reading.confidence ? dewarpedReading : reading;
+  return selectReading(reading, dewarpedReading, 0);
+}
+
+function selectReading(reading, newReading, tolerance) {
+  const isBetter =
+    newReading.confidence + tolerance > reading.confidence &&
+    newReading.text.length >= MIN_RETAINED_TEXT_FRACTION * reading.text.length;
+  return isBetter ? newReading : reading;
 }
