@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GAP } from '../theme/dimensions';
 import { Icon } from './Icon';
@@ -6,8 +6,11 @@ import { IconSquare } from './IconSquare';
 import { PressableScale } from './PressableScale';
 import { StyledText } from './StyledText';
 
+const MIN_TEXT_WIDTH = 90;
+
 /**
- * A row with a title. With `onPress` it is a button, and `accessory` defaults to a chevron.
+ * A row with a title. With `onPress` it is a button, and `accessory` defaults to a chevron. An
+ * accessory that would leave the text too narrow moves below it.
  *
  * @param {import('react-native').PressableProps & {
  *   title: string,
@@ -27,13 +30,14 @@ export function ListRow({
   accessory,
   ...containerProps
 }) {
+  const { fontScale } = useWindowDimensions();
   const isButton = Boolean(containerProps.onPress);
   const Container = isButton ? PressableScale : View;
   const hasChevron = isButton && !isDestructive && accessory === undefined;
   return (
-    <Container style={styles.row} {...containerProps}>
+    <Container style={[styles.row, accessory && styles.wrappingRow]} {...containerProps}>
       {icon && <IconSquare icon={icon} tone={isDestructive ? 'error' : tone} size={40} />}
-      <View style={styles.textColumn}>
+      <View style={[styles.textColumn, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <StyledText variant="bodyStrong" color={isDestructive ? 'error' : 'onSurface'}>
           {title}
         </StyledText>
@@ -49,6 +53,13 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 58, flexDirection: 'row', alignItems: 'center', gap: GAP, paddingVertical: 7 },
-  textColumn: { flex: 1, paddingVertical: 4 },
+  row: {
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: GAP,
+    paddingVertical: 7,
+  },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
+  textColumn: { flexGrow: 1, flexShrink: 1, paddingVertical: 4 },
 });

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { GAP, MIN_TOUCH_TARGET } from '../theme/dimensions';
 import { SquareIconButton } from './SquareIconButton';
 import { StyledText } from './StyledText';
 
 const NAVIGATION_ICONS = { back: 'chevron-back', close: 'close' };
-/** Below this width, in text-scaled points, a long word does not fit between two buttons. */
-const MIN_WIDTH_FOR_HEADING = 360;
 
 /**
  * The header of a tab, or with `navigationButton` of a pushed screen. `children` follow the title.
@@ -24,8 +23,7 @@ const MIN_WIDTH_FOR_HEADING = 360;
 export function ScreenHeader({ title, language, navigationButton, onNavigationPress, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const pushedTitleVariant = width / fontScale < MIN_WIDTH_FOR_HEADING ? 'label' : 'heading';
+  const pushedTitleVariant = useIsNarrowWindow() ? 'label' : 'heading';
 
   function closeScreen() {
     // The second tap of a double tap arrives after the screen has lost focus.

@@ -8,6 +8,7 @@ import { AppButton } from '../../../shared/components/AppButton';
 import { Icon } from '../../../shared/components/Icon';
 import { PressableScale } from '../../../shared/components/PressableScale';
 import { StyledText } from '../../../shared/components/StyledText';
+import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { formatCountdown, formatDecimal } from '../../../shared/i18n/formatters';
@@ -38,6 +39,7 @@ export function BalanceCard({ balanceMinutes }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyleSheet(defineStyles);
+  const isNarrowWindow = useIsNarrowWindow();
   const blockingState = useStore(useRuntime().blocking.store);
 
   return (
@@ -71,7 +73,7 @@ export function BalanceCard({ balanceMinutes }) {
         {blockingState.status === 'blocked' && (
           <AppButton
             variant="onBrand"
-            icon="lock-open"
+            icon={isNarrowWindow ? undefined : 'lock-open'}
             label={t('home.balance.unlock')}
             isCompact
             onPress={() => navigation.navigate('UnlockGate')}
