@@ -101,7 +101,8 @@ function startPiscina(workerUrl, workerCount) {
     // A thread that blocks in Atomics.wait between tasks never collects its garbage.
     atomics: 'disabled',
   });
-  // Emitted for a thread that crashes while idle. Without a listener it would end the process.
-  piscina.on('error', (error) => process.emitWarning(error));
+  // Emitted when an idle thread crashes or a reply arrives after its task's abort. No request is
+  // affected, and the message must not be logged, because it quotes the reply: a student's text.
+  piscina.on('error', () => {});
   return piscina;
 }

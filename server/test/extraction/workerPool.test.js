@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { ApiError } from '../../src/errors.js';
 import { createWorkerPool } from '../../src/extraction/workerPool.js';
 
@@ -70,6 +70,22 @@ test('frees a blocked thread for the next task on abort', async () => {
 
   await expect(blockedTask).rejects.toBe(controller.signal.reason);
   await expect(queuedTask).resolves.toBeGreaterThan(0);
+});
+
+test('prints nothing for a reply that arrives after the abort', async () => {
+  const emitWarning = vi.spyOn(process, 'emitWarning');
+  const pool = createPool();
+  await pool.runTask({ action: 'getThreadId' });
+  const controller = new AbortController();
+  const task = pool.runTask({ action: 'getThreadId' }, controller.signal);
+
+  // Blocks this thread, so that the reply is waiting unread at the abort.
+  Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 200);
+  controller.abort();
+  await expect(task).rejects.toBe(controller.signal.reason);
+  await pool.runTask({ action: 'getThreadId' });
+
+  expect(emitWarning).not.toHaveBeenCalled();
 });
 
 test('ends a task after taskTimeoutMs', async () => {
