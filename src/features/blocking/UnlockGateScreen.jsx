@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { useSelectionEditor } from '../../shared/blocking/useSelectionEditor';
 import { QueryFallback } from '../../shared/components/QueryFallback';
 import { MIN_UNLOCK_MINUTES } from '../../shared/domain/unlockRules';
 import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
@@ -11,8 +12,7 @@ import { SetupGate } from './components/SetupGate';
 import { UnlockedGate } from './components/UnlockedGate';
 import { loadGateSummary } from './loadGateSummary';
 
-/** Where a blocked app leads: spend minutes, or earn them first. */
-export function UnlockGateScreen() {
+function GateContent({ onChooseApps }) {
   const { status, unlock } = useStore(useRuntime().blocking.store);
   const query = useDatabaseQuery(loadGateSummary);
   const summary = query.data;
@@ -24,10 +24,23 @@ export function UnlockGateScreen() {
     return <GateLayout>{query.error && <QueryFallback query={query} />}</GateLayout>;
   }
   if (status !== 'blocked') {
-    return <SetupGate status={status} studyStatus={summary.studyStatus} />;
+    return (
+      <SetupGate status={status} studyStatus={summary.studyStatus} onChooseApps={onChooseApps} />
+    );
   }
   if (summary.balanceMinutes < MIN_UNLOCK_MINUTES) {
     return <LowBalanceGate summary={summary} />;
   }
   return <DurationGate summary={summary} />;
+}
+
+/** Where a blocked app leads: spend minutes, or earn them first. */
+export function UnlockGateScreen() {
+  const { editSelection, pickerSheet } = useSelectionEditor();
+  return (
+    <>
+      <GateContent onChooseApps={editSelection} />
+      {pickerSheet}
+    </>
+  );
 }

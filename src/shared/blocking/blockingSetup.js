@@ -8,16 +8,17 @@ export const MAX_SELECTION_COUNT = 50;
 /** @typedef {import('./createBlockingController').BlockingContext} BlockingContext */
 
 /**
- * Shows Apple's dialog. A selection from before access was lost is void, so it is discarded.
+ * Shows Apple's dialog. A selection from before a revocation is void, so it is discarded.
  *
  * @param {BlockingContext} context Its status is `notDetermined` or `denied`.
  * @returns {Promise<void>}
  */
 export async function requestScreenTimeAccess({ configStore, screenTime }) {
+  const isSelectionVoid = !screenTime.hasRestrictions();
   const isGranted = await screenTime.requestAuthorization();
   await configStore.saveState({
     hasRequestedAuthorization: true,
-    ...(isGranted && EMPTY_SELECTION_CONFIG),
+    ...(isGranted && isSelectionVoid && EMPTY_SELECTION_CONFIG),
   });
   if (isGranted) {
     await screenTime.waitForAuthorizationStatus();

@@ -10,6 +10,7 @@ import {
   saveBlockingEnabled,
   saveSelection,
 } from './blockingSetup';
+import { createReconciliationTimer } from './createReconciliationTimer';
 import { endUnlock } from './endUnlock';
 import { loadBlockingState } from './loadBlockingState';
 import { reconcileShield } from './reconcileShield';
@@ -28,8 +29,8 @@ import { startUnlock } from './startUnlock';
  *
  * @typedef {object} BlockingController
  * @property {import('zustand').StoreApi<BlockingState>} store
- * @property {() => () => void} start Reconciles now, on foreground, when the authorization changes
- *   and when an unlock runs out.
+ * @property {() => () => void} start Reconciles now, on foreground, when the authorization changes,
+ *   when an unlock runs out and after a failed reconciliation.
  * @property {() => Promise<void>} reconcile
  * @property {() => Promise<void>} requestAuthorization
  * @property {(selectionToken: string | null) => Promise<void>} saveSelection
@@ -50,6 +51,7 @@ export async function createBlockingController(dependencies) {
   const store = createStore(() => initialState);
   const isSupported = initialState.status !== 'unsupported';
   const enqueue = pLimit(1);
+  const reconciliationTimer = createReconciliationTimer(reconcileInBackground);
 
   async function reconcileAndPublish() {
     try {
@@ -64,6 +66,16 @@ export async function createBlockingController(dependencies) {
     screenTime.setShieldContent(buildShieldContent(canNotify));
   }
 
+  async function reconcileAndScheduleNext() {
+    try {
+      await reconcileAndPublish();
+      reconciliationTimer.scheduleAfterSuccess(store.getState().unlock);
+    } catch (error) {
+      reconciliationTimer.scheduleAfterFailure();
+      throw error;
+    }
+  }
+
   async function runOperation(performOperation) {
     if (!isSupported) {
       return;
@@ -72,9 +84,13 @@ export async function createBlockingController(dependencies) {
       try {
         await performOperation?.();
       } finally {
-        await reconcileAndPublish();
+        await reconcileAndScheduleNext();
       }
     });
+  }
+
+  function reconcileInBackground() {
+    runOperation().catch(logError);
   }
 
   async function startUnlockIfBlocked(minutes) {
@@ -88,20 +104,10 @@ export async function createBlockingController(dependencies) {
     if (!isSupported) {
       return () => {};
     }
-    let expiryTimeoutId;
-    const reconcileInBackground = () => runOperation().catch(logError);
-    function scheduleExpiry({ unlock }) {
-      clearTimeout(expiryTimeoutId);
-      if (unlock) {
-        expiryTimeoutId = setTimeout(reconcileInBackground, unlock.unlockUntil - Date.now());
-      }
-    }
-
     const stopFunctions = [
-      store.subscribe(scheduleExpiry),
+      reconciliationTimer.start(),
       subscribeToForeground(foregroundStore, reconcileInBackground),
       screenTime.subscribeToAuthorization(reconcileInBackground),
-      () => clearTimeout(expiryTimeoutId),
     ];
     reconcileInBackground();
     return () => stopFunctions.forEach((stop) => stop());

@@ -23,8 +23,10 @@ function canContinueUnlock({ configStore, screenTime }, unlock, now) {
  */
 export async function reconcileShield(context) {
   const { configStore, database, screenTime } = context;
+  const isRevoked =
+    screenTime.getAuthorizationStatus() === 'denied' && !screenTime.hasRestrictions();
   // Revoking access voids every token that the picker has issued.
-  if (screenTime.getAuthorizationStatus() === 'denied' && configStore.getState().selectionToken) {
+  if (isRevoked && configStore.getState().selectionToken) {
     await configStore.saveState(EMPTY_SELECTION_CONFIG);
   }
 

@@ -9,8 +9,8 @@ let library;
 
 const getStatus = () => runtime.blocking.store.getState().status;
 
-async function launchApp() {
-  runtime = await createRuntime(runtime);
+async function launchApp(serviceOverrides) {
+  runtime = await createRuntime({ ...runtime, ...serviceOverrides });
   runtime.blocking.start();
   await jest.advanceTimersByTimeAsync(0);
 }
@@ -29,7 +29,7 @@ beforeEach(async () => {
 
 describe('when iOS drops every re-block callback', () => {
   beforeEach(async () => {
-    await launchApp();
+    await launchApp({ logError: jest.fn() });
     await runtime.blocking.startUnlock(5);
     library.dropCallbacks();
   });
@@ -56,6 +56,74 @@ describe('when iOS drops every re-block callback', () => {
 
     expect(library.listShieldedApps()).toEqual(['Clips']);
   });
+
+  test('a retry re-blocks after applyShield fails at the end of the countdown', async () => {
+    jest.spyOn(library, 'blockSelection').mockImplementationOnce(() => {});
+
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS + SECOND_MS);
+
+    expect(library.listShieldedApps()).toEqual(['Clips']);
+  });
+
+  test('a retry re-blocks after the database is unreadable at the end of the countdown', async () => {
+    const readSpy = jest
+      .spyOn(runtime.database, 'runRead')
+      .mockRejectedValue(new Error('I/O error'));
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+    readSpy.mockRestore();
+
+    await jest.advanceTimersByTimeAsync(SECOND_MS);
+
+    expect(library.listShieldedApps()).toEqual(['Clips']);
+  });
+
+  test('a reconciliation that keeps failing is retried three times', async () => {
+    jest.spyOn(library, 'blockSelection').mockImplementation(() => {});
+
+    await jest.advanceTimersByTimeAsync(60 * MINUTE_MS);
+
+    expect(runtime.logError).toHaveBeenCalledTimes(4);
+  });
+});
+
+describe.each(['notDetermined', 'denied'])(
+  'while the authorization transiently reads %s',
+  (status) => {
+    test('reconciliation keeps the shield', async () => {
+      library.setReportedStatus(status);
+
+      await launchApp();
+      await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
+
+      expect(library.listShieldedApps()).toEqual(['Clips']);
+    });
+
+    test('reconciliation during an unlock restores the shield', async () => {
+      await runtime.blocking.startUnlock(5);
+      library.setReportedStatus(status);
+
+      await launchApp();
+      await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
+
+      expect(library.listShieldedApps()).toEqual(['Clips']);
+    });
+
+    test('requesting access again keeps the shield', async () => {
+      library.setReportedStatus(status);
+
+      await runtime.blocking.requestAuthorization();
+
+      expect(library.listShieldedApps()).toEqual(['Clips']);
+    });
+  },
+);
+
+test('a revocation discards the selection', async () => {
+  library.revokeInSettings();
+
+  await runtime.blocking.reconcile();
+
+  expect(runtime.blocking.store.getState().selectionToken).toBeNull();
 });
 
 describe('on a cold start while the authorization reads notDetermined', () => {

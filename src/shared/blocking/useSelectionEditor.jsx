@@ -13,7 +13,7 @@ const DOUBLE_TAP_WINDOW_MS = SECOND_MS;
 
 function weakensBlocking({ blocking, screenTime }, nextSelectionToken) {
   const { status, selectionToken } = blocking.store.getState();
-  if (status !== 'blocked' && status !== 'unlocked') {
+  if (selectionToken === null || status === 'off') {
     return false;
   }
   return !nextSelectionToken || !screenTime.isSelectionSubset(selectionToken, nextSelectionToken);

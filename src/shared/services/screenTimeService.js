@@ -31,6 +31,8 @@ const EARLY_CALLBACK_TOLERANCE_MS = MINUTE_MS;
  *   Rejects if iOS accepted no monitor.
  * @property {() => boolean} isReblockScheduled
  * @property {() => void} cancelReblock
+ * @property {() => boolean} hasRestrictions Whether a shield or a monitor exists. A revocation
+ *   removes both, so while this is true a status other than `approved` is transient.
  * @property {() => void} clearStoredData Clears what the library keeps in the app group.
  */
 
@@ -121,6 +123,10 @@ export function createScreenTimeService(library) {
     }
   }
 
+  function isReblockScheduled() {
+    return library.getActivities().length > 0;
+  }
+
   function cancelReblock() {
     for (const activityName of library.getActivities()) {
       // Stopping a monitor fires `intervalDidEnd`, so its actions are removed first.
@@ -145,8 +151,9 @@ export function createScreenTimeService(library) {
     setReblockSelection: (familyActivitySelection) =>
       library.setFamilyActivitySelectionId({ id: REBLOCK_SELECTION_ID, familyActivitySelection }),
     scheduleReblock,
-    isReblockScheduled: () => library.getActivities().length > 0,
+    isReblockScheduled,
     cancelReblock,
+    hasRestrictions: () => library.isShieldActive() || isReblockScheduled(),
     clearStoredData: () => library.userDefaultsClear(),
   };
 }

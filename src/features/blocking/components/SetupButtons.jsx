@@ -21,7 +21,8 @@ export function SetupButtons({ status, onChooseApps }) {
   const [openSettings] = useAsyncAction(() => linking.openSystemSettings());
   const [requestAccess, isRequestingAccess] = useAsyncAction(async () => {
     await blocking.requestAuthorization();
-    if (blocking.store.getState().status === 'noSelection') {
+    // A selection that was kept is shown too, because only the picker reveals void tokens.
+    if (blocking.store.getState().status !== 'denied') {
       onChooseApps();
     }
   });

@@ -1,4 +1,3 @@
-import { useSelectionEditor } from '../../../shared/blocking/useSelectionEditor';
 import { EarnMinutesButton } from './EarnMinutesButton';
 import { GateLayout } from './GateLayout';
 import { SetupButtons } from './SetupButtons';
@@ -10,13 +9,13 @@ import { StatusMessage } from './StatusMessage';
  * @param {{
  *   status: Parameters<typeof SetupButtons>[0]['status'],
  *   studyStatus: import('../loadGateSummary').GateSummary['studyStatus'],
+ *   onChooseApps: () => void,
  * }} props
  */
-export function SetupGate({ status, studyStatus }) {
-  const { editSelection, pickerSheet } = useSelectionEditor();
+export function SetupGate({ status, studyStatus, onChooseApps }) {
   const footer = (
     <>
-      <SetupButtons status={status} onChooseApps={editSelection} />
+      <SetupButtons status={status} onChooseApps={onChooseApps} />
       <EarnMinutesButton
         studyStatus={studyStatus}
         variant={status === 'denied' ? 'text' : 'tonal'}
@@ -26,7 +25,6 @@ export function SetupGate({ status, studyStatus }) {
   return (
     <GateLayout footer={footer}>
       <StatusMessage status={status} isFullScreen />
-      {pickerSheet}
     </GateLayout>
   );
 }
