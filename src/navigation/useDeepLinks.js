@@ -4,18 +4,23 @@ import { useEffect } from 'react';
 import { TIMER_URL, UNLOCK_GATE_URL } from '../shared/domain/deepLinks';
 import { useRuntime } from '../shared/hooks/useRuntime';
 
-const DESTINATIONS = new Map([
-  [UNLOCK_GATE_URL, { tabName: 'Home', pushedRouteName: 'UnlockGate' }],
-  [TIMER_URL, { tabName: 'Timer' }],
-]);
-
-function navigateToDestination(navigationRef, { tabName, pushedRouteName }) {
-  // A screen with unsaved input prevents this pop, and then stays under the pushed route.
-  navigationRef.dispatch(StackActions.popTo('Tabs', { screen: tabName }));
-  if (pushedRouteName) {
-    navigationRef.navigate(pushedRouteName);
+function openUnlockGate(navigationRef) {
+  // A pushed screen, such as a study session or a form, stays under the gate.
+  if (navigationRef.getRootState().routes.length === 1) {
+    navigationRef.navigate('Tabs', { screen: 'Home' });
   }
+  navigationRef.navigate('UnlockGate');
 }
+
+function openTimer(navigationRef) {
+  // A screen with unsaved input asks before it is popped.
+  navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Timer' }));
+}
+
+const URL_HANDLERS = new Map([
+  [UNLOCK_GATE_URL, openUnlockGate],
+  [TIMER_URL, openTimer],
+]);
 
 /**
  * Follows links and notification taps, including the one that launched the app. Unknown URLs, and
@@ -30,8 +35,8 @@ export function useDeepLinks(navigationRef) {
 
   useEffect(() => {
     function openUrl(url) {
-      if (DESTINATIONS.has(url) && settingsStore.getState().hasCompletedOnboarding) {
-        navigateToDestination(navigationRef, DESTINATIONS.get(url));
+      if (settingsStore.getState().hasCompletedOnboarding) {
+        URL_HANDLERS.get(url)?.(navigationRef);
       }
     }
     const unsubscribeFromUrls = linking.subscribeToUrls(openUrl);

@@ -61,17 +61,44 @@ test('a second link does not stack a second gate', async () => {
   expect(await findTab('Home')).toBeSelected();
 });
 
-test('a link keeps the unsaved input of the current screen', async () => {
-  await renderApp(runtime);
-  await pressButton('Import your first course');
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Genetics');
+describe('the notification of the shield over a form with unsaved input', () => {
+  beforeEach(async () => {
+    await renderApp(runtime);
+    await pressButton('Import your first course');
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Genetics');
+    await act(tapShieldNotification);
+    await findGateHeading();
+  });
 
-  await act(() => openLink('unlatch://unlock'));
-  await findGateHeading();
-  await pressButton('Close');
+  test.each(['Close', 'Add course'])('"%s" returns to the input', async (buttonName) => {
+    await pressButton(buttonName);
 
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Genetics');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Genetics');
+  });
+
+  test('a second tap does not ask to discard the input', async () => {
+    await act(tapShieldNotification);
+
+    expect(screen.queryByRole('button', { name: /Discard/ })).not.toBeOnTheScreen();
+  });
 });
+
+test.each(['Close', 'Study now'])(
+  '"%s" resumes the study session that the notification of the shield interrupted',
+  async (buttonName) => {
+    runtime = await createBlockedRuntime({ courses: [{ items: [{ type: 'flashcard' }] }] });
+    await openLink('unlatch://unlock');
+    await renderApp(runtime);
+    await pressButton('Study now');
+    await pressButton('Show answer');
+    await act(tapShieldNotification);
+    await findGateHeading();
+
+    await pressButton(buttonName);
+
+    expect(await screen.findByRole('button', { name: /^Good/ })).toBeOnTheScreen();
+  },
+);
 
 test('unlatch://timer opens the Timer tab on a cold start', async () => {
   await openLink('unlatch://timer');

@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '../../../shared/components/AppButton';
 
+/** Returns to the screen if it is under the gate, so that its session or draft resumes. */
+const RESUME_OPTIONS = { pop: true };
+
 const STUDY_STATUS_ACTIONS = {
   ready: {
     icon: 'play',
     labelKey: 'blocking.studyNow',
-    openScreen: (navigation) => navigation.navigate('Study', { isFromGate: true }),
+    openScreen: (navigation) => navigation.navigate('Study', { isFromGate: true }, RESUME_OPTIONS),
   },
   preparing: {
     icon: 'library',
@@ -17,7 +20,7 @@ const STUDY_STATUS_ACTIONS = {
   noItems: {
     icon: 'add',
     labelKey: 'common.addCourse',
-    openScreen: (navigation) => navigation.navigate('Import'),
+    openScreen: (navigation) => navigation.navigate('Import', undefined, RESUME_OPTIONS),
   },
 };
 
