@@ -1,6 +1,10 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+// On Android a second handle shares the native connection, which closes when either is collected.
+let connection;
+
 /** @returns {Promise<import('../database/openDatabase').Connection>} */
-export function openSqliteConnection() {
-  return openDatabaseAsync('unlatch.db');
+export async function openSqliteConnection() {
+  connection ??= await openDatabaseAsync('unlatch.db');
+  return connection;
 }
