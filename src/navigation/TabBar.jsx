@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '../shared/components/Icon';
 import { PressableScale } from '../shared/components/PressableScale';
 import { StyledText } from '../shared/components/StyledText';
 import { useStyleSheet } from '../shared/theme/useStyleSheet';
 
+// VoiceOver calls the children of a `tabbar` tabs; iOS has no trait for `tablist` or `tab`.
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 const TAB_ICONS = {
   Home: 'home',
   Courses: 'library',
@@ -19,7 +21,7 @@ export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const styles = useStyleSheet(defineStyles);
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View accessibilityRole={TAB_BAR_ROLE} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, routeIndex) => {
         const isSelected = routeIndex === state.index;
         const color = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
@@ -30,6 +32,8 @@ export function TabBar({ state, navigation, insets }) {
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >

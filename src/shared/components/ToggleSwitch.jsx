@@ -11,7 +11,7 @@ export function ToggleSwitch({ label, ...switchProps }) {
   const palette = useColorPalette();
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       trackColor={{ true: palette.primary, false: palette.inputOutline }}
       thumbColor={palette.onBrand}
       activeThumbColor={palette.onBrand}
