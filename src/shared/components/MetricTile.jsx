@@ -32,7 +32,7 @@ export function MetricTile({ icon, color, value, label, detail }) {
           </StyledText>
         ) : null}
       </View>
-      <StyledText variant="caption" color="onSurfaceVariant">
+      <StyledText variant="caption" color="onSurfaceVariant" style={styles.label}>
         {label}
       </StyledText>
     </SurfaceCard>
@@ -51,6 +51,8 @@ export function MetricTileRow({ children }) {
 const styles = StyleSheet.create({
   row: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   tile: { flexGrow: 1, gap: 0, padding: 12 },
+  // The negative margin lets a long word use the padding instead of breaking.
+  label: { marginTop: 'auto', marginEnd: -10 },
   valueRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -69,7 +69,12 @@ export function ScreenLayout({ header, footer, isScrollable = true, scrollRef, c
 
 const defineStyles = (palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
-  header: { paddingHorizontal: GUTTER, paddingVertical: 10 },
+  header: {
+    minHeight: 64,
+    justifyContent: 'center',
+    paddingHorizontal: GUTTER,
+    paddingVertical: 7,
+  },
   content: { flex: 1 },
   footer: {
     gap: 8,
