@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { StyledText } from '../../../shared/components/StyledText';
 import { formatDecimal } from '../../../shared/i18n/formatters';
 
 const FIELD_NAMES = ['courseCount', 'itemCount', 'attemptCount', 'balanceMinutes'];
+const MAX_SINGLE_LINE_FONT_SCALE = 1.2;
 
-function SummaryRow({ fieldName, columns }) {
+function SummaryRow({ fieldName, columns, styles }) {
   const { t } = useTranslation();
   const label = t(`settings.summary.${fieldName}`);
   const cells = columns.map(({ title, color, summary }) => ({
@@ -44,25 +45,35 @@ function SummaryRow({ fieldName, columns }) {
  * }} props
  */
 export function CollectionSummaryTable({ columns }) {
+  const { fontScale } = useWindowDimensions();
+  const styles = fontScale > MAX_SINGLE_LINE_FONT_SCALE ? stackedStyles : singleLineStyles;
   return (
     <ListGroup>
-      <View aria-hidden style={styles.row}>
-        <View style={styles.label} />
-        {columns.map(({ title, color }) => (
-          <StyledText key={title} variant="pill" color={color} isCentered style={styles.cell}>
-            {title}
-          </StyledText>
-        ))}
-      </View>
+      {columns.length > 1 && (
+        <View aria-hidden style={styles.row}>
+          <View style={styles.label} />
+          {columns.map(({ title, color }) => (
+            <StyledText key={title} variant="pill" color={color} isCentered style={styles.cell}>
+              {title}
+            </StyledText>
+          ))}
+        </View>
+      )}
       {FIELD_NAMES.map((fieldName) => (
-        <SummaryRow key={fieldName} fieldName={fieldName} columns={columns} />
+        <SummaryRow key={fieldName} fieldName={fieldName} columns={columns} styles={styles} />
       ))}
     </ListGroup>
   );
 }
 
-const styles = StyleSheet.create({
+const singleLineStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 6 },
   label: { flex: 1 },
   cell: { width: '29%' },
+});
+
+const stackedStyles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 6 },
+  label: { width: '100%', textAlign: 'center' },
+  cell: { flexGrow: 1, width: '50%' },
 });
