@@ -1,5 +1,6 @@
 import { createFakePdf } from '../dev/fakes/fakeSourceFiles';
 import { createLectureNotes } from '../dev/seeds/createLectureNotes';
+import { ApiRequestError } from '../src/shared/api/ApiRequestError';
 import { createRuntime } from '../src/shared/createRuntime';
 import { createTestRuntime, selectRows } from './createTestRuntime';
 
@@ -79,6 +80,21 @@ export function createTextPages(pageCount) {
   return Array.from({ length: pageCount }, (_, pageIndex) => ({
     text: createLectureNotes(1000, (pageIndex + 1) * 100),
   }));
+}
+
+/**
+ * Makes the next `errorCount` calls of `generateItems` fail.
+ *
+ * @param {Pick<QueueRuntime, 'apiClient'>} runtime
+ * @param {number} errorCount
+ * @param {string} code
+ * @param {{ retryAfterMs?: number }} [details]
+ * @returns {void}
+ */
+export function enqueueErrors({ apiClient }, errorCount, code, details) {
+  for (let errorIndex = 0; errorIndex < errorCount; errorIndex++) {
+    apiClient.enqueueResponse('generateItems', new ApiRequestError(code, details));
+  }
 }
 
 /**

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { ApiRequestError } from '../api/ApiRequestError';
 import { rejectOnAbort, waitForDelay } from '../api/cancellation';
 import { MINUTE_MS, SECOND_MS } from '../domain/timeUnits';
+import { resendAfterBackground } from './resendAfterBackground';
 
 export const MAX_REQUESTS_IN_FLIGHT = 4;
 
@@ -14,10 +15,10 @@ const MAX_WAIT_WITHOUT_PROGRESS_MS = 5 * MINUTE_MS;
  * Creates the function through which all jobs send their requests, four at a time. It waits out a
  * 429 in its slot, until no request has succeeded for five minutes of waiting.
  *
- * @param {Pick<import('../createRuntime').Dependencies, 'apiClient' | 'connectivityStore'>} dependencies
+ * @param {import('../createRuntime').Dependencies} dependencies
  * @returns {(methodName: string, request: object, signal: AbortSignal) => Promise<object>}
  */
-export function createRequestScheduler({ apiClient, connectivityStore }) {
+export function createRequestScheduler({ apiClient, connectivityStore, foregroundStore }) {
   const runInSlot = pLimit(MAX_REQUESTS_IN_FLIGHT);
   let successCount = 0;
 
@@ -33,13 +34,13 @@ export function createRequestScheduler({ apiClient, connectivityStore }) {
     return response;
   }
 
-  async function sendUntilAccepted(methodName, request, signal) {
+  async function sendUntilAccepted(sendRequest, signal) {
     // Delays are summed instead of reading the clock, so that time in the background is not counted.
     let remainingWaitMs = MAX_WAIT_WITHOUT_PROGRESS_MS;
     let observedSuccessCount = successCount;
     while (true) {
       try {
-        return await sendOnce(methodName, request, signal);
+        return await resendAfterBackground(sendRequest, foregroundStore, signal);
       } catch (error) {
         if (successCount > observedSuccessCount) {
           observedSuccessCount = successCount;
@@ -56,7 +57,8 @@ export function createRequestScheduler({ apiClient, connectivityStore }) {
   }
 
   return function scheduleRequest(methodName, request, signal) {
+    const sendRequest = () => sendOnce(methodName, request, signal);
     // An aborted job must not wait for a slot that another course holds.
-    return rejectOnAbort(runInSlot(sendUntilAccepted, methodName, request, signal), signal);
+    return rejectOnAbort(runInSlot(sendUntilAccepted, sendRequest, signal), signal);
   };
 }

@@ -1,12 +1,12 @@
 import {
   advanceQueue,
+  enqueueErrors,
   getCourseRow,
   importText,
   launchQueue,
   listRequests,
   selectValues,
 } from '../../../test/generationTestUtils';
-import { ApiRequestError } from '../api/ApiRequestError';
 import { MINUTE_MS, SECOND_MS } from '../domain/timeUnits';
 
 let runtime;
@@ -15,12 +15,6 @@ beforeEach(async () => {
   jest.useFakeTimers();
   runtime = await launchQueue();
 });
-
-function enqueueErrors(errorCount, code, details) {
-  for (let errorIndex = 0; errorIndex < errorCount; errorIndex++) {
-    runtime.apiClient.enqueueResponse('generateItems', new ApiRequestError(code, details));
-  }
-}
 
 describe.each([
   'internal_error',
@@ -31,7 +25,7 @@ describe.each([
   'token_budget_exhausted',
 ])('%s', (code) => {
   test('is retried once', async () => {
-    enqueueErrors(1, code);
+    enqueueErrors(runtime, 1, code);
 
     await importText(runtime);
 
@@ -39,7 +33,7 @@ describe.each([
   });
 
   test('fails the course the second time', async () => {
-    enqueueErrors(2, code);
+    enqueueErrors(runtime, 2, code);
 
     await importText(runtime);
 
@@ -48,7 +42,7 @@ describe.each([
 });
 
 test.each(['invalid_request', 'payload_too_large'])('%s is not retried', async (code) => {
-  enqueueErrors(1, code);
+  enqueueErrors(runtime, 1, code);
 
   await importText(runtime);
 
@@ -67,7 +61,7 @@ test('model output that ends mid-item is retried, and no partial item is stored'
 
 test('an outage starts no chunks beyond those in flight', async () => {
   runtime.apiClient.setDelayMs(SECOND_MS);
-  enqueueErrors(100, 'model_unavailable');
+  enqueueErrors(runtime, 100, 'model_unavailable');
 
   await importText(runtime, { chunkCount: 20 });
   await advanceQueue(MINUTE_MS);
@@ -77,7 +71,7 @@ test('an outage starts no chunks beyond those in flight', async () => {
 
 describe.each(['rate_limited', 'server_busy'])('%s', (code) => {
   test('is sent again after Retry-After, and not before', async () => {
-    enqueueErrors(1, code, { retryAfterMs: 30 * SECOND_MS });
+    enqueueErrors(runtime, 1, code, { retryAfterMs: 30 * SECOND_MS });
     await importText(runtime);
 
     await advanceQueue(30 * SECOND_MS - 1);
@@ -87,7 +81,7 @@ describe.each(['rate_limited', 'server_busy'])('%s', (code) => {
   });
 
   test('fails the course after five minutes without progress', async () => {
-    enqueueErrors(100, code, { retryAfterMs: MINUTE_MS });
+    enqueueErrors(runtime, 100, code, { retryAfterMs: MINUTE_MS });
     await importText(runtime);
 
     await advanceQueue(5 * MINUTE_MS - 1);
@@ -97,9 +91,9 @@ describe.each(['rate_limited', 'server_busy'])('%s', (code) => {
   });
 
   test('is waited out beyond five minutes if another request succeeds', async () => {
-    enqueueErrors(1, code, { retryAfterMs: 4 * MINUTE_MS });
+    enqueueErrors(runtime, 1, code, { retryAfterMs: 4 * MINUTE_MS });
     await importText(runtime, { chunkCount: 2 });
-    enqueueErrors(2, code, { retryAfterMs: 2 * MINUTE_MS });
+    enqueueErrors(runtime, 2, code, { retryAfterMs: 2 * MINUTE_MS });
 
     await advanceQueue(8 * MINUTE_MS);
 
