@@ -64,6 +64,14 @@ test('leaves out the header row when it is switched on', async () => {
   expect(await importAndSelectCards()).toEqual([['chat', 'cat']]);
 });
 
+test('shows which row is taken as the header', async () => {
+  await pickFile('animals.csv', 'Animals,2027\nFrench,English\nchat,cat');
+
+  fireEvent(await screen.findByLabelText('First row is a header'), 'valueChange', true);
+
+  expect(await screen.findByText('Animals · 2027')).toBeOnTheScreen();
+});
+
 test('swaps the sides when the front takes the back column', async () => {
   await pickFile('animals.csv', 'chat,cat');
 

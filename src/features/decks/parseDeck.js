@@ -1,9 +1,9 @@
 import { DeckError } from './DeckError';
 import { MAX_DECK_CARD_COUNT } from './deckLimits';
 import { convertField, convertRow } from './parsing/convertRow';
+import { detectDelimiter, hasCompetingDelimiter } from './parsing/delimiterDetection';
 import { parseAnkiHeaders } from './parsing/parseAnkiHeaders';
 import { countColumns, readAnkiTable, readDelimitedTable } from './parsing/readTable';
-import { detectDelimiter } from './parsing/splitRows';
 
 /** Anki has four kinds of metadata column, so two of the first six columns are fields. */
 const LEADING_COLUMNS = [1, 2, 3, 4, 5, 6];
@@ -61,8 +61,9 @@ export function parseDeck(text, options = {}) {
     : readDelimitedTable(normalizedText, resolvedOptions);
 
   const cards = [];
-  let firstCardCells;
-  for (const { lineNumber, cells } of rows) {
+  let firstCardRow;
+  for (const row of rows) {
+    const { lineNumber, cells } = row;
     const conversion = convertRow(cells, resolvedOptions, ankiHeaders);
     if (conversion.skipReason) {
       skippedRows.push({ lineNumber, reason: conversion.skipReason });
@@ -71,14 +72,19 @@ export function parseDeck(text, options = {}) {
     if (conversion.hasMedia) {
       warnings.push({ lineNumber, reason: 'mediaRemoved' });
     }
-    firstCardCells ??= cells;
+    firstCardRow ??= row;
     cards.push(...conversion.cards);
     if (cards.length > MAX_DECK_CARD_COUNT) {
       throw new DeckError('tooLarge', `text must have at most ${MAX_DECK_CARD_COUNT} cards`);
     }
   }
 
-  const labelCells = columnNames.length > 0 ? columnNames : (firstCardCells ?? []);
+  const isDelimiterDetected = !options.delimiter && !ankiHeaders?.delimiter;
+  if (isDelimiterDetected && hasCompetingDelimiter(cards, resolvedOptions.delimiter)) {
+    warnings.unshift({ lineNumber: firstCardRow.lineNumber, reason: 'competingDelimiter' });
+  }
+
+  const labelCells = columnNames.length > 0 ? columnNames : (firstCardRow?.cells ?? []);
   return {
     cards,
     skippedRowCount: skippedRows.length,

@@ -3,15 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../shared/components/ListRow';
 import { MenuModal } from '../../../shared/components/MenuModal';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
+import { getColumnLabel } from '../getColumnLabel';
 
 const MAX_MENU_COLUMN_COUNT = 50;
-const MAX_COLUMN_LABEL_LENGTH = 32;
-
-function getColumnLabel({ columnLabels }, column) {
-  const characters = [...(columnLabels[column - 1] ?? '').replace(/\s+/g, ' ').trim()];
-  const ellipsis = characters.length > MAX_COLUMN_LABEL_LENGTH ? '…' : '';
-  return characters.slice(0, MAX_COLUMN_LABEL_LENGTH).join('') + ellipsis;
-}
 
 /**
  * Chooses the column of one side of the cards.

@@ -10,6 +10,7 @@ import { StyledText } from '../../../shared/components/StyledText';
 import { TextField } from '../../../shared/components/TextField';
 import { ToggleSwitch } from '../../../shared/components/ToggleSwitch';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
+import { getColumnLabel } from '../getColumnLabel';
 import { ColumnPickerRow } from './ColumnPickerRow';
 
 const DELIMITER_NAMES = new Map([
@@ -23,6 +24,14 @@ const CUSTOM_DELIMITER_VALUE = 'custom';
 const MAX_DELIMITER_LENGTH = 10;
 /** A right-to-left field would mirror a delimiter such as `=>`. */
 const DELIMITER_FIELD_LANGUAGE = 'en';
+
+function formatHeaderRow(deck) {
+  const { frontColumn, backColumn } = deck.options;
+  return [frontColumn, backColumn]
+    .map((column) => getColumnLabel(deck, column))
+    .filter(Boolean)
+    .join(' · ');
+}
 
 /**
  * The options of `parseDeck`. They show the values in effect, whether chosen or default.
@@ -73,6 +82,7 @@ export function DeckOptionFields({ deck, source: { options, changeOptions } }) {
       <ListGroup>
         <ListRow
           title={t('decks.options.hasHeaderRow')}
+          subtitle={deck.options.hasHeaderRow ? formatHeaderRow(deck) : undefined}
           accessory={
             <ToggleSwitch
               label={t('decks.options.hasHeaderRow')}

@@ -1,3 +1,4 @@
+import { findHeaderIndex, isHeaderAmbiguous } from './headerRow';
 import { splitRows } from './splitRows';
 
 /** @typedef {import('./splitRows').DeckRow} DeckRow */
@@ -24,22 +25,17 @@ export function countColumns(rows) {
   return rows.reduce((columnCount, row) => Math.max(columnCount, row.cells.length), 0);
 }
 
-/** A title above the header fills one cell, or ends before the chosen columns. */
-function canBeHeader({ cells }, { frontColumn, backColumn }) {
-  const filledCellCount = cells.filter((cell) => cell.trim() !== '').length;
-  return filledCellCount > 1 && cells.length >= Math.max(frontColumn, backColumn);
-}
-
-function createTable(rows, options) {
-  const headerIndex = options.hasHeaderRow
-    ? rows.findIndex((row) => canBeHeader(row, options))
-    : -1;
+function createTable(rows, { hasHeaderRow }) {
+  const headerIndex = hasHeaderRow ? findHeaderIndex(rows) : -1;
+  const headerRow = rows[headerIndex];
+  const bodyRows = rows.slice(headerIndex + 1);
+  const isAmbiguous = headerRow && bodyRows.length > 0 && isHeaderAmbiguous(headerRow, bodyRows[0]);
   return {
-    rows: rows.slice(headerIndex + 1),
-    columnNames: rows[headerIndex]?.cells ?? [],
+    rows: bodyRows,
+    columnNames: headerRow?.cells ?? [],
     columnCount: countColumns(rows),
     skippedRows: createDiagnostics(rows.slice(0, Math.max(0, headerIndex)), 'aboveHeader'),
-    warnings: [],
+    warnings: isAmbiguous ? createDiagnostics([headerRow], 'ambiguousHeader') : [],
   };
 }
 
@@ -98,7 +94,8 @@ export function readDelimitedTable(text, options) {
   const columnCount = countIntendedColumns(table, options);
   const rejoined = rejoinDefinitions(table.rows, options, columnCount);
   const quoteWarnings = malformedRow ? createDiagnostics([malformedRow], 'literalQuotes') : [];
-  return { ...table, rows: rejoined.rows, warnings: [...quoteWarnings, ...rejoined.warnings] };
+  const warnings = [...table.warnings, ...quoteWarnings, ...rejoined.warnings];
+  return { ...table, rows: rejoined.rows, warnings };
 }
 
 /**
