@@ -1,8 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyListMessage } from '../../shared/components/EmptyListMessage';
-import { QueryFallback } from '../../shared/components/QueryFallback';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { ScreenLayout } from '../../shared/components/ScreenLayout';
 import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
@@ -12,6 +10,7 @@ import { CourseMenuButton } from './components/CourseMenuButton';
 import { CourseStatusPanel } from './components/CourseStatusPanel';
 import { CourseSummary } from './components/CourseSummary';
 import { ExamCard } from './components/ExamCard';
+import { MissingRecordScreen } from './components/MissingRecordScreen';
 import { OmittedPartsNotice } from './components/OmittedPartsNotice';
 import { useItemSearch } from './hooks/useItemSearch';
 import { loadCourseDetail } from './loadCourseDetail';
@@ -31,20 +30,7 @@ export function CourseDetailScreen({ route }) {
   const detail = query.data;
 
   if (!detail) {
-    return (
-      <ScreenLayout header={<ScreenHeader navigationButton="back" />}>
-        {detail === null ? (
-          <EmptyListMessage
-            icon="trash"
-            tone="neutral"
-            title={t('courseDetail.missing.title')}
-            message={t('courseDetail.missing.message')}
-          />
-        ) : (
-          <QueryFallback query={query} />
-        )}
-      </ScreenLayout>
-    );
+    return <MissingRecordScreen query={query} namespace="courseDetail" navigationButton="back" />;
   }
 
   const { course } = detail;
@@ -58,9 +44,9 @@ export function CourseDetailScreen({ route }) {
   return (
     <ScreenLayout header={header} footer={footer} isScrollable={false}>
       <CourseItemList detail={detail} search={search}>
-        <CourseStatusPanel course={course} />
+        <CourseStatusPanel detail={detail} />
         <CourseSummary detail={detail} />
-        <OmittedPartsNotice course={course} />
+        <OmittedPartsNotice detail={detail} />
         <ExamCard detail={detail} />
       </CourseItemList>
     </ScreenLayout>

@@ -47,6 +47,16 @@ test('shows pages being read, then sections being covered', async () => {
   expect(await findProgressBar('4 of 10 sections')).toBeOnTheScreen();
 });
 
+test('asks to keep the app open while a course advances', async () => {
+  const runtime = await createTestRuntime();
+  runtime.apiClient.setDelayMs(ROUND_TRIP_MS);
+  await importText(runtime);
+
+  await openCourses(runtime);
+
+  expect(await screen.findByText(/^Keep Unlatch open/)).toBeOnTheScreen();
+});
+
 test('Retry finishes a course that needed a connection', async () => {
   const runtime = await createTestRuntime();
   runtime.apiClient.setOffline(true);

@@ -4,8 +4,6 @@ import { Keyboard } from 'react-native';
 
 import { AppButton } from '../../shared/components/AppButton';
 import { Callout } from '../../shared/components/Callout';
-import { EmptyListMessage } from '../../shared/components/EmptyListMessage';
-import { QueryFallback } from '../../shared/components/QueryFallback';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { ScreenLayout } from '../../shared/components/ScreenLayout';
 import { SquareIconButton } from '../../shared/components/SquareIconButton';
@@ -14,6 +12,7 @@ import { findCourse } from '../../shared/database/courseRepository';
 import { findItem } from '../../shared/database/itemRepository';
 import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
 import { ItemFields } from './components/ItemFields';
+import { MissingRecordScreen } from './components/MissingRecordScreen';
 import { useItemForm } from './hooks/useItemForm';
 
 /**
@@ -114,17 +113,5 @@ export function ItemEditorScreen({ route: { params } }) {
   if (target) {
     return <LoadedItemEditor target={target} />;
   }
-  return (
-    <ScreenLayout header={<ScreenHeader navigationButton="close" />}>
-      {query.data === null ? (
-        <EmptyListMessage
-          icon="help-circle"
-          title={t('itemEditor.missing.title')}
-          message={t('itemEditor.missing.message')}
-        />
-      ) : (
-        <QueryFallback query={query} />
-      )}
-    </ScreenLayout>
-  );
+  return <MissingRecordScreen query={query} namespace="itemEditor" navigationButton="close" />;
 }

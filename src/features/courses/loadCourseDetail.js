@@ -1,16 +1,22 @@
+import { countChunks } from '../../shared/database/chunkRepository';
 import { findCourse, listCourses } from '../../shared/database/courseRepository';
 import { listDailyActivity } from '../../shared/database/dailyActivityRepository';
 import { countCourseItems } from '../../shared/database/itemRepository';
 import { countDaysBetween, getLocalDate } from '../../shared/domain/localDate';
 import { sumProperty } from '../../shared/domain/sumProperty';
+import { loadGenerationProgress } from './loadGenerationProgress';
+import { loadOmittedParts } from './loadOmittedParts';
 
 /**
  * @typedef {object} CourseDetail
  * @property {import('../../shared/database/courseRepository').Course} course
  * @property {import('../../shared/database/itemRepository').ItemCounts} counts
+ * @property {{ includedCount: number, coveredCount: number }} chunkCounts
+ * @property {import('./loadGenerationProgress').GenerationProgress | null} progress
+ * @property {import('./loadOmittedParts').OmittedParts} omittedParts
  * @property {string} today Local date.
  * @property {import('./computeExamPlan').ExamSchedule | null} examSchedule Null unless the exam
- *   is after today.
+ *   is after today and the course is ready: a forecast for part of a course would mislead.
  */
 
 /** The order in which the study queue serves new items. */
@@ -49,11 +55,15 @@ export async function loadCourseDetail(connection, courseId, now) {
     return null;
   }
   const today = getLocalDate(now);
-  const hasFutureExam = course.examDate !== null && course.examDate > today;
+  const canForecast =
+    course.status === 'ready' && course.examDate !== null && course.examDate > today;
   return {
     course,
     counts: await countCourseItems(connection, courseId),
+    chunkCounts: await countChunks(connection, courseId),
+    progress: await loadGenerationProgress(connection, course),
+    omittedParts: await loadOmittedParts(connection, courseId),
     today,
-    examSchedule: hasFutureExam ? await loadExamSchedule(connection, course, today) : null,
+    examSchedule: canForecast ? await loadExamSchedule(connection, course, today) : null,
   };
 }

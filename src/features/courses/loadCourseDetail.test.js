@@ -21,6 +21,12 @@ test.each([null, '2027-03-09', '2027-03-10'])(
   },
 );
 
+test.each(['processing', 'failed'])('has no schedule for a %s course', async (status) => {
+  const course = { id: 'course', status, examDate: '2027-03-20', items: [{}] };
+
+  expect((await loadSeededDetail({ courses: [course] })).examSchedule).toBeNull();
+});
+
 test('lists the exams that the study queue serves first, in its order', async () => {
   const courses = [
     { id: 'course', examDate: '2027-03-20', createdAt: 2 },

@@ -62,14 +62,22 @@ export async function requeueCourse(connection, course, failedPartStatus) {
 }
 
 /**
- * Has no effect on a deck, or on a course that is not ready or is already being regenerated.
+ * @param {Course} course
+ * @returns {boolean} False for a deck, and while an import or a regeneration is unfinished.
+ */
+export function canRegenerateCourse(course) {
+  return course.status === 'ready' && course.sourceType !== 'deck' && !course.isRegenerating;
+}
+
+/**
+ * Has no effect on a course that cannot be regenerated.
  *
  * @param {Connection} connection
  * @param {Course} course
  * @returns {Promise<void>}
  */
 export async function queueRegeneration(connection, course) {
-  if (course.status === 'ready' && course.sourceType !== 'deck' && !course.isRegenerating) {
+  if (canRegenerateCourse(course)) {
     await markChunksForRegeneration(connection, course.id);
     await updateCourse(connection, course.id, { isRegenerating: true, error: null });
   }

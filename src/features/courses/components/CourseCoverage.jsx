@@ -1,22 +1,17 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TonePill } from '../../../shared/components/TonePill';
-import { countChunks } from '../../../shared/database/chunkRepository';
-import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
 
 /**
  * A pill that says how many sections have questions. It renders nothing without sections.
  *
- * @param {{ course: { id: string } }} props
+ * @param {import('../loadCourseDetail').CourseDetail['chunkCounts']} props
  */
-export function CourseCoverage({ course: { id } }) {
+export function CourseCoverage({ includedCount: count, coveredCount }) {
   const { t } = useTranslation();
-  const { data } = useDatabaseQuery(useCallback((connection) => countChunks(connection, id), [id]));
-  if (!data?.includedCount) {
+  if (count === 0) {
     return null;
   }
-  const { includedCount: count, coveredCount } = data;
   return coveredCount === count ? (
     <TonePill
       tone="success"

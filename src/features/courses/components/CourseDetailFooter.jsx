@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../../../shared/components/AppButton';
 import { Callout } from '../../../shared/components/Callout';
 import { ConfirmationModal } from '../../../shared/components/ConfirmationModal';
+import { canRegenerateCourse } from '../../../shared/generation/courseTransitions';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
@@ -15,8 +16,6 @@ export function CourseDetailFooter({ detail: { course, counts } }) {
   const navigation = useNavigation();
   const { generationQueue } = useRuntime();
   const { showModal } = useOverlays();
-  const canRegenerate =
-    course.status === 'ready' && course.sourceType !== 'deck' && !course.isRegenerating;
 
   const [confirmRegeneration] = useAsyncAction(async () => {
     const isConfirmed = await showModal(ConfirmationModal, {
@@ -40,7 +39,7 @@ export function CourseDetailFooter({ detail: { course, counts } }) {
 
   return (
     <View style={styles.row}>
-      {canRegenerate && (
+      {canRegenerateCourse(course) && (
         <AppButton
           label={t('courseDetail.regenerate.button')}
           variant="tonal"

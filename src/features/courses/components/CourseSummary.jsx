@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -8,14 +7,13 @@ import { StyledText } from '../../../shared/components/StyledText';
 import { SurfaceCard } from '../../../shared/components/SurfaceCard';
 import { ITEM_TYPES } from '../../../shared/domain/itemValidation';
 import { computeMasteryRatio } from '../../../shared/domain/mastery';
+import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 import { formatDecimal, formatPercentage } from '../../../shared/i18n/formatters';
 import { getLanguageName } from '../../../shared/language/getLanguageName';
 import { ITEM_TYPE_ICONS } from '../itemTypeIcons';
 import { CourseCoverage } from './CourseCoverage';
 
 const MIN_TEXT_COLUMN_WIDTH = 130;
-/** In a narrower card the coverage pill moves under the ring, where it fits on one line. */
-const MIN_WIDE_CARD_WIDTH = 330;
 
 function describeSource(t, { sourceType, pageCount, language }) {
   const details = [
@@ -31,20 +29,16 @@ function describeSource(t, { sourceType, pageCount, language }) {
  *
  * @param {{ detail: import('../loadCourseDetail').CourseDetail }} props
  */
-export function CourseSummary({ detail: { course, counts } }) {
+export function CourseSummary({ detail: { course, counts, chunkCounts } }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const [cardWidth, setCardWidth] = useState(Infinity);
-  const isWide = cardWidth >= MIN_WIDE_CARD_WIDTH * fontScale;
+  // In a narrow window the coverage pill moves under the ring, where it fits on one line.
+  const isNarrow = useIsNarrowWindow();
   const masteryRatio = computeMasteryRatio(counts);
   const hasItems = counts.itemCount > 0;
   return (
     <>
-      <SurfaceCard
-        accessible
-        onLayout={(event) => setCardWidth(event.nativeEvent.layout.width)}
-        style={styles.card}
-      >
+      <SurfaceCard accessible style={styles.card}>
         <CircularProgress ratio={masteryRatio} size={96} strokeWidth={9} color="success">
           <StyledText variant="heading" maxFontSizeMultiplier={1.15}>
             {formatPercentage(masteryRatio)}
@@ -57,9 +51,9 @@ export function CourseSummary({ detail: { course, counts } }) {
           <StyledText variant="caption" color="onSurfaceVariant">
             {describeSource(t, course)}
           </StyledText>
-          {isWide && <CourseCoverage course={course} />}
+          {!isNarrow && <CourseCoverage {...chunkCounts} />}
         </View>
-        {!isWide && <CourseCoverage course={course} />}
+        {isNarrow && <CourseCoverage {...chunkCounts} />}
       </SurfaceCard>
       {hasItems && (
         <MetricTileRow>

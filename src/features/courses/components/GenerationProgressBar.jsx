@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { KeepOpenHint } from './KeepOpenHint';
 import { LabeledProgress } from './LabeledProgress';
 
 /** @typedef {import('../loadGenerationProgress').GenerationProgress} GenerationProgress */
@@ -16,9 +17,16 @@ export function getActivityKey(course, progress) {
 /** @param {{ progress: GenerationProgress }} props */
 export function GenerationProgressBar({ progress: { unit, completedCount, totalCount } }) {
   const { t } = useTranslation();
-  if (totalCount === 0) {
-    return <LabeledProgress isBusy ratio={0} label={t('courseList.progress.sending')} />;
-  }
-  const label = t(`courseList.progress.${unit}`, { completedCount, count: totalCount });
-  return <LabeledProgress isBusy ratio={completedCount / totalCount} label={label} />;
+  const isUploading = totalCount === 0;
+  const labelKey = `courseList.progress.${isUploading ? 'sending' : unit}`;
+  return (
+    <>
+      <LabeledProgress
+        isBusy
+        ratio={isUploading ? 0 : completedCount / totalCount}
+        label={t(labelKey, { completedCount, count: totalCount })}
+      />
+      <KeepOpenHint />
+    </>
+  );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SquareIconButton } from '../../../shared/components/SquareIconButton';
 import { TextField } from '../../../shared/components/TextField';
@@ -14,18 +14,12 @@ export function ItemSearchBar({ courseId, search }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  function closeSearch() {
-    Keyboard.dismiss();
-    search.setSearchText('');
-    search.setIsActive(false);
-  }
-
   function openEditor() {
     navigation.navigate('ItemEditor', { courseId });
   }
 
   const buttonProps = search.isActive
-    ? { icon: 'close', label: t('courseDetail.search.clear'), onPress: closeSearch }
+    ? { icon: 'close', label: t('courseDetail.search.clear'), onPress: search.closeSearch }
     : { icon: 'add', label: t('courseDetail.addItem'), onPress: openEditor };
   return (
     <View style={styles.row}>
@@ -40,7 +34,7 @@ export function ItemSearchBar({ courseId, search }) {
         returnKeyType="search"
         value={search.searchText}
         onChangeText={search.setSearchText}
-        onFocus={() => search.setIsActive(true)}
+        onFocus={search.openSearch}
         style={styles.field}
       />
       <SquareIconButton {...buttonProps} style={styles.button} />

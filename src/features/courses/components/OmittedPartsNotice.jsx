@@ -1,25 +1,19 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Callout } from '../../../shared/components/Callout';
 import { StyledText } from '../../../shared/components/StyledText';
-import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
 import { formatNumberRanges } from '../../../shared/i18n/formatNumberRanges';
 import { getPageUnit } from '../loadGenerationProgress';
-import { loadOmittedParts } from '../loadOmittedParts';
 
 /**
  * Lists the pages that gave no text and the excluded parts. It renders nothing if there are none.
  *
- * @param {{ course: import('../../../shared/database/courseRepository').Course }} props
+ * @param {{ detail: import('../loadCourseDetail').CourseDetail }} props
  */
-export function OmittedPartsNotice({ course }) {
+export function OmittedPartsNotice({ detail: { course, omittedParts } }) {
   const { t } = useTranslation();
-  const { data } = useDatabaseQuery(
-    useCallback((connection) => loadOmittedParts(connection, course.id), [course.id]),
-  );
-  if (!data || Object.values(data).every((parts) => parts.length === 0)) {
+  if (Object.values(omittedParts).every((parts) => parts.length === 0)) {
     return null;
   }
 
@@ -31,9 +25,9 @@ export function OmittedPartsNotice({ course }) {
 
   return (
     <Callout tone="warning" icon="eye-off" title={t('courseList.omitted.title')}>
-      {renderPageLine('empty', data.emptyPageNumbers)}
-      {renderPageLine('excluded', data.excludedPageNumbers)}
-      {data.excludedSections.map(({ number, excerpt }) => (
+      {renderPageLine('empty', omittedParts.emptyPageNumbers)}
+      {renderPageLine('excluded', omittedParts.excludedPageNumbers)}
+      {omittedParts.excludedSections.map(({ number, excerpt }) => (
         <View key={number}>
           <StyledText>{t('courseList.omitted.excluded.section', { number })}</StyledText>
           <StyledText

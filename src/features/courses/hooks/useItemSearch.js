@@ -1,7 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { listCourseItems } from '../../../shared/database/itemRepository';
 import { foldSearchText } from '../../../shared/domain/foldSearchText';
+import { useAndroidBackHandler } from '../../../shared/hooks/useAndroidBackHandler';
 import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
 
 const INITIAL_ITEM_LIMIT = 50;
@@ -15,7 +18,8 @@ const INITIAL_ITEM_LIMIT = 50;
  * @property {string} searchText
  * @property {(searchText: string) => void} setSearchText
  * @property {boolean} isActive True from the focus of the search field until the search is closed.
- * @property {(isActive: boolean) => void} setIsActive
+ * @property {() => void} openSearch
+ * @property {() => void} closeSearch
  * @property {() => void} loadMoreItems Doubles the limit, so a full scroll reads a linear number of rows.
  */
 
@@ -47,11 +51,29 @@ export function useItemSearch(courseId) {
     return query.data?.filter((_, index) => foldedTexts[index].includes(foldedSearchText));
   }, [query.data, foldedTexts, searchText]);
 
+  const closeSearch = useCallback(() => {
+    Keyboard.dismiss();
+    setSearchText('');
+    setIsActive(false);
+  }, []);
+  useAndroidBackHandler(closeSearch, useIsFocused() && isActive);
+
+  const openSearch = () => setIsActive(true);
+
   function loadMoreItems() {
     if (query.data?.length === itemLimit) {
       setItemLimit(2 * itemLimit);
     }
   }
 
-  return { query, items, searchText, setSearchText, isActive, setIsActive, loadMoreItems };
+  return {
+    query,
+    items,
+    searchText,
+    setSearchText,
+    isActive,
+    openSearch,
+    closeSearch,
+    loadMoreItems,
+  };
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Icon } from '../../../shared/components/Icon';
-import { StyledText } from '../../../shared/components/StyledText';
+import { IconCaption } from '../../../shared/components/IconCaption';
 
 /**
  * Says what leaves the phone, beside the button that sends it. It is hidden while the keyboard
@@ -18,16 +17,14 @@ export function UploadDisclosure({ sourceType }) {
     return null;
   }
   return (
-    <View style={styles.row}>
-      <Icon name="shield-checkmark" size={16} color="onSurfaceVariant" />
-      <StyledText variant="caption" color="onSurfaceVariant" style={styles.text}>
-        {t(`import.privacy.${sourceType}`)}
-      </StyledText>
-    </View>
+    <IconCaption
+      icon="shield-checkmark"
+      text={t(`import.privacy.${sourceType}`)}
+      style={styles.caption}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
-  text: { flexShrink: 1 },
+  caption: { justifyContent: 'center' },
 });
