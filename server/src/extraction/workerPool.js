@@ -4,6 +4,9 @@ import { ApiError } from '../errors.js';
 const IDLE_TIMEOUT_MS = 60_000;
 // Longer than the app's 60 s timeout: it only ends a hung task whose client never disconnects.
 const DEFAULT_TASK_TIMEOUT_MS = 90_000;
+// Lets the main thread answer requests while the workers occupy every core. Only Linux applies a
+// nice value to one thread; on macOS it would slow the whole process.
+const NICE_INCREMENT = process.platform === 'linux' ? 5 : 0;
 
 /**
  * @typedef {object} WorkerPool
@@ -97,6 +100,7 @@ function startPiscina(workerUrl, workerCount) {
     minThreads: 1,
     maxThreads: workerCount,
     idleTimeout: IDLE_TIMEOUT_MS,
+    niceIncrement: NICE_INCREMENT,
     stricterFIFO: true,
     // A thread that blocks in Atomics.wait between tasks never collects its garbage.
     atomics: 'disabled',
