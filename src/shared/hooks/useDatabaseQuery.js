@@ -1,7 +1,9 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import isDeepEqual from 'fast-deep-equal/es6';
+import { useCallback, useRef, useState } from 'react';
+import { useStore } from 'zustand';
 
-import { MINUTE_MS } from '../domain/timeUnits';
-import { useIsScreenVisible } from './useIsScreenVisible';
+import { watchQuery } from '../database/watchQuery';
 import { useRuntime } from './useRuntime';
 
 /**
@@ -10,57 +12,33 @@ import { useRuntime } from './useRuntime';
  */
 
 /**
- * Keeps the result of `loadData` current while the screen is visible. It runs again after every
- * commit, on focus, on foreground, and each minute, because due counts depend on the time. A hidden
- * screen runs no query.
+ * Keeps the result of `loadData` current while the screen is focused and in the foreground. A
+ * hidden screen runs no query, and neither a change of focus nor an equal result causes a render.
  *
  * @template Data
- * @param {(connection: import('../database/openDatabase').Connection, now: number) => Promise<Data>} loadData
- *   A module-level or memoized function. The previous result stays while a new one loads.
+ * @param {import('../database/watchQuery').DataLoader<Data>} loadData A module-level or memoized
+ *   function. The previous result stays while a new one loads.
  * @returns {DatabaseQuery<Data>} `data` is undefined until the first result.
  */
 export function useDatabaseQuery(loadData) {
-  const { database } = useRuntime();
-  const isScreenVisible = useIsScreenVisible();
+  const { database, foregroundStore } = useRuntime();
+  const isForeground = useStore(foregroundStore, (state) => state.isForeground);
   const [result, setResult] = useState({ data: undefined, error: null });
-  const [reloadCount, reload] = useReducer((count) => count + 1, 0);
+  const watcherRef = useRef(null);
 
-  useEffect(() => {
-    if (!isScreenVisible) {
-      return undefined;
-    }
-    let isSubscribed = true;
-    let isQueued = false;
-
-    async function runQuery() {
-      // A read that has not started yet will see every commit made so far.
-      if (isQueued) {
-        return;
+  useFocusEffect(
+    useCallback(() => {
+      if (!isForeground) {
+        return undefined;
       }
-      isQueued = true;
-      const nextResult = await database
-        .runRead((connection) => {
-          isQueued = false;
-          return loadData(connection, Date.now());
-        })
-        .then(
-          (data) => ({ data, error: null }),
-          (error) => ({ data: undefined, error }),
+      watcherRef.current = watchQuery(database, loadData, (nextResult) => {
+        setResult((previous) =>
+          nextResult.error || !isDeepEqual(previous, nextResult) ? nextResult : previous,
         );
-      if (isSubscribed) {
-        setResult(nextResult);
-      }
-    }
+      });
+      return watcherRef.current.stopWatching;
+    }, [database, loadData, isForeground]),
+  );
 
-    runQuery();
-    const unsubscribe = database.subscribeToCommits(runQuery);
-    const intervalId = setInterval(runQuery, MINUTE_MS);
-    return () => {
-      isSubscribed = false;
-      unsubscribe();
-      clearInterval(intervalId);
-    };
-  }, [database, loadData, isScreenVisible, reloadCount]);
-
-  return { ...result, reload };
+  return { ...result, reload: () => watcherRef.current?.runQuery() };
 }
