@@ -28,6 +28,17 @@ export async function createAndroidRuntime(seed) {
 }
 
 /**
+ * @param {Runtime} previousRuntime
+ * @returns {Promise<Runtime>} A runtime on the same stored data, with its blocking controller started.
+ */
+export async function relaunchBlocking(previousRuntime) {
+  const runtime = await createRuntime(previousRuntime);
+  runtime.blocking.start();
+  await jest.advanceTimersByTimeAsync(0);
+  return runtime;
+}
+
+/**
  * Changes the clock without running any timer, as happens to a suspended or killed app.
  *
  * @param {number} minutes

@@ -34,13 +34,13 @@ export function useDeepLinks(navigationRef) {
   const { linking, notifications, settingsStore } = useRuntime();
 
   useEffect(() => {
-    function openUrl(url) {
+    function followDeepLink(url) {
       if (settingsStore.getState().hasCompletedOnboarding) {
         URL_HANDLERS.get(url)?.(navigationRef);
       }
     }
-    const unsubscribeFromUrls = linking.subscribeToUrls(openUrl);
-    const unsubscribeFromTaps = notifications.subscribeToTaps(openUrl);
+    const unsubscribeFromUrls = linking.subscribeToUrls(followDeepLink);
+    const unsubscribeFromTaps = notifications.subscribeToTaps(followDeepLink);
     return () => {
       unsubscribeFromUrls();
       unsubscribeFromTaps();

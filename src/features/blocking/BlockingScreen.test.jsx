@@ -105,6 +105,15 @@ describe('while apps are blocked', () => {
     expect(library.listShieldedApps()).toEqual(['Clips']);
   });
 
+  test('an emptied selection waits for a confirmation while the status is transient', async () => {
+    await pressButton(/Choose apps/);
+    await act(async () => library.setReportedStatus('denied'));
+
+    await toggleInPicker('Clips');
+
+    expect(library.listShieldedApps()).toEqual(['Clips']);
+  });
+
   test('a selection of 51 apps is refused with the limit', async () => {
     jest.spyOn(library, 'getFamilyActivitySelectionId').mockReturnValue(createSelectionToken(51));
 

@@ -158,3 +158,12 @@ test('replaces the unlock offer with a notice when access is revoked', async () 
   expect(await screen.findByText('Screen time access is off')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Unlock for/ })).not.toBeOnTheScreen();
 });
+
+test('shows the kept selection in the picker after access is granted again', async () => {
+  const runtime = await renderGate();
+  await act(async () => runtime.deviceActivityLibrary.setReportedStatus('denied'));
+
+  await pressButton('Allow Screen Time access');
+
+  expect(await screen.findByRole('checkbox', { name: 'Clips' })).toBeChecked();
+});

@@ -125,6 +125,14 @@ describe('reset', () => {
 describe('the shield', () => {
   const getConfiguration = () => library.store.getState().shieldConfiguration;
 
+  test('is not cleared by a token that decodes to an empty selection', async () => {
+    await expect(runtime.blocking.saveSelection(createSelectionToken(0))).rejects.toThrow(
+      RangeError,
+    );
+
+    expect(library.listShieldedApps()).toEqual(['Clips', 'Chatter']);
+  });
+
   test('has the brand color', () => {
     expect(getConfiguration().backgroundColor).toEqual({ red: 79, green: 70, blue: 229 });
   });

@@ -12,7 +12,7 @@ const EMPTY_SELECTION_COUNTS = { applicationCount: 0, categoryCount: 0, webDomai
  * @property {import('../services/notificationService').NotificationPermission} notificationPermission
  */
 
-function getStatus(config, { authorizationStatus, isShieldActive }, hasUnlock) {
+function deriveBlockingStatus(config, { authorizationStatus, isShieldActive }, hasUnlock) {
   if (authorizationStatus === 'notDetermined' && config.hasRequestedAuthorization) {
     return 'denied';
   }
@@ -52,7 +52,11 @@ export async function loadBlockingState(context, { now, isReconciled }) {
     selectionToken && !isReconciled
       ? { authorizationStatus: 'approved', isShieldActive: true }
       : readDeviceStatus(screenTime);
-  const status = getStatus(config, deviceStatus, unlock !== null && isWithinUnlock(unlock, now));
+  const status = deriveBlockingStatus(
+    config,
+    deviceStatus,
+    unlock !== null && isWithinUnlock(unlock, now),
+  );
   return {
     status,
     selectionCounts: selectionToken

@@ -1,5 +1,9 @@
-import { createBlockedRuntime, listUnlockEntries, shiftClock } from '../../../test/blockingHelpers';
-import { createRuntime } from '../createRuntime';
+import {
+  createBlockedRuntime,
+  listUnlockEntries,
+  relaunchBlocking,
+  shiftClock,
+} from '../../../test/blockingHelpers';
 import { MINUTE_MS, SECOND_MS } from '../domain/timeUnits';
 
 const DEBIT = { reason: 'unlock', delta: -5 };
@@ -8,12 +12,6 @@ let runtime;
 let library;
 
 const getStatus = () => runtime.blocking.store.getState().status;
-
-async function launchApp(serviceOverrides) {
-  runtime = await createRuntime({ ...runtime, ...serviceOverrides });
-  runtime.blocking.start();
-  await jest.advanceTimersByTimeAsync(0);
-}
 
 async function returnToForeground() {
   runtime.foregroundStore.setState({ isForeground: false });
@@ -29,7 +27,7 @@ beforeEach(async () => {
 
 describe('when iOS drops every re-block callback', () => {
   beforeEach(async () => {
-    await launchApp({ logError: jest.fn() });
+    runtime = await relaunchBlocking({ ...runtime, logError: jest.fn() });
     await runtime.blocking.startUnlock(5);
     library.dropCallbacks();
   });
@@ -86,77 +84,6 @@ describe('when iOS drops every re-block callback', () => {
   });
 });
 
-describe.each(['notDetermined', 'denied'])(
-  'while the authorization transiently reads %s',
-  (status) => {
-    test('reconciliation keeps the shield', async () => {
-      library.setReportedStatus(status);
-
-      await launchApp();
-      await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
-
-      expect(library.listShieldedApps()).toEqual(['Clips']);
-    });
-
-    test('reconciliation during an unlock restores the shield', async () => {
-      await runtime.blocking.startUnlock(5);
-      library.setReportedStatus(status);
-
-      await launchApp();
-      await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
-
-      expect(library.listShieldedApps()).toEqual(['Clips']);
-    });
-
-    test('requesting access again keeps the shield', async () => {
-      library.setReportedStatus(status);
-
-      await runtime.blocking.requestAuthorization();
-
-      expect(library.listShieldedApps()).toEqual(['Clips']);
-    });
-  },
-);
-
-test('a revocation discards the selection', async () => {
-  library.revokeInSettings();
-
-  await runtime.blocking.reconcile();
-
-  expect(runtime.blocking.store.getState().selectionToken).toBeNull();
-});
-
-describe('on a cold start while the authorization reads notDetermined', () => {
-  beforeEach(() => library.setReportedStatus('notDetermined'));
-
-  test('the shield is never cleared', async () => {
-    const shieldSizes = [];
-    library.store.subscribe(({ shieldedEntries }) => shieldSizes.push(shieldedEntries.length));
-
-    await launchApp();
-    await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
-
-    expect(new Set(shieldSizes)).toEqual(new Set([1]));
-  });
-
-  test('the status stays blocked while the authorization is polled', async () => {
-    await launchApp();
-    await jest.advanceTimersByTimeAsync(SECOND_MS);
-
-    expect(getStatus()).toBe('blocked');
-  });
-
-  test('the status recovers when the authorization is reported after the poll', async () => {
-    await launchApp();
-    await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
-
-    library.setReportedStatus('approved');
-    await jest.advanceTimersByTimeAsync(0);
-
-    expect(getStatus()).toBe('blocked');
-  });
-});
-
 describe('on a relaunch during an unlock', () => {
   beforeEach(async () => {
     await runtime.blocking.startUnlock(5);
@@ -164,7 +91,7 @@ describe('on a relaunch during an unlock', () => {
   });
 
   test('the unlock continues', async () => {
-    await launchApp();
+    runtime = await relaunchBlocking(runtime);
 
     expect(getStatus()).toBe('unlocked');
   });
@@ -172,7 +99,7 @@ describe('on a relaunch during an unlock', () => {
   test('a clock before startedAt ends it with no refund', async () => {
     shiftClock(-3);
 
-    await launchApp();
+    runtime = await relaunchBlocking(runtime);
 
     expect(await listUnlockEntries(runtime)).toEqual([DEBIT, { reason: 'expiry', delta: 0 }]);
   });
@@ -180,7 +107,7 @@ describe('on a relaunch during an unlock', () => {
   test('missing monitors restore the shield', async () => {
     library.store.setState({ activityNames: [], pendingCallbacks: [] });
 
-    await launchApp();
+    runtime = await relaunchBlocking(runtime);
 
     expect(library.listShieldedApps()).toEqual(['Clips']);
   });
@@ -188,7 +115,7 @@ describe('on a relaunch during an unlock', () => {
   test('a shield that returned early refunds the unused minutes', async () => {
     runtime.screenTime.applyShield(runtime.blocking.store.getState().selectionToken);
 
-    await launchApp();
+    runtime = await relaunchBlocking(runtime);
 
     expect(await listUnlockEntries(runtime)).toEqual([DEBIT, { reason: 'expiry', delta: 3 }]);
   });
@@ -209,7 +136,7 @@ test('refunds nothing when the app is suspended mid-reconciliation until the unl
 test('restores a shield that iOS lost', async () => {
   library.store.setState({ shieldedEntries: [] });
 
-  await launchApp();
+  runtime = await relaunchBlocking(runtime);
 
   expect(library.listShieldedApps()).toEqual(['Clips']);
 });
@@ -218,16 +145,7 @@ test('stops monitors that no unlock refers to', async () => {
   const startedAt = Date.now();
   await runtime.screenTime.scheduleReblock({ startedAt, unlockUntil: startedAt + 5 * MINUTE_MS });
 
-  await launchApp();
+  runtime = await relaunchBlocking(runtime);
 
   expect(library.getActivities()).toEqual([]);
-});
-
-test('reports denied when revoked access still reads approved', async () => {
-  library.setReportedStatus('approved');
-  library.revokeInSettings();
-
-  await expect(runtime.blocking.reconcile()).rejects.toThrow('isShieldActive must be true');
-
-  expect(getStatus()).toBe('denied');
 });

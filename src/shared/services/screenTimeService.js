@@ -24,7 +24,7 @@ const EARLY_CALLBACK_TOLERANCE_MS = MINUTE_MS;
  * @property {(content: import('./screenTime/shieldConfiguration').ShieldContent) => void} setShieldContent
  * @property {() => boolean} isShieldActive
  * @property {(selectionToken: string) => void} applyShield Shields exactly this selection. Throws if
- *   access is approved and no shield results.
+ *   it is empty, or if access is approved and no shield results.
  * @property {() => void} removeShield Throws if a shield remains.
  * @property {(selectionToken: string) => void} setReblockSelection Sets what the monitors shield.
  * @property {(unlock: import('../domain/unlockRules').UnlockInterval) => Promise<void>} scheduleReblock
@@ -35,6 +35,10 @@ const EARLY_CALLBACK_TOLERANCE_MS = MINUTE_MS;
  *   removes both, so while this is true a status other than `approved` is transient.
  * @property {() => void} clearStoredData Clears what the library keeps in the app group.
  */
+
+function isEmptySelection({ applicationCount, categoryCount, webdomainCount }) {
+  return applicationCount + categoryCount + webdomainCount === 0;
+}
 
 /**
  * @param {typeof import('react-native-device-activity')} library
@@ -74,10 +78,14 @@ export function createScreenTimeService(library) {
       { activitySelectionToken: subsetToken },
       { activitySelectionToken: supersetToken },
     );
-    return surplus.applicationCount + surplus.categoryCount + surplus.webdomainCount === 0;
+    return isEmptySelection(surplus);
   }
 
   function applyShield(activitySelectionToken) {
+    // The library reads a null or undecodable token as an empty selection, which clears the shield.
+    if (isEmptySelection(library.activitySelectionMetadata({ activitySelectionToken }))) {
+      throw new RangeError('selectionToken must contain an app, a category or a website');
+    }
     // Blocks accumulate. Removing only the surplus keeps the other apps shielded throughout.
     const surplus = library.difference({ currentBlocklist: true }, { activitySelectionToken });
     library.unblockSelection({ activitySelectionToken: surplus.familyActivitySelection });
