@@ -84,9 +84,8 @@ const defineStyles = (palette) => ({
   group: { alignSelf: 'stretch', flexDirection: 'row', gap: 8 },
   option: {
     flex: 1,
-    minHeight: 92,
-    justifyContent: 'center',
-    padding: 6,
+    paddingHorizontal: 6,
+    paddingVertical: 20,
     borderRadius: CORNER_RADII.card,
     borderWidth: 1,
   },

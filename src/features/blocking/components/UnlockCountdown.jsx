@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CountdownRing } from '../../../shared/components/CountdownRing';
 import { StyledText } from '../../../shared/components/StyledText';
@@ -7,6 +7,9 @@ import { TonePill } from '../../../shared/components/TonePill';
 import { SECOND_MS } from '../../../shared/domain/timeUnits';
 import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
 import { formatClockTime, formatCountdown } from '../../../shared/i18n/formatters';
+
+const RING_SIZE = 248;
+const COMPACT_RING_SIZE = 180;
 
 /**
  * @param {{
@@ -16,6 +19,7 @@ import { formatClockTime, formatCountdown } from '../../../shared/i18n/formatter
  */
 export function UnlockCountdown({ unlock, isCompact = false }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const remainingSeconds = useRemainingSeconds(unlock.unlockUntil);
   const countdown = formatCountdown(remainingSeconds);
   const time = formatClockTime(unlock.unlockUntil);
@@ -25,7 +29,7 @@ export function UnlockCountdown({ unlock, isCompact = false }) {
       <CountdownRing
         totalSeconds={(unlock.unlockUntil - unlock.startedAt) / SECOND_MS}
         remainingSeconds={remainingSeconds}
-        size={isCompact ? 180 : 248}
+        size={isCompact ? Math.min(COMPACT_RING_SIZE * fontScale, RING_SIZE) : RING_SIZE}
         color="success"
       >
         <View

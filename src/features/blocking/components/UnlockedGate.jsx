@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Callout } from '../../../shared/components/Callout';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
 import { formatClockTime } from '../../../shared/i18n/formatters';
+import { GAP, GUTTER } from '../../../shared/theme/dimensions';
 import { GateLayout } from './GateLayout';
 import { LockNowButton } from './LockNowButton';
 import { UnlockCountdown } from './UnlockCountdown';
@@ -10,25 +13,29 @@ import { UnlockCountdown } from './UnlockCountdown';
 /** @param {{ unlock: import('../../../shared/domain/unlockRules').UnlockInterval }} props */
 export function UnlockedGate({ unlock }) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   useAnnouncement(
     t('blocking.unlocked.announcement', { time: formatClockTime(unlock.unlockUntil) }),
   );
 
   // The callout takes the position of the Unlock button, so a double tap cannot press "Lock now".
-  const footer = (
-    <>
+  return (
+    <GateLayout footer={<LockNowButton unlock={unlock} />}>
+      <View style={styles.countdown}>
+        <UnlockCountdown unlock={unlock} isCompact={isShortWindow} />
+      </View>
       <Callout
         tone="success"
         icon="swap-horizontal"
         title={t('blocking.unlocked.switchBackTitle')}
         message={t('blocking.unlocked.switchBackMessage')}
+        style={styles.callout}
       />
-      <LockNowButton unlock={unlock} />
-    </>
-  );
-  return (
-    <GateLayout footer={footer}>
-      <UnlockCountdown unlock={unlock} />
     </GateLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: GUTTER },
+  callout: { alignSelf: 'stretch', marginBottom: -GAP },
+});
