@@ -1,9 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
-
-const DOUBLE_TAP_INTERVAL_MS = 300;
+import { useDoubleTapGuard } from '../../../shared/hooks/useDoubleTapGuard';
 
 const TapGuardContext = createContext(null);
 
@@ -14,10 +12,7 @@ const TapGuardContext = createContext(null);
  * @param {{ children: import('react').ReactNode }} props
  */
 export function TapGuard({ children }) {
-  const [runGuardedAction, isLocked] = useAsyncAction(async (performAction) => {
-    await performAction();
-    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
-  });
+  const [runGuardedAction, isLocked] = useDoubleTapGuard();
   return (
     <TapGuardContext value={runGuardedAction}>
       {/* A flattened view would be recreated, with its children, when `pointerEvents` changes. */}

@@ -1,29 +1,12 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { ConfirmationModal } from '../../../shared/components/ConfirmationModal';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useDoubleTapGuard } from '../../../shared/hooks/useDoubleTapGuard';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { RunPreferencesModal } from '../components/RunPreferencesModal';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
-
-/** A transition commits faster than the second tap of a double tap arrives, so taps are timed. */
-function useTransitionHandler() {
-  const { haptics } = useRuntime();
-  const lastPressedAtRef = useRef(0);
-  const [handleTransition] = useAsyncAction(async (applyTransition) => {
-    if (Math.abs(Date.now() - lastPressedAtRef.current) < DOUBLE_TAP_INTERVAL_MS) {
-      return;
-    }
-    lastPressedAtRef.current = Date.now();
-    haptics.playSelection();
-    await applyTransition();
-  });
-  return handleTransition;
-}
 
 function getPrimaryControlName(run) {
   if (!run || run.phase === 'done') {
@@ -45,7 +28,7 @@ function getPrimaryControlName(run) {
  */
 export function usePomodoroRun() {
   const { t } = useTranslation();
-  const { pomodoro } = useRuntime();
+  const { haptics, pomodoro } = useRuntime();
   const { showModal } = useOverlays();
   const { runStatus: run, areNotificationsDenied } = useStore(pomodoro.store);
   const preferences = useStore(pomodoro.preferencesStore);
@@ -56,7 +39,14 @@ export function usePomodoroRun() {
     resume: pomodoro.resumeRun,
   };
 
-  const handleTransition = useTransitionHandler();
+  const [runGuardedAction] = useDoubleTapGuard();
+
+  function handleTransition(applyTransition) {
+    return runGuardedAction(() => {
+      haptics.playSelection();
+      return applyTransition();
+    });
+  }
 
   const [confirmStop] = useAsyncAction(async () => {
     const isConfirmed = await showModal(ConfirmationModal, {
