@@ -15,7 +15,8 @@ import { Platform } from 'react-native';
 /**
  * @typedef {object} ActiveRecording
  * @property {() => { isRecording: boolean, levelDecibels: number }} getStatus `isRecording` is false
- *   once the system has interrupted the recording. The level is relative to full scale.
+ *   in the background and, on iOS, during a call. The level is relative to full scale: an average
+ *   on iOS, and on Android the peak since the previous call.
  * @property {() => Promise<AudioFile>} stop No method may be called after it.
  */
 
@@ -31,8 +32,9 @@ import { Platform } from 'react-native';
  */
 
 /**
- * Mono AAC at 32 kbit/s: 720 kB for three minutes. The native constructor takes the options of the
- * platform at the top level. The LOW_QUALITY preset is AMR on Android, which the server refuses.
+ * Mono AAC at 32 kbit/s: 720 kB for three minutes. The LOW_QUALITY preset is AMR on Android, which
+ * the server refuses. The native constructor takes the options of the platform at the top level, as
+ * `useAudioRecorder` passes them.
  */
 const RECORDING_OPTIONS = {
   ...RecordingPresets.HIGH_QUALITY[Platform.OS],
@@ -49,8 +51,11 @@ const RECORDING_DIRECTORY_NAME = Platform.select({ ios: 'ExpoAudio', android: 'A
 /** Lets the audio of other apps resume, and restores haptics, which iOS mutes while recording. */
 async function releaseRecorder(recorder) {
   recorder.release();
-  await setAudioModeAsync({ allowsRecording: false });
-  await setIsAudioActiveAsync(false);
+  // iOS refuses to change a busy audio session. That must not discard a recording or mask an error.
+  await Promise.allSettled([
+    setIsAudioActiveAsync(false),
+    setAudioModeAsync({ allowsRecording: false }),
+  ]);
 }
 
 async function startRecording({ maxDurationSeconds }) {
@@ -80,8 +85,7 @@ async function startRecording({ maxDurationSeconds }) {
         await recorder.stop();
         return { uri: recorder.uri, name: 'answer.m4a', type: 'audio/mp4' };
       } finally {
-        // iOS refuses to deactivate a busy audio session. That must not discard the recording.
-        await Promise.allSettled([releaseRecorder(recorder)]);
+        await releaseRecorder(recorder);
       }
     },
   };

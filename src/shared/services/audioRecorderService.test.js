@@ -10,10 +10,12 @@ const mockRecorder = {
   release: jest.fn(),
 };
 
+const mockCreateRecorder = jest.fn(() => mockRecorder);
+
 // expo-audio throws on import without its native module.
 jest.mock('expo-audio', () => ({
-  AudioModule: { AudioRecorder: jest.fn(() => mockRecorder) },
-  RecordingPresets: { HIGH_QUALITY: {} },
+  AudioModule: { AudioRecorder: jest.fn((options) => mockCreateRecorder(options)) },
+  RecordingPresets: { HIGH_QUALITY: { sampleRate: 44100, ios: { outputFormat: 'aac ' } } },
   getRecordingPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
   setIsAudioActiveAsync: jest.fn(),
@@ -33,6 +35,14 @@ test.each([
   expect(await service.getPermissionStatus()).toBe(expectedStatus);
 });
 
+test('passes the options of the platform to the constructor at the top level', async () => {
+  await service.startRecording({ maxDurationSeconds: 180 });
+
+  expect(mockCreateRecorder).toHaveBeenCalledWith(
+    expect.objectContaining({ outputFormat: 'aac ', sampleRate: 16000, isMeteringEnabled: true }),
+  );
+});
+
 test('releases the recorder and the audio session if preparation fails', async () => {
   mockRecorder.prepareToRecordAsync.mockRejectedValueOnce(new Error('Failed to prepare recorder'));
 
@@ -40,6 +50,13 @@ test('releases the recorder and the audio session if preparation fails', async (
 
   expect(mockRecorder.release).toHaveBeenCalledTimes(1);
   expect(Audio.setIsAudioActiveAsync).toHaveBeenCalledWith(false);
+});
+
+test('rejects with the preparation error if the release fails too', async () => {
+  mockRecorder.prepareToRecordAsync.mockRejectedValueOnce(new Error('ENOSPC'));
+  Audio.setIsAudioActiveAsync.mockRejectedValueOnce(new Error('Session is busy'));
+
+  await expect(service.startRecording({ maxDurationSeconds: 180 })).rejects.toThrow('ENOSPC');
 });
 
 test('returns the file if the audio session cannot be deactivated', async () => {
