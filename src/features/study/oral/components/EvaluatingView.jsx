@@ -10,10 +10,10 @@ import {
 
 import { AppButton } from '../../../../shared/components/AppButton';
 import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
+import { StatusMessage } from '../../components/StatusMessage';
 import { useTapGuard } from '../../components/TapGuard';
 import { LEVEL_HISTORY_LENGTH } from '../createOralStore';
 import { LevelMeter } from './LevelMeter';
-import { StatusMessage } from '../../components/StatusMessage';
 
 const WAVE_PERIOD_MS = 1400;
 const PHASE_OFFSETS = Array.from({ length: LEVEL_HISTORY_LENGTH }, (_, index) => index * 0.6);

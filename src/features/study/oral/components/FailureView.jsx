@@ -26,6 +26,15 @@ export function FailureControls({ store, actions }) {
     return problem === 'offline' ? actions.skipOralItems('offline') : actions.showNextItem();
   }
 
+  // Every further recording would fail too, for the rest of the day.
+  if (problem === 'budgetExhausted') {
+    return (
+      <AppButton
+        label={t('oral.skip')}
+        onPress={guardTap(() => actions.skipOralItems('declined'))}
+      />
+    );
+  }
   return (
     <>
       <AppButton icon="refresh" label={t('oral.resend')} onPress={guardTap(startResend)} />

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useColorPalette } from '../../../../shared/theme/useColorPalette';
 import { useIsShortWindow } from '../../../../shared/hooks/useIsShortWindow';
+import { useColorPalette } from '../../../../shared/theme/useColorPalette';
 
 const BAR_WIDTH = 6;
 

@@ -142,6 +142,17 @@ describe('oral items are skipped with a notice', () => {
     expect(screen.getByText('Question 3')).toBeOnTheScreen();
   });
 
+  test('after the server has reached its daily budget', async () => {
+    const { apiClient } = await openRecorder();
+    apiClient.enqueueResponse('evaluateOralAnswer', new ApiRequestError('token_budget_exhausted'));
+    await speakAnswer();
+
+    await pressStudyButtons('Skip');
+
+    expect(screen.getByText('Saved for later')).toBeOnTheScreen();
+    expect(screen.getByText('Question 3')).toBeOnTheScreen();
+  });
+
   test('in a session that starts offline', async () => {
     const runtime = await createTestRuntime({ courses: [{ items: [ORAL, QUIZ] }] });
     runtime.connectivityStore.setState({ isOnline: false });

@@ -8,9 +8,9 @@ import { IconSquare } from '../../../../shared/components/IconSquare';
 import { PressableScale } from '../../../../shared/components/PressableScale';
 import { StyledText } from '../../../../shared/components/StyledText';
 import { useAnimatedRatio } from '../../../../shared/hooks/useAnimatedRatio';
+import { useIsShortWindow } from '../../../../shared/hooks/useIsShortWindow';
 import { CORNER_RADII, MIN_TOUCH_TARGET } from '../../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../../shared/theme/useStyleSheet';
-import { useIsShortWindow } from '../../../../shared/hooks/useIsShortWindow';
 import { CANCEL_TARGET_DISTANCE, useHoldToRecord } from '../useHoldToRecord';
 import { DeclineButton } from './DeclineButton';
 
