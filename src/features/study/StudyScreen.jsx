@@ -9,7 +9,7 @@ import { useStudyFlow } from './hooks/useStudyFlow';
 function SessionContent({ flow }) {
   const session = useStore(flow.sessionStore);
   if (session.step) {
-    return <ActiveSession flow={flow} session={session} />;
+    return <ActiveSession key={session.id} flow={flow} session={session} />;
   }
   return session.totals.attemptCount > 0 && <SessionRecap flow={flow} session={session} />;
 }

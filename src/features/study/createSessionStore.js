@@ -26,6 +26,7 @@ import { createStudyStopwatch } from './createStudyStopwatch';
 
 /**
  * @typedef {object} SessionState
+ * @property {string} id
  * @property {SessionStep | null} step Null before the first item and after the last.
  * @property {import('../../shared/database/studyQueueRepository').QueueEntry[]} pendingEntries
  * @property {SessionTotals} totals
@@ -79,6 +80,7 @@ export function createSessionStore(runtime, { entries, kind, omitsOral }) {
   }
 
   return createStore((setState, getState) => ({
+    id: session.id,
     step: null,
     pendingEntries: entries,
     totals: { attemptCount: 0, correctCount: 0, minutesEarned: 0 },
