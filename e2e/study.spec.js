@@ -46,10 +46,21 @@ test('Good on two consecutive days gives a new flashcard intervals of 1 and 6 da
   await page.clock.setSystemTime(new Date('2027-03-10T12:00'));
   await launchApp({ courses: [{ items: [{ type: 'flashcard' }] }] });
 
-  await clickButtons(app, 'Study', 'Show answer', 'Good, 1 day', 'Continue', 'Done');
+  await clickButtons(app, 'Study', 'Show answer', 'Good', 'Continue', 'Done');
   expect(await selectRows('SELECT intervalDays FROM items')).toEqual([{ intervalDays: 1 }]);
 
   await page.clock.setSystemTime(new Date('2027-03-11T13:00'));
-  await clickButtons(app, 'Study', 'Show answer', 'Good, 6 days', 'Continue', 'Done');
+  await clickButtons(app, 'Study', 'Show answer', 'Good', 'Continue', 'Done');
   expect(await selectRows('SELECT intervalDays FROM items')).toEqual([{ intervalDays: 6 }]);
+});
+
+test('the grades of a flashcard stay below the point that flips it', async ({ app, launchApp }) => {
+  const getButtonBox = (name) => app.getByRole('button', { name }).boundingBox();
+  await launchApp({ courses: [{ items: [{ type: 'flashcard' }] }] });
+  await clickButtons(app, 'Study');
+  const flipButtonBox = await getButtonBox('Show answer');
+
+  await clickButtons(app, 'Show answer');
+
+  expect((await getButtonBox('Good')).y).toBeGreaterThan(flipButtonBox.y + flipButtonBox.height);
 });

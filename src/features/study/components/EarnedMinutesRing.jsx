@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { CircularProgress } from '../../../shared/components/CircularProgress';
 import { StyledText } from '../../../shared/components/StyledText';
-import { useCountUp } from '../hooks/useCountUp';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
+import { useCountUp } from '../hooks/useCountUp';
 import { ParticleBurst } from './ParticleBurst';
 
 /** @param {{ minutes: number, accuracyRatio: number }} props The ring fills to `accuracyRatio`. */

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../../../shared/components/AppButton';
 import { StyledText } from '../../../shared/components/StyledText';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
@@ -11,7 +10,12 @@ import { StepLayout } from './StepLayout';
 import { useTapGuard } from './TapGuard';
 import { TwoSidedCard } from './TwoSidedCard';
 
-/** @param {import('./ActiveSession').StepProps} props */
+/**
+ * The card and the grades never share a position, so that repeated taps on one point cannot earn
+ * minutes.
+ *
+ * @param {import('./ActiveSession').StepProps} props
+ */
 export function FlashcardStep({ step, actions, notice }) {
   const { t } = useTranslation();
   const { haptics } = useRuntime();
@@ -31,11 +35,7 @@ export function FlashcardStep({ step, actions, notice }) {
       <StyledText variant="caption" color="onSurfaceVariant" isCentered>
         {t(isRevealed ? 'study.flashcard.gradeHint' : 'study.flashcard.recallHint')}
       </StyledText>
-      {isRevealed ? (
-        <GradeButtons step={step} onGrade={(grade) => actions.submitResponse({ grade })} />
-      ) : (
-        <AppButton label={t('study.flashcard.showAnswer')} onPress={toggleSide} />
-      )}
+      <GradeButtons disabled={!isRevealed} onGrade={(grade) => actions.submitResponse({ grade })} />
     </>
   );
 

@@ -29,17 +29,14 @@ export function ItemPills({ step: { item, displayedAt } }) {
       : { tone: 'neutral', label: difficulty };
 
   return (
-    <View style={[styles.row, styles.wrappingRow]}>
-      <View style={styles.row}>
-        <TonePill
-          icon={item.type === 'oral' ? 'mic' : undefined}
-          label={item.courseTitle}
-          language={item.language}
-          numberOfLines={1}
-          style={styles.coursePill}
-        />
-        <TonePill {...rewardProps} style={styles.rewardPill} />
-      </View>
+    <View style={styles.row}>
+      <TonePill
+        icon={item.type === 'oral' ? 'mic' : undefined}
+        label={item.courseTitle}
+        language={item.language}
+        numberOfLines={1}
+      />
+      <TonePill {...rewardProps} />
       {isPractice(item, getLocalDate(displayedAt)) && (
         <TonePill tone="neutral" label={t('study.offers.queue.practice.title')} />
       )}
@@ -48,8 +45,5 @@ export function ItemPills({ step: { item, displayedAt } }) {
 }
 
 const styles = StyleSheet.create({
-  row: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-  wrappingRow: { flexWrap: 'wrap' },
-  coursePill: { flexShrink: 1 },
-  rewardPill: { maxWidth: 180 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
 });

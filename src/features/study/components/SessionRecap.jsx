@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { MetricTile, MetricTileRow } from '../../../shared/components/MetricTile';
 import { QueryFallback } from '../../../shared/components/QueryFallback';
-import { ScreenLayout } from '../../../shared/components/ScreenLayout';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { ScreenLayout } from '../../../shared/components/ScreenLayout';
 import { SlideInView } from '../../../shared/components/SlideInView';
 import { StyledText } from '../../../shared/components/StyledText';
 import { computeAccuracyRatio } from '../../../shared/domain/accuracy';

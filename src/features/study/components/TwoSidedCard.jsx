@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { AppButton } from '../../../shared/components/AppButton';
 import { Icon } from '../../../shared/components/Icon';
 import { StyledText } from '../../../shared/components/StyledText';
 import { SurfaceCard } from '../../../shared/components/SurfaceCard';
@@ -13,9 +14,21 @@ import { ItemPills } from './ItemPills';
 
 const PERSPECTIVE = 2400;
 
-/** The visible face sets the height of the card. The other one is laid over it. */
-function CardFace({ step, flipRatio, offsetDegrees, isVisible, children }) {
+function FlipHint() {
   const { t } = useTranslation();
+  const styles = useStyleSheet(defineStyles);
+  return (
+    <View aria-hidden style={styles.hint}>
+      <Icon name="sync-outline" size={16} color="onSurfaceVariant" />
+      <StyledText variant="caption" color="onSurfaceVariant" style={styles.hintText}>
+        {t('study.flashcard.flipHint')}
+      </StyledText>
+    </View>
+  );
+}
+
+/** The visible face sets the height of the card. The other one is laid over it. */
+function CardFace({ step, flipRatio, offsetDegrees, isVisible, footer, children }) {
   const styles = useStyleSheet(defineStyles);
   const rotationStyle = useAnimatedStyle(() => {
     const degrees = flipRatio.get() * 180 + offsetDegrees;
@@ -33,21 +46,15 @@ function CardFace({ step, flipRatio, offsetDegrees, isVisible, children }) {
       <SurfaceCard style={[styles.face, !isVisible && styles.hiddenFace]}>
         <ItemPills step={step} />
         <View style={styles.content}>{children}</View>
-        {!step.result && (
-          <View style={styles.hint}>
-            <Icon name="sync-outline" size={16} color="onSurfaceVariant" />
-            <StyledText variant="caption" color="onSurfaceVariant" style={styles.hintText}>
-              {t('study.flashcard.flipHint')}
-            </StyledText>
-          </View>
-        )}
+        {!step.result && footer}
       </SurfaceCard>
     </Animated.View>
   );
 }
 
 /**
- * A flashcard that flips in 3D. The answer is not mounted until `isRevealed`.
+ * A flashcard that flips in 3D on a tap anywhere. Screen readers reach its text and its button one
+ * by one. The answer is not mounted until `isRevealed`.
  *
  * @param {{
  *   step: import('../createSessionStore').SessionStep,
@@ -63,18 +70,19 @@ export function TwoSidedCard({ step, isRevealed, isBackVisible, onPress }) {
   const { prompt, answer, language } = step.item;
 
   return (
-    <Pressable
-      role="button"
-      aria-label={isBackVisible ? answer : prompt}
-      accessibilityHint={t('study.flashcard.flipHint')}
-      accessibilityLanguage={language ?? undefined}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Pressable accessible={false} focusable={false} onPress={onPress} style={styles.card}>
       <View style={styles.nextCard} />
       {/* Its own layer keeps iOS from drawing the receding half of a face behind `nextCard`. */}
       <View collapsable={false} style={styles.grow}>
-        <CardFace step={step} flipRatio={flipRatio} offsetDegrees={0} isVisible={!isBackVisible}>
+        <CardFace
+          step={step}
+          flipRatio={flipRatio}
+          offsetDegrees={0}
+          isVisible={!isBackVisible}
+          footer={
+            <AppButton icon="sync" label={t('study.flashcard.showAnswer')} onPress={onPress} />
+          }
+        >
           <ItemHeadline text={prompt} language={language} isCentered />
         </CardFace>
         {isRevealed && (
@@ -83,6 +91,7 @@ export function TwoSidedCard({ step, isRevealed, isBackVisible, onPress }) {
             flipRatio={flipRatio}
             offsetDegrees={-180}
             isVisible={isBackVisible}
+            footer={<FlipHint />}
           >
             <StyledText color="onSurfaceVariant" language={language} isCentered>
               {prompt}
