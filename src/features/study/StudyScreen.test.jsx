@@ -129,7 +129,7 @@ describe('the summary', () => {
 
     expect(screen.getByLabelText('Items, 2')).toBeOnTheScreen();
     expect(screen.getByLabelText('Accuracy, 50%')).toBeOnTheScreen();
-    expect(screen.getByLabelText('3 minutes earned in this session')).toBeOnTheScreen();
+    expect(screen.getByLabelText('+3 minutes earned')).toBeOnTheScreen();
   });
 
   test('opens the gate if apps are blocked and the balance covers an unlock', async () => {

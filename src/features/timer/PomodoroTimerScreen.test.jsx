@@ -94,7 +94,7 @@ test('shows the work time of a finished run', async () => {
   await reopenTimerAfter(120);
 
   expect(screen.getByText('Timer finished')).toBeOnTheScreen();
-  expect(screen.getByText('100')).toBeOnTheScreen();
+  expect(screen.getByLabelText('100 min of focus')).toBeOnTheScreen();
 });
 
 test('starts again from a finished run', async () => {

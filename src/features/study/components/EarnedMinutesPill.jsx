@@ -9,8 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { TonePill } from '../../../shared/components/TonePill';
+import { useCountUp } from '../../../shared/hooks/useCountUp';
 import { ANIMATION_DURATIONS_MS } from '../../../shared/theme/dimensions';
-import { useCountUp } from '../hooks/useCountUp';
 
 const PEAK_SCALE = 1.2;
 

@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { ScreenLayout } from '../../../shared/components/ScreenLayout';
 import { SlideInView } from '../../../shared/components/SlideInView';
 import { StyledText } from '../../../shared/components/StyledText';
+import { SummaryRing } from '../../../shared/components/SummaryRing';
 import { computeAccuracyRatio } from '../../../shared/domain/accuracy';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
@@ -15,7 +16,6 @@ import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { formatDecimal, formatPercentage } from '../../../shared/i18n/formatters';
 import { useUnlockOffer } from '../hooks/useUnlockOffer';
 import { loadSessionRecap } from '../loadSessionRecap';
-import { EarnedMinutesRing } from './EarnedMinutesRing';
 import { OralSkipNotice } from './OralSkipNotice';
 import { RecapActions } from './RecapActions';
 
@@ -37,7 +37,12 @@ function RecapContent({ totals, recap }) {
 
   return (
     <SlideInView style={styles.content}>
-      <EarnedMinutesRing minutes={totals.minutesEarned} accuracyRatio={accuracyRatio} />
+      <SummaryRing
+        value={totals.minutesEarned}
+        formatValue={(minutes) => t('study.summary.figure', { minutes })}
+        caption={t('study.summary.minutesEarned', { count: totals.minutesEarned })}
+        ratio={accuracyRatio}
+      />
       <View style={styles.titleColumn}>
         <StyledText role="heading" variant="title" isCentered>
           {title}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../../shared/components/Icon';
 import { PressableScale } from '../../../shared/components/PressableScale';
@@ -7,6 +7,7 @@ import { StyledText } from '../../../shared/components/StyledText';
 import { CORNER_RADII } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 
+const CONTROL_WIDTH = 98;
 const CONTROL_ICONS = {
   start: 'play',
   pause: 'pause',
@@ -18,9 +19,11 @@ const CONTROL_ICONS = {
 function RunControl({ controlName, isPrimary = false, onPress }) {
   const { t } = useTranslation();
   const styles = useStyleSheet(defineStyles);
+  const { fontScale } = useWindowDimensions();
+  const maxWidth = CONTROL_WIDTH * Math.max(1, fontScale);
   const label = t(`timer.controls.${controlName}`);
   return (
-    <PressableScale aria-label={label} onPress={onPress} style={styles.control}>
+    <PressableScale aria-label={label} onPress={onPress} style={[styles.control, { maxWidth }]}>
       <View style={[styles.circle, isPrimary && styles.primaryCircle]}>
         <Icon
           name={CONTROL_ICONS[controlName]}
@@ -57,7 +60,7 @@ export function RunControls({ primaryControlName, onPrimaryPress, onStop, onSkip
 
 const defineStyles = (palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  control: { flex: 1, maxWidth: 98, alignItems: 'center', gap: 6 },
+  control: { flex: 1, alignItems: 'center', gap: 6 },
   circle: {
     width: 56,
     height: 56,

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CircularProgress } from '../../../../shared/components/CircularProgress';
+import { ParticleBurst } from '../../../../shared/components/ParticleBurst';
 import { StyledText } from '../../../../shared/components/StyledText';
 import { SurfaceCard } from '../../../../shared/components/SurfaceCard';
 import { MAX_ORAL_SCORE } from '../../../../shared/domain/earning';
+import { useCountUp } from '../../../../shared/hooks/useCountUp';
 import { formatDecimal } from '../../../../shared/i18n/formatters';
 import { OutcomeHeading } from '../../components/OutcomeHeading';
-import { ParticleBurst } from '../../components/ParticleBurst';
-import { useCountUp } from '../../hooks/useCountUp';
 
 const RING_SIZE = 96;
 

@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useColorPalette } from '../../../shared/theme/useColorPalette';
+import { useColorPalette } from '../theme/useColorPalette';
 
 const DURATION_MS = 1800;
 const PARTICLE_SPACING = 22;
