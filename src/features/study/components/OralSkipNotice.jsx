@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: MIN_TOUCH_TARGET,
     marginVertical: -10,
+    paddingVertical: 12,
   },
   linkText: { textDecorationLine: 'underline' },
 });

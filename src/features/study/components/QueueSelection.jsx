@@ -40,6 +40,7 @@ function OffersMessage({ offers }) {
   return (
     <StatusMessage
       {...STATUS_APPEARANCES[status]}
+      canShrink={offers.queues.length > 1 || offers.omitsOral}
       title={t(`study.offers.${status}.title`)}
       message={status === 'waiting' ? translateFutureTime(t, messageKey, times) : t(messageKey)}
     />

@@ -23,6 +23,8 @@ export function QuizStep({ step, actions, notice }) {
   const { item, result } = step;
   const guardTap = useTapGuard();
   const [displayOrder] = useState(() => shuffleIndices(item.choices.length));
+  // The feedback panel would otherwise cover the choice that it is about.
+  const isLowerChoiceSelected = displayOrder.slice(-2).includes(result?.choiceIndex);
 
   function selectChoice(choiceIndex) {
     const grade = getQuizGrade(choiceIndex === item.correctIndex);
@@ -31,7 +33,7 @@ export function QuizStep({ step, actions, notice }) {
 
   return (
     <>
-      <StepLayout>
+      <StepLayout keepsEndVisible={isLowerChoiceSelected}>
         {notice}
         <PromptCard step={step} />
         {displayOrder.map((choiceIndex) => (

@@ -4,33 +4,49 @@ import { IconSquare } from '../../../shared/components/IconSquare';
 import { SlideInView } from '../../../shared/components/SlideInView';
 import { StyledText } from '../../../shared/components/StyledText';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
+import { TONE_ROLES } from '../../../shared/theme/colorPalettes';
 
 /**
- * A message centered in the space that other content leaves. A short window omits the icon.
+ * A message centered in the space that other content leaves.
  *
  * @param {{
  *   icon?: import('../../../shared/components/Icon').IconName,
  *   tone?: import('../../../shared/theme/colorPalettes').Tone,
  *   title: string,
  *   message: string,
+ *   canShrink?: boolean,
  *   children?: import('react').ReactNode,
- * }} props `children` precede the title.
+ * }} props `children` precede the title. With `canShrink`, a short window gets smaller text, and
+ *   a title in the color of the tone instead of the icon.
  */
-export function StatusMessage({ icon, tone, title, message, children }) {
-  const isShortWindow = useIsShortWindow();
+export function StatusMessage({
+  icon,
+  tone = 'primary',
+  title,
+  message,
+  canShrink = true,
+  children,
+}) {
+  const isCompact = useIsShortWindow() && canShrink;
   return (
     <SlideInView distance={0} style={styles.container}>
-      {icon && !isShortWindow && <IconSquare icon={icon} tone={tone} size={84} isRound />}
+      {icon && !isCompact && <IconSquare icon={icon} tone={tone} size={84} isRound />}
       {children}
       <StyledText
         role="heading"
-        variant={isShortWindow ? 'label' : 'heading'}
+        variant={isCompact ? 'label' : 'heading'}
+        color={isCompact ? TONE_ROLES[tone].foreground : 'onSurface'}
         isCentered
         style={styles.title}
       >
         {title}
       </StyledText>
-      <StyledText color="onSurfaceVariant" isCentered style={styles.message}>
+      <StyledText
+        variant={isCompact ? 'caption' : 'body'}
+        color="onSurfaceVariant"
+        isCentered
+        style={!isCompact && styles.message}
+      >
         {message}
       </StyledText>
     </SlideInView>
@@ -40,5 +56,5 @@ export function StatusMessage({ icon, tone, title, message, children }) {
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 4 },
   title: { marginTop: 8 },
-  message: { maxWidth: 320 },
+  message: { maxWidth: 280 },
 });

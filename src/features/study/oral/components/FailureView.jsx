@@ -60,5 +60,5 @@ export function FailureControls({ store, actions }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  secondaryButton: { flexGrow: 1, minWidth: '40%' },
+  secondaryButton: { flexGrow: 1 },
 });
