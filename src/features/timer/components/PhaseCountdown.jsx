@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CountdownRing } from '../../../shared/components/CountdownRing';
 import { StyledText } from '../../../shared/components/StyledText';
@@ -17,7 +17,7 @@ import {
 import { formatRunDuration } from '../formatRunDuration';
 import { PHASE_TONES } from '../phaseTones';
 
-const MIN_RING_SIZE = 232;
+const COMPACT_RING_SIZE = 232;
 const MAX_RING_SIZE = 292;
 const RING_STROKE_WIDTH = 16;
 const PHASE_ICONS = { work: 'book', break: 'cafe' };
@@ -51,6 +51,8 @@ function usePhaseRemainingSeconds(run, totalSeconds) {
  */
 export function PhaseCountdown({ run, preferences }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const minRingSize = Math.min(MAX_RING_SIZE, COMPACT_RING_SIZE * fontScale);
   const [ringSize, setRingSize] = useState(MAX_RING_SIZE);
   const phase = run?.phase ?? 'work';
   const totalSeconds = getPhaseDurationMs(run ?? { ...preferences, phase }) / SECOND_MS;
@@ -69,9 +71,9 @@ export function PhaseCountdown({ run, preferences }) {
         caption,
       })}
       onLayout={({ nativeEvent: { layout } }) =>
-        setRingSize(Math.max(MIN_RING_SIZE, Math.min(layout.width, layout.height)))
+        setRingSize(Math.max(minRingSize, Math.min(layout.width, layout.height)))
       }
-      style={styles.container}
+      style={[styles.container, { minHeight: minRingSize }]}
     >
       <View style={styles.ring}>
         <CountdownRing
@@ -102,9 +104,9 @@ export function PhaseCountdown({ run, preferences }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: MIN_RING_SIZE, maxHeight: MAX_RING_SIZE },
+  container: { flexGrow: 1, maxHeight: MAX_RING_SIZE },
   // Out of the flow, so that the ring follows the container's size and does not set it.
   ring: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   figure: { marginTop: 6, marginBottom: 2 },
-  caption: { maxWidth: '78%' },
+  caption: { maxWidth: '84%' },
 });
