@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppButton } from '../../../shared/components/AppButton';
-import { Icon } from '../../../shared/components/Icon';
+import { IconCaption } from '../../../shared/components/IconCaption';
 import { StyledText } from '../../../shared/components/StyledText';
 import { SurfaceCard } from '../../../shared/components/SurfaceCard';
 import { useAnimatedRatio } from '../../../shared/hooks/useAnimatedRatio';
@@ -13,19 +13,6 @@ import { ItemHeadline } from './ItemHeadline';
 import { ItemPills } from './ItemPills';
 
 const PERSPECTIVE = 2400;
-
-function FlipHint() {
-  const { t } = useTranslation();
-  const styles = useStyleSheet(defineStyles);
-  return (
-    <View aria-hidden style={styles.hint}>
-      <Icon name="sync-outline" size={16} color="onSurfaceVariant" />
-      <StyledText variant="caption" color="onSurfaceVariant" style={styles.hintText}>
-        {t('study.flashcard.flipHint')}
-      </StyledText>
-    </View>
-  );
-}
 
 /** The visible face sets the height of the card. The other one is laid over it. */
 function CardFace({ step, flipRatio, offsetDegrees, isVisible, footer, children }) {
@@ -91,7 +78,13 @@ export function TwoSidedCard({ step, isRevealed, isBackVisible, onPress }) {
             flipRatio={flipRatio}
             offsetDegrees={-180}
             isVisible={isBackVisible}
-            footer={<FlipHint />}
+            footer={
+              <IconCaption
+                icon="sync-outline"
+                text={t('study.flashcard.flipHint')}
+                style={styles.hint}
+              />
+            }
           >
             <StyledText color="onSurfaceVariant" language={language} isCentered>
               {prompt}
@@ -129,6 +122,5 @@ const defineStyles = (palette) => ({
     borderRadius: CORNER_RADII.pill,
     backgroundColor: palette.outline,
   },
-  hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
-  hintText: { flexShrink: 1 },
+  hint: { justifyContent: 'center' },
 });

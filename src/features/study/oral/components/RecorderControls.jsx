@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { Icon } from '../../../../shared/components/Icon';
+import { IconCaption } from '../../../../shared/components/IconCaption';
 import { IconSquare } from '../../../../shared/components/IconSquare';
 import { PressableScale } from '../../../../shared/components/PressableScale';
 import { StyledText } from '../../../../shared/components/StyledText';
@@ -90,10 +91,7 @@ export function RecorderControls({ store, actions }) {
       </StyledText>
       {isRecording ? (
         <View aria-hidden style={[styles.slideHint, isOverCancelTarget && styles.invisible]}>
-          <Icon name="chevron-back" size={16} color="onSurfaceVariant" />
-          <StyledText variant="caption" color="onSurfaceVariant">
-            {t('oral.recorder.slideToCancel')}
-          </StyledText>
+          <IconCaption icon="chevron-back" text={t('oral.recorder.slideToCancel')} />
         </View>
       ) : (
         <DeclineButton actions={actions} />
@@ -123,6 +121,6 @@ const defineStyles = (palette) => ({
     backgroundColor: palette.primary,
   },
   cancelButton: { backgroundColor: palette.error },
-  slideHint: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  slideHint: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
   invisible: { opacity: 0 },
 });
