@@ -96,7 +96,9 @@ export async function createBlockingController(dependencies) {
   async function startUnlockIfBlocked(minutes) {
     await reconcileAndPublish();
     if (store.getState().status === 'blocked') {
-      await startUnlock(context, minutes, Date.now());
+      const unlock = await startUnlock(context, minutes, Date.now());
+      // The minutes are spent, so screens must show it even if the next reconciliation fails.
+      store.setState({ status: 'unlocked', unlock });
     }
   }
 

@@ -32,6 +32,17 @@ test('debits once for two concurrent calls', async () => {
   expect(await listUnlockEntries(runtime)).toEqual([{ reason: 'unlock', delta: -5 }]);
 });
 
+test('publishes the unlock when the following reconciliation fails', async () => {
+  jest
+    .spyOn(runtime.notifications, 'getPermissionStatus')
+    .mockResolvedValueOnce('granted')
+    .mockRejectedValueOnce(new Error('read failed'));
+
+  await expect(runtime.blocking.startUnlock(5)).rejects.toThrow('read failed');
+
+  expect(runtime.blocking.store.getState().status).toBe('unlocked');
+});
+
 test('schedules a notification for the end of the unlock', async () => {
   await runtime.blocking.startUnlock(5);
 
