@@ -50,7 +50,7 @@ export function MetricTileRow({ children }) {
 
 const styles = StyleSheet.create({
   row: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  tile: { flexGrow: 1, gap: 0, padding: 12 },
+  tile: { flexGrow: 1, alignItems: 'flex-start', gap: 0, padding: 12 },
   // The negative margin lets a long word use the padding instead of breaking.
   label: { marginTop: 'auto', marginEnd: -10 },
   valueRow: {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { GAP, MIN_TOUCH_TARGET } from '../theme/dimensions';
+import { TEXT_VARIANTS } from '../theme/textVariants';
 import { SquareIconButton } from './SquareIconButton';
 import { StyledText } from './StyledText';
 
@@ -48,6 +49,7 @@ export function ScreenHeader({ title, language, navigationButton, onNavigationPr
             variant={navigationButton ? pushedTitleVariant : 'title'}
             language={language}
             numberOfLines={2}
+            maxFontSizeMultiplier={TEXT_VARIANTS.title.maxScale}
             style={styles.title}
           >
             {title}
