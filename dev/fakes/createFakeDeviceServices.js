@@ -4,6 +4,7 @@ import { createFakeDeviceActivityLibrary } from './createFakeDeviceActivityLibra
 import { createFakeLinkingService } from './createFakeLinkingService';
 import { createFakeLiveActivityLibrary } from './createFakeLiveActivityLibrary';
 import { createFakeNotificationService } from './createFakeNotificationService';
+import { createFakeWakeLockService } from './createFakeWakeLockService';
 
 function createFakeHapticsService() {
   const playedEffects = [];
@@ -35,5 +36,6 @@ export function createFakeDeviceServices(deviceStorage) {
     liveActivityLibrary,
     notifications,
     screenTime: createScreenTimeService(deviceActivityLibrary),
+    wakeLock: createFakeWakeLockService(),
   };
 }

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
 import { BLURRED_IMAGE_TEXT } from '../../../dev/fakes/fakeSourceFiles';
 import { createLectureNotes } from '../../../dev/seeds/createLectureNotes';
@@ -11,6 +11,7 @@ import {
 } from '../../../test/generationTestUtils';
 import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
 import { ApiRequestError } from '../../shared/api/ApiRequestError';
+import { MINUTE_MS } from '../../shared/domain/timeUnits';
 
 const ROUND_TRIP_MS = 2000;
 
@@ -47,14 +48,30 @@ test('shows pages being read, then sections being covered', async () => {
   expect(await findProgressBar('4 of 10 sections')).toBeOnTheScreen();
 });
 
-test('asks to keep the app open while a course advances', async () => {
-  const runtime = await createTestRuntime();
-  runtime.apiClient.setDelayMs(ROUND_TRIP_MS);
-  await importText(runtime);
+describe('a course that is advancing', () => {
+  let runtime;
 
-  await openCourses(runtime);
+  beforeEach(async () => {
+    runtime = await createTestRuntime();
+    runtime.apiClient.setDelayMs(MINUTE_MS);
+    await importText(runtime);
+    await openCourses(runtime);
+    await findProgressBar('0 of 1 section');
+  });
 
-  expect(await screen.findByText(/^Keep Unlatch open/)).toBeOnTheScreen();
+  test('asks to keep the app open', () => {
+    expect(screen.getByText(/^Keep Unlatch open/)).toBeOnTheScreen();
+  });
+
+  test('holds a wake lock', () => {
+    expect(runtime.wakeLock.heldTags.size).toBe(1);
+  });
+
+  test('releases the wake lock once it is ready', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+
+    expect(runtime.wakeLock.heldTags.size).toBe(0);
+  });
 });
 
 test('Retry finishes a course that needed a connection', async () => {

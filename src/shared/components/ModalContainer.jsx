@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
-import { BackHandler, Platform, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBackHandler } from '../hooks/useAndroidBackHandler';
 import { CORNER_RADII, GUTTER } from '../theme/dimensions';
 import { useStyleSheet } from '../theme/useStyleSheet';
 import { SlideInView } from './SlideInView';
@@ -15,17 +15,7 @@ import { SlideInView } from './SlideInView';
 export function ModalContainer({ onDismiss, children }) {
   const styles = useStyleSheet(defineStyles);
   const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+  useAndroidBackHandler(onDismiss);
 
   return (
     <View role="dialog" aria-modal onAccessibilityEscape={onDismiss} style={styles.overlay}>

@@ -20,6 +20,7 @@ import { createPhotoService } from './photoService';
 import { createScreenTimeService } from './screenTimeService';
 import { createSourceFileService } from './sourceFileService';
 import { openSqliteConnection } from './sqliteService';
+import { createWakeLockService } from './wakeLockService';
 
 /** @typedef {ReturnType<typeof createDeviceServices>} Services */
 
@@ -53,5 +54,6 @@ export function createDeviceServices({ apiBaseUrl }) {
     photos: createPhotoService(),
     screenTime: createScreenTimeService(DeviceActivity),
     sourceFiles: createSourceFileService(),
+    wakeLock: createWakeLockService(),
   };
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { KeepOpenHint } from './KeepOpenHint';
+import { IconCaption } from '../../../shared/components/IconCaption';
+import { useWakeLock } from '../hooks/useWakeLock';
 import { LabeledProgress } from './LabeledProgress';
 
 /** @typedef {import('../loadGenerationProgress').GenerationProgress} GenerationProgress */
@@ -14,9 +15,14 @@ export function getActivityKey(course, progress) {
   return `courseList.activity.${course.isRegenerating ? 'regeneration' : progress.unit}`;
 }
 
-/** @param {{ progress: GenerationProgress }} props */
+/**
+ * Also prevents auto-lock, because generation stops while the app is suspended.
+ *
+ * @param {{ progress: GenerationProgress }} props
+ */
 export function GenerationProgressBar({ progress: { unit, completedCount, totalCount } }) {
   const { t } = useTranslation();
+  useWakeLock();
   const isUploading = totalCount === 0;
   const labelKey = `courseList.progress.${isUploading ? 'sending' : unit}`;
   return (
@@ -26,7 +32,7 @@ export function GenerationProgressBar({ progress: { unit, completedCount, totalC
         ratio={isUploading ? 0 : completedCount / totalCount}
         label={t(labelKey, { completedCount, count: totalCount })}
       />
-      <KeepOpenHint />
+      <IconCaption icon="information-circle" text={t('courseList.keepOpen')} />
     </>
   );
 }
