@@ -124,3 +124,12 @@ export async function selectValues(runtime, sql) {
 export async function getCourseRow(runtime) {
   return (await selectRows(runtime, 'SELECT * FROM courses'))[0];
 }
+
+/**
+ * @param {QueueRuntime} runtime
+ * @returns {Promise<string>} The covered chunks, joined in order.
+ */
+export async function getCoveredText(runtime) {
+  const sql = "SELECT text FROM source_chunks WHERE status = 'covered' ORDER BY chunkIndex";
+  return (await selectValues(runtime, sql)).join('');
+}

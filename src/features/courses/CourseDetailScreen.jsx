@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { ScreenLayout } from '../../shared/components/ScreenLayout';
@@ -22,7 +21,6 @@ import { loadCourseDetail } from './loadCourseDetail';
  */
 export function CourseDetailScreen({ route }) {
   const { courseId } = route.params;
-  const { t } = useTranslation();
   const search = useItemSearch(courseId);
   const query = useDatabaseQuery(
     useCallback((connection, now) => loadCourseDetail(connection, courseId, now), [courseId]),

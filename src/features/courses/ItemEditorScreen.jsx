@@ -100,7 +100,6 @@ function LoadedItemEditor({ target }) {
  * @param {{ route: { params: { itemId?: string, courseId?: string } } }} props
  */
 export function ItemEditorScreen({ route: { params } }) {
-  const { t } = useTranslation();
   const query = useDatabaseQuery(
     useCallback((connection) => loadEditorTarget(connection, params), [params]),
   );

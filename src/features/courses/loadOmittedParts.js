@@ -1,5 +1,6 @@
 import { getChunk, listChunkIndexes } from '../../shared/database/chunkRepository';
 import { listPageNumbers } from '../../shared/database/pageRepository';
+import { collapseWhitespace } from '../../shared/domain/collapseWhitespace';
 
 const EXCERPT_LENGTH = 160;
 
@@ -21,7 +22,7 @@ export async function loadOmittedParts(connection, courseId) {
     const { text } = await getChunk(connection, courseId, chunkIndex);
     excludedSections.push({
       number: chunkIndex + 1,
-      excerpt: text.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' '),
+      excerpt: collapseWhitespace(text.slice(0, EXCERPT_LENGTH)),
     });
   }
   return {

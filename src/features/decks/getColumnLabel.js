@@ -1,3 +1,5 @@
+import { collapseWhitespace } from '../../shared/domain/collapseWhitespace';
+
 const MAX_COLUMN_LABEL_LENGTH = 32;
 
 /**
@@ -6,7 +8,7 @@ const MAX_COLUMN_LABEL_LENGTH = 32;
  * @returns {string} The column's label on one line, truncated.
  */
 export function getColumnLabel({ columnLabels }, column) {
-  const characters = [...(columnLabels[column - 1] ?? '').replace(/\s+/g, ' ').trim()];
+  const characters = [...collapseWhitespace(columnLabels[column - 1] ?? '')];
   const ellipsis = characters.length > MAX_COLUMN_LABEL_LENGTH ? '…' : '';
   return characters.slice(0, MAX_COLUMN_LABEL_LENGTH).join('') + ellipsis;
 }

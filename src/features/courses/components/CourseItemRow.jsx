@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
 import { PressableScale } from '../../../shared/components/PressableScale';
 import { StyledText } from '../../../shared/components/StyledText';
+import { collapseWhitespace } from '../../../shared/domain/collapseWhitespace';
 import { countDaysBetween } from '../../../shared/domain/localDate';
 import { MASTERED_INTERVAL_DAYS } from '../../../shared/domain/mastery';
 import { CARD_PADDING, CORNER_RADII, GAP } from '../../../shared/theme/dimensions';
@@ -54,7 +55,7 @@ export const CourseItemRow = memo(function ItemRow({ language, today, isFirst, i
       >
         <View style={styles.textColumn}>
           <StyledText variant="bodyStrong" language={language} numberOfLines={3}>
-            {item.prompt.replace(/\n+/g, ' ')}
+            {collapseWhitespace(item.prompt)}
           </StyledText>
           <StyledText variant="caption" color="onSurfaceVariant">
             {details.join(' · ')}

@@ -7,6 +7,7 @@ import { StyledText } from '../../../shared/components/StyledText';
 import { SurfaceCard } from '../../../shared/components/SurfaceCard';
 import { TextField } from '../../../shared/components/TextField';
 import { TonalButtonRow } from '../../../shared/components/TonalButtonRow';
+import { collapseWhitespace } from '../../../shared/domain/collapseWhitespace';
 import { SOURCE_LIMITS } from '../../../shared/domain/sourceLimits';
 
 const LONG_TEXT_LENGTH = 10_000;
@@ -66,7 +67,7 @@ export const TextSourceInput = memo(function TextSourceField({
     <FieldFrame {...frameProps}>
       <SurfaceCard>
         <StyledText language={language} numberOfLines={5}>
-          {text.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ').trim()}
+          {collapseWhitespace(text.slice(0, EXCERPT_LENGTH))}
         </StyledText>
         <TonalButtonRow buttons={buttons} />
       </SurfaceCard>

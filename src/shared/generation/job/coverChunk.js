@@ -1,6 +1,7 @@
 import { deleteReplaceableItems, listChunkItems } from '../../database/chunkItemRepository';
 import { getChunk, updateChunkStatus } from '../../database/chunkRepository';
 import { insertItems } from '../../database/itemRepository';
+import { collapseWhitespace } from '../../domain/collapseWhitespace';
 import { findQuotePage } from '../text/pagedChunks';
 import { hasFullCoverage, selectNewItems } from './coverage';
 import { GenerationError, retryOnce } from './failures';
@@ -56,6 +57,8 @@ async function replaceItems({ createId }, connection, chunk, receivedItems) {
       chunkId: chunk.id,
       sortOrder: chunk.chunkIndex,
       origin: 'generated',
+      // The line breaks inside a quoted sentence are those of the page's layout.
+      sourceQuote: collapseWhitespace(item.sourceQuote),
       sourcePage: findQuotePage(chunk, item.sourceQuote),
     })),
   );

@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '../../domain/collapseWhitespace';
 import { validateItem } from '../../domain/itemValidation';
 
 const MIN_ITEM_COUNTS = { quiz: 2, flashcard: 2, oral: 1 };
@@ -7,15 +8,19 @@ const MIN_ITEM_COUNTS = { quiz: 2, flashcard: 2, oral: 1 };
 
 /** Case is kept, because "What is r?" and "What is R?" can be different questions. */
 function normalizePrompt({ prompt }) {
-  return prompt.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return collapseWhitespace(prompt.normalize('NFC'));
 }
 
 function hasSamePrompt(item, otherItem) {
   return normalizePrompt(item) === normalizePrompt(otherItem);
 }
 
-function isRewording(item, otherItem) {
-  return ['type', 'answer', 'sourceQuote'].every((field) => item[field] === otherItem[field]);
+function isRewording(item, keptItem) {
+  return (
+    item.type === keptItem.type &&
+    item.answer === keptItem.answer &&
+    collapseWhitespace(item.sourceQuote) === keptItem.sourceQuote
+  );
 }
 
 function deriveAnswerFields({ choices, correctIndex, ...item }) {

@@ -1,12 +1,11 @@
 import { createFakeItems } from '../../../dev/fakes/createFakeApiClient';
-import { BLURRED_IMAGE_TEXT } from '../../../dev/fakes/fakeSourceFiles';
 import { selectRows } from '../../../test/createTestRuntime';
 import {
   advanceQueue,
   createTextPages,
   getCourseRow,
+  getCoveredText,
   importPdf,
-  importPhotos,
   launchQueue,
   listRequests,
   selectValues,
@@ -14,7 +13,7 @@ import {
 import { ApiRequestError } from '../api/ApiRequestError';
 
 const ROUND_TRIP_MS = 1000;
-const PHOTO_TEXTS = createTextPages(6).map((page) => page.text);
+const PAGE_TEXT = createTextPages(1)[0].text;
 
 let runtime;
 
@@ -23,11 +22,6 @@ beforeEach(async () => {
   runtime = await launchQueue();
 });
 
-async function getCoveredText() {
-  const sql = "SELECT text FROM source_chunks WHERE status = 'covered' ORDER BY chunkIndex";
-  return (await selectValues(runtime, sql)).join('');
-}
-
 describe('a PDF', () => {
   test('of 30 pages whose page 17 is a scan has all its text in covered chunks, in order', async () => {
     const pages = createTextPages(30);
@@ -35,12 +29,12 @@ describe('a PDF', () => {
 
     await importPdf(runtime, pages);
 
-    expect(await getCoveredText()).toBe(pages.map((page) => page.text).join('\n\n'));
+    expect(await getCoveredText(runtime)).toBe(pages.map((page) => page.text).join('\n\n'));
   });
 
   test('gives each item the page of its quote', async () => {
     const expectedPages = [3, 1, 2, 2, 1];
-    const items = createFakeItems(PHOTO_TEXTS[0]).map((item, itemIndex) => ({
+    const items = createFakeItems(PAGE_TEXT).map((item, itemIndex) => ({
       ...item,
       sourceQuote: `Experiment ${expectedPages[itemIndex]}00 shows`,
     }));
@@ -49,6 +43,18 @@ describe('a PDF', () => {
     await importPdf(runtime, createTextPages(3));
 
     expect(await selectValues(runtime, 'SELECT sourcePage FROM items')).toEqual(expectedPages);
+  });
+
+  test('stores a quote without the line breaks of its page', async () => {
+    const sourceQuote = 'Cells divide\nby mitosis.';
+    const items = createFakeItems(PAGE_TEXT).map((item) => ({ ...item, sourceQuote }));
+    runtime.apiClient.enqueueResponse('generateItems', { items });
+
+    await importPdf(runtime, [{ text: `${sourceQuote} ${PAGE_TEXT}` }]);
+
+    expect(await selectRows(runtime, 'SELECT DISTINCT sourceQuote, sourcePage FROM items')).toEqual(
+      [{ sourceQuote: 'Cells divide by mitosis.', sourcePage: 1 }],
+    );
   });
 
   test('with a blank page and a figure becomes ready and records both', async () => {
@@ -101,7 +107,7 @@ describe('a PDF', () => {
   test('fails with storage_full if a scanned page cannot be written', async () => {
     jest.spyOn(runtime.sourceFiles, 'writeBase64File').mockRejectedValue(new Error('ENOSPC'));
 
-    await importPdf(runtime, [{ text: PHOTO_TEXTS[0], isScan: true }]);
+    await importPdf(runtime, [{ text: PAGE_TEXT, isScan: true }]);
 
     expect(await getCourseRow(runtime)).toMatchObject({ status: 'failed', error: 'storage_full' });
   });
@@ -138,96 +144,5 @@ describe('a PDF password', () => {
     await advanceQueue(ROUND_TRIP_MS);
 
     expect(await getCourseRow(runtime)).toMatchObject({ error: 'pdf_password_required' });
-  });
-});
-
-describe('photos', () => {
-  test('after a blurred one are still read', async () => {
-    await importPhotos(runtime, [BLURRED_IMAGE_TEXT, ...PHOTO_TEXTS]);
-
-    expect(
-      await selectValues(runtime, 'SELECT status FROM source_pages ORDER BY pageNumber'),
-    ).toEqual(['failed', ...Array(6).fill('read')]);
-  });
-
-  test('are chunked in order once the blurred one is excluded', async () => {
-    const courseId = await importPhotos(runtime, [
-      PHOTO_TEXTS[0],
-      BLURRED_IMAGE_TEXT,
-      PHOTO_TEXTS[1],
-    ]);
-
-    await runtime.generationQueue.excludeFailedParts(courseId);
-    await advanceQueue();
-
-    expect(await getCoveredText()).toBe(`${PHOTO_TEXTS[0]}\n\n${PHOTO_TEXTS[1]}`);
-  });
-
-  test('that were read are not sent again on retry', async () => {
-    const courseId = await importPhotos(runtime, [PHOTO_TEXTS[0], BLURRED_IMAGE_TEXT]);
-    const failedRequest = listRequests(runtime, 'recognizeImages')[1];
-
-    await runtime.generationQueue.retryCourse(courseId);
-    await advanceQueue();
-
-    expect(listRequests(runtime, 'recognizeImages').slice(2)).toEqual([failedRequest]);
-  });
-
-  test('are read in the override language', async () => {
-    await importPhotos(runtime, [PHOTO_TEXTS[0]], 'ru');
-
-    expect(listRequests(runtime, 'recognizeImages')).toMatchObject([{ language: 'ru' }]);
-  });
-});
-
-describe('source files', () => {
-  test('are deleted when the course is ready', async () => {
-    await importPhotos(runtime, PHOTO_TEXTS);
-
-    expect(await runtime.sourceFiles.listCourseIds()).toEqual([]);
-  });
-
-  test('of a failed course survive a relaunch', async () => {
-    const courseId = await importPhotos(runtime, [BLURRED_IMAGE_TEXT]);
-
-    runtime = await launchQueue(runtime);
-
-    expect(await runtime.sourceFiles.listCourseIds()).toEqual([courseId]);
-  });
-
-  test('are deleted with their course', async () => {
-    const courseId = await importPhotos(runtime, [BLURRED_IMAGE_TEXT]);
-
-    await runtime.generationQueue.deleteCourse(courseId);
-
-    expect(await runtime.sourceFiles.listCourseIds()).toEqual([]);
-  });
-
-  test('without a course are deleted after a suspension', async () => {
-    await importPhotos(runtime, [BLURRED_IMAGE_TEXT]);
-
-    await runtime.generationQueue.runWhileSuspended(() =>
-      runtime.database.runTransaction((connection) => connection.runAsync('DELETE FROM courses')),
-    );
-
-    expect(await runtime.sourceFiles.listCourseIds()).toEqual([]);
-  });
-
-  test('are deleted if the course cannot be stored', async () => {
-    jest.spyOn(runtime.database, 'runTransaction').mockRejectedValue(new Error('disk is full'));
-
-    await expect(importPhotos(runtime, PHOTO_TEXTS)).rejects.toThrow('disk is full');
-
-    expect(await runtime.sourceFiles.listCourseIds()).toEqual([]);
-  });
-
-  test('that are missing fail the course', async () => {
-    const courseId = await importPhotos(runtime, [BLURRED_IMAGE_TEXT]);
-    await runtime.sourceFiles.deleteCourseFiles(courseId);
-
-    await runtime.generationQueue.retryCourse(courseId);
-    await advanceQueue();
-
-    expect(await getCourseRow(runtime)).toMatchObject({ error: 'source_missing' });
   });
 });
