@@ -1,11 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { detectLanguage } from '../../../shared/language/detectLanguage';
 import { DeckError } from '../DeckError';
+import { detectDeckLanguage } from '../detectDeckLanguage';
 import { parseDeck } from '../parseDeck';
 
 const DEBOUNCE_MS = 200;
-const LANGUAGE_SAMPLE_CARD_COUNT = 100;
 
 /**
  * @typedef {object} DeckPreview
@@ -21,9 +20,7 @@ function computePreview({ text, options }) {
   }
   try {
     const deck = parseDeck(text, options);
-    const sampleCards = deck.cards.slice(0, LANGUAGE_SAMPLE_CARD_COUNT);
-    const sampleText = sampleCards.map(({ front, back }) => `${front}\n${back}`).join('\n');
-    return { deck, detectedLanguage: detectLanguage(sampleText) };
+    return { deck, detectedLanguage: detectDeckLanguage(deck.cards) };
   } catch (error) {
     if (error instanceof DeckError) {
       return { errorCode: error.code };
