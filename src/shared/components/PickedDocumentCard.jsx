@@ -20,7 +20,7 @@ export function PickedDocumentCard({ document: { name, byteCount }, tone }) {
   const sizeLabel =
     byteCount < MEGABYTE
       ? t('import.kilobytes', { size: Math.ceil(byteCount / KILOBYTE) })
-      : t('import.megabytes', { size: byteCount / MEGABYTE, maximumFractionDigits: 1 });
+      : t('import.megabytes', { size: Number((byteCount / MEGABYTE).toFixed(1)) });
   return (
     <SurfaceCard accessible style={styles.card}>
       <IconSquare icon="document-text" tone={tone} />

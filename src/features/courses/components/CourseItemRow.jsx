@@ -19,9 +19,11 @@ function describeSchedule(t, { dueDate, intervalDays }, today) {
   if (dueDate <= today) {
     return t('courseDetail.schedule.due');
   }
-  return intervalDays >= MASTERED_INTERVAL_DAYS
-    ? t('courseDetail.schedule.mastered')
-    : t('courseDetail.schedule.inDays', { count: countDaysBetween(today, dueDate) });
+  if (intervalDays >= MASTERED_INTERVAL_DAYS) {
+    return t('courseDetail.schedule.mastered');
+  }
+  const count = countDaysBetween(today, dueDate);
+  return t(`courseDetail.schedule.${count === 1 ? 'tomorrow' : 'inDays'}`, { count });
 }
 
 /**

@@ -2,19 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../../shared/components/Icon';
-import { IconSquare } from '../../../shared/components/IconSquare';
 import { PressableScale } from '../../../shared/components/PressableScale';
-import { StyledText } from '../../../shared/components/StyledText';
 import { SurfaceCard } from '../../../shared/components/SurfaceCard';
-import { TonePill } from '../../../shared/components/TonePill';
 import { computeMasteryRatio } from '../../../shared/domain/mastery';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { formatPercentage } from '../../../shared/i18n/formatters';
 import { CARD_PADDING, GAP } from '../../../shared/theme/dimensions';
-import { COURSE_SOURCE_ICONS } from '../courseSourceIcons';
 import { useCourseDeletion } from '../hooks/useCourseDeletion';
 import { useInterruptionCode } from '../hooks/useInterruptionCode';
+import { CourseHeading } from './CourseHeading';
 import { GenerationProgressBar, getActivityKey } from './GenerationProgressBar';
 import { InterruptionNotice } from './InterruptionNotice';
 import { LabeledProgress } from './LabeledProgress';
@@ -31,31 +27,6 @@ function getSubtitleKey({ course, itemCounts, progress }, isInterrupted) {
     return 'courseList.noItems';
   }
   return isInterrupted ? 'courseList.saved' : getActivityKey(course, progress);
-}
-
-function CourseHeading({ course, itemCounts, subtitleKey }) {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.heading}>
-      <IconSquare {...COURSE_SOURCE_ICONS[course.sourceType]} />
-      <View style={styles.textColumn}>
-        <StyledText variant="label" language={course.language} numberOfLines={2}>
-          {course.title}
-        </StyledText>
-        <StyledText variant="caption" color="onSurfaceVariant">
-          {t(subtitleKey, { count: itemCounts.itemCount })}
-        </StyledText>
-      </View>
-      {itemCounts.dueCount > 0 ? (
-        <TonePill
-          label={t('courseList.dueCount', { count: itemCounts.dueCount })}
-          style={styles.pill}
-        />
-      ) : (
-        <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />
-      )}
-    </View>
-  );
 }
 
 function MasteryBar({ itemCounts }) {
@@ -78,6 +49,7 @@ export function CourseListItem(entry) {
   const isInterrupted = interruptionCode !== null;
   const confirmAndDelete = useCourseDeletion();
   const [requestDeletion] = useAsyncAction(() => confirmAndDelete(course));
+  const subtitle = t(getSubtitleKey(entry, isInterrupted), { count: itemCounts.itemCount });
 
   function renderCard(isSwiped) {
     return (
@@ -90,7 +62,7 @@ export function CourseListItem(entry) {
           onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
           style={styles.summary}
         >
-          <CourseHeading {...entry} subtitleKey={getSubtitleKey(entry, isInterrupted)} />
+          <CourseHeading course={course} subtitle={subtitle} dueCount={itemCounts.dueCount} />
           {!progress && <MasteryBar itemCounts={itemCounts} />}
           {progress && !isInterrupted && <GenerationProgressBar progress={progress} />}
         </PressableScale>
@@ -109,8 +81,5 @@ export function CourseListItem(entry) {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   summary: { gap: GAP, padding: CARD_PADDING },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-  textColumn: { flex: 1, alignItems: 'flex-start' },
-  pill: { maxWidth: '36%' },
   notice: { marginTop: GAP - CARD_PADDING, padding: CARD_PADDING, paddingTop: 0 },
 });

@@ -17,7 +17,7 @@ import { useLayoutDirection } from '../../../shared/hooks/useLayoutDirection';
 import { ANIMATION_DURATIONS_MS, CORNER_RADII } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 
-const BUTTON_WIDTH = 88;
+const BUTTON_WIDTH = 96;
 const BUTTON_GAP = 8;
 const ACTIVATION_DISTANCE = 12;
 /** A released row opens or closes by where its velocity would take it in this time. */

@@ -25,8 +25,8 @@ function listActionNames({ course, progress, code }) {
     return ['dismiss', 'retry'];
   }
   const canReplace = progress.unit === 'photo' && code === 'image_unreadable';
-  const partActionNames = [canReplace && 'replace', progress.canExclude && 'exclude'];
-  return SOURCE_FAILURE_ACTIONS[code] ?? [...partActionNames.filter(Boolean), 'retry'];
+  const actionNames = [progress.canExclude && 'exclude', 'retry', canReplace && 'replace'];
+  return SOURCE_FAILURE_ACTIONS[code] ?? actionNames.filter(Boolean);
 }
 
 /**

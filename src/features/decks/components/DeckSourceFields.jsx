@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { DocumentPickerCard } from '../../../shared/components/DocumentPickerCard';
-import { PickedDocumentCard } from '../../../shared/components/PickedDocumentCard';
+import { DocumentField } from '../../../shared/components/DocumentField';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { TextField } from '../../../shared/components/TextField';
 import { MAX_DECK_CARD_COUNT, MAX_DECK_MEGABYTES, MAX_PASTED_DECK_LENGTH } from '../deckLimits';
@@ -14,30 +12,17 @@ function FileFields({ source: { document, fileError, pickFile, isReadingFile } }
   const { t } = useTranslation();
   return (
     <>
-      {document ? (
-        <>
-          <PickedDocumentCard document={document} />
-          <AppButton
-            icon="folder-open"
-            label={t('decks.file.chooseAnother')}
-            variant="tonal"
-            isCompact
-            isLoading={isReadingFile}
-            onPress={pickFile}
-          />
-        </>
-      ) : (
-        <DocumentPickerCard
-          icon="folder-open"
-          title={t('decks.file.choose')}
-          subtitle={t('decks.file.limits', {
-            maxCards: MAX_DECK_CARD_COUNT,
-            maxMegabytes: MAX_DECK_MEGABYTES,
-          })}
-          isLoading={isReadingFile}
-          onPress={pickFile}
-        />
-      )}
+      <DocumentField
+        document={document}
+        title={t(document ? 'decks.file.chooseAnother' : 'decks.file.choose')}
+        subtitle={t('decks.file.limits', {
+          maxCards: MAX_DECK_CARD_COUNT,
+          maxMegabytes: MAX_DECK_MEGABYTES,
+        })}
+        isCompact
+        isLoading={isReadingFile}
+        onPress={pickFile}
+      />
       {fileError && <DeckErrorNotice {...fileError} />}
     </>
   );

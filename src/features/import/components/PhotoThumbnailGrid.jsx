@@ -13,7 +13,7 @@ import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 import { PhotoOrderModal } from './PhotoOrderModal';
 
 const CELL_PADDING = 4;
-const BADGE_SIZE = 26;
+const BADGE_DIAMETER = 26;
 
 /**
  * Numbered thumbnails. Pressing one enlarges it and offers to move it.
@@ -80,8 +80,8 @@ const defineStyles = (palette) => ({
     backgroundColor: palette.surfaceContainer,
   },
   badge: {
-    minWidth: BADGE_SIZE,
-    minHeight: BADGE_SIZE,
+    minWidth: BADGE_DIAMETER,
+    minHeight: BADGE_DIAMETER,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER_RADII.pill,
