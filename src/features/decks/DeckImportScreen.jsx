@@ -8,7 +8,7 @@ import { LinearProgress } from '../../shared/components/LinearProgress';
 import { ScreenHeader } from '../../shared/components/ScreenHeader';
 import { ScreenLayout } from '../../shared/components/ScreenLayout';
 import { suggestCourseTitle, validateCourseTitle } from '../../shared/domain/courseTitle';
-import { getBaseLanguage } from '../../shared/domain/languageTags';
+import { getBaseLanguage, getWritingDirection } from '../../shared/domain/languageTags';
 import { DeckDiagnostics } from './components/DeckDiagnostics';
 import { DeckErrorNotice } from './components/DeckErrorNotice';
 import { DeckOptionFields } from './components/DeckOptionFields';
@@ -19,6 +19,13 @@ import { useDeckImport } from './hooks/useDeckImport';
 import { useDeckPreview } from './hooks/useDeckPreview';
 import { useDeckSource } from './hooks/useDeckSource';
 import { CARDS_PER_BATCH } from './importDeck';
+
+/** A few Latin-script words have no detected language, and must not be laid out right to left. */
+function getFallbackLanguage(interfaceLanguage) {
+  return getWritingDirection(interfaceLanguage) === 'rtl'
+    ? 'en'
+    : getBaseLanguage(interfaceLanguage);
+}
 
 function DeckStatus({ source, preview, language }) {
   if (source.text === null) {
@@ -48,7 +55,7 @@ export function DeckImportScreen() {
   const document = source.sourceType === 'file' ? source.document : undefined;
   const title = typedTitle ?? suggestCourseTitle(document?.name ?? '');
   const titleErrorKey = validateCourseTitle(title);
-  const language = languageOverride ?? detectedLanguage ?? getBaseLanguage(i18n.language);
+  const language = languageOverride ?? detectedLanguage ?? getFallbackLanguage(i18n.language);
 
   function submitDeck() {
     setHasSubmitted(true);
