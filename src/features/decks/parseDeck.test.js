@@ -133,8 +133,15 @@ describe('a Quizlet export', () => {
     expect(parseDeck('a\tb\nc').warnings).toEqual([{ lineNumber: 2, reason: 'joinedLine' }]);
   });
 
-  test('warns when commas are detected in place of its tabs', () => {
-    expect(parseDeck('aller\tgo, went, gone\nvoir\tsee, saw, seen').warnings).toEqual([
+  test('splits at tabs when commas are as regular', () => {
+    expect(parseDeck('aller\tgo, went, gone\nvoir\tsee, saw, seen').cards[0]).toEqual({
+      front: 'aller',
+      back: 'go, went, gone',
+    });
+  });
+
+  test('warns when commas are detected in place of semicolons', () => {
+    expect(parseDeck('aller;go, went, gone\nvoir;see, saw, seen').warnings).toEqual([
       { lineNumber: 1, reason: 'competingDelimiter' },
     ]);
   });

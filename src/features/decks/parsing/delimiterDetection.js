@@ -4,6 +4,15 @@ const SAMPLE_LENGTH = 8192;
 const CANDIDATE_DELIMITERS = ['\t', ',', ';', '|'];
 const CSV_SYNTAX_PATTERN = /[\t,;|"]/;
 
+function guessDelimiter(lines, delimitersToGuess) {
+  const { errors, meta } = Papa.parse(lines.join('\n'), {
+    delimitersToGuess,
+    newline: '\n',
+    preview: 1,
+  });
+  return errors.some((error) => error.type === 'Delimiter') ? null : meta.delimiter;
+}
+
 /**
  * @param {string} text With LF line endings.
  * @returns {string} The delimiter that papaparse detects. If it detects none, a tab: the default of
@@ -15,12 +24,11 @@ export function detectDelimiter(text) {
     .slice(0, SAMPLE_LENGTH)
     .split('\n')
     .filter((line) => CSV_SYNTAX_PATTERN.test(line));
-  const { errors, meta } = Papa.parse(sampleLines.join('\n'), {
-    delimitersToGuess: CANDIDATE_DELIMITERS,
-    newline: '\n',
-    preview: 1,
-  });
-  return errors.some((error) => error.type === 'Delimiter') ? '\t' : meta.delimiter;
+  // A tab is offered alone first: between equally regular candidates papaparse takes the more
+  // frequent, which is the comma in `aller⇥go, went, gone`.
+  return (
+    guessDelimiter(sampleLines, ['\t']) ?? guessDelimiter(sampleLines, CANDIDATE_DELIMITERS) ?? '\t'
+  );
 }
 
 /**
