@@ -9,6 +9,7 @@ import { StyledText } from '../../../shared/components/StyledText';
 import { collapseWhitespace } from '../../../shared/domain/collapseWhitespace';
 import { countDaysBetween } from '../../../shared/domain/localDate';
 import { MASTERED_INTERVAL_DAYS } from '../../../shared/domain/mastery';
+import { joinDetails } from '../../../shared/i18n/joinDetails';
 import { CARD_PADDING, CORNER_RADII, GAP } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 
@@ -60,7 +61,7 @@ export const CourseItemRow = memo(function ItemRow({ language, today, isFirst, i
             {collapseWhitespace(item.prompt)}
           </StyledText>
           <StyledText variant="caption" color="onSurfaceVariant">
-            {details.join(' · ')}
+            {joinDetails(details)}
           </StyledText>
         </View>
         <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />

@@ -9,6 +9,7 @@ import { ITEM_TYPES } from '../../../shared/domain/itemValidation';
 import { computeMasteryRatio } from '../../../shared/domain/mastery';
 import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 import { formatDecimal, formatPercentage } from '../../../shared/i18n/formatters';
+import { joinDetails } from '../../../shared/i18n/joinDetails';
 import { getLanguageName } from '../../../shared/language/getLanguageName';
 import { ITEM_TYPE_ICONS } from '../itemTypeIcons';
 import { CourseCoverage } from './CourseCoverage';
@@ -21,7 +22,7 @@ function describeSource(t, { sourceType, pageCount, language }) {
     pageCount && t('courseDetail.pageCount', { count: pageCount }),
     language && getLanguageName(language),
   ];
-  return details.filter(Boolean).join(' · ');
+  return joinDetails(details);
 }
 
 /**

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../shared/components/ListRow';
 import { MenuModal } from '../../../shared/components/MenuModal';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
+import { joinDetails } from '../../../shared/i18n/joinDetails';
 import { getColumnLabel } from '../getColumnLabel';
 
 const MAX_MENU_COLUMN_COUNT = 50;
@@ -42,7 +43,5 @@ export function ColumnPickerRow({ deck, optionName, onChange }) {
     t('decks.options.column', { number: currentColumn }),
     getColumnLabel(deck, currentColumn),
   ];
-  return (
-    <ListRow title={title} subtitle={details.filter(Boolean).join(' · ')} onPress={pickColumn} />
-  );
+  return <ListRow title={title} subtitle={joinDetails(details)} onPress={pickColumn} />;
 }

@@ -10,6 +10,7 @@ import { StyledText } from '../../../shared/components/StyledText';
 import { TextField } from '../../../shared/components/TextField';
 import { ToggleSwitch } from '../../../shared/components/ToggleSwitch';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
+import { joinDetails } from '../../../shared/i18n/joinDetails';
 import { getColumnLabel } from '../getColumnLabel';
 import { ColumnPickerRow } from './ColumnPickerRow';
 
@@ -27,10 +28,7 @@ const DELIMITER_FIELD_LANGUAGE = 'en';
 
 function formatHeaderRow(deck) {
   const { frontColumn, backColumn } = deck.options;
-  return [frontColumn, backColumn]
-    .map((column) => getColumnLabel(deck, column))
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails([frontColumn, backColumn].map((column) => getColumnLabel(deck, column)));
 }
 
 /**

@@ -6,6 +6,7 @@ import { AppButton } from '../../../shared/components/AppButton';
 import { StyledText } from '../../../shared/components/StyledText';
 import { SurfaceCard } from '../../../shared/components/SurfaceCard';
 import { TonePill } from '../../../shared/components/TonePill';
+import { joinDetails } from '../../../shared/i18n/joinDetails';
 import { WeekStrip } from './WeekStrip';
 
 function describeWorkload(t, { hasItems, reviewCount, newCount, processingCount }) {
@@ -16,7 +17,7 @@ function describeWorkload(t, { hasItems, reviewCount, newCount, processingCount 
     ];
     return {
       title: t('home.due.title', { count: reviewCount + newCount }),
-      detail: details.filter(Boolean).join(' · '),
+      detail: joinDetails(details),
     };
   }
   if (hasItems) {
