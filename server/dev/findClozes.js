@@ -29,7 +29,7 @@ function listTerms(sentence, sentenceIndex) {
 // In any language, subject terms tend to be long and to recur, and function words are short.
 function scoreTerm({ sentence, term }, text) {
   const letterCount = term.match(LETTER_PATTERN)?.length ?? 0;
-  const isRepeatedIn = (haystack) => haystack.indexOf(term) !== haystack.lastIndexOf(term);
+  const isRepeatedIn = (source) => source.indexOf(term) !== source.lastIndexOf(term);
   const isPoorBlank = isRepeatedIn(sentence) || sentence.length < MIN_FULL_SENTENCE_LENGTH;
   return letterCount * (isRepeatedIn(text) ? 1.5 : 1) * (isPoorBlank ? 0.5 : 1);
 }

@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import { listLanguageModels } from './ocr/languageModels.js';
+import { listOcrModels } from './ocr/ocrModels.js';
 import { recognizeImages } from './ocr/recognizeImages.js';
 import { extractPdfPages } from './pdf/extractPdfPages.js';
 import { createWorkerPool } from './workerPool.js';
@@ -34,7 +34,7 @@ export function createExtractionService({
   workerCount = Math.min(availableParallelism(), MAX_DEFAULT_WORKER_COUNT),
   maxQueueLength = workerCount * QUEUED_TASKS_PER_WORKER,
 } = {}) {
-  const languageModels = listLanguageModels(ocrDataDirectory);
+  const ocrModels = listOcrModels(ocrDataDirectory);
   const poolOptions = { workerCount, maxQueueLength };
   const pdfPool = createWorkerPool(new URL('./pdf/pdfWorker.js', import.meta.url), poolOptions);
   const ocrPool = createWorkerPool(new URL('./ocr/ocrWorker.js', import.meta.url), poolOptions);
@@ -42,7 +42,7 @@ export function createExtractionService({
   return {
     extractPdfPages: (request) => extractPdfPages(request, pdfPool),
     recognizeImages: (request) =>
-      recognizeImages(request, { pool: ocrPool, languageModels, readImageWithVisionModel }),
+      recognizeImages(request, { pool: ocrPool, ocrModels, readImageWithVisionModel }),
     async close() {
       await Promise.all([pdfPool.close(), ocrPool.close()]);
     },

@@ -15,7 +15,7 @@ export function dewarpImage(image) {
   for (let y = 0; y < height; y += 1) {
     const curve = traceCurve(slopes, y);
     for (let x = 0; x < width; x += 1) {
-      const sourceY = interpolate(curve, x / CELL_PIXELS);
+      const sourceY = interpolateValue(curve, x / CELL_PIXELS);
       const upperIndex = Math.floor(sourceY) * width + x;
       const upperLevel = image.pixels[upperIndex] ?? WHITE;
       const lowerLevel = image.pixels[upperIndex + width] ?? WHITE;
@@ -31,16 +31,16 @@ function traceCurve(slopes, middleY) {
   const middleColumn = Math.floor(slopes.length / 2);
   const curve = new Array(slopes.length).fill(middleY);
   for (let column = middleColumn; column < slopes.length - 1; column += 1) {
-    curve[column + 1] = curve[column] + interpolate(slopes[column], curve[column] / CELL_PIXELS);
+    curve[column + 1] = curve[column] + interpolateValue(slopes[column], curve[column] / CELL_PIXELS);
   }
   for (let column = middleColumn; column > 0; column -= 1) {
     curve[column - 1] =
-      curve[column] - interpolate(slopes[column - 1], curve[column] / CELL_PIXELS);
+      curve[column] - interpolateValue(slopes[column - 1], curve[column] / CELL_PIXELS);
   }
   return curve;
 }
 
-function interpolate(values, position) {
+function interpolateValue(values, position) {
   const index = Math.max(0, Math.min(Math.floor(position), values.length - 2));
   const fraction = Math.max(0, Math.min(position - index, 1));
   return values[index] + (values[index + 1] - values[index]) * fraction;

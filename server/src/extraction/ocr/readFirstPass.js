@@ -1,7 +1,7 @@
 import { createPipeline, toGrayImage } from '../grayImage.js';
 import { MIN_TEXT_CONFIDENCE } from './assessParagraphs.js';
 import { estimateSkew } from './estimateSkew.js';
-import { findModelByLanguage, findModelsByScript } from './languageModels.js';
+import { findModelByLanguage, findModelsByScript } from './ocrModels.js';
 import { detectOrientation, readText } from './tesseract.js';
 
 const MIN_PRINT_ORIENTATION_CONFIDENCE = 4;
@@ -17,15 +17,15 @@ const MIN_CHARACTER_COVERAGE = 0.25;
  * Reads an image at its likely rotations and in its likely scripts, until a reading is conclusive.
  *
  * @param {import('../grayImage.js').GrayImage} image Dark text on white.
- * @param {import('./languageModels.js').LanguageModel[]} languageModels
- * @param {import('./languageModels.js').LanguageModel} [requestedModel] Is tried first.
+ * @param {import('./ocrModels.js').OcrModel[]} ocrModels
+ * @param {import('./ocrModels.js').OcrModel} [requestedModel] Is tried first.
  * @returns {Promise<{ reading: Reading, printedScriptName: string | null }>} The most confident
  *   reading, and the script if the image is clearly print.
  */
-export async function readFirstPass(image, languageModels, requestedModel) {
+export async function readFirstPass(image, ocrModels, requestedModel) {
   const deskewDegrees = -estimateSkew(image);
   const orientation = await detectOrientation(await rotateImage(image, deskewDegrees));
-  const models = listModels(orientation, languageModels, requestedModel);
+  const models = listModels(orientation, ocrModels, requestedModel);
   const [likelyDegrees, ...otherRotations] = listRotations(orientation, deskewDegrees);
 
   const reading = await findBestReading(image, [
@@ -39,11 +39,11 @@ function isPrint(orientation) {
   return orientation.confidence >= MIN_PRINT_ORIENTATION_CONFIDENCE;
 }
 
-function listModels(orientation, languageModels, requestedModel) {
-  const scriptModels = findModelsByScript(languageModels, orientation.scriptName);
+function listModels(orientation, ocrModels, requestedModel) {
+  const scriptModels = findModelsByScript(ocrModels, orientation.scriptName);
   const nonLatinModels = scriptModels.filter((model) => model.script !== 'Latn');
   const latinModel =
-    requestedModel?.script === 'Latn' ? requestedModel : findModelByLanguage(languageModels, 'en');
+    requestedModel?.script === 'Latn' ? requestedModel : findModelByLanguage(ocrModels, 'en');
   const likelyModels =
     isPrint(orientation) && orientation.scriptConfidence >= MIN_SCRIPT_CONFIDENCE
       ? [...nonLatinModels, latinModel]

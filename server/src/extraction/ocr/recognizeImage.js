@@ -1,6 +1,6 @@
 import { decodeImage } from './decodeImage.js';
 import { isBlank, isBlurred } from './imageQuality.js';
-import { findModelByLanguage, findModelsByScript } from './languageModels.js';
+import { findModelByLanguage, findModelsByScript } from './ocrModels.js';
 import { readFirstPass } from './readFirstPass.js';
 import { refineReading } from './refineReading.js';
 import { removeBackground } from './removeBackground.js';
@@ -18,18 +18,18 @@ import { removeBackground } from './removeBackground.js';
  * @param {object} task
  * @param {Uint8Array} task.imageBuffer
  * @param {string} [task.language] BCP 47; detected if absent.
- * @param {import('./languageModels.js').LanguageModel[]} task.languageModels
+ * @param {import('./ocrModels.js').OcrModel[]} task.ocrModels
  * @returns {Promise<Recognition>}
  */
-export async function recognizeImage({ imageBuffer, language, languageModels }) {
+export async function recognizeImage({ imageBuffer, language, ocrModels }) {
   const image = await removeBackground(await decodeImage(imageBuffer));
   if (isBlank(image)) {
     return { text: '', isComplete: true };
   }
 
-  const requestedModel = language ? findModelByLanguage(languageModels, language) : undefined;
-  const firstPass = await readFirstPass(image, languageModels, requestedModel);
-  const { reading, unsupportedLanguage } = await refineReading(firstPass.reading, languageModels);
+  const requestedModel = language ? findModelByLanguage(ocrModels, language) : undefined;
+  const firstPass = await readFirstPass(image, ocrModels, requestedModel);
+  const { reading, unsupportedLanguage } = await refineReading(firstPass.reading, ocrModels);
   const hasWriting = reading.text !== '' || reading.isIllegible;
   const isLegible = reading.text !== '' && !reading.isIllegible;
 
@@ -47,7 +47,7 @@ export async function recognizeImage({ imageBuffer, language, languageModels }) 
     return { text: reading.text, isComplete: !reading.hasOmissions };
   }
   const { printedScriptName } = firstPass;
-  if (printedScriptName && findModelsByScript(languageModels, printedScriptName).length === 0) {
+  if (printedScriptName && findModelsByScript(ocrModels, printedScriptName).length === 0) {
     return createUnsupportedRefusal(`the ${printedScriptName} script`);
   }
   return createRefusal(

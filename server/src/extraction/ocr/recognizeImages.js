@@ -20,7 +20,7 @@ import { validateImage } from './decodeImage.js';
  * @param {OcrRequest} request
  * @param {object} dependencies
  * @param {import('../workerPool.js').WorkerPool} dependencies.pool
- * @param {import('./languageModels.js').LanguageModel[]} dependencies.languageModels
+ * @param {import('./ocrModels.js').OcrModel[]} dependencies.ocrModels
  * @param {VisionReader} [dependencies.readImageWithVisionModel]
  * @returns {Promise<string>}
  */
@@ -33,9 +33,9 @@ export async function recognizeImages({ imageBuffers, language, signal }, depend
 }
 
 async function readImage({ imageBuffer, language, signal }, dependencies) {
-  const { pool, languageModels, readImageWithVisionModel } = dependencies;
+  const { pool, ocrModels, readImageWithVisionModel } = dependencies;
   const hasVisionModel = Boolean(readImageWithVisionModel);
-  const task = { imageBuffer, language, languageModels, hasVisionModel };
+  const task = { imageBuffer, language, ocrModels, hasVisionModel };
   const { text: recognizedText, refusal, jpegBytes } = await pool.runTask(task, signal);
 
   const transcription = jpegBytes

@@ -1,6 +1,6 @@
 import { detectLanguage } from './detectLanguage.js';
 import { dewarpImage } from './dewarpImage.js';
-import { findModelByLanguage } from './languageModels.js';
+import { findModelByLanguage } from './ocrModels.js';
 import { readText } from './tesseract.js';
 
 const MIN_FLAT_PAGE_CONFIDENCE = 91;
@@ -19,18 +19,18 @@ const MIN_RETAINED_TEXT_FRACTION = 0.8;
  * each result that is better.
  *
  * @param {Reading} firstReading
- * @param {import('./languageModels.js').LanguageModel[]} languageModels
+ * @param {import('./ocrModels.js').OcrModel[]} ocrModels
  * @returns {Promise<{ reading: Reading, unsupportedLanguage?: string }>} `unsupportedLanguage` is
  *   set if the text needs a model that is not installed.
  */
-export async function refineReading(firstReading, languageModels) {
+export async function refineReading(firstReading, ocrModels) {
   const reading = await readDewarped(firstReading);
   const detection = detectLanguage(reading.text);
   if (!detection || detection.language === reading.model.language) {
     return { reading };
   }
 
-  const model = findModelByLanguage(languageModels, detection.language);
+  const model = findModelByLanguage(ocrModels, detection.language);
   if (!model) {
     const needsModel = detection.isCertain && reading.confidence < MIN_SUFFICIENT_MODEL_CONFIDENCE;
     return { reading, unsupportedLanguage: needsModel ? detection.language : undefined };

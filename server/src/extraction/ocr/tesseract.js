@@ -27,7 +27,7 @@ const engineByCode = new Map();
  *
  * @typedef {import('./assessParagraphs.js').Assessment & {
  *   image: import('../grayImage.js').GrayImage,
- *   model: import('./languageModels.js').LanguageModel,
+ *   model: import('./ocrModels.js').OcrModel,
  * }} Reading
  */
 
@@ -55,7 +55,7 @@ export async function detectOrientation(image) {
 
 /**
  * @param {import('../grayImage.js').GrayImage} image
- * @param {import('./languageModels.js').LanguageModel} model
+ * @param {import('./ocrModels.js').OcrModel} model
  * @returns {Promise<Reading>} Its text is in reading order, column by column.
  */
 export async function readText(image, model) {

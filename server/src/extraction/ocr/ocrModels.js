@@ -34,7 +34,7 @@ const FIRST_PASS_LANGUAGES_BY_SCRIPT_NAME = {
 };
 
 /**
- * @typedef {object} LanguageModel
+ * @typedef {object} OcrModel
  * @property {string} code Tesseract's language argument, such as `deu` or `chi_sim+eng`.
  * @property {string} langPath Directory of the data files.
  * @property {boolean} gzip
@@ -46,9 +46,9 @@ const FIRST_PASS_LANGUAGES_BY_SCRIPT_NAME = {
  * Lists the Tesseract models in `dataDirectory`, followed by the bundled English and French.
  *
  * @param {string} [dataDirectory]
- * @returns {LanguageModel[]}
+ * @returns {OcrModel[]}
  */
-export function listLanguageModels(dataDirectory) {
+export function listOcrModels(dataDirectory) {
   const installedCodes = (dataDirectory ? readdirSync(dataDirectory) : [])
     .map((fileName) => MODEL_FILE_NAME.exec(fileName)?.[1])
     .filter(Boolean);
@@ -68,9 +68,9 @@ export function listLanguageModels(dataDirectory) {
 }
 
 /**
- * @param {LanguageModel[]} models
+ * @param {OcrModel[]} models
  * @param {string} languageTag BCP 47.
- * @returns {LanguageModel | undefined}
+ * @returns {OcrModel | undefined}
  */
 export function findModelByLanguage(models, languageTag) {
   const { language, script } = new Intl.Locale(languageTag).maximize();
@@ -79,9 +79,9 @@ export function findModelByLanguage(models, languageTag) {
 }
 
 /**
- * @param {LanguageModel[]} models
+ * @param {OcrModel[]} models
  * @param {string | null} scriptName From orientation detection.
- * @returns {LanguageModel[]} The candidates for a first pass, most likely first.
+ * @returns {OcrModel[]} The candidates for a first pass, most likely first.
  */
 export function findModelsByScript(models, scriptName) {
   return (FIRST_PASS_LANGUAGES_BY_SCRIPT_NAME[scriptName] ?? [])

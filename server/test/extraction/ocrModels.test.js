@@ -8,8 +8,8 @@ import { createExtractionService } from '../../src/extraction/createExtractionSe
 import {
   findModelByLanguage,
   findModelsByScript,
-  listLanguageModels,
-} from '../../src/extraction/ocr/languageModels.js';
+  listOcrModels,
+} from '../../src/extraction/ocr/ocrModels.js';
 import { createTextImage } from './fixtures/imageFixtures.js';
 
 function createDataDirectory(codes, content = '') {
@@ -37,7 +37,7 @@ describe('model selection', () => {
     ['ja', undefined],
   ])('maps %s to %s', (languageTag, expectedCode) => {
     const codes = ['deu', 'chi_sim', 'chi_tra', 'srp', 'srp_latn', 'nor', 'jpn_vert', 'osd'];
-    const models = listLanguageModels(createDataDirectory(codes));
+    const models = listOcrModels(createDataDirectory(codes));
 
     expect(findModelByLanguage(models, languageTag)?.code).toBe(expectedCode);
   });
@@ -48,7 +48,7 @@ describe('model selection', () => {
     [['rus', 'eng'], ['rus+eng']],
     [['deu'], []],
   ])('with %j installed, reads Cyrillic with %j', (codes, expectedCodes) => {
-    const models = findModelsByScript(listLanguageModels(createDataDirectory(codes)), 'Cyrillic');
+    const models = findModelsByScript(listOcrModels(createDataDirectory(codes)), 'Cyrillic');
 
     expect(models.map((model) => model.code)).toEqual(expectedCodes);
   });
