@@ -7,6 +7,7 @@ import { createModelQueue } from './limits/createModelQueue.js';
 import { createRateLimiter } from './limits/createRateLimiter.js';
 import { createTokenBudget } from './limits/createTokenBudget.js';
 
+const DATABASE_TIMEOUT_MS = 5000;
 const MAINTENANCE_INTERVAL_MS = 1000;
 
 /** @typedef {Awaited<ReturnType<typeof startServices>>} Services */
@@ -44,7 +45,7 @@ function createVisionReader({ visionModel, tokenBudget, languageModelQueue }) {
  * @throws {import('./errors.js').StartupError} If the database is unreachable or not migrated.
  */
 export async function startServices({ config, logger, modelClients }) {
-  const pool = await connectDatabase(config.DATABASE_URL);
+  const pool = await connectDatabase(config.DATABASE_URL, { timeoutMs: DATABASE_TIMEOUT_MS });
   pool.on('error', (error) => logger.warn({ error }, 'idle database connection failed'));
   await assertMigrated(pool).catch(async (error) => {
     await pool.end();

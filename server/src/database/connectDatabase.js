@@ -2,7 +2,7 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 import { StartupError } from '../errors.js';
 
-const TIMEOUT_MS = 5000;
+const DEFAULT_CONNECTION_TIMEOUT_MS = 30_000;
 
 // Like psql, default to the operating-system account. pg reads $USER, which containers leave unset.
 function addDefaultUser(databaseUrl) {
@@ -17,15 +17,17 @@ function addDefaultUser(databaseUrl) {
  * Opens a connection pool and checks that the database answers.
  *
  * @param {string} databaseUrl
+ * @param {{ timeoutMs?: number }} [options] `timeoutMs` limits each connection attempt and query.
+ *   Without it a query has no limit, as a migration and the wait for its lock require.
  * @returns {Promise<pg.Pool>}
  * @throws {StartupError} Naming the database, without its credentials.
  */
-export async function connectDatabase(databaseUrl) {
+export async function connectDatabase(databaseUrl, { timeoutMs } = {}) {
   const url = addDefaultUser(databaseUrl);
   const pool = new pg.Pool({
     connectionString: url.href,
-    connectionTimeoutMillis: TIMEOUT_MS,
-    query_timeout: TIMEOUT_MS,
+    connectionTimeoutMillis: timeoutMs ?? DEFAULT_CONNECTION_TIMEOUT_MS,
+    query_timeout: timeoutMs,
   });
   try {
     await pool.query('SELECT 1');
