@@ -38,18 +38,26 @@ export function createModelQueue(slotCount) {
     }
 
     const waitController = new AbortController();
-    const abortWait = () => waitController.abort(createBusyError());
-    const waitTimer = setTimeout(abortWait, maxWaitMs).unref();
+    const waitTimer = setTimeout(abortWait, maxWaitMs);
     signal.addEventListener('abort', abortWait);
 
-    return queue.add(
-      () => {
-        clearTimeout(waitTimer);
-        signal.removeEventListener('abort', abortWait);
-        return task();
-      },
-      { priority: rank, signal: waitController.signal },
-    );
+    // The timer retains `task`, and so the request's upload, until it is cleared.
+    function endWait() {
+      clearTimeout(waitTimer);
+      signal.removeEventListener('abort', abortWait);
+    }
+
+    function abortWait() {
+      endWait();
+      waitController.abort(createBusyError());
+    }
+
+    function startTask() {
+      endWait();
+      return task();
+    }
+
+    return queue.add(startTask, { priority: rank, signal: waitController.signal });
   }
 
   return { runTask };

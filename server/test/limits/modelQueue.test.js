@@ -82,6 +82,16 @@ describe('a queue whose only slot is in use', () => {
     expect(task).not.toHaveBeenCalled();
   });
 
+  test('clears the timer of a task whose signal aborted while it waited', async () => {
+    const controller = new AbortController();
+    const result = enqueueTask('high', vi.fn(), controller.signal);
+
+    controller.abort();
+    await result;
+
+    expect(vi.getTimerCount()).toBe(0);
+  });
+
   test('does not apply the wait limit to a task that has started', async () => {
     const result = enqueueTask(
       'low',
