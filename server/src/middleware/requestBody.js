@@ -46,7 +46,7 @@ function convertBodyError(error, request, response, next) {
 }
 
 // JSON.parse blocks the event loop for seconds on a body of millions of small values.
-function assertFewJsonDelimiters(request, response, buffer) {
+function assertFewJsonDelimiters(buffer) {
   let delimiterCount = 0;
   for (const delimiter of ',[{') {
     let index = buffer.indexOf(delimiter);
@@ -60,17 +60,21 @@ function assertFewJsonDelimiters(request, response, buffer) {
   }
 }
 
+function verifyJsonBytes(request, response, buffer, charset) {
+  // The parser also decodes UTF-7, in which a delimiter need not appear as its own byte.
+  if (charset !== 'utf-8') {
+    throw new ApiError('invalid_request', `charset must be utf-8, received ${charset}`);
+  }
+  assertFewJsonDelimiters(buffer);
+}
+
 /**
  * @param {number} maxBytes
  * @returns {RequestBody}
  */
 export function createJsonBody(maxBytes) {
   // A compressed body would occupy more memory than its Content-Length reserves.
-  const parseJson = express.json({
-    limit: maxBytes,
-    inflate: false,
-    verify: assertFewJsonDelimiters,
-  });
+  const parseJson = express.json({ limit: maxBytes, inflate: false, verify: verifyJsonBytes });
   return {
     maxBytes,
     middleware: [parseJson, ...createValidator({ coerceTypes: false }), convertBodyError],

@@ -64,8 +64,9 @@ describe('a JSON body', () => {
     ['is an array', 'json', '[]'],
     ['is empty', 'json', ''],
     ['has another content type', 'text', 'notes'],
+    ['has another charset', 'application/json; charset=utf-7', '{"images":["AAAA"]}'],
   ])('that %s is invalid_request', async (description, type, body) => {
-    const response = await request(server.url).post('/generate').type(type).send(body);
+    const response = await request(server.url).post('/ocr').type(type).send(body);
 
     expectProblem(response, 400, 'invalid_request');
   });
