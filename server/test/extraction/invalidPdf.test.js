@@ -74,19 +74,26 @@ describe('limits', () => {
     const metadata = await sharp(Buffer.from(pages[0].imageBase64, 'base64')).metadata();
     expect(metadata).toMatchObject({ format: 'jpeg', width: 2200, height: 1100 });
   });
+});
 
-  test('rejects a page that exceeds the heap limit, and then reads the next PDF', async () => {
-    const content = deflateSync(Buffer.alloc(MAX_HEAP_MEGABYTES * 2 ** 20), { level: 1 });
-    const pdfBuffer = await createPdf([
-      ({ doc: { context }, node }) => {
-        const stream = context.stream(content, { Filter: 'FlateDecode' });
-        node.set(PDFName.of('Contents'), context.register(stream));
-      },
-    ]);
+describe('a page that exceeds the heap limit', () => {
+  const content = deflateSync(Buffer.alloc(MAX_HEAP_MEGABYTES * 2 ** 20), { level: 1 });
 
-    await expectRejection({ pdfBuffer }, 'payload_too_large');
+  function drawOversizedPage({ doc: { context }, node }) {
+    const stream = context.stream(content, { Filter: 'FlateDecode' });
+    node.set(PDFName.of('Contents'), context.register(stream));
+  }
+
+  test('is payload_too_large', async () => {
+    await expectRejection({ pdfBuffer: await createPdf([drawOversizedPage]) }, 'payload_too_large');
+  });
+
+  test('does not affect the next PDF', async () => {
+    const pdfBuffer = await createPdf([drawOversizedPage]);
+    await Promise.allSettled([service.extractPdfPages({ pdfBuffer })]);
 
     const { pages } = await service.extractPdfPages({ pdfBuffer: validPdfBuffer });
+
     expect(pages[0].text).toBe(ENGLISH_TEXT);
   });
 });

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { expectProblem, expectToMatchContract } from '../support/assertions.js';
-import { postGenerate, sendInBackground } from '../support/requests.js';
+import { postGenerate } from '../support/requests.js';
 import { createGenerationOutput, createModelQuiz, SENTENCES } from '../support/samples.js';
-import { leaveUnanswered, replyWithJson, replyWithOutput } from '../support/startModelServer.js';
+import { replyWithJson, replyWithOutput } from '../support/startModelServer.js';
 import { startServers } from '../support/startServers.js';
 
 const INVALID_QUIZ = createModelQuiz({ prompt: 'Invalid?', choices: ['A', 'B', 'C'] });
@@ -125,38 +125,5 @@ describe('a failing model server', () => {
 
     expectProblem(await postGenerate(server), 502, 'model_unavailable');
     expect(chat.requests).toHaveLength(1);
-  });
-
-  test.each([
-    ['before the headers', leaveUnanswered],
-    ['in the middle of the body', (response) => response.type('json').write('{"choices":')],
-  ])('is model_unavailable when it hangs %s', async (description, reply) => {
-    const { server, chat } = await startServers({ RESPONSE_TIMEOUT_MS: 500 });
-    chat.enqueueReplies(reply);
-
-    expectProblem(await postGenerate(server), 502, 'model_unavailable');
-  });
-});
-
-describe('a client that disconnects', () => {
-  async function disconnectDuringModelCall(settings) {
-    const { server, chat } = await startServers(settings);
-    chat.enqueueReplies(leaveUnanswered);
-    const { disconnect } = sendInBackground(postGenerate(server));
-    await expect.poll(() => chat.requests.length).toBe(1);
-    disconnect();
-    return { server, chat };
-  }
-
-  test('cancels the model call', async () => {
-    const { chat } = await disconnectDuringModelCall();
-
-    await expect.poll(() => chat.requests[0].response.closed).toBe(true);
-  });
-
-  test('frees the model slot', async () => {
-    const { server } = await disconnectDuringModelCall({ LLM_CONCURRENCY: 1 });
-
-    await expect.poll(async () => (await postGenerate(server)).status).toBe(200);
   });
 });

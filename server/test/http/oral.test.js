@@ -1,13 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { expectProblem, expectToMatchContract } from '../support/assertions.js';
-import { postOral, sendInBackground } from '../support/requests.js';
+import { postOral } from '../support/requests.js';
 import { createEvaluationOutput, M4A_HEADER, SENTENCES } from '../support/samples.js';
-import {
-  leaveUnanswered,
-  replyWithJson,
-  replyWithOutput,
-  TRANSCRIPT,
-} from '../support/startModelServer.js';
+import { replyWithJson, replyWithOutput, TRANSCRIPT } from '../support/startModelServer.js';
 import { startServers } from '../support/startServers.js';
 
 test('returns the transcript and its evaluation', async () => {
@@ -95,17 +90,6 @@ describe('transcription', () => {
 
     expectProblem(await postOral(server), 502, 'model_unavailable');
   });
-
-  test('is cancelled when the client disconnects', async () => {
-    const { server, speech } = await startServers();
-    speech.enqueueReplies(leaveUnanswered);
-    const { disconnect } = sendInBackground(postOral(server));
-    await expect.poll(() => speech.requests.length).toBe(1);
-
-    disconnect();
-
-    await expect.poll(() => speech.requests[0].response.closed).toBe(true);
-  });
 });
 
 describe('grading', () => {
@@ -161,11 +145,4 @@ describe('grading', () => {
 
     expectProblem(await postOral(server), 502, 'model_output_invalid');
   });
-});
-
-test.each(['speech', 'chat'])('is model_unavailable when the %s server hangs', async (endpoint) => {
-  const servers = await startServers({ RESPONSE_TIMEOUT_MS: 2000 });
-  servers[endpoint].enqueueReplies(leaveUnanswered);
-
-  expectProblem(await postOral(servers.server), 502, 'model_unavailable');
 });

@@ -95,7 +95,7 @@ async function sendRequestsPastLimits(server) {
   await expectError('token_budget_exhausted', postOral(server, ORAL_FIELDS));
   await server.pool.query('ALTER TABLE daily_totals RENAME TO unavailable_totals');
   await expectError('server_busy', postOral(server, ORAL_FIELDS));
-  await server.pool.query('UPDATE rate_limit_counters SET points = 1e6, expire = expire + 60000');
+  await server.pool.query('UPDATE rate_limit_counters SET points = 1e6');
   await expectError('rate_limited', postGenerate(server, { text: TEXT }));
 }
 
@@ -109,6 +109,8 @@ async function sendRequestsPastLimits(server) {
  */
 export async function sendSentinelRequests(server, models) {
   await sendInvalidRequests(server);
+  // The client's counter must outlive the remaining requests, however long they take.
+  await server.pool.query('UPDATE rate_limit_counters SET expire = expire + 3600000');
   await sendGenerateRequests(server, models);
   await sendExtractionRequests(server, models);
   await sendOralRequests(server, models);

@@ -31,7 +31,8 @@ function traceCurve(slopes, middleY) {
   const middleColumn = Math.floor(slopes.length / 2);
   const curve = new Array(slopes.length).fill(middleY);
   for (let column = middleColumn; column < slopes.length - 1; column += 1) {
-    curve[column + 1] = curve[column] + interpolateValue(slopes[column], curve[column] / CELL_PIXELS);
+    curve[column + 1] =
+      curve[column] + interpolateValue(slopes[column], curve[column] / CELL_PIXELS);
   }
   for (let column = middleColumn; column > 0; column -= 1) {
     curve[column - 1] =
