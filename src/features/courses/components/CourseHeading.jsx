@@ -46,7 +46,7 @@ export function CourseHeading({ course, subtitle, dueCount }) {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-  textColumn: { flex: 1, alignItems: 'flex-start' },
+  textColumn: { flex: 1, alignItems: 'flex-start', gap: 3 },
   subtitleRow: {
     alignSelf: 'stretch',
     flexDirection: 'row',

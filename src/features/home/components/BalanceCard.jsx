@@ -114,6 +114,7 @@ const defineStyles = (palette) => ({
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     columnGap: GAP,
+    rowGap: 6,
   },
   figureRow: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
   inlineRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
