@@ -9,6 +9,8 @@ import {
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { deleteIfExists } from './deleteIfExists';
+
 /** @typedef {'granted' | 'denied' | 'undetermined'} PermissionStatus */
 /** @typedef {{ uri: string, name: string, type: string }} AudioFile */
 
@@ -91,12 +93,6 @@ async function startRecording({ maxDurationSeconds }) {
   };
 }
 
-function deleteIfPresent(fileOrDirectory) {
-  if (fileOrDirectory.exists) {
-    fileOrDirectory.delete();
-  }
-}
-
 /** @returns {AudioRecorderService} */
 export function createAudioRecorderService() {
   return {
@@ -110,8 +106,8 @@ export function createAudioRecorderService() {
       return granted ? 'granted' : 'denied';
     },
     startRecording,
-    deleteRecording: async ({ uri }) => deleteIfPresent(new File(uri)),
+    deleteRecording: async ({ uri }) => deleteIfExists(new File(uri)),
     deleteAllRecordings: async () =>
-      deleteIfPresent(new Directory(Paths.cache, RECORDING_DIRECTORY_NAME)),
+      deleteIfExists(new Directory(Paths.cache, RECORDING_DIRECTORY_NAME)),
   };
 }

@@ -2,6 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { deleteIfExists } from './deleteIfExists';
+
 const READ_CHUNK_BYTES = 256 * 1024;
 const EXPORT_DIRECTORY_NAME = 'Exports';
 
@@ -27,12 +29,6 @@ const USER_CONTENT_DIRECTORY_NAMES = [
  * @property {(uri: string) => Promise<void>} deleteDocument
  * @property {() => Promise<void>} deleteCachedFiles Deletes every picked file and export.
  */
-
-function deleteIfExists(fileOrDirectory) {
-  if (fileOrDirectory.exists) {
-    fileOrDirectory.delete();
-  }
-}
 
 async function pickDocument(mimeTypes) {
   const { canceled, assets } = await getDocumentAsync({ type: mimeTypes });

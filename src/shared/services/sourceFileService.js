@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { deleteIfExists } from './deleteIfExists';
+
 const ROOT_DIRECTORY_NAME = 'sources';
 
 /**
@@ -43,11 +45,6 @@ export function createSourceFileService() {
       const rootDirectory = new Directory(Paths.document, ROOT_DIRECTORY_NAME);
       return rootDirectory.exists ? rootDirectory.list().map((entry) => entry.name) : [];
     },
-    async deleteCourseFiles(courseId) {
-      const directory = getCourseDirectory(courseId);
-      if (directory.exists) {
-        directory.delete();
-      }
-    },
+    deleteCourseFiles: async (courseId) => deleteIfExists(getCourseDirectory(courseId)),
   };
 }
