@@ -34,8 +34,9 @@ const ADAPTER_NAMES = Object.keys(deviceServices).filter(
 );
 
 test('the app starts on the real adapters', async () => {
+  const connection = await openSqlJsConnection();
+  const services = { ...deviceServices, openSqliteConnection: async () => connection };
   jest.useFakeTimers();
-  const services = { ...deviceServices, openSqliteConnection: openSqlJsConnection };
 
   await renderAsync(<App services={services} />);
 
