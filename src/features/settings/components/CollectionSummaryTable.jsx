@@ -8,7 +8,7 @@ import { formatDecimal } from '../../../shared/i18n/formatters';
 const FIELD_NAMES = ['courseCount', 'itemCount', 'attemptCount', 'balanceMinutes'];
 const MAX_SINGLE_LINE_FONT_SCALE = 1.2;
 
-function SummaryRow({ fieldName, columns, styles }) {
+function CountRow({ fieldName, columns, styles }) {
   const { t } = useTranslation();
   const label = t(`settings.summary.${fieldName}`);
   const cells = columns.map(({ title, color, summary }) => ({
@@ -60,7 +60,7 @@ export function CollectionSummaryTable({ columns }) {
         </View>
       )}
       {FIELD_NAMES.map((fieldName) => (
-        <SummaryRow key={fieldName} fieldName={fieldName} columns={columns} styles={styles} />
+        <CountRow key={fieldName} fieldName={fieldName} columns={columns} styles={styles} />
       ))}
     </ListGroup>
   );
