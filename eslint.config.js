@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const jsdoc = require('eslint-plugin-jsdoc');
-const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
@@ -8,13 +8,13 @@ const path = require('node:path');
 const TEST_FILES = ['**/*.test.{js,jsx}', 'test/**'];
 const featureNames = readdirSync(path.join(__dirname, 'src/features'));
 
-/** Imports run one way: navigation, features, shared, domain. */
+/** A layer imports only the layers after it. */
+const LAYERS = ['navigation', 'features', 'shared', 'core', 'platform'].map(
+  (name) => `./src/${name}`,
+);
 const IMPORT_ZONES = [
   { target: ['./src', './index.js'], from: ['./dev', './test', './server'] },
-  { target: './src/shared', from: ['./src/features', './src/navigation'] },
-  { target: './src/features', from: './src/navigation' },
-  { target: './src/shared/domain', from: './src/shared', except: ['./domain'] },
-  { target: './src/shared/domain', from: './node_modules', except: ['./dayjs', './valibot'] },
+  ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1) })),
   ...featureNames.map((featureName) => ({
     target: `./src/features/${featureName}`,
     from: './src/features',
@@ -75,6 +75,7 @@ module.exports = defineConfig([
             ['parent', 'sibling', 'index'],
           ],
           'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
       'jsdoc/require-jsdoc': ['error', { publicOnly: true, enableFixer: false }],
@@ -103,6 +104,24 @@ module.exports = defineConfig([
         ...HERMES_MISSING_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
       ],
       'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
+    },
+  },
+  {
+    files: ['src/core/**/*.js'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(@?react|@?expo|zustand$)',
+              message: 'core/ runs in plain Node. Take a service as an argument.',
+            },
+          ],
+        },
+      ],
     },
   },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },

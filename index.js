@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';
-import { createDeviceServices } from './src/shared/services/createDeviceServices';
+import { createDeviceServices } from './src/platform/services/createDeviceServices';
 
 const services = createDeviceServices({ apiBaseUrl: process.env.EXPO_PUBLIC_API_URL });
 

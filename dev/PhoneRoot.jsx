@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
 
-import { App } from '../src/App';
-import { createDeviceServices } from '../src/shared/services/createDeviceServices';
 import { getApiBaseUrl } from './getApiBaseUrl';
+import { App } from '../src/App';
+import { createDeviceServices } from '../src/platform/services/createDeviceServices';
 
 const metroUrl = new URL(`http://${Constants.expoConfig.hostUri}`);
 const services = createDeviceServices({ apiBaseUrl: getApiBaseUrl(metroUrl.hostname) });

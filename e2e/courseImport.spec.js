@@ -1,7 +1,7 @@
 import { PDFDocument } from 'pdf-lib';
 
-import { createLectureNotes } from '../dev/seeds/createLectureNotes';
 import { expect, test } from './support/fixtures';
+import { createLectureNotes } from '../dev/seeds/createLectureNotes';
 
 async function createPdfFile(name, pageCount) {
   const pdf = await PDFDocument.create();

@@ -1,9 +1,9 @@
 import { AppProviders } from './AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
-import { FatalErrorScreen } from './shared/components/FatalErrorScreen';
+import { FatalErrorScreen } from './shared/components/states/FatalErrorScreen';
 import { useAppStartup } from './useAppStartup';
 
-/** @param {{ services: import('./shared/services/createDeviceServices').Services }} props */
+/** @param {{ services: import('./platform/services/createDeviceServices').Services }} props */
 export function App({ services }) {
   const { runtime, error, retryStartup } = useAppStartup(services);
   if (!runtime && !error) {

@@ -1,8 +1,8 @@
 import { renderAsync, screen } from '@testing-library/react-native';
 
+import { App } from './App';
 import { createTestRuntime } from '../test/createTestRuntime';
 import { pressButton } from '../test/renderApp';
-import { App } from './App';
 
 beforeEach(() => {
   jest.useFakeTimers();

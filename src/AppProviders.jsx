@@ -4,8 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { OverlayProvider } from './shared/components/OverlayProvider';
-import { RenderErrorBoundary } from './shared/components/RenderErrorBoundary';
+import { OverlayProvider } from './shared/components/overlays/OverlayProvider';
+import { RenderErrorBoundary } from './shared/components/states/RenderErrorBoundary';
 import { useLayoutDirection } from './shared/hooks/useLayoutDirection';
 import { RuntimeContext } from './shared/hooks/useRuntime';
 import { DARK_PALETTE, LIGHT_PALETTE } from './shared/theme/colorPalettes';
@@ -13,7 +13,7 @@ import { ColorPaletteContext } from './shared/theme/useColorPalette';
 
 /**
  * @param {{
- *   runtime: import('./shared/createRuntime').Runtime | null,
+ *   runtime: import('./core/createRuntime').Runtime | null,
  *   children: import('react').ReactNode,
  * }} props
  */

@@ -1,7 +1,7 @@
 import { useEffect, useReducer, useState } from 'react';
 
-import { createRuntime, startRuntime } from './shared/createRuntime';
-import { applyLocalePreferences } from './shared/i18n/applyLocalePreferences';
+import { createRuntime, startRuntime } from './core/createRuntime';
+import { applyLocalePreferences } from './platform/i18n/applyLocalePreferences';
 
 const PENDING_STARTUP = { runtime: null, error: null };
 
@@ -19,9 +19,9 @@ async function loadRuntime(services) {
 /**
  * Loads the runtime behind the splash screen, and runs it while the app is mounted.
  *
- * @param {import('./shared/services/createDeviceServices').Services} services
+ * @param {import('./platform/services/createDeviceServices').Services} services
  * @returns {{
- *   runtime: import('./shared/createRuntime').Runtime | null,
+ *   runtime: import('./core/createRuntime').Runtime | null,
  *   error: unknown,
  *   retryStartup: () => void,
  * }}

@@ -1,11 +1,11 @@
-import { formatChecksumLine, updateChecksum } from '../src/features/settings/backup/backupFormat';
-import { restoreBackup } from '../src/features/settings/backup/restoreBackup';
-import { writeBackup } from '../src/features/settings/backup/writeBackup';
-import { listTableNames } from '../src/features/settings/collectionRepository';
-import { loadSettingsStore } from '../src/shared/stores/settingsStore';
 import { selectRows } from './createTestRuntime';
+import { formatChecksumLine, updateChecksum } from '../src/core/backup/backupFormat';
+import { listTableNames } from '../src/core/backup/collectionRepository';
+import { restoreBackup } from '../src/core/backup/restoreBackup';
+import { writeBackup } from '../src/core/backup/writeBackup';
+import { loadSettingsStore } from '../src/core/settings/settingsStore';
 
-/** @typedef {import('../src/shared/createRuntime').Runtime} Runtime */
+/** @typedef {import('../src/core/createRuntime').Runtime} Runtime */
 
 /**
  * @param {Runtime} runtime
@@ -19,7 +19,7 @@ export async function writeBackupText(runtime) {
 /**
  * @param {Runtime} runtime
  * @param {string | Uint8Array} content
- * @returns {Promise<import('../src/shared/services/documentService').PickedDocument>}
+ * @returns {Promise<import('../src/platform/services/documentService').PickedDocument>}
  */
 export function pickBackupDocument({ documents }, content) {
   documents.setNextDocument('backup.jsonl', content);

@@ -1,9 +1,9 @@
-import { createRuntime } from '../src/shared/createRuntime';
-import { getBalanceMinutes } from '../src/shared/database/ledgerRepository';
-import { MINUTE_MS } from '../src/shared/domain/timeUnits';
 import { createTestRuntime, selectRows } from './createTestRuntime';
+import { createRuntime } from '../src/core/createRuntime';
+import { getBalanceMinutes } from '../src/core/ledger/ledgerRepository';
+import { MINUTE_MS } from '../src/platform/time/timeUnits';
 
-/** @typedef {import('../src/shared/createRuntime').Runtime} Runtime */
+/** @typedef {import('../src/core/createRuntime').Runtime} Runtime */
 
 /**
  * @param {import('../dev/seeds/applySeed').Seed} [seed]

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
 
+import { openSqlJsConnection } from './openSqlJsConnection';
 import { createFakeApiClient } from '../dev/fakes/createFakeApiClient';
 import { createFakeAudioRecorderService } from '../dev/fakes/createFakeAudioRecorderService';
 import { createFakeDatePickerService } from '../dev/fakes/createFakeDatePickerService';
@@ -10,11 +11,10 @@ import { createFakeKeyValueStorage } from '../dev/fakes/createFakeKeyValueStorag
 import { createFakePhotoService } from '../dev/fakes/createFakePhotoService';
 import { createFakeSourceFileService } from '../dev/fakes/createFakeSourceFileService';
 import { applySeed } from '../dev/seeds/applySeed';
-import { createRuntime } from '../src/shared/createRuntime';
-import { applyLocalePreferences } from '../src/shared/i18n/applyLocalePreferences';
-import { openSqlJsConnection } from './openSqlJsConnection';
+import { createRuntime } from '../src/core/createRuntime';
+import { applyLocalePreferences } from '../src/platform/i18n/applyLocalePreferences';
 
-/** @typedef {import('../src/shared/services/createDeviceServices').Services} Services */
+/** @typedef {import('../src/platform/services/createDeviceServices').Services} Services */
 
 /**
  * @param {Partial<Services>} [overrides]
@@ -55,7 +55,7 @@ export async function createTestServices(overrides) {
  *
  * @param {import('../dev/seeds/applySeed').Seed} [seed]
  * @param {Partial<Services>} [serviceOverrides]
- * @returns {Promise<import('../src/shared/createRuntime').Runtime>}
+ * @returns {Promise<import('../src/core/createRuntime').Runtime>}
  */
 export async function createTestRuntime(seed = {}, serviceOverrides = {}) {
   const services = await createTestServices(serviceOverrides);
@@ -66,7 +66,7 @@ export async function createTestRuntime(seed = {}, serviceOverrides = {}) {
 }
 
 /**
- * @param {Pick<import('../src/shared/createRuntime').Runtime, 'database'>} runtime
+ * @param {Pick<import('../src/core/createRuntime').Runtime, 'database'>} runtime
  * @param {string} sql
  * @param {unknown[]} [parameters]
  * @returns {Promise<object[]>}

@@ -1,10 +1,10 @@
+import { createTestRuntime, selectRows } from './createTestRuntime';
 import { createFakePdf } from '../dev/fakes/fakeSourceFiles';
 import { createLectureNotes } from '../dev/seeds/createLectureNotes';
-import { ApiRequestError } from '../src/shared/api/ApiRequestError';
-import { createRuntime } from '../src/shared/createRuntime';
-import { createTestRuntime, selectRows } from './createTestRuntime';
+import { createRuntime } from '../src/core/createRuntime';
+import { ApiRequestError } from '../src/platform/api/ApiRequestError';
 
-/** @typedef {import('../src/shared/createRuntime').Runtime & { stopQueue: () => void }} QueueRuntime */
+/** @typedef {import('../src/core/createRuntime').Runtime & { stopQueue: () => void }} QueueRuntime */
 
 /**
  * Runs the queue until it is idle or waits for a timer later than `elapsedMs`.

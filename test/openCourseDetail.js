@@ -7,7 +7,7 @@ import { pressButton, pressControl, renderApp } from './renderApp';
  * Renders the app on `seed` and opens its course titled "Cell Biology", the default title.
  *
  * @param {import('../dev/seeds/applySeed').Seed} seed
- * @returns {Promise<import('../src/shared/createRuntime').Runtime>}
+ * @returns {Promise<import('../src/core/createRuntime').Runtime>}
  */
 export async function openCourseDetail(seed) {
   const runtime = await createTestRuntime(seed);

@@ -3,7 +3,7 @@ import initSqlJs from 'sql.js';
 /**
  * Opens an in-memory SQLite database behind the methods of expo-sqlite that the app calls.
  *
- * @returns {Promise<import('../src/shared/database/openDatabase').Connection>}
+ * @returns {Promise<import('../src/platform/database/openDatabase').Connection>}
  */
 export async function openSqlJsConnection() {
   const { Database } = await initSqlJs();

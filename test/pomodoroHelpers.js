@@ -1,8 +1,8 @@
-import { createRuntime } from '../src/shared/createRuntime';
-import { MINUTE_MS } from '../src/shared/domain/timeUnits';
 import { createTestRuntime } from './createTestRuntime';
+import { createRuntime } from '../src/core/createRuntime';
+import { MINUTE_MS } from '../src/platform/time/timeUnits';
 
-/** @typedef {import('../src/shared/createRuntime').Runtime} Runtime */
+/** @typedef {import('../src/core/createRuntime').Runtime} Runtime */
 
 /**
  * Advances the fake clock and runs its timers, as in the foreground.

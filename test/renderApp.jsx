@@ -2,8 +2,8 @@ import { renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import { AppProviders } from '../src/AppProviders';
+import { startRuntime } from '../src/core/createRuntime';
 import { RootNavigator } from '../src/navigation/RootNavigator';
-import { startRuntime } from '../src/shared/createRuntime';
 
 function StartedApp({ runtime }) {
   useEffect(() => startRuntime(runtime), [runtime]);
@@ -17,7 +17,7 @@ function StartedApp({ runtime }) {
 /**
  * Starts `runtime` and renders the whole app on it. Screen tests call `jest.useFakeTimers` first.
  *
- * @param {import('../src/shared/createRuntime').Runtime} runtime
+ * @param {import('../src/core/createRuntime').Runtime} runtime
  * @returns {ReturnType<typeof renderAsync>}
  */
 export function renderApp(runtime) {

@@ -29,7 +29,7 @@ export async function pressStudyButtons(...names) {
 /**
  * Renders the app and opens the study screen from Home.
  *
- * @param {import('../src/shared/createRuntime').Runtime} runtime
+ * @param {import('../src/core/createRuntime').Runtime} runtime
  * @returns {Promise<void>}
  */
 export async function openStudyScreen(runtime) {

@@ -53,7 +53,7 @@ async function startRecording() {
 /**
  * Records with MediaRecorder. A recording is a blob URL, so none outlives the page.
  *
- * @returns {import('../../src/shared/services/audioRecorderService').AudioRecorderService}
+ * @returns {import('../../src/platform/services/audioRecorderService').AudioRecorderService}
  */
 export function createBrowserAudioRecorderService() {
   return {

@@ -26,7 +26,7 @@ function DateInput({ label, value, minDate, onChange }) {
   });
 }
 
-/** @returns {import('../../src/shared/services/datePickerService').DatePickerService} */
+/** @returns {import('../../src/platform/services/datePickerService').DatePickerService} */
 export function createBrowserDatePickerService() {
   return { DateInput };
 }

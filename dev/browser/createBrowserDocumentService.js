@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 /**
  * Files become object URLs, and the share sheet becomes a download.
  *
- * @returns {import('../../src/shared/services/documentService').DocumentService}
+ * @returns {import('../../src/platform/services/documentService').DocumentService}
  */
 export function createBrowserDocumentService() {
   const filesByUri = new Map();

@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand/vanilla';
 
-import { createApiClient } from '../../src/shared/api/createApiClient';
-import { computeSha256, createId } from '../../src/shared/services/cryptoService';
-import { loadFonts } from '../../src/shared/services/fontService';
-import { createForegroundStore } from '../../src/shared/services/foregroundService';
-import { getLocalePreferences } from '../../src/shared/services/localizationService';
-import { createPhotoService } from '../../src/shared/services/photoService';
-import { openSqliteConnection } from '../../src/shared/services/sqliteService';
+import { createApiClient } from '../../src/platform/api/createApiClient';
+import { computeSha256, createId } from '../../src/platform/services/cryptoService';
+import { loadFonts } from '../../src/platform/services/fontService';
+import { createForegroundStore } from '../../src/platform/services/foregroundService';
+import { getLocalePreferences } from '../../src/platform/services/localizationService';
+import { createPhotoService } from '../../src/platform/services/photoService';
+import { openSqliteConnection } from '../../src/platform/services/sqliteService';
 import { createFakeDeviceServices } from '../fakes/createFakeDeviceServices';
 import { getApiBaseUrl } from '../getApiBaseUrl';
 import { createBrowserAudioRecorderService } from './createBrowserAudioRecorderService';
@@ -28,7 +28,7 @@ function createBrowserConnectivityStore() {
   return store;
 }
 
-/** @returns {import('../../src/shared/services/createDeviceServices').Services} */
+/** @returns {import('../../src/platform/services/createDeviceServices').Services} */
 export function createBrowserServices() {
   return {
     ...createFakeDeviceServices(localStorage),

@@ -23,7 +23,7 @@ async function readBase64File(uri) {
 /**
  * Keeps source files in Cache Storage, so that an import survives a reload.
  *
- * @returns {import('../../src/shared/services/sourceFileService').SourceFileService}
+ * @returns {import('../../src/platform/services/sourceFileService').SourceFileService}
  */
 export function createBrowserSourceFileService() {
   return {

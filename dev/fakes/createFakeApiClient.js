@@ -1,6 +1,6 @@
-import { ApiRequestError } from '../../src/shared/api/ApiRequestError';
-import { waitForDelay } from '../../src/shared/api/cancellation';
 import { extractFakePdfPages, recognizeFakeImage } from './fakeSourceFiles';
+import { ApiRequestError } from '../../src/platform/api/ApiRequestError';
+import { waitForDelay } from '../../src/platform/api/cancellation';
 
 const ITEM_TYPES = ['quiz', 'quiz', 'flashcard', 'flashcard', 'oral'];
 const CHOICES = ['Wrong answer A', 'Right answer', 'Wrong answer B', 'Wrong answer C'];
@@ -17,7 +17,7 @@ const ORAL_EVALUATION = {
 
 /**
  * @param {string} text The items quote evenly spaced parts of it.
- * @returns {import('../../src/shared/api/createApiClient').Schemas['GeneratedItem'][]} Two quizzes,
+ * @returns {import('../../src/platform/api/createApiClient').Schemas['GeneratedItem'][]} Two quizzes,
  *   two flashcards and one oral item, the same for the same `text`.
  */
 export function createFakeItems(text) {
@@ -38,7 +38,7 @@ export function createFakeItems(text) {
 
 /**
  * @param {Map<string, Uint8Array>} fileSystem Contents by URI, shared with the other file fakes.
- * @returns {import('../../src/shared/api/createApiClient').ApiClient & {
+ * @returns {import('../../src/platform/api/createApiClient').ApiClient & {
  *   requests: { methodName: string, request: object }[],
  *   setDelayMs: (delayMs: number) => void,
  *   setOffline: (isOffline: boolean) => void,

@@ -17,7 +17,7 @@ const RECORDING_DIRECTORY_URI = 'file:///cache/recordings/';
  * on using a recorder after `stop`. Tests act as the phone through `store`.
  *
  * @param {Map<string, unknown>} fileSystem File contents by URI.
- * @returns {import('../../src/shared/services/audioRecorderService').AudioRecorderService & {
+ * @returns {import('../../src/platform/services/audioRecorderService').AudioRecorderService & {
  *   store: import('zustand').StoreApi<FakeMicrophoneState>,
  *   listRecordingUris: () => string[],
  * }}

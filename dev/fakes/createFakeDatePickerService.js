@@ -8,7 +8,7 @@ function DateInput({ label, value, onChange }) {
 /**
  * A test picks a date by changing the text of the input to a local date.
  *
- * @returns {import('../../src/shared/services/datePickerService').DatePickerService}
+ * @returns {import('../../src/platform/services/datePickerService').DatePickerService}
  */
 export function createFakeDatePickerService() {
   return { DateInput };

@@ -1,10 +1,10 @@
-import { createLiveActivityService } from '../../src/shared/services/liveActivityService';
-import { createScreenTimeService } from '../../src/shared/services/screenTimeService';
 import { createFakeDeviceActivityLibrary } from './createFakeDeviceActivityLibrary';
 import { createFakeLinkingService } from './createFakeLinkingService';
 import { createFakeLiveActivityLibrary } from './createFakeLiveActivityLibrary';
 import { createFakeNotificationService } from './createFakeNotificationService';
 import { createFakeWakeLockService } from './createFakeWakeLockService';
+import { createLiveActivityService } from '../../src/platform/services/liveActivityService';
+import { createScreenTimeService } from '../../src/platform/services/screenTimeService';
 
 function createFakeHapticsService() {
   const playedEffects = [];

@@ -4,7 +4,7 @@ const READ_CHUNK_BYTES = 257;
 
 /**
  * @param {Map<string, Uint8Array>} fileSystem Contents by URI, shared with the other file fakes.
- * @returns {import('../../src/shared/services/documentService').DocumentService & {
+ * @returns {import('../../src/platform/services/documentService').DocumentService & {
  *   setNextDocument: (name: string, content: string | Uint8Array) => void,
  *   sharedDocuments: { name: string, mimeType: string, text: string }[],
  * }} Without a call to `setNextDocument` the picker is cancelled.

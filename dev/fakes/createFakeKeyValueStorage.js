@@ -1,4 +1,4 @@
-/** @returns {Parameters<import('../../src/shared/stores/loadPersistedStore').loadPersistedStore>[0]} */
+/** @returns {Parameters<import('../../src/platform/storage/loadPersistedStore').loadPersistedStore>[0]} */
 export function createFakeKeyValueStorage() {
   const values = new Map();
   return {

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createUrlEmitter } from './createUrlEmitter';
 
 /**
- * @returns {import('../../src/shared/services/linkingService').LinkingService & {
+ * @returns {import('../../src/platform/services/linkingService').LinkingService & {
  *   store: import('zustand').StoreApi<{ settingsOpenCount: number }>,
  *   emitUrl: (url: string) => void,
  * }}

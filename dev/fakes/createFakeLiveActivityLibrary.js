@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import * as v from 'valibot';
 
-import { HOUR_MS } from '../../src/shared/domain/timeUnits';
 import { createDeviceStore } from './createDeviceStore';
+import { HOUR_MS } from '../../src/platform/time/timeUnits';
 
 const MAX_ACTIVITY_AGE_MS = 8 * HOUR_MS;
 const MAX_PAYLOAD_BYTES = 4096;

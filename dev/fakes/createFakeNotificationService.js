@@ -1,6 +1,6 @@
-import { SECOND_MS } from '../../src/shared/domain/timeUnits';
 import { createDeviceStore } from './createDeviceStore';
 import { createUrlEmitter } from './createUrlEmitter';
+import { SECOND_MS } from '../../src/platform/time/timeUnits';
 
 const omitNotification = (notifications, identifier) =>
   notifications.filter((notification) => notification.identifier !== identifier);
@@ -9,7 +9,7 @@ const omitNotification = (notifications, identifier) =>
  * In `store`, set `grantsPermission` to false to refuse the system dialog.
  *
  * @param {import('./createDeviceStore').DeviceStorage} [deviceStorage]
- * @returns {import('../../src/shared/services/notificationService').NotificationService & {
+ * @returns {import('../../src/platform/services/notificationService').NotificationService & {
  *   store: import('zustand').StoreApi<{
  *     permissionStatus: string,
  *     grantsPermission: boolean,

@@ -1,6 +1,6 @@
 /**
  * @param {Map<string, Uint8Array>} fileSystem Contents by URI, shared with the other file fakes.
- * @returns {import('../../src/shared/services/photoService').PhotoService & {
+ * @returns {import('../../src/platform/services/photoService').PhotoService & {
  *   setNextPhotos: (texts: (string | null)[]) => void,
  *   denyCameraAccess: () => void,
  * }} A photo is given as the text that it shows, or as null if it cannot be decoded. Without a call

@@ -4,7 +4,7 @@ const ROOT_URI = 'file:///documents/sources/';
 
 /**
  * @param {Map<string, Uint8Array>} fileSystem Contents by URI, shared with the other file fakes.
- * @returns {import('../../src/shared/services/sourceFileService').SourceFileService}
+ * @returns {import('../../src/platform/services/sourceFileService').SourceFileService}
  */
 export function createFakeSourceFileService(fileSystem) {
   const getUri = (courseId, fileName) => `${ROOT_URI}${courseId}/${fileName}`;

@@ -1,4 +1,4 @@
-/** @returns {import('../../src/shared/services/wakeLockService').WakeLockService & { heldTags: Set<string> }} */
+/** @returns {import('../../src/platform/services/wakeLockService').WakeLockService & { heldTags: Set<string> }} */
 export function createFakeWakeLockService() {
   const heldTags = new Set();
   return {

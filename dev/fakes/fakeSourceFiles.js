@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 
-import { ApiRequestError } from '../../src/shared/api/ApiRequestError';
+import { ApiRequestError } from '../../src/platform/api/ApiRequestError';
 
 // A fake image is the UTF-8 of the text that it shows. A fake PDF is JSON between PDF markers.
 
@@ -22,7 +22,7 @@ export function createFakePdf(pages, password) {
 /**
  * @param {Uint8Array} bytes The output of `createFakePdf`.
  * @param {{ password?: string, firstPage?: number }} request
- * @returns {import('../../src/shared/api/createApiClient').Schemas['PdfResponse']}
+ * @returns {import('../../src/platform/api/createApiClient').Schemas['PdfResponse']}
  */
 export function extractFakePdfPages(bytes, { password, firstPage = 1 }) {
   const pdf = JSON.parse(Buffer.from(bytes).toString().split('\n')[1]);

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Callout } from '../../src/shared/components/Callout';
-import { IconSquare } from '../../src/shared/components/IconSquare';
-import { PressableScale } from '../../src/shared/components/PressableScale';
-import { INSTALLED_APPS, listSelectedApps } from '../fakes/deviceActivity/fakeSelections';
 import { ShieldPreview } from './ShieldPreview';
+import { PressableScale } from '../../src/shared/components/buttons/PressableScale';
+import { IconSquare } from '../../src/shared/components/labels/IconSquare';
+import { Callout } from '../../src/shared/components/states/Callout';
+import { INSTALLED_APPS, listSelectedApps } from '../fakes/deviceActivity/fakeSelections';
 
 /**
  * The other apps of the fake phone. An open app shows the shield for as long as it is blocked.

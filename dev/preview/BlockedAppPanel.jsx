@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { AppButton } from '../../src/shared/components/AppButton';
-import { ListRow } from '../../src/shared/components/ListRow';
-import { StyledText } from '../../src/shared/components/StyledText';
-import { SurfaceCard } from '../../src/shared/components/SurfaceCard';
-import { SECOND_MS } from '../../src/shared/domain/timeUnits';
 import { AppLauncher } from './AppLauncher';
+import { SECOND_MS } from '../../src/platform/time/timeUnits';
+import { AppButton } from '../../src/shared/components/buttons/AppButton';
+import { StyledText } from '../../src/shared/components/labels/StyledText';
+import { ListRow } from '../../src/shared/components/layout/ListRow';
+import { SurfaceCard } from '../../src/shared/components/layout/SurfaceCard';
 
 /**
  * Plays iOS for blocking: other apps and their shield, delivered notifications, and the switches

@@ -3,10 +3,10 @@ import { Image, StyleSheet, Switch, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import emblemImage from '../../assets/liveActivity/emblem.png';
-import { StyledText } from '../../src/shared/components/StyledText';
-import { SurfaceCard } from '../../src/shared/components/SurfaceCard';
-import { SECOND_MS } from '../../src/shared/domain/timeUnits';
-import { formatCountdown } from '../../src/shared/i18n/formatters';
+import { formatCountdown } from '../../src/platform/i18n/formatters';
+import { SECOND_MS } from '../../src/platform/time/timeUnits';
+import { StyledText } from '../../src/shared/components/labels/StyledText';
+import { SurfaceCard } from '../../src/shared/components/layout/SurfaceCard';
 import { LIGHT_PALETTE } from '../../src/shared/theme/colorPalettes';
 import { CORNER_RADII, GAP } from '../../src/shared/theme/dimensions';
 

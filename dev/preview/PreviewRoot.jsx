@@ -3,17 +3,17 @@ import './preview.css';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { App } from '../../src/App';
-import { useLayoutDirection } from '../../src/shared/hooks/useLayoutDirection';
-import { applyLocalePreferences } from '../../src/shared/i18n/applyLocalePreferences';
-import { LIGHT_PALETTE } from '../../src/shared/theme/colorPalettes';
-import { GAP, GUTTER } from '../../src/shared/theme/dimensions';
-import { createBrowserServices } from '../browser/createBrowserServices';
 import { BlockedAppPanel } from './BlockedAppPanel';
 import { LiveActivityPanel } from './LiveActivityPanel';
 import { applyPendingSeed } from './pendingSeed';
 import { SampleDataPanel } from './SampleDataPanel';
 import { suppressBrowserOnlyWarnings } from './suppressBrowserOnlyWarnings';
+import { App } from '../../src/App';
+import { applyLocalePreferences } from '../../src/platform/i18n/applyLocalePreferences';
+import { useLayoutDirection } from '../../src/shared/hooks/useLayoutDirection';
+import { LIGHT_PALETTE } from '../../src/shared/theme/colorPalettes';
+import { GAP, GUTTER } from '../../src/shared/theme/dimensions';
+import { createBrowserServices } from '../browser/createBrowserServices';
 
 const PHONE_WIDTH = 390;
 const MIN_WIDTH_FOR_PANELS = 760;

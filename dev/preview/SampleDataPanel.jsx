@@ -1,7 +1,7 @@
-import { AppButton } from '../../src/shared/components/AppButton';
-import { StyledText } from '../../src/shared/components/StyledText';
-import { SurfaceCard } from '../../src/shared/components/SurfaceCard';
 import { reloadWithSeed } from './pendingSeed';
+import { AppButton } from '../../src/shared/components/buttons/AppButton';
+import { StyledText } from '../../src/shared/components/labels/StyledText';
+import { SurfaceCard } from '../../src/shared/components/layout/SurfaceCard';
 
 const SAMPLE_STUDENT_SEED = { hasSampleStudent: true, blocking: { applicationCount: 4 } };
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../src/shared/components/Icon';
-import { PressableScale } from '../../src/shared/components/PressableScale';
-import { StyledText } from '../../src/shared/components/StyledText';
+import { PressableScale } from '../../src/shared/components/buttons/PressableScale';
+import { Icon } from '../../src/shared/components/labels/Icon';
+import { StyledText } from '../../src/shared/components/labels/StyledText';
 import { CORNER_RADII, GUTTER, MIN_TOUCH_TARGET } from '../../src/shared/theme/dimensions';
 
 const formatColor = ({ red, green, blue }) => `rgb(${red}, ${green}, ${blue})`;

@@ -1,7 +1,7 @@
 import { backupDatabaseAsync, deserializeDatabaseAsync } from 'expo-sqlite';
 
-import { deleteAllData } from '../../src/features/settings/deleteAllData';
-import { createRuntime } from '../../src/shared/createRuntime';
+import { deleteAllData } from '../../src/core/backup/deleteAllData';
+import { createRuntime } from '../../src/core/createRuntime';
 import { loadSampleStudent } from '../sampleStudent/loadSampleStudent';
 import { applySeed } from '../seeds/applySeed';
 
@@ -37,7 +37,7 @@ export function reloadWithSeed(seed) {
 /**
  * Applies, once and before the app opens the database, a seed left in `sessionStorage`.
  *
- * @param {import('../../src/shared/services/createDeviceServices').Services} services
+ * @param {import('../../src/platform/services/createDeviceServices').Services} services
  * @returns {Promise<void>}
  */
 export async function applyPendingSeed(services) {

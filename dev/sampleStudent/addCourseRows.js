@@ -2,7 +2,7 @@ import { createItemRow } from '../seeds/createItemRow';
 
 /**
  * @typedef {object} SampleCourse
- * @property {Partial<import('../../src/shared/database/courseRepository').Course>} course
+ * @property {Partial<import('../../src/core/courses/courseRepository').Course>} course
  * @property {object[][]} [sections] Generated items by chunk. Their quotes form the chunk's text.
  * @property {{ prompt: string, answer: string }[]} [cards] The items of a deck.
  */

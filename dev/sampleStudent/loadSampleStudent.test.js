@@ -1,7 +1,7 @@
-import { loadHomeSummary } from '../../src/features/home/loadHomeSummary';
-import { validateItem } from '../../src/shared/domain/itemValidation';
-import { createTestRuntime, selectRows } from '../../test/createTestRuntime';
 import { loadSampleStudent } from './loadSampleStudent';
+import { validateItem } from '../../src/core/courses/itemValidation';
+import { loadHomeSummary } from '../../src/core/stats/loadHomeSummary';
+import { createTestRuntime, selectRows } from '../../test/createTestRuntime';
 
 const NOW = new Date(2027, 2, 10, 12).getTime();
 let runtime;

@@ -1,14 +1,14 @@
-import { computeEarnedMinutes, getEarnableMinutes } from '../../src/shared/domain/earning';
+import { computeEarnedMinutes, getEarnableMinutes } from '../../src/core/ledger/earning';
+import { UNLOCK_DURATIONS_MINUTES } from '../../src/core/settings/settingsLimits';
 import {
   FLASHCARD_GRADES,
   getOralGrade,
   getQuizGrade,
   isPassingGrade,
-} from '../../src/shared/domain/grades';
-import { getLocalDate } from '../../src/shared/domain/localDate';
-import { computeNextSchedule, isPractice } from '../../src/shared/domain/scheduling';
-import { UNLOCK_DURATIONS_MINUTES } from '../../src/shared/domain/settingsLimits';
-import { MINUTE_MS, SECOND_MS } from '../../src/shared/domain/timeUnits';
+} from '../../src/core/study/grades';
+import { computeNextSchedule, isPractice } from '../../src/core/study/scheduling';
+import { getLocalDate } from '../../src/platform/time/localDate';
+import { MINUTE_MS, SECOND_MS } from '../../src/platform/time/timeUnits';
 
 const STUDY_SECONDS_BY_TYPE = { quiz: 35, flashcard: 20, oral: 110 };
 const POMODORO_SECONDS = 25 * 60;

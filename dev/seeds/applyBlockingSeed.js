@@ -3,7 +3,7 @@ import { createSelectionToken } from '../fakes/deviceActivity/fakeSelections';
 /**
  * Grants Screen Time access and notifications, and blocks the first apps of the fake phone.
  *
- * @param {import('../../src/shared/createRuntime').Runtime} runtime
+ * @param {import('../../src/core/createRuntime').Runtime} runtime
  * @param {{ applicationCount: number }} blockingSeed With 0, access is granted and nothing is blocked.
  * @returns {Promise<void>}
  */

@@ -1,14 +1,14 @@
-import { incrementDailyActivity } from '../../src/shared/database/dailyActivityRepository';
-import { insertRows } from '../../src/shared/database/insertRows';
-import { appendLedgerEntry } from '../../src/shared/database/ledgerRepository';
 import { applyBlockingSeed } from './applyBlockingSeed';
 import { createItemRow } from './createItemRow';
+import { appendLedgerEntry } from '../../src/core/ledger/ledgerRepository';
+import { incrementDailyActivity } from '../../src/core/stats/dailyActivityRepository';
+import { insertRows } from '../../src/platform/database/insertRows';
 
 /**
  * The state of a phone, as JSON. Rows list only the columns that differ from the defaults.
  *
  * @typedef {object} Seed
- * @property {Partial<import('../../src/shared/stores/settingsStore').Settings>} [settings]
+ * @property {Partial<import('../../src/core/settings/settingsStore').Settings>} [settings]
  *   Onboarding is completed unless this says otherwise.
  * @property {number} [balanceMinutes]
  * @property {(object & { items?: object[] })[]} [courses]
@@ -38,7 +38,7 @@ async function insertCourse(connection, createId, { items = [], ...columns }) {
 }
 
 /**
- * @param {import('../../src/shared/createRuntime').Runtime} runtime
+ * @param {import('../../src/core/createRuntime').Runtime} runtime
  * @param {Seed} seed
  * @returns {Promise<void>}
  */

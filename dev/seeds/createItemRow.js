@@ -5,7 +5,7 @@ const DEFAULT_CHOICES = ['Right answer', 'Wrong answer A', 'Wrong answer B', 'Wr
  * and so on, whose answer is "Right answer".
  *
  * @param {{ id: string, courseId: string, sortOrder: number } &
- *   Partial<import('../../src/shared/database/itemRepository').Item>} columns
+ *   Partial<import('../../src/core/courses/itemRepository').Item>} columns
  * @returns {object}
  */
 export function createItemRow({

@@ -10,7 +10,7 @@ const APP_TARGET = 'Unlatch';
 const SCREEN_TIME_TARGETS = ['ActivityMonitorExtension', 'ShieldAction', 'ShieldConfiguration'];
 const EXTENSION_TARGETS = [...SCREEN_TIME_TARGETS, 'LiveActivity'].sort();
 const DEPLOYMENT_TARGET = 18;
-const CATALOGUE_DIRECTORY = path.join(__dirname, '../../src/shared/i18n/locales');
+const CATALOGUE_DIRECTORY = path.join(__dirname, '../../src/platform/i18n/locales');
 const LANGUAGES = readdirSync(CATALOGUE_DIRECTORY).map((fileName) => path.parse(fileName).name);
 const PERMISSION_KEYS = [
   'NSCameraUsageDescription',

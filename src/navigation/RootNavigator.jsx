@@ -7,14 +7,14 @@ import {
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { createScreenStackNavigator } from './createScreenStackNavigator';
+import { ONBOARDING_ROUTES, STACK_ROUTES, BOTTOM_TAB_ROUTES } from './routes';
+import { TabBar } from './TabBar';
+import { useDeepLinks } from './useDeepLinks';
 import { useLayoutDirection } from '../shared/hooks/useLayoutDirection';
 import { useOverlays } from '../shared/hooks/useOverlays';
 import { useRuntime } from '../shared/hooks/useRuntime';
 import { useColorPalette } from '../shared/theme/useColorPalette';
-import { createScreenStackNavigator } from './createScreenStackNavigator';
-import { ONBOARDING_ROUTES, STACK_ROUTES, TAB_ROUTES } from './routes';
-import { TabBar } from './TabBar';
-import { useDeepLinks } from './useDeepLinks';
 
 const Stack = createScreenStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -22,7 +22,7 @@ const Tab = createBottomTabNavigator();
 function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {TAB_ROUTES.map((route) => (
+      {BOTTOM_TAB_ROUTES.map((route) => (
         <Tab.Screen key={route.name} {...route} />
       ))}
     </Tab.Navigator>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import { Icon } from '../shared/components/Icon';
-import { PressableScale } from '../shared/components/PressableScale';
-import { StyledText } from '../shared/components/StyledText';
+import { PressableScale } from '../shared/components/buttons/PressableScale';
+import { Icon } from '../shared/components/labels/Icon';
+import { StyledText } from '../shared/components/labels/StyledText';
 import { useStyleSheet } from '../shared/theme/useStyleSheet';
 
 // VoiceOver calls the children of a `tabbar` tabs; iOS has no trait for `tablist` or `tab`.
@@ -12,7 +12,7 @@ const TAB_ICONS = {
   Home: 'home',
   Courses: 'library',
   Blocking: 'lock-closed',
-  Timer: 'timer',
+  Pomodoro: 'timer',
   Stats: 'stats-chart',
 };
 

@@ -2,19 +2,19 @@ import { BlockingScreen } from '../features/blocking/BlockingScreen';
 import { UnlockGateScreen } from '../features/blocking/UnlockGateScreen';
 import { CourseDetailScreen } from '../features/courses/CourseDetailScreen';
 import { CourseListScreen } from '../features/courses/CourseListScreen';
-import { ItemEditorScreen } from '../features/courses/ItemEditorScreen';
 import { DeckImportScreen } from '../features/decks/DeckImportScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { MinuteHistoryScreen } from '../features/home/MinuteHistoryScreen';
 import { CourseImportScreen } from '../features/import/CourseImportScreen';
+import { ItemEditorScreen } from '../features/itemEditor/ItemEditorScreen';
 import { NotificationPermissionScreen } from '../features/onboarding/NotificationPermissionScreen';
 import { OnboardingCarouselScreen } from '../features/onboarding/OnboardingCarouselScreen';
 import { ScreenTimePermissionScreen } from '../features/onboarding/ScreenTimePermissionScreen';
+import { PomodoroRunScreen } from '../features/pomodoro/PomodoroRunScreen';
 import { AppSettingsScreen } from '../features/settings/AppSettingsScreen';
 import { DataDisclosureScreen } from '../features/settings/DataDisclosureScreen';
 import { StatisticsScreen } from '../features/stats/StatisticsScreen';
 import { StudyScreen } from '../features/study/StudyScreen';
-import { PomodoroTimerScreen } from '../features/timer/PomodoroTimerScreen';
 
 export const ONBOARDING_ROUTES = [
   { name: 'Onboarding', component: OnboardingCarouselScreen },
@@ -22,11 +22,11 @@ export const ONBOARDING_ROUTES = [
   { name: 'NotificationPermission', component: NotificationPermissionScreen },
 ];
 
-export const TAB_ROUTES = [
+export const BOTTOM_TAB_ROUTES = [
   { name: 'Home', component: HomeScreen },
   { name: 'Courses', component: CourseListScreen },
   { name: 'Blocking', component: BlockingScreen },
-  { name: 'Timer', component: PomodoroTimerScreen },
+  { name: 'Pomodoro', component: PomodoroRunScreen },
   { name: 'Stats', component: StatisticsScreen },
 ];
 

@@ -1,7 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { TIMER_URL, UNLOCK_GATE_URL } from '../shared/domain/deepLinks';
+import { POMODORO_URL, UNLOCK_GATE_URL } from '../platform/deepLinks';
 import { useRuntime } from '../shared/hooks/useRuntime';
 
 function openUnlockGate(navigationRef) {
@@ -14,12 +14,12 @@ function openUnlockGate(navigationRef) {
 
 function openTimer(navigationRef) {
   // A screen with unsaved input asks before it is popped.
-  navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Timer' }));
+  navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Pomodoro' }));
 }
 
 const URL_HANDLERS = new Map([
   [UNLOCK_GATE_URL, openUnlockGate],
-  [TIMER_URL, openTimer],
+  [POMODORO_URL, openTimer],
 ]);
 
 /**

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 
-import { AppButton } from '../../../src/shared/components/AppButton';
-import { Icon } from '../../../src/shared/components/Icon';
-import { ListRow } from '../../../src/shared/components/ListRow';
-import { StyledText } from '../../../src/shared/components/StyledText';
-import { SurfaceCard } from '../../../src/shared/components/SurfaceCard';
+import { INSTALLED_APPS } from './fakeSelections';
+import { AppButton } from '../../../src/shared/components/buttons/AppButton';
+import { Icon } from '../../../src/shared/components/labels/Icon';
+import { StyledText } from '../../../src/shared/components/labels/StyledText';
+import { ListRow } from '../../../src/shared/components/layout/ListRow';
+import { SurfaceCard } from '../../../src/shared/components/layout/SurfaceCard';
 import { GUTTER } from '../../../src/shared/theme/dimensions';
 import { useStyleSheet } from '../../../src/shared/theme/useStyleSheet';
-import { INSTALLED_APPS } from './fakeSelections';
 
 const SAVE_DEBOUNCE_MS = 100;
 const KIND_ICONS = { application: 'apps', category: 'folder', webDomain: 'globe' };

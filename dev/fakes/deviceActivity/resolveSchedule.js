@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import * as v from 'valibot';
 
-import { MINUTE_MS, SECOND_MS } from '../../../src/shared/domain/timeUnits';
 import { SCHEDULE_SCHEMA } from './argumentSchemas';
+import { MINUTE_MS, SECOND_MS } from '../../../src/platform/time/timeUnits';
 
 const MIN_INTERVAL_MS = 15 * MINUTE_MS;
 

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useSelectionEditor } from '../../shared/blocking/useSelectionEditor';
-import { Callout } from '../../shared/components/Callout';
-import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { ScreenLayout } from '../../shared/components/ScreenLayout';
-import { useRuntime } from '../../shared/hooks/useRuntime';
 import { BlockingOptionList } from './components/BlockingOptionList';
 import { BlockingStatusCard } from './components/BlockingStatusCard';
 import { NotificationsOffNotice } from './components/NotificationsOffNotice';
 import { SetupButtons } from './components/SetupButtons';
 import { StatusMessage } from './components/StatusMessage';
+import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
+import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
+import { Callout } from '../../shared/components/states/Callout';
+import { useRuntime } from '../../shared/hooks/useRuntime';
+import { useSelectionEditor } from '../../shared/hooks/useSelectionEditor';
 
 const CONFIGURED_STATUSES = ['off', 'blocked', 'unlocked'];
 

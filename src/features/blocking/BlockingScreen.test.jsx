@@ -4,7 +4,7 @@ import { createSelectionToken } from '../../../dev/fakes/deviceActivity/fakeSele
 import { createAndroidRuntime, createBlockedRuntime } from '../../../test/blockingHelpers';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
-import { SECOND_MS } from '../../shared/domain/timeUnits';
+import { SECOND_MS } from '../../platform/time/timeUnits';
 
 async function renderBlockingTab(runtime) {
   await renderApp(runtime);

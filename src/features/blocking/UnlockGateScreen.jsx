@@ -1,16 +1,16 @@
 import { useStore } from 'zustand';
 
-import { useSelectionEditor } from '../../shared/blocking/useSelectionEditor';
-import { QueryFallback } from '../../shared/components/QueryFallback';
-import { MIN_UNLOCK_MINUTES } from '../../shared/domain/unlockRules';
-import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
-import { useRuntime } from '../../shared/hooks/useRuntime';
 import { DurationGate } from './components/DurationGate';
 import { GateLayout } from './components/GateLayout';
 import { LowBalanceGate } from './components/LowBalanceGate';
 import { SetupGate } from './components/SetupGate';
 import { UnlockedGate } from './components/UnlockedGate';
-import { loadGateSummary } from './loadGateSummary';
+import { loadGateSummary } from '../../core/blocking/loadGateSummary';
+import { MIN_UNLOCK_MINUTES } from '../../core/blocking/unlockRules';
+import { QueryFallback } from '../../shared/components/states/QueryFallback';
+import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
+import { useRuntime } from '../../shared/hooks/useRuntime';
+import { useSelectionEditor } from '../../shared/hooks/useSelectionEditor';
 
 function GateContent({ onChooseApps }) {
   const { status, unlock } = useStore(useRuntime().blocking.store);

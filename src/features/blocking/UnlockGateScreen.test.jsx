@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { createBlockedRuntime, listUnlockEntries } from '../../../test/blockingHelpers';
 import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
-import { MINUTE_MS } from '../../shared/domain/timeUnits';
+import { MINUTE_MS } from '../../platform/time/timeUnits';
 
 const ITEM_PROMPT = 'Where is ATP made?';
 

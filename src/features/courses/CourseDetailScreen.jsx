@@ -1,18 +1,18 @@
 import { useCallback } from 'react';
 
-import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { ScreenLayout } from '../../shared/components/ScreenLayout';
-import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
 import { CourseDetailFooter } from './components/CourseDetailFooter';
 import { CourseItemList } from './components/CourseItemList';
 import { CourseMenuButton } from './components/CourseMenuButton';
 import { CourseStatusPanel } from './components/CourseStatusPanel';
 import { CourseSummary } from './components/CourseSummary';
 import { ExamCard } from './components/ExamCard';
-import { MissingRecordScreen } from './components/MissingRecordScreen';
 import { OmittedPartsNotice } from './components/OmittedPartsNotice';
 import { useItemSearch } from './hooks/useItemSearch';
-import { loadCourseDetail } from './loadCourseDetail';
+import { loadCourseDetail } from '../../core/courses/loadCourseDetail';
+import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
+import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
+import { MissingRecordScreen } from '../../shared/components/states/MissingRecordScreen';
+import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
 
 /**
  * One course: its progress, its exam plan and its items.

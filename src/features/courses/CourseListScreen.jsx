@@ -3,15 +3,15 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { AppButton } from '../../shared/components/AppButton';
-import { EmptyListMessage } from '../../shared/components/EmptyListMessage';
-import { QueryFallback } from '../../shared/components/QueryFallback';
-import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { SCREEN_CONTENT_STYLE, ScreenLayout } from '../../shared/components/ScreenLayout';
+import { CourseListItem } from './components/CourseListItem';
+import { loadCourseList } from '../../core/courses/loadCourseList';
+import { AppButton } from '../../shared/components/buttons/AppButton';
+import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
+import { SCREEN_CONTENT_STYLE, ScreenLayout } from '../../shared/components/layout/ScreenLayout';
+import { EmptyListMessage } from '../../shared/components/states/EmptyListMessage';
+import { QueryFallback } from '../../shared/components/states/QueryFallback';
 import { useCanStudyOral } from '../../shared/hooks/useCanStudyOral';
 import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
-import { CourseListItem } from './components/CourseListItem';
-import { loadCourseList } from './loadCourseList';
 
 /** The Courses tab: every course with its mastery, or with the state of its import. */
 export function CourseListScreen() {

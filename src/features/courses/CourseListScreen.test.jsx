@@ -10,8 +10,8 @@ import {
   importText,
 } from '../../../test/generationTestUtils';
 import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
-import { ApiRequestError } from '../../shared/api/ApiRequestError';
-import { MINUTE_MS } from '../../shared/domain/timeUnits';
+import { ApiRequestError } from '../../platform/api/ApiRequestError';
+import { MINUTE_MS } from '../../platform/time/timeUnits';
 
 const ROUND_TRIP_MS = 2000;
 

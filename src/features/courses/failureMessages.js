@@ -1,4 +1,4 @@
-import { formatNumberRanges } from '../../shared/i18n/formatNumberRanges';
+import { formatNumberRanges } from '../../platform/i18n/formatNumberRanges';
 
 const MAX_NAMED_RANGE_COUNT = 12;
 
@@ -27,7 +27,7 @@ export function isPasswordFailure(code) {
 }
 
 /**
- * @param {import('./loadGenerationProgress').GenerationProgress} progress
+ * @param {import('../../core/generation/loadGenerationProgress').GenerationProgress} progress
  * @returns {{ count: number, numbers: string }} The values of a message that names the failed parts.
  */
 export function describeFailedParts({ failedNumbers }) {

@@ -1,14 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../../shared/components/AppButton';
-import { CourseTitleField } from '../../shared/components/CourseTitleField';
-import { LanguageField } from '../../shared/components/LanguageField';
-import { LinearProgress } from '../../shared/components/LinearProgress';
-import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { ScreenLayout } from '../../shared/components/ScreenLayout';
-import { suggestCourseTitle, validateCourseTitle } from '../../shared/domain/courseTitle';
-import { getBaseLanguage, getWritingDirection } from '../../shared/domain/languageTags';
 import { DeckDiagnostics } from './components/DeckDiagnostics';
 import { DeckErrorNotice } from './components/DeckErrorNotice';
 import { DeckOptionFields } from './components/DeckOptionFields';
@@ -18,7 +10,15 @@ import { ExportInstructions } from './components/ExportInstructions';
 import { useDeckImport } from './hooks/useDeckImport';
 import { useDeckPreview } from './hooks/useDeckPreview';
 import { useDeckSource } from './hooks/useDeckSource';
-import { CARDS_PER_BATCH } from './importDeck';
+import { suggestCourseTitle, validateCourseTitle } from '../../core/courses/courseTitle';
+import { CARDS_PER_BATCH } from '../../core/decks/importDeck';
+import { getBaseLanguage, getWritingDirection } from '../../platform/i18n/languageTags';
+import { AppButton } from '../../shared/components/buttons/AppButton';
+import { CourseTitleField } from '../../shared/components/forms/CourseTitleField';
+import { LanguageField } from '../../shared/components/forms/LanguageField';
+import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
+import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
+import { LinearProgress } from '../../shared/components/progress/LinearProgress';
 
 /** A few Latin-script words have no detected language, and must not be laid out right to left. */
 function getFallbackLanguage(interfaceLanguage) {

@@ -1,9 +1,9 @@
-import { collapseWhitespace } from '../../shared/domain/collapseWhitespace';
+import { collapseWhitespace } from '../../core/content/collapseWhitespace';
 
 const MAX_COLUMN_LABEL_LENGTH = 32;
 
 /**
- * @param {import('./parseDeck').ParsedDeck} deck
+ * @param {import('../../core/decks/parseDeck').ParsedDeck} deck
  * @param {number} column From 1.
  * @returns {string} The column's label on one line, truncated.
  */

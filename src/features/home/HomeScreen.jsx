@@ -2,19 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback } from '../../shared/components/QueryFallback';
-import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { ScreenLayout } from '../../shared/components/ScreenLayout';
-import { SquareIconButton } from '../../shared/components/SquareIconButton';
-import { TonePill } from '../../shared/components/TonePill';
-import { useCanStudyOral } from '../../shared/hooks/useCanStudyOral';
-import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
-import { useSettings } from '../../shared/hooks/useSettings';
 import { BalanceCard } from './components/BalanceCard';
 import { DueTodayCard } from './components/DueTodayCard';
 import { FirstCourseCard } from './components/FirstCourseCard';
 import { ShortcutGrid } from './components/ShortcutGrid';
-import { loadHomeSummary } from './loadHomeSummary';
+import { loadHomeSummary } from '../../core/stats/loadHomeSummary';
+import { SquareIconButton } from '../../shared/components/buttons/SquareIconButton';
+import { TonePill } from '../../shared/components/labels/TonePill';
+import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
+import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
+import { QueryFallback } from '../../shared/components/states/QueryFallback';
+import { useCanStudyOral } from '../../shared/hooks/useCanStudyOral';
+import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
+import { useSettings } from '../../shared/hooks/useSettings';
 
 function HomeCards({ summary }) {
   const hasCourses = summary.courseCount > 0;

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { pressButton, renderApp } from '../../../test/renderApp';
-import { appendLedgerEntry } from '../../shared/database/ledgerRepository';
+import { appendLedgerEntry } from '../../core/ledger/ledgerRepository';
 
 function creditMinutes({ database, createId }, delta) {
   const entry = { id: createId(), delta, reason: 'answer', createdAt: Date.now() };

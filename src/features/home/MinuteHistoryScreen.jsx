@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { EmptyListMessage } from '../../shared/components/EmptyListMessage';
-import { QueryFallback } from '../../shared/components/QueryFallback';
-import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { SCREEN_CONTENT_STYLE, ScreenLayout } from '../../shared/components/ScreenLayout';
-import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
 import { LedgerDayGroup } from './components/LedgerDayGroup';
-import { loadMinuteHistory } from './loadMinuteHistory';
+import { loadMinuteHistory } from '../../core/ledger/loadMinuteHistory';
+import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
+import { SCREEN_CONTENT_STYLE, ScreenLayout } from '../../shared/components/layout/ScreenLayout';
+import { EmptyListMessage } from '../../shared/components/states/EmptyListMessage';
+import { QueryFallback } from '../../shared/components/states/QueryFallback';
+import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
 
 /** The recent ledger: where the balance came from and where it went. */
 export function MinuteHistoryScreen() {

@@ -3,18 +3,18 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { AppButton } from '../../shared/components/AppButton';
-import { CourseTitleField } from '../../shared/components/CourseTitleField';
-import { LanguageField } from '../../shared/components/LanguageField';
-import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { ScreenLayout } from '../../shared/components/ScreenLayout';
-import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
-import { useDiscardConfirmation } from '../../shared/hooks/useDiscardConfirmation';
-import { useRuntime } from '../../shared/hooks/useRuntime';
 import { SourceSection } from './components/SourceSection';
 import { UploadDisclosure } from './components/UploadDisclosure';
 import { useImportForm } from './hooks/useImportForm';
-import { selectOverLimitErrors, validateImport } from './validateImport';
+import { selectOverLimitErrors, validateImport } from '../../core/generation/validateImport';
+import { AppButton } from '../../shared/components/buttons/AppButton';
+import { CourseTitleField } from '../../shared/components/forms/CourseTitleField';
+import { LanguageField } from '../../shared/components/forms/LanguageField';
+import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
+import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { useDiscardConfirmation } from '../../shared/hooks/useDiscardConfirmation';
+import { useRuntime } from '../../shared/hooks/useRuntime';
 
 /** Takes a PDF, photos or text, and hands it to the generation queue. */
 export function CourseImportScreen() {

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { AppButton } from '../../shared/components/AppButton';
-import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
-import { useRuntime } from '../../shared/hooks/useRuntime';
 import { PermissionLayout } from './components/PermissionLayout';
 import { PermissionReasonList } from './components/PermissionReasonList';
+import { AppButton } from '../../shared/components/buttons/AppButton';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { useRuntime } from '../../shared/hooks/useRuntime';
 
 /** Asks for notification permission and completes onboarding. A refusal shows a notice first. */
 export function NotificationPermissionScreen() {

@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppButton } from '../../shared/components/AppButton';
-import { BlockedAppsIllustration } from '../../shared/components/BlockedAppsIllustration';
-import { PadlockIllustration } from '../../shared/components/PadlockIllustration';
-import { ScreenLayout } from '../../shared/components/ScreenLayout';
-import { TonePill } from '../../shared/components/TonePill';
-import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
-import { useRuntime } from '../../shared/hooks/useRuntime';
 import { IntroPanel } from './components/IntroPanel';
 import { PageIndicator } from './components/PageIndicator';
 import { QuizIllustration } from './components/QuizIllustration';
 import { SwipePager } from './components/SwipePager';
+import { AppButton } from '../../shared/components/buttons/AppButton';
+import { BlockedAppsIllustration } from '../../shared/components/illustrations/BlockedAppsIllustration';
+import { PadlockIllustration } from '../../shared/components/illustrations/PadlockIllustration';
+import { TonePill } from '../../shared/components/labels/TonePill';
+import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
+import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
+import { useRuntime } from '../../shared/hooks/useRuntime';
 
 const PANELS = [
   { name: 'block', Illustration: BlockedAppsIllustration },

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { formatSelectionCounts } from '../../shared/blocking/formatSelectionCounts';
-import { useSelectionEditor } from '../../shared/blocking/useSelectionEditor';
-import { AppButton } from '../../shared/components/AppButton';
-import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
-import { useRuntime } from '../../shared/hooks/useRuntime';
 import { PermissionLayout } from './components/PermissionLayout';
 import { PermissionReasonList } from './components/PermissionReasonList';
+import { formatSelectionCounts } from '../../core/blocking/formatSelectionCounts';
+import { AppButton } from '../../shared/components/buttons/AppButton';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { useRuntime } from '../../shared/hooks/useRuntime';
+import { useSelectionEditor } from '../../shared/hooks/useSelectionEditor';
 
 /** Asks for Screen Time access, then offers the app picker. A refusal shows a notice. */
 export function ScreenTimePermissionScreen() {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createAndroidRuntime } from '../../../test/blockingHelpers';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { pressButton, renderApp } from '../../../test/renderApp';
-import { createRuntime } from '../../shared/createRuntime';
+import { createRuntime } from '../../core/createRuntime';
 
 const FRESH_INSTALL_SEED = { settings: { hasCompletedOnboarding: false } };
 

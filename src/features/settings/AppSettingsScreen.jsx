@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { ScreenLayout } from '../../shared/components/ScreenLayout';
 import { DataActions } from './components/DataActions';
 import { StudyPreferences } from './components/StudyPreferences';
+import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
+import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
 
 /** Every change is saved as it is made. */
 export function AppSettingsScreen() {

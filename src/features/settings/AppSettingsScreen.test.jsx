@@ -3,7 +3,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { writeBackupText } from '../../../test/backupHelpers';
 import { createTestRuntime, selectRows } from '../../../test/createTestRuntime';
 import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
-import { loadSettingsStore } from '../../shared/stores/settingsStore';
+import { loadSettingsStore } from '../../core/settings/settingsStore';
 
 let runtime;
 

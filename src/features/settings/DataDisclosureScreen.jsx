@@ -2,13 +2,13 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Callout } from '../../shared/components/Callout';
-import { IconSquare } from '../../shared/components/IconSquare';
-import { ListGroup } from '../../shared/components/ListGroup';
-import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { ScreenLayout } from '../../shared/components/ScreenLayout';
-import { SectionHeading } from '../../shared/components/SectionHeading';
-import { StyledText } from '../../shared/components/StyledText';
+import { IconSquare } from '../../shared/components/labels/IconSquare';
+import { SectionHeading } from '../../shared/components/labels/SectionHeading';
+import { StyledText } from '../../shared/components/labels/StyledText';
+import { ListGroup } from '../../shared/components/layout/ListGroup';
+import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
+import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
+import { Callout } from '../../shared/components/states/Callout';
 import { GAP } from '../../shared/theme/dimensions';
 
 const DISCLOSURE_SECTIONS = [

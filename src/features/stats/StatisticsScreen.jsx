@@ -1,19 +1,19 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback } from '../../shared/components/QueryFallback';
-import { ScreenHeader } from '../../shared/components/ScreenHeader';
-import { ScreenLayout } from '../../shared/components/ScreenLayout';
-import { SegmentedControl } from '../../shared/components/SegmentedControl';
-import { useCanStudyOral } from '../../shared/hooks/useCanStudyOral';
-import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
 import { ActivityCharts } from './components/ActivityCharts';
 import { CourseMasteryCard } from './components/CourseMasteryCard';
 import { EmptyHistoryMessage } from './components/EmptyHistoryMessage';
 import { PeriodMetrics } from './components/PeriodMetrics';
 import { RecentSessionList } from './components/RecentSessionList';
 import { ReviewForecastChart } from './components/ReviewForecastChart';
-import { loadStatsSummary, PERIOD_DAY_COUNTS } from './loadStatsSummary';
+import { loadStatsSummary, PERIOD_DAY_COUNTS } from '../../core/stats/loadStatsSummary';
+import { SegmentedControl } from '../../shared/components/forms/SegmentedControl';
+import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
+import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
+import { QueryFallback } from '../../shared/components/states/QueryFallback';
+import { useCanStudyOral } from '../../shared/hooks/useCanStudyOral';
+import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
 
 function hasStudyHistory({ bestStreakDayCount, recentSessions }) {
   return bestStreakDayCount > 0 || recentSessions.length > 0;

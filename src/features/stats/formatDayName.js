@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 
-import { countDaysBetween } from '../../shared/domain/localDate';
-import { formatLocalDate } from '../../shared/i18n/formatters';
+import { formatLocalDate } from '../../platform/i18n/formatters';
+import { countDaysBetween } from '../../platform/time/localDate';
 
 const RELATIVE_DAY_KEYS = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 

@@ -4,7 +4,7 @@ import { translateFutureTime } from './translateFutureTime';
  * Says why an answer earned nothing, or else when its item comes back.
  *
  * @param {import('i18next').TFunction} t
- * @param {import('../../shared/study/submitAnswer').AnswerOutcome} outcome
+ * @param {import('../../core/study/submitAnswer').AnswerOutcome} outcome
  * @returns {string}
  */
 export function describeOutcome(t, outcome) {

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 
-import { applyLocalePreferences } from '../../shared/i18n/applyLocalePreferences';
 import { describeOutcome } from './describeOutcome';
+import { applyLocalePreferences } from '../../platform/i18n/applyLocalePreferences';
 
 const EARNING_OUTCOME = {
   isCorrect: true,

@@ -1,6 +1,6 @@
-import { countDaysBetween, getLocalDate } from '../../shared/domain/localDate';
-import { MINUTE_MS } from '../../shared/domain/timeUnits';
-import { formatClockTime, formatLocalDate } from '../../shared/i18n/formatters';
+import { formatClockTime, formatLocalDate } from '../../platform/i18n/formatters';
+import { countDaysBetween, getLocalDate } from '../../platform/time/localDate';
+import { MINUTE_MS } from '../../platform/time/timeUnits';
 
 const RELATIVE_DAY_KEYS = ['today', 'tomorrow'];
 

@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isStorageFullError } from '../domain/errors';
 import { useOverlays } from './useOverlays';
 import { useRuntime } from './useRuntime';
+import { isStorageFullError } from '../../platform/errors';
 
 /**
  * Wraps a press handler. A call made while the previous one is pending is ignored, so a double tap

@@ -3,8 +3,8 @@ import isDeepEqual from 'fast-deep-equal/es6';
 import { useCallback, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { watchQuery } from '../database/watchQuery';
 import { useRuntime } from './useRuntime';
+import { watchQuery } from '../../platform/database/watchQuery';
 
 /**
  * @template Data
@@ -16,7 +16,7 @@ import { useRuntime } from './useRuntime';
  * hidden screen runs no query, and neither a change of focus nor an equal result causes a render.
  *
  * @template Data
- * @param {import('../database/watchQuery').DataLoader<Data>} loadData A module-level or memoized
+ * @param {import('../../platform/database/watchQuery').DataLoader<Data>} loadData A module-level or memoized
  *   function. The previous result stays while a new one loads.
  * @returns {DatabaseQuery<Data>} `data` is undefined until the first result.
  */

@@ -2,8 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationModal } from '../components/ConfirmationModal';
 import { useOverlays } from './useOverlays';
+import { ConfirmationModal } from '../components/overlays/ConfirmationModal';
 
 /**
  * Asks before a screen with unsaved input is closed by any means: its button, the iOS swipe or

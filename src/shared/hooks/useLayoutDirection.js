@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getWritingDirection } from '../domain/languageTags';
+import { getWritingDirection } from '../../platform/i18n/languageTags';
 
 /** @returns {'ltr' | 'rtl'} The direction of the interface language. */
 export function useLayoutDirection() {

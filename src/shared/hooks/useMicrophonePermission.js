@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from './useRuntime';
 
-/** @returns {import('../services/audioRecorderService').PermissionStatus} */
+/** @returns {import('../../platform/services/audioRecorderService').PermissionStatus} */
 export function useMicrophonePermission() {
   return useStore(useRuntime().microphone.store, (state) => state.permissionStatus);
 }

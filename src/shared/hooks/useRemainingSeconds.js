@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { SECOND_MS } from '../domain/timeUnits';
 import { useIsScreenVisible } from './useIsScreenVisible';
+import { SECOND_MS } from '../../platform/time/timeUnits';
 
 /**
  * Re-renders the calling component once a second while its screen is visible. Call it from the

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 export const RuntimeContext = createContext(null);
 
-/** @returns {import('../createRuntime').Runtime} */
+/** @returns {import('../../core/createRuntime').Runtime} */
 export function useRuntime() {
   return useContext(RuntimeContext);
 }

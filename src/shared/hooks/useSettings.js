@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from './useRuntime';
 
-/** @returns {import('../stores/settingsStore').Settings} */
+/** @returns {import('../../core/settings/settingsStore').Settings} */
 export function useSettings() {
   return useStore(useRuntime().settingsStore);
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getWritingDirection, needsSystemFont } from '../domain/languageTags';
+import { getWritingDirection, needsSystemFont } from '../../platform/i18n/languageTags';
 import { getFontStyle } from '../theme/textVariants';
 
 /**

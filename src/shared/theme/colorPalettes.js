@@ -1,10 +1,10 @@
+import { BRAND_COLORS } from '../../platform/brandColors';
+
 /** Roles that are the same in both schemes: the balance card, the shield and the illustrations. */
 const FIXED_COLORS = {
-  brand: '#4F46E5',
-  onBrand: '#FFFFFF',
-  onBrandVariant: '#E8EDFF',
+  ...BRAND_COLORS,
   brandHighlight: '#5B53E7',
-  shackle: '#F59E0B',
+  accent: '#F59E0B',
   chartSpent: '#EA6C13',
   transparent: 'transparent',
 };

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { DelayedConfirmationModal } from '../../../shared/blocking/DelayedConfirmationModal';
-import { formatSelectionCounts } from '../../../shared/blocking/formatSelectionCounts';
-import { ListGroup } from '../../../shared/components/ListGroup';
-import { ListRow } from '../../../shared/components/ListRow';
-import { ToggleSwitch } from '../../../shared/components/ToggleSwitch';
+import { formatSelectionCounts } from '../../../core/blocking/formatSelectionCounts';
+import { ToggleSwitch } from '../../../shared/components/forms/ToggleSwitch';
+import { ListGroup } from '../../../shared/components/layout/ListGroup';
+import { ListRow } from '../../../shared/components/layout/ListRow';
+import { DelayedConfirmationModal } from '../../../shared/components/overlays/DelayedConfirmationModal';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
@@ -12,7 +12,7 @@ import { useRuntime } from '../../../shared/hooks/useRuntime';
 /**
  * @param {{
  *   isEnabled: boolean,
- *   selectionCounts: import('../../../shared/services/screenTimeService').SelectionCounts,
+ *   selectionCounts: import('../../../platform/services/screenTimeService').SelectionCounts,
  *   onChooseApps: () => void,
  * }} props
  */

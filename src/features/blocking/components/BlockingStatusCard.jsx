@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { SurfaceCard } from '../../../shared/components/SurfaceCard';
 import { LockNowButton } from './LockNowButton';
 import { StatusMessage } from './StatusMessage';
 import { UnlockCountdown } from './UnlockCountdown';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
 
 /**
  * @param {{
  *   status: 'off' | 'blocked' | 'unlocked',
- *   unlock: import('../../../shared/domain/unlockRules').UnlockInterval | null,
+ *   unlock: import('../../../core/blocking/unlockRules').UnlockInterval | null,
  * }} props
  */
 export function BlockingStatusCard({ status, unlock }) {

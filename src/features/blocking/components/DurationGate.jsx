@@ -2,20 +2,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { IconSquare } from '../../../shared/components/IconSquare';
-import { StyledText } from '../../../shared/components/StyledText';
-import { MINUTE_MS } from '../../../shared/domain/timeUnits';
-import { selectUnlockMinutes } from '../../../shared/domain/unlockRules';
+import { DurationPicker } from './DurationPicker';
+import { EarnMinutesButton } from './EarnMinutesButton';
+import { GateLayout } from './GateLayout';
+import { selectUnlockMinutes } from '../../../core/blocking/unlockRules';
+import { formatClockTime, formatDecimal } from '../../../platform/i18n/formatters';
+import { MINUTE_MS } from '../../../platform/time/timeUnits';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { IconSquare } from '../../../shared/components/labels/IconSquare';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { useSettings } from '../../../shared/hooks/useSettings';
-import { formatClockTime, formatDecimal } from '../../../shared/i18n/formatters';
-import { DurationPicker } from './DurationPicker';
-import { EarnMinutesButton } from './EarnMinutesButton';
-import { GateLayout } from './GateLayout';
 
 function BalanceFigure({ balanceMinutes }) {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ function BalanceFigure({ balanceMinutes }) {
 /**
  * The gate while the balance covers at least the shortest unlock.
  *
- * @param {{ summary: import('../loadGateSummary').GateSummary }} props
+ * @param {{ summary: import('../../../core/blocking/loadGateSummary').GateSummary }} props
  */
 export function DurationGate({ summary: { balanceMinutes, studyStatus, loadedAt } }) {
   const { t } = useTranslation();

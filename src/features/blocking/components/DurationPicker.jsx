@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PressableScale } from '../../../shared/components/PressableScale';
-import { StyledText } from '../../../shared/components/StyledText';
-import { UNLOCK_DURATIONS_MINUTES } from '../../../shared/domain/settingsLimits';
+import { UNLOCK_DURATIONS_MINUTES } from '../../../core/settings/settingsLimits';
+import { formatDecimal } from '../../../platform/i18n/formatters';
+import { PressableScale } from '../../../shared/components/buttons/PressableScale';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { formatDecimal } from '../../../shared/i18n/formatters';
 import { CORNER_RADII } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 

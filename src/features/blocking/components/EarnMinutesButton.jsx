@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../../../shared/components/AppButton';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
 
 /** Returns to the screen if it is under the gate, so that its session or draft resumes. */
 const RESUME_OPTIONS = { pop: true };

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
-import { ScreenLayout } from '../../../shared/components/ScreenLayout';
-import { SlideInView } from '../../../shared/components/SlideInView';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { ScreenHeader } from '../../../shared/components/layout/ScreenHeader';
+import { ScreenLayout } from '../../../shared/components/layout/ScreenLayout';
+import { SlideInView } from '../../../shared/components/layout/SlideInView';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { GUTTER } from '../../../shared/theme/dimensions';
 import { useEnableNotifications } from '../hooks/useEnableNotifications';

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { AppButton } from '../../../shared/components/AppButton';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 /**
  * @param {{
- *   unlock: import('../../../shared/domain/unlockRules').UnlockInterval,
+ *   unlock: import('../../../core/blocking/unlockRules').UnlockInterval,
  *   isCompact?: boolean,
  * }} props
  */

@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CircularProgress } from '../../../shared/components/CircularProgress';
-import { Icon } from '../../../shared/components/Icon';
-import { StyledText } from '../../../shared/components/StyledText';
-import { MIN_UNLOCK_MINUTES } from '../../../shared/domain/unlockRules';
-import { useSettings } from '../../../shared/hooks/useSettings';
-import { formatDecimal } from '../../../shared/i18n/formatters';
 import { EarnMinutesButton } from './EarnMinutesButton';
 import { GateLayout } from './GateLayout';
+import { MIN_UNLOCK_MINUTES } from '../../../core/blocking/unlockRules';
+import { formatDecimal } from '../../../platform/i18n/formatters';
+import { Icon } from '../../../shared/components/labels/Icon';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { CircularProgress } from '../../../shared/components/progress/CircularProgress';
+import { useSettings } from '../../../shared/hooks/useSettings';
 
 /**
  * The gate while the balance covers no unlock.
  *
- * @param {{ summary: import('../loadGateSummary').GateSummary }} props
+ * @param {{ summary: import('../../../core/blocking/loadGateSummary').GateSummary }} props
  */
 export function LowBalanceGate({ summary: { balanceMinutes, studyStatus } }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { Callout } from '../../../shared/components/Callout';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { Callout } from '../../../shared/components/states/Callout';
 import { useEnableNotifications } from '../hooks/useEnableNotifications';
 
 /**

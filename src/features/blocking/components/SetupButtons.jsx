@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../../../shared/components/AppButton';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
@@ -33,7 +33,7 @@ export function SetupButtons({ status, onChooseApps }) {
         <AppButton
           icon="timer"
           label={t('blocking.openTimer')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Timer' })}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Pomodoro' })}
         />
       );
     case 'noSelection':

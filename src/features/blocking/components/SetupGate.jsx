@@ -8,7 +8,7 @@ import { StatusMessage } from './StatusMessage';
  *
  * @param {{
  *   status: Parameters<typeof SetupButtons>[0]['status'],
- *   studyStatus: import('../loadGateSummary').GateSummary['studyStatus'],
+ *   studyStatus: import('../../../core/blocking/loadGateSummary').GateSummary['studyStatus'],
  *   onChooseApps: () => void,
  * }} props
  */

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BlockedAppsIllustration } from '../../../shared/components/BlockedAppsIllustration';
-import { IconSquare } from '../../../shared/components/IconSquare';
-import { StyledText } from '../../../shared/components/StyledText';
+import { BlockedAppsIllustration } from '../../../shared/components/illustrations/BlockedAppsIllustration';
+import { IconSquare } from '../../../shared/components/labels/IconSquare';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
 import { GAP } from '../../../shared/theme/dimensions';
 

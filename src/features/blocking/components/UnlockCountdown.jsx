@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { CountdownRing } from '../../../shared/components/CountdownRing';
-import { StyledText } from '../../../shared/components/StyledText';
-import { TonePill } from '../../../shared/components/TonePill';
-import { SECOND_MS } from '../../../shared/domain/timeUnits';
+import { formatClockTime, formatCountdown } from '../../../platform/i18n/formatters';
+import { SECOND_MS } from '../../../platform/time/timeUnits';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { TonePill } from '../../../shared/components/labels/TonePill';
+import { CountdownRing } from '../../../shared/components/progress/CountdownRing';
 import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
-import { formatClockTime, formatCountdown } from '../../../shared/i18n/formatters';
 
 const RING_SIZE = 248;
 const COMPACT_RING_SIZE = 180;
 
 /**
  * @param {{
- *   unlock: import('../../../shared/domain/unlockRules').UnlockInterval,
+ *   unlock: import('../../../core/blocking/unlockRules').UnlockInterval,
  *   isCompact?: boolean,
  * }} props
  */

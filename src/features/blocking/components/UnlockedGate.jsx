@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Callout } from '../../../shared/components/Callout';
-import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
-import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
-import { formatClockTime } from '../../../shared/i18n/formatters';
-import { GAP, GUTTER } from '../../../shared/theme/dimensions';
 import { GateLayout } from './GateLayout';
 import { LockNowButton } from './LockNowButton';
 import { UnlockCountdown } from './UnlockCountdown';
+import { formatClockTime } from '../../../platform/i18n/formatters';
+import { Callout } from '../../../shared/components/states/Callout';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
+import { GAP, GUTTER } from '../../../shared/theme/dimensions';
 
-/** @param {{ unlock: import('../../../shared/domain/unlockRules').UnlockInterval }} props */
+/** @param {{ unlock: import('../../../core/blocking/unlockRules').UnlockInterval }} props */
 export function UnlockedGate({ unlock }) {
   const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();

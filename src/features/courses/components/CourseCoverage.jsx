@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { TonePill } from '../../../shared/components/TonePill';
+import { TonePill } from '../../../shared/components/labels/TonePill';
 
 /**
  * A pill that says how many sections have questions. It renders nothing without sections.
  *
- * @param {import('../loadCourseDetail').CourseDetail['chunkCounts']} props
+ * @param {import('../../../core/courses/loadCourseDetail').CourseDetail['chunkCounts']} props
  */
 export function CourseCoverage({ includedCount: count, coveredCount }) {
   const { t } = useTranslation();

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { Callout } from '../../../shared/components/Callout';
-import { ConfirmationModal } from '../../../shared/components/ConfirmationModal';
-import { canRegenerateCourse } from '../../../shared/generation/courseTransitions';
+import { canRegenerateCourse } from '../../../core/generation/courseTransitions';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { ConfirmationModal } from '../../../shared/components/overlays/ConfirmationModal';
+import { Callout } from '../../../shared/components/states/Callout';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
-/** @param {{ detail: import('../loadCourseDetail').CourseDetail }} props */
+/** @param {{ detail: import('../../../core/courses/loadCourseDetail').CourseDetail }} props */
 export function CourseDetailFooter({ detail: { course, counts } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../../shared/components/Icon';
-import { IconSquare } from '../../../shared/components/IconSquare';
-import { StyledText } from '../../../shared/components/StyledText';
-import { TonePill } from '../../../shared/components/TonePill';
+import { Icon } from '../../../shared/components/labels/Icon';
+import { IconSquare } from '../../../shared/components/labels/IconSquare';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { TonePill } from '../../../shared/components/labels/TonePill';
 import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 import { GAP } from '../../../shared/theme/dimensions';
 import { COURSE_SOURCE_ICONS } from '../courseSourceIcons';
@@ -13,7 +13,7 @@ import { COURSE_SOURCE_ICONS } from '../courseSourceIcons';
  * The top of a course's card. In a narrow window the title takes the whole line.
  *
  * @param {{
- *   course: import('../../../shared/database/courseRepository').Course,
+ *   course: import('../../../core/courses/courseRepository').Course,
  *   subtitle: string,
  *   dueCount: number,
  * }} props

@@ -2,12 +2,12 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
-import { EmptyListMessage } from '../../../shared/components/EmptyListMessage';
-import { QueryFallback } from '../../../shared/components/QueryFallback';
-import { SCREEN_CONTENT_STYLE } from '../../../shared/components/ScreenLayout';
-import { GAP } from '../../../shared/theme/dimensions';
 import { CourseItemRow } from './CourseItemRow';
 import { ItemSearchBar } from './ItemSearchBar';
+import { SCREEN_CONTENT_STYLE } from '../../../shared/components/layout/ScreenLayout';
+import { EmptyListMessage } from '../../../shared/components/states/EmptyListMessage';
+import { QueryFallback } from '../../../shared/components/states/QueryFallback';
+import { GAP } from '../../../shared/theme/dimensions';
 
 /** The mounted rows fill the viewport and two more on each side of it. */
 const WINDOW_SIZE = 5;
@@ -36,7 +36,7 @@ function EmptyItemList({ course, search: { query, searchText } }) {
  * results fit above the keyboard.
  *
  * @param {{
- *   detail: import('../loadCourseDetail').CourseDetail,
+ *   detail: import('../../../core/courses/loadCourseDetail').CourseDetail,
  *   search: import('../hooks/useItemSearch').ItemSearch,
  *   children: import('react').ReactNode,
  * }} props

@@ -3,13 +3,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '../../../shared/components/Icon';
-import { PressableScale } from '../../../shared/components/PressableScale';
-import { StyledText } from '../../../shared/components/StyledText';
-import { collapseWhitespace } from '../../../shared/domain/collapseWhitespace';
-import { countDaysBetween } from '../../../shared/domain/localDate';
-import { MASTERED_INTERVAL_DAYS } from '../../../shared/domain/mastery';
-import { joinDetails } from '../../../shared/i18n/joinDetails';
+import { collapseWhitespace } from '../../../core/content/collapseWhitespace';
+import { MASTERED_INTERVAL_DAYS } from '../../../core/courses/mastery';
+import { joinDetails } from '../../../platform/i18n/joinDetails';
+import { countDaysBetween } from '../../../platform/time/localDate';
+import { PressableScale } from '../../../shared/components/buttons/PressableScale';
+import { Icon } from '../../../shared/components/labels/Icon';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { CARD_PADDING, CORNER_RADII, GAP } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 
@@ -31,7 +31,7 @@ function describeSchedule(t, { dueDate, intervalDays }, today) {
  * One row of the item list. It draws its own part of the card, because rows mount separately. Its
  * props are primitives, so a reload of the list renders only the rows that changed.
  *
- * @type {import('react').ComponentType<import('../../../shared/database/itemRepository').ItemSummary & {
+ * @type {import('react').ComponentType<import('../../../core/courses/itemRepository').ItemSummary & {
  *   language: string | null,
  *   today: string,
  *   isFirst: boolean,

@@ -2,19 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PressableScale } from '../../../shared/components/PressableScale';
-import { SurfaceCard } from '../../../shared/components/SurfaceCard';
-import { computeMasteryRatio } from '../../../shared/domain/mastery';
-import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
-import { formatPercentage } from '../../../shared/i18n/formatters';
-import { CARD_PADDING, GAP } from '../../../shared/theme/dimensions';
-import { useCourseDeletion } from '../hooks/useCourseDeletion';
-import { useInterruptionCode } from '../hooks/useInterruptionCode';
 import { CourseHeading } from './CourseHeading';
 import { GenerationProgressBar, getActivityKey } from './GenerationProgressBar';
 import { InterruptionNotice } from './InterruptionNotice';
 import { LabeledProgress } from './LabeledProgress';
 import { SwipeToDelete } from './SwipeToDelete';
+import { computeMasteryRatio } from '../../../core/courses/mastery';
+import { formatPercentage } from '../../../platform/i18n/formatters';
+import { PressableScale } from '../../../shared/components/buttons/PressableScale';
+import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { CARD_PADDING, GAP } from '../../../shared/theme/dimensions';
+import { useCourseDeletion } from '../hooks/useCourseDeletion';
+import { useInterruptionCode } from '../hooks/useInterruptionCode';
 
 function getSubtitleKey({ course, itemCounts, progress }, isInterrupted) {
   if (course.status === 'ready') {
@@ -39,7 +39,7 @@ function MasteryBar({ itemCounts }) {
 /**
  * A course's card. A swipe, a long press and a screen-reader action each offer to delete it.
  *
- * @param {import('../loadCourseList').CourseListEntry} entry
+ * @param {import('../../../core/courses/loadCourseList').CourseListEntry} entry
  */
 export function CourseListItem(entry) {
   const { course, itemCounts, progress } = entry;

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { MenuModal } from '../../../shared/components/MenuModal';
-import { SquareIconButton } from '../../../shared/components/SquareIconButton';
+import { RenameCourseModal } from './RenameCourseModal';
+import { exportCourse } from '../../../core/decks/exportCourse';
+import { SquareIconButton } from '../../../shared/components/buttons/SquareIconButton';
+import { MenuModal } from '../../../shared/components/overlays/MenuModal';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { exportCourse } from '../exportCourse';
 import { useCourseDeletion } from '../hooks/useCourseDeletion';
-import { RenameCourseModal } from './RenameCourseModal';
 
 /**
  * Opens the menu that renames, exports or deletes the course.
  *
- * @param {{ detail: import('../loadCourseDetail').CourseDetail }} props
+ * @param {{ detail: import('../../../core/courses/loadCourseDetail').CourseDetail }} props
  */
 export function CourseMenuButton({ detail: { course, counts } }) {
   const { t } = useTranslation();

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { StyledText } from '../../../shared/components/StyledText';
-import { SurfaceCard } from '../../../shared/components/SurfaceCard';
-import { useInterruptionCode } from '../hooks/useInterruptionCode';
 import { GenerationProgressBar, getActivityKey } from './GenerationProgressBar';
 import { InterruptionNotice } from './InterruptionNotice';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
+import { useInterruptionCode } from '../hooks/useInterruptionCode';
 
 /**
  * The state of a course's import or regeneration. It renders nothing once that has succeeded.
  *
- * @param {{ detail: import('../loadCourseDetail').CourseDetail }} props
+ * @param {{ detail: import('../../../core/courses/loadCourseDetail').CourseDetail }} props
  */
 export function CourseStatusPanel({ detail: { course, progress } }) {
   const { t } = useTranslation();

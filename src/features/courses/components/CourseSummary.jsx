@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CircularProgress } from '../../../shared/components/CircularProgress';
-import { MetricTile, MetricTileRow } from '../../../shared/components/MetricTile';
-import { StyledText } from '../../../shared/components/StyledText';
-import { SurfaceCard } from '../../../shared/components/SurfaceCard';
-import { ITEM_TYPES } from '../../../shared/domain/itemValidation';
-import { computeMasteryRatio } from '../../../shared/domain/mastery';
-import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
-import { formatDecimal, formatPercentage } from '../../../shared/i18n/formatters';
-import { joinDetails } from '../../../shared/i18n/joinDetails';
-import { getLanguageName } from '../../../shared/language/getLanguageName';
-import { ITEM_TYPE_ICONS } from '../itemTypeIcons';
 import { CourseCoverage } from './CourseCoverage';
+import { getLanguageName } from '../../../core/content/language/getLanguageName';
+import { ITEM_TYPES } from '../../../core/courses/itemValidation';
+import { computeMasteryRatio } from '../../../core/courses/mastery';
+import { formatDecimal, formatPercentage } from '../../../platform/i18n/formatters';
+import { joinDetails } from '../../../platform/i18n/joinDetails';
+import { ITEM_TYPE_ICONS } from '../../../shared/components/course/itemTypeIcons';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
+import { CircularProgress } from '../../../shared/components/progress/CircularProgress';
+import { MetricTile, MetricTileRow } from '../../../shared/components/progress/MetricTile';
+import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 
 const MIN_TEXT_COLUMN_WIDTH = 130;
 
@@ -28,7 +28,7 @@ function describeSource(t, { sourceType, pageCount, language }) {
 /**
  * The mastery ring, the source and the item counts by type.
  *
- * @param {{ detail: import('../loadCourseDetail').CourseDetail }} props
+ * @param {{ detail: import('../../../core/courses/loadCourseDetail').CourseDetail }} props
  */
 export function CourseSummary({ detail: { course, counts, chunkCounts } }) {
   const { t } = useTranslation();

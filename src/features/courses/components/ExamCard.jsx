@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ListRow } from '../../../shared/components/ListRow';
-import { SurfaceCard } from '../../../shared/components/SurfaceCard';
-import { updateCourse } from '../../../shared/database/courseRepository';
-import { countDaysBetween } from '../../../shared/domain/localDate';
+import { ExamDateModal } from './ExamDateModal';
+import { ExamForecast } from './ExamForecast';
+import { updateCourse } from '../../../core/courses/courseRepository';
+import { formatLocalDate } from '../../../platform/i18n/formatters';
+import { countDaysBetween } from '../../../platform/time/localDate';
+import { ListRow } from '../../../shared/components/layout/ListRow';
+import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { formatLocalDate } from '../../../shared/i18n/formatters';
-import { ExamDateModal } from './ExamDateModal';
-import { ExamForecast } from './ExamForecast';
 
 const EXAM_DATE_FORMAT = { weekday: 'long', month: 'long', day: 'numeric' };
 
@@ -29,7 +29,7 @@ function describeExam(t, examDate, today) {
 /**
  * The optional exam date, with its forecast.
  *
- * @param {{ detail: import('../loadCourseDetail').CourseDetail }} props
+ * @param {{ detail: import('../../../core/courses/loadCourseDetail').CourseDetail }} props
  */
 export function ExamCard({ detail: { course, counts, today, examSchedule } }) {
   const { t } = useTranslation();

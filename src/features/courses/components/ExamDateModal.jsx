@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { ModalSheet } from '../../../shared/components/ModalSheet';
-import { StyledText } from '../../../shared/components/StyledText';
-import { shiftLocalDate } from '../../../shared/domain/localDate';
-import { useRuntime } from '../../../shared/hooks/useRuntime';
+import { shiftLocalDate } from '../../../platform/time/localDate';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { DateField } from '../../../shared/components/forms/DateField';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { ModalSheet } from '../../../shared/components/overlays/ModalSheet';
 
 const DEFAULT_DAYS_UNTIL_EXAM = 14;
 
@@ -16,14 +16,13 @@ const DEFAULT_DAYS_UNTIL_EXAM = 14;
  */
 export function ExamDateModal({ examDate, today, onClose }) {
   const { t } = useTranslation();
-  const { DateInput } = useRuntime().datePicker;
   const [selectedDate, setSelectedDate] = useState(
     examDate && examDate >= today ? examDate : shiftLocalDate(today, DEFAULT_DAYS_UNTIL_EXAM),
   );
   return (
     <ModalSheet title={t('courseDetail.exam.modalTitle')} onClose={onClose}>
       <StyledText color="onSurfaceVariant">{t('courseDetail.exam.modalMessage')}</StyledText>
-      <DateInput
+      <DateField
         label={t('courseDetail.exam.dateLabel')}
         value={selectedDate}
         minDate={today}

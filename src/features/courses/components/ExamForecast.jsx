@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { LinearProgress } from '../../../shared/components/LinearProgress';
-import { StyledText } from '../../../shared/components/StyledText';
-import { NEW_ITEMS_PER_DAY_RANGE } from '../../../shared/domain/settingsLimits';
+import { NEW_ITEMS_PER_DAY_RANGE } from '../../../core/settings/settingsLimits';
+import { computeExamPlan } from '../../../core/study/plan/computeExamPlan';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { LinearProgress } from '../../../shared/components/progress/LinearProgress';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { useSettings } from '../../../shared/hooks/useSettings';
 import { CARD_PADDING } from '../../../shared/theme/dimensions';
-import { computeExamPlan } from '../computeExamPlan';
 
 function ShortfallAdvice({ plan, schedule, itemCount }) {
   const { t } = useTranslation();
@@ -53,7 +53,7 @@ function ShortfallAdvice({ plan, schedule, itemCount }) {
 /**
  * Says how much of a course is seen before its exam, and offers the daily limit that covers it.
  *
- * @param {{ schedule: import('../computeExamPlan').ExamSchedule, itemCount: number }} props
+ * @param {{ schedule: import('../../../core/study/plan/computeExamPlan').ExamSchedule, itemCount: number }} props
  *   `itemCount` is positive.
  */
 export function ExamForecast({ schedule, itemCount }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconCaption } from '../../../shared/components/IconCaption';
-import { useWakeLock } from '../hooks/useWakeLock';
 import { LabeledProgress } from './LabeledProgress';
+import { IconCaption } from '../../../shared/components/labels/IconCaption';
+import { useWakeLock } from '../hooks/useWakeLock';
 
-/** @typedef {import('../loadGenerationProgress').GenerationProgress} GenerationProgress */
+/** @typedef {import('../../../core/generation/loadGenerationProgress').GenerationProgress} GenerationProgress */
 
 /**
  * @param {{ isRegenerating: boolean }} course

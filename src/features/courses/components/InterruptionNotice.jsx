@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Callout } from '../../../shared/components/Callout';
-import { ConnectivityNotice } from '../../../shared/components/ConnectivityNotice';
-import { TonalButtonRow } from '../../../shared/components/TonalButtonRow';
-import { SOURCE_LIMITS } from '../../../shared/domain/sourceLimits';
+import { SOURCE_LIMITS } from '../../../core/generation/sourceLimits';
+import { TonalButtonRow } from '../../../shared/components/buttons/TonalButtonRow';
+import { Callout } from '../../../shared/components/states/Callout';
+import { ConnectivityNotice } from '../../../shared/components/states/ConnectivityNotice';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { describeFailedParts, getFailureMessageKeys, isPasswordFailure } from '../failureMessages';
 import { useRecoveryActions } from '../hooks/useRecoveryActions';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SquareIconButton } from '../../../shared/components/SquareIconButton';
-import { TextField } from '../../../shared/components/TextField';
+import { SquareIconButton } from '../../../shared/components/buttons/SquareIconButton';
+import { TextField } from '../../../shared/components/forms/TextField';
 
 /**
  * The search field, beside a button that adds an item or, during a search, closes the search.

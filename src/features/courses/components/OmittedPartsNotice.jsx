@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Callout } from '../../../shared/components/Callout';
-import { StyledText } from '../../../shared/components/StyledText';
-import { formatNumberRanges } from '../../../shared/i18n/formatNumberRanges';
-import { getPageUnit } from '../loadGenerationProgress';
+import { getPageUnit } from '../../../core/generation/loadGenerationProgress';
+import { formatNumberRanges } from '../../../platform/i18n/formatNumberRanges';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { Callout } from '../../../shared/components/states/Callout';
 
 /**
  * Lists the pages that gave no text and the excluded parts. It renders nothing if there are none.
  *
- * @param {{ detail: import('../loadCourseDetail').CourseDetail }} props
+ * @param {{ detail: import('../../../core/courses/loadCourseDetail').CourseDetail }} props
  */
 export function OmittedPartsNotice({ detail: { course, omittedParts } }) {
   const { t } = useTranslation();

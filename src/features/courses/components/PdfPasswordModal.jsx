@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { ModalSheet } from '../../../shared/components/ModalSheet';
-import { PdfPasswordField } from '../../../shared/components/PdfPasswordField';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { PdfPasswordField } from '../../../shared/components/forms/PdfPasswordField';
+import { ModalSheet } from '../../../shared/components/overlays/ModalSheet';
 
 /**
  * A form for `showModal`, which resolves to the password.

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { CourseTitleField } from '../../../shared/components/CourseTitleField';
-import { ModalSheet } from '../../../shared/components/ModalSheet';
-import { updateCourse } from '../../../shared/database/courseRepository';
-import { normalizeCourseTitle, validateCourseTitle } from '../../../shared/domain/courseTitle';
+import { updateCourse } from '../../../core/courses/courseRepository';
+import { normalizeCourseTitle, validateCourseTitle } from '../../../core/courses/courseTitle';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { CourseTitleField } from '../../../shared/components/forms/CourseTitleField';
+import { ModalSheet } from '../../../shared/components/overlays/ModalSheet';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 /**
  * For `showModal`. It stays open, with the typed title, if the save fails.
  *
- * @param {{ course: import('../../../shared/database/courseRepository').Course, onClose: () => void }} props
+ * @param {{ course: import('../../../core/courses/courseRepository').Course, onClose: () => void }} props
  */
 export function RenameCourseModal({ course, onClose }) {
   const { t } = useTranslation();

@@ -10,9 +10,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Icon } from '../../../shared/components/Icon';
-import { PressableScale } from '../../../shared/components/PressableScale';
-import { StyledText } from '../../../shared/components/StyledText';
+import { PressableScale } from '../../../shared/components/buttons/PressableScale';
+import { Icon } from '../../../shared/components/labels/Icon';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useLayoutDirection } from '../../../shared/hooks/useLayoutDirection';
 import { ANIMATION_DURATIONS_MS, CORNER_RADII } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationModal } from '../../../shared/components/ConfirmationModal';
+import { ConfirmationModal } from '../../../shared/components/overlays/ConfirmationModal';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 

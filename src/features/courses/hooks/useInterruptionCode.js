@@ -1,11 +1,11 @@
 import { useStore } from 'zustand';
 
-import { isCourseQueued } from '../../../shared/generation/courseTransitions';
+import { isCourseQueued } from '../../../core/generation/courseTransitions';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 /**
- * @param {import('../../../shared/database/courseRepository').Course} course
+ * @param {import('../../../core/courses/courseRepository').Course} course
  * @returns {string | null} Why its import or regeneration is not advancing: `offline` or a failure
  *   code. Null if it is advancing or complete.
  */

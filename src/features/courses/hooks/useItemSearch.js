@@ -2,14 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { listCourseItems } from '../../../shared/database/itemRepository';
-import { foldSearchText } from '../../../shared/domain/foldSearchText';
+import { foldSearchText } from '../../../core/content/foldSearchText';
+import { listCourseItems } from '../../../core/courses/itemRepository';
 import { useAndroidBackHandler } from '../../../shared/hooks/useAndroidBackHandler';
 import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
 
 const INITIAL_ITEM_LIMIT = 50;
 
-/** @typedef {import('../../../shared/database/itemRepository').ItemSummary} ItemSummary */
+/** @typedef {import('../../../core/courses/itemRepository').ItemSummary} ItemSummary */
 
 /**
  * @typedef {object} ItemSearch

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { PhotoPreviewSheet } from '../../../shared/components/PhotoPreviewSheet';
-import { getPageImageName } from '../../../shared/generation/sourceFileNames';
+import { getPageImageName } from '../../../core/generation/sourceFileNames';
+import { PhotoPreviewSheet } from '../../../shared/components/overlays/PhotoPreviewSheet';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 

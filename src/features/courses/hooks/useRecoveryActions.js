@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationModal } from '../../../shared/components/ConfirmationModal';
-import { updateCourse } from '../../../shared/database/courseRepository';
+import { updateCourse } from '../../../core/courses/courseRepository';
+import { ConfirmationModal } from '../../../shared/components/overlays/ConfirmationModal';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
@@ -31,8 +31,8 @@ function listActionNames({ course, progress, code }) {
 
 /**
  * @param {{
- *   course: import('../../../shared/database/courseRepository').Course,
- *   progress: import('../loadGenerationProgress').GenerationProgress,
+ *   course: import('../../../core/courses/courseRepository').Course,
+ *   progress: import('../../../core/generation/loadGenerationProgress').GenerationProgress,
  *   code: string,
  * }} interruption `code` is the result of `useInterruptionCode`.
  * @returns {{ label: string, icon: string, onPress: () => void }[]} The buttons that apply to it.

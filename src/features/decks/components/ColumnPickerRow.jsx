@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../../shared/components/ListRow';
-import { MenuModal } from '../../../shared/components/MenuModal';
+import { joinDetails } from '../../../platform/i18n/joinDetails';
+import { ListRow } from '../../../shared/components/layout/ListRow';
+import { MenuModal } from '../../../shared/components/overlays/MenuModal';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
-import { joinDetails } from '../../../shared/i18n/joinDetails';
 import { getColumnLabel } from '../getColumnLabel';
 
 const MAX_MENU_COLUMN_COUNT = 50;
@@ -12,9 +12,9 @@ const MAX_MENU_COLUMN_COUNT = 50;
  * Chooses the column of one side of the cards.
  *
  * @param {{
- *   deck: import('../parseDeck').ParsedDeck,
+ *   deck: import('../../../core/decks/parseDeck').ParsedDeck,
  *   optionName: 'frontColumn' | 'backColumn',
- *   onChange: (changes: import('../parseDeck').DeckOptions) => void,
+ *   onChange: (changes: import('../../../core/decks/parseDeck').DeckOptions) => void,
  * }} props
  */
 export function ColumnPickerRow({ deck, optionName, onChange }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Callout } from '../../../shared/components/Callout';
-import { StyledText } from '../../../shared/components/StyledText';
-import { MAX_FIELD_LENGTHS } from '../../../shared/domain/itemValidation';
+import { MAX_FIELD_LENGTHS } from '../../../core/courses/itemValidation';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { Callout } from '../../../shared/components/states/Callout';
 
 const LENGTH_LIMITS = { maxFront: MAX_FIELD_LENGTHS.prompt, maxBack: MAX_FIELD_LENGTHS.answer };
 
@@ -35,7 +35,7 @@ function DiagnosticList({ diagnostics }) {
 /**
  * Says which rows were left out and why, and which were ambiguous.
  *
- * @param {{ deck: import('../parseDeck').ParsedDeck }} props
+ * @param {{ deck: import('../../../core/decks/parseDeck').ParsedDeck }} props
  */
 export function DeckDiagnostics({ deck: { skippedRowCount, skippedRows, warnings } }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Callout } from '../../../shared/components/Callout';
+import { MAX_DECK_CARD_COUNT, MAX_DECK_MEGABYTES } from '../../../core/decks/deckLimits';
+import { Callout } from '../../../shared/components/states/Callout';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
-import { MAX_DECK_CARD_COUNT, MAX_DECK_MEGABYTES } from '../deckLimits';
 
-/** @param {{ code: import('../DeckError').DeckError['code'], name?: string }} props `name` is the file's. */
+/** @param {{ code: import('../../../core/decks/DeckError').DeckError['code'], name?: string }} props `name` is the file's. */
 export function DeckErrorNotice({ code, name }) {
   const { t } = useTranslation();
   const title = t(`decks.errors.${code}.title`, { name });

@@ -2,17 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ListGroup } from '../../../shared/components/ListGroup';
-import { ListRow } from '../../../shared/components/ListRow';
-import { MenuModal } from '../../../shared/components/MenuModal';
-import { SectionHeading } from '../../../shared/components/SectionHeading';
-import { StyledText } from '../../../shared/components/StyledText';
-import { TextField } from '../../../shared/components/TextField';
-import { ToggleSwitch } from '../../../shared/components/ToggleSwitch';
-import { useOverlays } from '../../../shared/hooks/useOverlays';
-import { joinDetails } from '../../../shared/i18n/joinDetails';
-import { getColumnLabel } from '../getColumnLabel';
 import { ColumnPickerRow } from './ColumnPickerRow';
+import { joinDetails } from '../../../platform/i18n/joinDetails';
+import { TextField } from '../../../shared/components/forms/TextField';
+import { ToggleSwitch } from '../../../shared/components/forms/ToggleSwitch';
+import { SectionHeading } from '../../../shared/components/labels/SectionHeading';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { ListGroup } from '../../../shared/components/layout/ListGroup';
+import { ListRow } from '../../../shared/components/layout/ListRow';
+import { MenuModal } from '../../../shared/components/overlays/MenuModal';
+import { useOverlays } from '../../../shared/hooks/useOverlays';
+import { getColumnLabel } from '../getColumnLabel';
 
 const DELIMITER_NAMES = new Map([
   ['\t', 'tab'],
@@ -35,7 +35,7 @@ function formatHeaderRow(deck) {
  * The options of `parseDeck`. They show the values in effect, whether chosen or default.
  *
  * @param {{
- *   deck: import('../parseDeck').ParsedDeck,
+ *   deck: import('../../../core/decks/parseDeck').ParsedDeck,
  *   source: import('../hooks/useDeckSource').DeckSource,
  * }} props
  */

@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { DocumentField } from '../../../shared/components/DocumentField';
-import { SegmentedControl } from '../../../shared/components/SegmentedControl';
-import { TextField } from '../../../shared/components/TextField';
-import { MAX_DECK_CARD_COUNT, MAX_DECK_MEGABYTES, MAX_PASTED_DECK_LENGTH } from '../deckLimits';
 import { DeckErrorNotice } from './DeckErrorNotice';
+import {
+  MAX_DECK_CARD_COUNT,
+  MAX_DECK_MEGABYTES,
+  MAX_PASTED_DECK_LENGTH,
+} from '../../../core/decks/deckLimits';
+import { DocumentField } from '../../../shared/components/forms/DocumentField';
+import { SegmentedControl } from '../../../shared/components/forms/SegmentedControl';
+import { TextField } from '../../../shared/components/forms/TextField';
 
 const PASTE_INPUT_STYLE = { height: 136 };
 

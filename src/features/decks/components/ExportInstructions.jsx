@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '../../../shared/components/ListGroup';
-import { ListRow } from '../../../shared/components/ListRow';
-import { SectionHeading } from '../../../shared/components/SectionHeading';
+import { SectionHeading } from '../../../shared/components/labels/SectionHeading';
+import { ListGroup } from '../../../shared/components/layout/ListGroup';
+import { ListRow } from '../../../shared/components/layout/ListRow';
 
 const APPLICATIONS = [
   { name: 'anki', icon: 'albums', tone: 'primary' },

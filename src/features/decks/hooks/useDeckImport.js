@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { importDeck } from '../../../core/decks/importDeck';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useDiscardConfirmation } from '../../../shared/hooks/useDiscardConfirmation';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { importDeck } from '../importDeck';
 
 /**
  * Imports a deck and opens its course. Closing the screen cancels the import.

@@ -1,14 +1,14 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { DeckError } from '../DeckError';
-import { detectDeckLanguage } from '../detectDeckLanguage';
-import { parseDeck } from '../parseDeck';
+import { DeckError } from '../../../core/decks/DeckError';
+import { detectDeckLanguage } from '../../../core/decks/detectDeckLanguage';
+import { parseDeck } from '../../../core/decks/parseDeck';
 
 const DEBOUNCE_MS = 200;
 
 /**
  * @typedef {object} DeckPreview
- * @property {import('../parseDeck').ParsedDeck} [deck] Absent without text, or if it is refused.
+ * @property {import('../../../core/decks/parseDeck').ParsedDeck} [deck] Absent without text, or if it is refused.
  * @property {string | null} [detectedLanguage]
  * @property {DeckError['code']} [errorCode]
  * @property {boolean} isStale Whether the result is that of an earlier input.
@@ -34,7 +34,7 @@ function computePreview({ text, options }) {
  * is drawn before a large file blocks the thread.
  *
  * @param {string | null} text
- * @param {import('../parseDeck').DeckOptions} options Compared by identity.
+ * @param {import('../../../core/decks/parseDeck').DeckOptions} options Compared by identity.
  * @returns {DeckPreview}
  */
 export function useDeckPreview(text, options) {

@@ -1,22 +1,22 @@
 import { useState } from 'react';
 
+import { DeckError } from '../../../core/decks/DeckError';
+import { MAX_PASTED_DECK_LENGTH } from '../../../core/decks/deckLimits';
+import { readDeckFile } from '../../../core/decks/readDeckFile';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { DeckError } from '../DeckError';
-import { MAX_PASTED_DECK_LENGTH } from '../deckLimits';
-import { readDeckFile } from '../readDeckFile';
 
 // Android's providers report many types for a CSV, and a file that cannot be picked cannot be
 // answered with instructions.
 const PICKER_MIME_TYPES = ['*/*'];
 
-/** @typedef {import('../parseDeck').DeckOptions} DeckOptions */
+/** @typedef {import('../../../core/decks/parseDeck').DeckOptions} DeckOptions */
 
 /**
  * @typedef {object} DeckSource
  * @property {'file' | 'paste'} sourceType
  * @property {(sourceType: 'file' | 'paste') => void} setSourceType
- * @property {import('../../../shared/services/documentService').PickedDocument | undefined} document
+ * @property {import('../../../platform/services/documentService').PickedDocument | undefined} document
  * @property {{ code: DeckError['code'], name: string } | null} fileError Of the last picked file.
  * @property {() => Promise<void>} pickFile A refused file leaves the previous one in place.
  * @property {boolean} isReadingFile

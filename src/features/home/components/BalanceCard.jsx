@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { formatSelectionCounts } from '../../../shared/blocking/formatSelectionCounts';
-import { AppButton } from '../../../shared/components/AppButton';
-import { Icon } from '../../../shared/components/Icon';
-import { PressableScale } from '../../../shared/components/PressableScale';
-import { StyledText } from '../../../shared/components/StyledText';
+import { formatSelectionCounts } from '../../../core/blocking/formatSelectionCounts';
+import { formatCountdown, formatDecimal } from '../../../platform/i18n/formatters';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { PressableScale } from '../../../shared/components/buttons/PressableScale';
+import { Icon } from '../../../shared/components/labels/Icon';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { formatCountdown, formatDecimal } from '../../../shared/i18n/formatters';
 import { CORNER_RADII, GAP } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { StyledText } from '../../../shared/components/StyledText';
-import { SurfaceCard } from '../../../shared/components/SurfaceCard';
-import { TonePill } from '../../../shared/components/TonePill';
-import { joinDetails } from '../../../shared/i18n/joinDetails';
 import { WeekStrip } from './WeekStrip';
+import { joinDetails } from '../../../platform/i18n/joinDetails';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { TonePill } from '../../../shared/components/labels/TonePill';
+import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
 
 function describeWorkload(t, { hasItems, reviewCount, newCount, processingCount }) {
   if (reviewCount + newCount > 0) {
@@ -29,7 +29,7 @@ function describeWorkload(t, { hasItems, reviewCount, newCount, processingCount 
   return { title: t('home.noItems.title'), detail: t('home.noItems.detail') };
 }
 
-/** @param {{ summary: import('../loadHomeSummary').HomeSummary }} props */
+/** @param {{ summary: import('../../../core/stats/loadHomeSummary').HomeSummary }} props */
 export function DueTodayCard({ summary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

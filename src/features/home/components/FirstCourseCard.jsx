@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { PadlockIllustration } from '../../../shared/components/PadlockIllustration';
-import { StyledText } from '../../../shared/components/StyledText';
-import { SurfaceCard } from '../../../shared/components/SurfaceCard';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { PadlockIllustration } from '../../../shared/components/illustrations/PadlockIllustration';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
 
 /** The empty state of Home. */
 export function FirstCourseCard() {

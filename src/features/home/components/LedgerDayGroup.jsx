@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListGroup } from '../../../shared/components/ListGroup';
-import { ListRow } from '../../../shared/components/ListRow';
-import { SectionHeading } from '../../../shared/components/SectionHeading';
-import { TonePill } from '../../../shared/components/TonePill';
-import { formatClockTime, formatLocalDate } from '../../../shared/i18n/formatters';
+import { formatClockTime, formatLocalDate } from '../../../platform/i18n/formatters';
+import { SectionHeading } from '../../../shared/components/labels/SectionHeading';
+import { TonePill } from '../../../shared/components/labels/TonePill';
+import { ListGroup } from '../../../shared/components/layout/ListGroup';
+import { ListRow } from '../../../shared/components/layout/ListRow';
 import { GAP } from '../../../shared/theme/dimensions';
 
 const REASON_APPEARANCES = {
@@ -32,7 +32,7 @@ function BalanceChangeRow({ reason, delta, entryCount, balanceAfter, createdAt }
   );
 }
 
-/** @param {{ localDate: string, changes: import('../loadMinuteHistory').BalanceChange[] }} props */
+/** @param {{ localDate: string, changes: import('../../../core/ledger/loadMinuteHistory').BalanceChange[] }} props */
 export function LedgerDayGroup({ localDate, changes }) {
   return (
     <View style={styles.group}>

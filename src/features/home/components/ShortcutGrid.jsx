@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { formatSelectionCounts } from '../../../shared/blocking/formatSelectionCounts';
-import { IconSquare } from '../../../shared/components/IconSquare';
-import { StyledText } from '../../../shared/components/StyledText';
-import { SurfaceCard } from '../../../shared/components/SurfaceCard';
+import { formatSelectionCounts } from '../../../core/blocking/formatSelectionCounts';
+import { formatClockTime, formatPercentage } from '../../../platform/i18n/formatters';
+import { IconSquare } from '../../../shared/components/labels/IconSquare';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { formatClockTime, formatPercentage } from '../../../shared/i18n/formatters';
 import { GAP } from '../../../shared/theme/dimensions';
 
 const MIN_TILE_WIDTH = 132;
@@ -63,7 +63,7 @@ function describeAccuracy(t, { accuracyRatio }) {
     : t('home.shortcuts.accuracy', { percentage: formatPercentage(accuracyRatio) });
 }
 
-/** @param {{ summary: import('../loadHomeSummary').HomeSummary }} props */
+/** @param {{ summary: import('../../../core/stats/loadHomeSummary').HomeSummary }} props */
 export function ShortcutGrid({ summary }) {
   const { t } = useTranslation();
   const { blocking, pomodoro } = useRuntime();
@@ -84,7 +84,7 @@ export function ShortcutGrid({ summary }) {
       />
       <ShortcutTile tabName="Blocking" icon="lock-closed" tone="error" detail={blockingDetail} />
       <ShortcutTile
-        tabName="Timer"
+        tabName="Pomodoro"
         icon="timer"
         tone="success"
         detail={describeTimer(t, runStatus, workMinutes)}

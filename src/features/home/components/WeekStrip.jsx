@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '../../../shared/components/Icon';
-import { StyledText } from '../../../shared/components/StyledText';
-import { listWeekDates } from '../../../shared/domain/localDate';
+import { formatLocalDate } from '../../../platform/i18n/formatters';
+import { listWeekDates } from '../../../platform/time/localDate';
+import { Icon } from '../../../shared/components/labels/Icon';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { formatLocalDate } from '../../../shared/i18n/formatters';
 import { CORNER_RADII } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 

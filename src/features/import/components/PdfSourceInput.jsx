@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { DocumentField } from '../../../shared/components/DocumentField';
-import { FieldFrame } from '../../../shared/components/FieldFrame';
-import { PdfPasswordField } from '../../../shared/components/PdfPasswordField';
-import { SOURCE_LIMITS } from '../../../shared/domain/sourceLimits';
+import { SOURCE_LIMITS } from '../../../core/generation/sourceLimits';
+import { DocumentField } from '../../../shared/components/forms/DocumentField';
+import { FieldFrame } from '../../../shared/components/forms/FieldFrame';
+import { PdfPasswordField } from '../../../shared/components/forms/PdfPasswordField';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
 import { GAP } from '../../../shared/theme/dimensions';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PhotoPreviewSheet } from '../../../shared/components/PhotoPreviewSheet';
+import { PhotoPreviewSheet } from '../../../shared/components/overlays/PhotoPreviewSheet';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 
 /**

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { Callout } from '../../../shared/components/Callout';
-import { DocumentPickerCard } from '../../../shared/components/DocumentPickerCard';
-import { FieldFrame } from '../../../shared/components/FieldFrame';
-import { StyledText } from '../../../shared/components/StyledText';
-import { SOURCE_LIMITS } from '../../../shared/domain/sourceLimits';
-import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { formatNumberRanges } from '../../../shared/i18n/formatNumberRanges';
-import { GAP } from '../../../shared/theme/dimensions';
 import { PhotoThumbnailGrid } from './PhotoThumbnailGrid';
+import { SOURCE_LIMITS } from '../../../core/generation/sourceLimits';
+import { formatNumberRanges } from '../../../platform/i18n/formatNumberRanges';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { DocumentPickerCard } from '../../../shared/components/forms/DocumentPickerCard';
+import { FieldFrame } from '../../../shared/components/forms/FieldFrame';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { Callout } from '../../../shared/components/states/Callout';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
+import { GAP } from '../../../shared/theme/dimensions';
 
 const ORIGIN_ICONS = { camera: 'camera', library: 'images' };
 

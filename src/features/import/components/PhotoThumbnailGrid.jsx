@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 
-import { FieldFrame } from '../../../shared/components/FieldFrame';
-import { Icon } from '../../../shared/components/Icon';
-import { PressableScale } from '../../../shared/components/PressableScale';
-import { StyledText } from '../../../shared/components/StyledText';
-import { SOURCE_LIMITS } from '../../../shared/domain/sourceLimits';
+import { PhotoOrderModal } from './PhotoOrderModal';
+import { SOURCE_LIMITS } from '../../../core/generation/sourceLimits';
+import { formatDecimal } from '../../../platform/i18n/formatters';
+import { PressableScale } from '../../../shared/components/buttons/PressableScale';
+import { FieldFrame } from '../../../shared/components/forms/FieldFrame';
+import { Icon } from '../../../shared/components/labels/Icon';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
-import { formatDecimal } from '../../../shared/i18n/formatters';
 import { CORNER_RADII, MIN_TOUCH_TARGET } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
-import { PhotoOrderModal } from './PhotoOrderModal';
 
 const CELL_PADDING = 4;
 const BADGE_DIAMETER = 26;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedControl } from '../../../shared/components/SegmentedControl';
-import { SOURCE_LIMITS } from '../../../shared/domain/sourceLimits';
 import { PdfSourceInput } from './PdfSourceInput';
 import { PhotoSourceInput } from './PhotoSourceInput';
 import { TextSourceInput } from './TextSourceInput';
+import { SOURCE_LIMITS } from '../../../core/generation/sourceLimits';
+import { SegmentedControl } from '../../../shared/components/forms/SegmentedControl';
 
 const SOURCE_ICONS = { pdf: 'document-text', photo: 'images', text: 'text' };
 

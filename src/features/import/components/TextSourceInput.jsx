@@ -2,13 +2,13 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FieldFrame } from '../../../shared/components/FieldFrame';
-import { StyledText } from '../../../shared/components/StyledText';
-import { SurfaceCard } from '../../../shared/components/SurfaceCard';
-import { TextField } from '../../../shared/components/TextField';
-import { TonalButtonRow } from '../../../shared/components/TonalButtonRow';
-import { collapseWhitespace } from '../../../shared/domain/collapseWhitespace';
-import { SOURCE_LIMITS } from '../../../shared/domain/sourceLimits';
+import { collapseWhitespace } from '../../../core/content/collapseWhitespace';
+import { SOURCE_LIMITS } from '../../../core/generation/sourceLimits';
+import { TonalButtonRow } from '../../../shared/components/buttons/TonalButtonRow';
+import { FieldFrame } from '../../../shared/components/forms/FieldFrame';
+import { TextField } from '../../../shared/components/forms/TextField';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
 
 const LONG_TEXT_LENGTH = 10_000;
 const EXCERPT_LENGTH = 400;

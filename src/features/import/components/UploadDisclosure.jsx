@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { IconCaption } from '../../../shared/components/IconCaption';
+import { IconCaption } from '../../../shared/components/labels/IconCaption';
 
 /**
  * Says what leaves the phone, beside the button that sends it. It is hidden while the keyboard

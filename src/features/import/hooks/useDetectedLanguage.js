@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { SOURCE_LIMITS } from '../../../shared/domain/sourceLimits';
-import { detectLanguage } from '../../../shared/language/detectLanguage';
+import { detectLanguage } from '../../../core/content/language/detectLanguage';
+import { SOURCE_LIMITS } from '../../../core/generation/sourceLimits';
 
 const DEBOUNCE_MS = 400;
 

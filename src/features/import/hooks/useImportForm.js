@@ -1,16 +1,16 @@
 import { useMemo, useState } from 'react';
 
-import { suggestCourseTitle } from '../../../shared/domain/courseTitle';
-import { normalizeSourceText } from '../../../shared/generation/text/normalizeSourceText';
 import { useDetectedLanguage } from './useDetectedLanguage';
 import { usePdfSelection } from './usePdfSelection';
 import { usePhotoSelection } from './usePhotoSelection';
+import { suggestCourseTitle } from '../../../core/courses/courseTitle';
+import { normalizeSourceText } from '../../../core/generation/text/normalizeSourceText';
 
 /**
  * Holds the input of all three sources, so that switching between them loses nothing.
  *
  * @returns {{
- *   courseImport: import('../../../shared/generation/saveImport').CourseImport,
+ *   courseImport: import('../../../core/generation/saveImport').CourseImport,
  *   hasInput: boolean,
  *   detectedLanguage: string | null,
  *   typedText: string,

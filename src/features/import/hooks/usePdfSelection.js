@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
+import { inspectPdf } from '../../../core/generation/inspectPdf';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { inspectPdf } from '../inspectPdf';
 
 /**
  * @typedef {object} PdfSelection
- * @property {(import('../../../shared/services/documentService').PickedDocument &
+ * @property {(import('../../../platform/services/documentService').PickedDocument &
  *   { isEncrypted: boolean }) | null} pdf
  * @property {{ errorKey: string, name: string } | null} rejection The last pick, if it was refused.
  *   The PDF picked before it stays selected.

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { isStorageFullError } from '../../../shared/domain/errors';
-import { SOURCE_LIMITS } from '../../../shared/domain/sourceLimits';
+import { SOURCE_LIMITS } from '../../../core/generation/sourceLimits';
+import { isStorageFullError } from '../../../platform/errors';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 

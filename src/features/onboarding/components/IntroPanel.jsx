@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { StyledText } from '../../../shared/components/StyledText';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
 
 /**

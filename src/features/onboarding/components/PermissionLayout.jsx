@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconSquare } from '../../../shared/components/IconSquare';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
-import { ScreenLayout } from '../../../shared/components/ScreenLayout';
-import { StyledText } from '../../../shared/components/StyledText';
+import { IconSquare } from '../../../shared/components/labels/IconSquare';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { ScreenHeader } from '../../../shared/components/layout/ScreenHeader';
+import { ScreenLayout } from '../../../shared/components/layout/ScreenLayout';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
 
@@ -11,7 +11,7 @@ import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
  * A permission step: why it is requested, or what came of the request.
  *
  * @param {{
- *   icon: import('../../../shared/components/Icon').IconName,
+ *   icon: import('../../../shared/components/labels/Icon').IconName,
  *   tone?: import('../../../shared/theme/colorPalettes').Tone,
  *   title: string,
  *   message: string,

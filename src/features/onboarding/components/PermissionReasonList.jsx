@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '../../../shared/components/ListGroup';
-import { ListRow } from '../../../shared/components/ListRow';
+import { ListGroup } from '../../../shared/components/layout/ListGroup';
+import { ListRow } from '../../../shared/components/layout/ListRow';
 
 const REASON_APPEARANCES = {
   selection: { icon: 'apps', tone: 'primary' },

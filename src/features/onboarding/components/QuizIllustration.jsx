@@ -34,8 +34,8 @@ export function QuizIllustration({ size }) {
         <Path d="M128 152.5h40" stroke={palette.brand} strokeWidth={5} {...lineProps} />
         <Path
           d="M190 52q3 19 22 22-19 3-22 22-3-19-22-22 19-3 22-22z"
-          fill={palette.shackle}
-          stroke={palette.shackle}
+          fill={palette.accent}
+          stroke={palette.accent}
           strokeWidth={3}
           strokeLinejoin="round"
         />

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ListGroup } from '../../../shared/components/ListGroup';
-import { StyledText } from '../../../shared/components/StyledText';
-import { formatDecimal } from '../../../shared/i18n/formatters';
+import { formatDecimal } from '../../../platform/i18n/formatters';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { ListGroup } from '../../../shared/components/layout/ListGroup';
 
 const FIELD_NAMES = ['courseCount', 'itemCount', 'attemptCount', 'balanceMinutes'];
 const MAX_SINGLE_LINE_FONT_SCALE = 1.2;
@@ -40,7 +40,7 @@ function CountRow({ fieldName, columns, styles }) {
  *   columns: {
  *     title: string,
  *     color: import('../../../shared/theme/colorPalettes').ColorRole,
- *     summary: import('../collectionRepository').CollectionSummary,
+ *     summary: import('../../../core/backup/collectionRepository').CollectionSummary,
  *   }[],
  * }} props
  */

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '../../../shared/components/ListGroup';
-import { ListRow } from '../../../shared/components/ListRow';
-import { SectionHeading } from '../../../shared/components/SectionHeading';
+import { SectionHeading } from '../../../shared/components/labels/SectionHeading';
+import { ListGroup } from '../../../shared/components/layout/ListGroup';
+import { ListRow } from '../../../shared/components/layout/ListRow';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useBackupExport } from '../hooks/useBackupExport';
 import { useBackupRestore } from '../hooks/useBackupRestore';

@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationModal } from '../../../shared/components/ConfirmationModal';
 import { CollectionSummaryTable } from './CollectionSummaryTable';
+import { ConfirmationModal } from '../../../shared/components/overlays/ConfirmationModal';
 
 /** The button opens near the row that was pressed, where a double tap would otherwise confirm. */
 const CONFIRM_DELAY_MS = 1000;
 
 /**
  * @param {{
- *   summary: import('../collectionRepository').CollectionSummary,
+ *   summary: import('../../../core/backup/collectionRepository').CollectionSummary,
  *   onClose: (isConfirmed: boolean) => void,
  * }} props
  */

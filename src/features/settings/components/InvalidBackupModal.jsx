@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Callout } from '../../../shared/components/Callout';
-import { ConfirmationModal } from '../../../shared/components/ConfirmationModal';
+import { ConfirmationModal } from '../../../shared/components/overlays/ConfirmationModal';
+import { Callout } from '../../../shared/components/states/Callout';
 
 /**
  * Says why a file was refused. Resolves to true if the student asks to choose another.
  *
  * @param {{
- *   code: import('../backup/InvalidBackupError').InvalidBackupError['code'],
+ *   code: import('../../../core/backup/InvalidBackupError').InvalidBackupError['code'],
  *   fileName: string,
  *   onClose: (shouldPickAgain: boolean) => void,
  * }} props

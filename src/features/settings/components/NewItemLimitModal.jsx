@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { ModalSheet } from '../../../shared/components/ModalSheet';
-import { TextField } from '../../../shared/components/TextField';
-import { NEW_ITEMS_PER_DAY_RANGE } from '../../../shared/domain/settingsLimits';
+import { parseNewItemLimit } from '../../../core/settings/parseNewItemLimit';
+import { NEW_ITEMS_PER_DAY_RANGE } from '../../../core/settings/settingsLimits';
+import { formatDecimal } from '../../../platform/i18n/formatters';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { TextField } from '../../../shared/components/forms/TextField';
+import { ModalSheet } from '../../../shared/components/overlays/ModalSheet';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { formatDecimal } from '../../../shared/i18n/formatters';
-import { parseNewItemLimit } from '../parseNewItemLimit';
 
 /** @param {{ onClose: () => void }} props */
 export function NewItemLimitModal({ onClose }) {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Callout } from '../../../shared/components/Callout';
-import { ConfirmationModal } from '../../../shared/components/ConfirmationModal';
-import { getLocalDate } from '../../../shared/domain/localDate';
-import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { formatClockTime, formatLocalDate } from '../../../shared/i18n/formatters';
 import { CollectionSummaryTable } from './CollectionSummaryTable';
+import { formatClockTime, formatLocalDate } from '../../../platform/i18n/formatters';
+import { getLocalDate } from '../../../platform/time/localDate';
+import { ConfirmationModal } from '../../../shared/components/overlays/ConfirmationModal';
+import { Callout } from '../../../shared/components/states/Callout';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 const DATE_OPTIONS = { year: 'numeric', month: 'long', day: 'numeric' };
 
@@ -14,8 +14,8 @@ const DATE_OPTIONS = { year: 'numeric', month: 'long', day: 'numeric' };
  * Compares a backup with the data that it would replace. Resolves to true if it is confirmed.
  *
  * @param {{
- *   header: import('../backup/backupFormat').BackupHeader,
- *   currentSummary: import('../collectionRepository').CollectionSummary,
+ *   header: import('../../../core/backup/backupFormat').BackupHeader,
+ *   currentSummary: import('../../../core/backup/collectionRepository').CollectionSummary,
  *   onClose: (isConfirmed: boolean) => void,
  * }} props
  */

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { StyledText } from '../../../shared/components/StyledText';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 
 /** @param {{ text: string }} props */
 export function SectionFootnote({ text }) {

@@ -1,22 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '../../../shared/components/ListGroup';
-import { ListRow } from '../../../shared/components/ListRow';
-import { NumberStepper } from '../../../shared/components/NumberStepper';
-import { SectionHeading } from '../../../shared/components/SectionHeading';
-import { SegmentedControl } from '../../../shared/components/SegmentedControl';
+import { NewItemLimitModal } from './NewItemLimitModal';
+import { SectionFootnote } from './SectionFootnote';
+import { setDifficultyMinutes } from '../../../core/settings/setDifficultyMinutes';
 import {
   MINUTES_PER_ANSWER_RANGE,
   NEW_ITEMS_PER_DAY_RANGE,
   UNLOCK_DURATIONS_MINUTES,
-} from '../../../shared/domain/settingsLimits';
+} from '../../../core/settings/settingsLimits';
+import { NumberStepper } from '../../../shared/components/forms/NumberStepper';
+import { SegmentedControl } from '../../../shared/components/forms/SegmentedControl';
+import { SectionHeading } from '../../../shared/components/labels/SectionHeading';
+import { ListGroup } from '../../../shared/components/layout/ListGroup';
+import { ListRow } from '../../../shared/components/layout/ListRow';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { useSettings } from '../../../shared/hooks/useSettings';
-import { setDifficultyMinutes } from '../setDifficultyMinutes';
-import { NewItemLimitModal } from './NewItemLimitModal';
-import { SectionFootnote } from './SectionFootnote';
 
 const DIFFICULTIES = [1, 2, 3];
 const NEW_ITEM_STEP = 5;

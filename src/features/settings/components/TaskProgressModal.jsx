@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { IconSquare } from '../../../shared/components/IconSquare';
-import { LinearProgress } from '../../../shared/components/LinearProgress';
-import { ModalSheet } from '../../../shared/components/ModalSheet';
-import { StyledText } from '../../../shared/components/StyledText';
+import { formatPercentage } from '../../../platform/i18n/formatters';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { IconSquare } from '../../../shared/components/labels/IconSquare';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { ModalSheet } from '../../../shared/components/overlays/ModalSheet';
+import { LinearProgress } from '../../../shared/components/progress/LinearProgress';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
-import { formatPercentage } from '../../../shared/i18n/formatters';
 import { GAP } from '../../../shared/theme/dimensions';
 
 /**
  * @param {{
- *   icon: import('../../../shared/components/Icon').IconName,
+ *   icon: import('../../../shared/components/labels/Icon').IconName,
  *   title: string,
  *   progressStore: import('zustand').StoreApi<{ percentage: number }>,
  *   onClose: () => void,

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { writeBackup } from '../backup/writeBackup';
 import { useProgressModal } from './useProgressModal';
+import { writeBackup } from '../../../core/backup/writeBackup';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 /** @returns {() => Promise<void>} Writes a backup and opens the share sheet on it. */
 export function useBackupExport() {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { loadCollectionSummary } from '../../../core/backup/collectionRepository';
+import { deleteAllData } from '../../../core/backup/deleteAllData';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { loadCollectionSummary } from '../collectionRepository';
 import { DataDeletionModal } from '../components/DataDeletionModal';
-import { deleteAllData } from '../deleteAllData';
 
 /** @returns {() => Promise<void>} Asks for confirmation, then deletes all data. */
 export function useDataDeletion() {

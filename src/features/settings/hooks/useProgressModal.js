@@ -14,7 +14,7 @@ class TaskCancelledError extends Error {}
  *
  * @returns {<Result>(
  *   modalProps: { icon: string, title: string },
- *   runTask: (onProgress: import('../backup/readBackup').ProgressListener) => Promise<Result>,
+ *   runTask: (onProgress: import('../../../core/backup/readBackup').ProgressListener) => Promise<Result>,
  * ) => Promise<Result | null>} It resolves to null if the task was cancelled.
  */
 export function useProgressModal() {

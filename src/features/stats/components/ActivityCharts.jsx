@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { computeAccuracyRatio } from '../../../shared/domain/accuracy';
-import { sumProperty } from '../../../shared/domain/sumProperty';
-import { formatPercentage } from '../../../shared/i18n/formatters';
-import { formatTimeSpan } from '../../../shared/i18n/formatTimeSpan';
 import { DailyChartCard } from './DailyChartCard';
+import { computeAccuracyRatio } from '../../../core/stats/accuracy';
+import { formatPercentage } from '../../../platform/i18n/formatters';
+import { formatTimeSpan } from '../../../platform/i18n/formatTimeSpan';
+import { sumProperty } from '../../../platform/sumProperty';
 
 const MINUTE_COLORS = { minutesEarned: 'primary', minutesSpent: 'chartSpent' };
 
@@ -33,7 +33,7 @@ function describeAccuracy(t, days) {
   return [{ label }];
 }
 
-/** @param {{ days: import('../loadStatsSummary').ActivityDay[], today: string }} props */
+/** @param {{ days: import('../../../core/stats/loadStatsSummary').ActivityDay[], today: string }} props */
 export function ActivityCharts({ days, today }) {
   const { t } = useTranslation();
   return (

@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { StyledText } from '../../../shared/components/StyledText';
-import { SurfaceCard } from '../../../shared/components/SurfaceCard';
-import { MASTERED_INTERVAL_DAYS } from '../../../shared/domain/mastery';
-import { CARD_PADDING } from '../../../shared/theme/dimensions';
 import { CourseMasteryRow } from './CourseMasteryRow';
+import { MASTERED_INTERVAL_DAYS } from '../../../core/courses/mastery';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
+import { CARD_PADDING } from '../../../shared/theme/dimensions';
 
 const COLLAPSED_COURSE_COUNT = 5;
 
-/** @param {{ courses: import('../loadStatsSummary').StatsSummary['courses'] }} props */
+/** @param {{ courses: import('../../../core/stats/loadStatsSummary').StatsSummary['courses'] }} props */
 export function CourseMasteryCard({ courses }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { PressableScale } from '../../../shared/components/PressableScale';
-import { StyledText } from '../../../shared/components/StyledText';
-import { computeMasteryRatio } from '../../../shared/domain/mastery';
+import { ChartLegend } from './ChartLegend';
+import { computeMasteryRatio } from '../../../core/courses/mastery';
+import { formatPercentage } from '../../../platform/i18n/formatters';
+import { PressableScale } from '../../../shared/components/buttons/PressableScale';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useAnimatedRatio } from '../../../shared/hooks/useAnimatedRatio';
-import { formatPercentage } from '../../../shared/i18n/formatters';
 import { CORNER_RADII, GAP } from '../../../shared/theme/dimensions';
 import { useColorPalette } from '../../../shared/theme/useColorPalette';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
-import { ChartLegend } from './ChartLegend';
 
-const STAGE_COLORS = { mastered: 'success', learning: 'shackle', new: 'outline' };
+const STAGE_COLORS = { mastered: 'success', learning: 'accent', new: 'outline' };
 
 function StageSegment({ ratio, color }) {
   const palette = useColorPalette();
@@ -25,7 +25,7 @@ function StageSegment({ ratio, color }) {
 /**
  * A course's items by learning stage. A press opens the course.
  *
- * @param {{ course: import('../../../shared/database/courseProgressRepository').CourseProgress }} props
+ * @param {{ course: import('../../../core/courses/courseProgressRepository').CourseProgress }} props
  */
 export function CourseMasteryRow({ course }) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { StyledText } from '../../../shared/components/StyledText';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useAnimatedRatio } from '../../../shared/hooks/useAnimatedRatio';
 import { useColorPalette } from '../../../shared/theme/useColorPalette';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StyledText } from '../../../shared/components/StyledText';
-import { SurfaceCard } from '../../../shared/components/SurfaceCard';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { GAP, MIN_TOUCH_TARGET } from '../../../shared/theme/dimensions';
 import { formatDayName } from '../formatDayName';

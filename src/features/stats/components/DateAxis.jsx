@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { StyledText } from '../../../shared/components/StyledText';
-import { formatLocalDate } from '../../../shared/i18n/formatters';
+import { formatLocalDate } from '../../../platform/i18n/formatters';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 
 const MAX_WEEKDAY_LABEL_COUNT = 7;
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { StyledText } from '../../../shared/components/StyledText';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { GAP } from '../../../shared/theme/dimensions';
 import { useColorPalette } from '../../../shared/theme/useColorPalette';
 
@@ -15,7 +15,7 @@ function BarChartIllustration() {
       <Svg width={168} height={168} viewBox="0 0 240 240">
         <Circle cx={120} cy={120} r={120} fill={palette.primaryContainer} />
         <Rect x={54} y={134} width={36} height={50} rx={11} fill={palette.primaryMuted} />
-        <Rect x={102} y={104} width={36} height={80} rx={11} fill={palette.shackle} />
+        <Rect x={102} y={104} width={36} height={80} rx={11} fill={palette.accent} />
         <Rect x={150} y={64} width={36} height={120} rx={11} fill={palette.brand} />
         <Circle cx={186} cy={62} r={21} fill={palette.success} />
         <Path

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { MetricTile, MetricTileRow } from '../../../shared/components/MetricTile';
-import { computeAccuracyRatio } from '../../../shared/domain/accuracy';
-import { sumProperty } from '../../../shared/domain/sumProperty';
-import { formatDecimal, formatPercentage } from '../../../shared/i18n/formatters';
-import { splitTimeSpan } from '../../../shared/i18n/formatTimeSpan';
+import { computeAccuracyRatio } from '../../../core/stats/accuracy';
+import { formatDecimal, formatPercentage } from '../../../platform/i18n/formatters';
+import { splitTimeSpan } from '../../../platform/i18n/formatTimeSpan';
+import { sumProperty } from '../../../platform/sumProperty';
+import { MetricTile, MetricTileRow } from '../../../shared/components/progress/MetricTile';
 
 const MISSING_VALUE = '–';
 
@@ -15,15 +15,15 @@ function formatStudyTime(t, studySeconds) {
     return { value: formatDecimal(minutes), detail: t('common.minuteUnit') };
   }
   return {
-    value: t('timer.duration.hours', { hours }),
+    value: t('pomodoro.duration.hours', { hours }),
     detail: minutes > 0 ? t('common.minutes', { count: minutes }) : undefined,
   };
 }
 
 /**
  * @param {{
- *   summary: import('../loadStatsSummary').StatsSummary,
- *   days: import('../loadStatsSummary').ActivityDay[],
+ *   summary: import('../../../core/stats/loadStatsSummary').StatsSummary,
+ *   days: import('../../../core/stats/loadStatsSummary').ActivityDay[],
  * }} props `days` is the chosen period.
  */
 export function PeriodMetrics({ summary: { streakDayCount, bestStreakDayCount }, days }) {

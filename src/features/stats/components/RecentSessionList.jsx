@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '../../../shared/components/ListGroup';
-import { ListRow } from '../../../shared/components/ListRow';
-import { SectionHeading } from '../../../shared/components/SectionHeading';
-import { TonePill } from '../../../shared/components/TonePill';
-import { getLocalDate } from '../../../shared/domain/localDate';
-import { formatClockTime } from '../../../shared/i18n/formatters';
-import { formatTimeSpan } from '../../../shared/i18n/formatTimeSpan';
+import { formatClockTime } from '../../../platform/i18n/formatters';
+import { formatTimeSpan } from '../../../platform/i18n/formatTimeSpan';
+import { getLocalDate } from '../../../platform/time/localDate';
+import { SectionHeading } from '../../../shared/components/labels/SectionHeading';
+import { TonePill } from '../../../shared/components/labels/TonePill';
+import { ListGroup } from '../../../shared/components/layout/ListGroup';
+import { ListRow } from '../../../shared/components/layout/ListRow';
 import { formatDayName } from '../formatDayName';
 
 const KIND_APPEARANCES = {
@@ -43,7 +43,7 @@ function RecentSessionRow({ session, today }) {
 
 /**
  * @param {{
- *   sessions: import('../loadStatsSummary').StatsSummary['recentSessions'],
+ *   sessions: import('../../../core/stats/loadStatsSummary').StatsSummary['recentSessions'],
  *   today: string,
  * }} props
  */

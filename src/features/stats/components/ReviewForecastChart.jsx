@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { sumProperty } from '../../../shared/domain/sumProperty';
-import { formatDecimal } from '../../../shared/i18n/formatters';
 import { DailyChartCard } from './DailyChartCard';
+import { formatDecimal } from '../../../platform/i18n/formatters';
+import { sumProperty } from '../../../platform/sumProperty';
 
 function describeReviews(t, days) {
   return [{ label: t('stats.forecast.reviews', { count: sumProperty(days, 'reviewCount') }) }];
 }
 
-/** @param {{ days: import('../loadStatsSummary').StatsSummary['forecastDays'], today: string }} props */
+/** @param {{ days: import('../../../core/stats/loadStatsSummary').StatsSummary['forecastDays'], today: string }} props */
 export function ReviewForecastChart({ days, today }) {
   const { t } = useTranslation();
   return (

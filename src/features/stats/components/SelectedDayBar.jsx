@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '../../../shared/components/Icon';
-import { PressableScale } from '../../../shared/components/PressableScale';
-import { StyledText } from '../../../shared/components/StyledText';
+import { ChartLegend } from './ChartLegend';
+import { PressableScale } from '../../../shared/components/buttons/PressableScale';
+import { Icon } from '../../../shared/components/labels/Icon';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { CORNER_RADII, MIN_TOUCH_TARGET } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
-import { ChartLegend } from './ChartLegend';
 
 function AdjacentDayButton({ icon, label, disabled, onPress }) {
   const styles = useStyleSheet(defineStyles);

@@ -1,16 +1,16 @@
-import { ScreenLayout } from '../../../shared/components/ScreenLayout';
-import { useSessionActions } from '../hooks/useSessionActions';
-import { OralStep } from '../oral/components/OralStep';
 import { FlashcardStep } from './FlashcardStep';
 import { OralSkipNotice } from './OralSkipNotice';
 import { QuizStep } from './QuizStep';
 import { SessionHeader } from './SessionHeader';
+import { ScreenLayout } from '../../../shared/components/layout/ScreenLayout';
+import { useSessionActions } from '../hooks/useSessionActions';
+import { OralStep } from '../oral/components/OralStep';
 
 const STEP_COMPONENTS = { quiz: QuizStep, flashcard: FlashcardStep, oral: OralStep };
 
 /**
  * @typedef {object} StepProps
- * @property {import('../createSessionStore').SessionStep} step
+ * @property {import('../../../core/study/session/createSessionStore').SessionStep} step
  * @property {import('../hooks/useSessionActions').SessionActions} actions
  * @property {import('react').ReactNode} [notice] Shown above the item.
  */
@@ -18,7 +18,7 @@ const STEP_COMPONENTS = { quiz: QuizStep, flashcard: FlashcardStep, oral: OralSt
 /**
  * @param {{
  *   flow: import('../hooks/useStudyFlow').StudyFlow,
- *   session: import('../createSessionStore').SessionState,
+ *   session: import('../../../core/study/session/createSessionStore').SessionState,
  * }} props
  */
 export function ActiveSession({ flow, session }) {

@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { TonePill } from '../../../shared/components/TonePill';
+import { TonePill } from '../../../shared/components/labels/TonePill';
 import { useCountUp } from '../../../shared/hooks/useCountUp';
 import { ANIMATION_DURATIONS_MS } from '../../../shared/theme/dimensions';
 

@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { Icon } from '../../../shared/components/Icon';
-import { PressableScale } from '../../../shared/components/PressableScale';
+import { useTapGuard } from './TapGuard';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { PressableScale } from '../../../shared/components/buttons/PressableScale';
+import { Icon } from '../../../shared/components/labels/Icon';
 import { BUTTON_HEIGHT, CORNER_RADII } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 import { useUnlockOffer } from '../hooks/useUnlockOffer';
-import { useTapGuard } from './TapGuard';
 
 /**
  * Edit and Continue, and the way back to the gate once the balance covers an unlock.
  *
- * @param {{ step: import('../createSessionStore').SessionStep, onContinue: () => unknown }} props
+ * @param {{ step: import('../../../core/study/session/createSessionStore').SessionStep, onContinue: () => unknown }} props
  */
 export function FeedbackActions({ step: { item, result }, onContinue }) {
   const { t } = useTranslation();

@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SlideInView } from '../../../shared/components/SlideInView';
-import { StyledText } from '../../../shared/components/StyledText';
-import { CORNER_RADII, GAP, GUTTER } from '../../../shared/theme/dimensions';
-import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 import { FeedbackActions } from './FeedbackActions';
 import { OutcomeHeading } from './OutcomeHeading';
 import { SourceCitation } from './SourceCitation';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { SlideInView } from '../../../shared/components/layout/SlideInView';
+import { CORNER_RADII, GAP, GUTTER } from '../../../shared/theme/dimensions';
+import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 
 /**
  * The result of a quiz or flashcard. It rises from the bottom edge, below the safe area.
  *
- * @param {{ step: import('../createSessionStore').SessionStep, onContinue: () => unknown }} props
+ * @param {{ step: import('../../../core/study/session/createSessionStore').SessionStep, onContinue: () => unknown }} props
  */
 export function FeedbackPanel({ step, onContinue }) {
   const { t } = useTranslation();

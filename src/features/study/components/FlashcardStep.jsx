@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StyledText } from '../../../shared/components/StyledText';
-import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
-import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { FeedbackPanel } from './FeedbackPanel';
 import { GradeButtons } from './GradeButtons';
 import { StepLayout } from './StepLayout';
 import { useTapGuard } from './TapGuard';
 import { TwoSidedCard } from './TwoSidedCard';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 /**
  * The card and the grades never share a position, so that repeated taps on one point cannot earn

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { PressableScale } from '../../../shared/components/PressableScale';
-import { StyledText } from '../../../shared/components/StyledText';
-import { FLASHCARD_GRADES } from '../../../shared/domain/grades';
+import { useTapGuard } from './TapGuard';
+import { FLASHCARD_GRADES } from '../../../core/study/grades';
+import { PressableScale } from '../../../shared/components/buttons/PressableScale';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { TONE_ROLES } from '../../../shared/theme/colorPalettes';
 import { BUTTON_HEIGHT, CORNER_RADII } from '../../../shared/theme/dimensions';
 import { useColorPalette } from '../../../shared/theme/useColorPalette';
-import { useTapGuard } from './TapGuard';
 
 const GRADE_TONES = { again: 'error', hard: 'streak', good: 'success', easy: 'primary' };
 const MAX_SINGLE_ROW_FONT_SCALE = 1.2;

@@ -1,4 +1,4 @@
-import { StyledText } from '../../../shared/components/StyledText';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
 
 /**

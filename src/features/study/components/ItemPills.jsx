@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TonePill } from '../../../shared/components/TonePill';
-import { getEarnableMinutes } from '../../../shared/domain/earning';
-import { getLocalDate } from '../../../shared/domain/localDate';
-import { isPractice } from '../../../shared/domain/scheduling';
+import { getEarnableMinutes } from '../../../core/ledger/earning';
+import { isPractice } from '../../../core/study/scheduling';
+import { getLocalDate } from '../../../platform/time/localDate';
+import { TonePill } from '../../../shared/components/labels/TonePill';
 import { useSettings } from '../../../shared/hooks/useSettings';
 
 const DIFFICULTY_TONES = { 1: 'success', 2: 'streak', 3: 'streak' };
@@ -12,7 +12,7 @@ const DIFFICULTY_TONES = { 1: 'success', 2: 'streak', 3: 'streak' };
 /**
  * The course of an item, its difficulty, and what it can earn.
  *
- * @param {{ step: import('../createSessionStore').SessionStep }} props
+ * @param {{ step: import('../../../core/study/session/createSessionStore').SessionStep }} props
  */
 export function ItemPills({ step: { item, displayedAt } }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Callout } from '../../../shared/components/Callout';
-import { PressableScale } from '../../../shared/components/PressableScale';
-import { StyledText } from '../../../shared/components/StyledText';
+import { useTapGuard } from './TapGuard';
+import { PressableScale } from '../../../shared/components/buttons/PressableScale';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { Callout } from '../../../shared/components/states/Callout';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { MIN_TOUCH_TARGET } from '../../../shared/theme/dimensions';
-import { useTapGuard } from './TapGuard';
 
 const REASON_APPEARANCES = {
   denied: { tone: 'warning', icon: 'mic-off', titleKey: 'oral.skipped.deniedTitle' },
@@ -14,7 +14,7 @@ const REASON_APPEARANCES = {
   declined: { tone: 'primary', icon: 'volume-mute', titleKey: 'oral.skipped.declinedTitle' },
 };
 
-/** @param {{ reason: import('../createSessionStore').OralSkipReason }} props */
+/** @param {{ reason: import('../../../core/study/session/createSessionStore').OralSkipReason }} props */
 export function OralSkipNotice({ reason }) {
   const { t } = useTranslation();
   const { linking } = useRuntime();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../../shared/components/Icon';
-import { StyledText } from '../../../shared/components/StyledText';
+import { Icon } from '../../../shared/components/labels/Icon';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { describeOutcome } from '../describeOutcome';
 import { EarnedMinutesPill } from './EarnedMinutesPill';
@@ -12,8 +12,8 @@ import { EarnedMinutesPill } from './EarnedMinutesPill';
  *
  * @param {{
  *   title: string,
- *   outcome: import('../../../shared/study/submitAnswer').AnswerOutcome,
- *   icon?: import('../../../shared/components/Icon').IconName,
+ *   outcome: import('../../../core/study/submitAnswer').AnswerOutcome,
+ *   icon?: import('../../../shared/components/labels/Icon').IconName,
  *   color?: import('../../../shared/theme/colorPalettes').ColorRole,
  *   announcedDetail?: string | false,
  * }} props `announcedDetail` is spoken after the title.

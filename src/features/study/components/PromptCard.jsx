@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { SurfaceCard } from '../../../shared/components/SurfaceCard';
-import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { ItemHeadline } from './ItemHeadline';
 import { ItemPills } from './ItemPills';
+import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 
-/** @param {{ step: import('../createSessionStore').SessionStep }} props */
+/** @param {{ step: import('../../../core/study/session/createSessionStore').SessionStep }} props */
 export function PromptCard({ step }) {
   useAnnouncement(step.item.prompt);
   return (

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../../shared/components/Icon';
-import { IconSquare } from '../../../shared/components/IconSquare';
-import { StyledText } from '../../../shared/components/StyledText';
-import { SurfaceCard } from '../../../shared/components/SurfaceCard';
-import { TonePill } from '../../../shared/components/TonePill';
+import { Icon } from '../../../shared/components/labels/Icon';
+import { IconSquare } from '../../../shared/components/labels/IconSquare';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { TonePill } from '../../../shared/components/labels/TonePill';
+import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
 
 const KIND_APPEARANCES = {
   scheduled: { icon: 'calendar', tone: 'streak' },
@@ -15,7 +15,7 @@ const KIND_APPEARANCES = {
 
 /**
  * @param {{
- *   queue: import('../../../shared/study/studyQueues').StudyQueue,
+ *   queue: import('../../../core/study/plan/studyQueues').StudyQueue,
  *   onPress: () => void,
  * }} props
  */

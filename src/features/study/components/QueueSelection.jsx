@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { QueryFallback } from '../../../shared/components/QueryFallback';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
-import { ScreenLayout } from '../../../shared/components/ScreenLayout';
-import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
-import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { loadStudyOffers } from '../loadStudyOffers';
-import { translateFutureTime } from '../translateFutureTime';
 import { OralSkipNotice } from './OralSkipNotice';
 import { QueueOfferCard } from './QueueOfferCard';
 import { StatusMessage } from './StatusMessage';
 import { useTapGuard } from './TapGuard';
+import { loadStudyOffers } from '../../../core/study/plan/loadStudyOffers';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { ScreenHeader } from '../../../shared/components/layout/ScreenHeader';
+import { ScreenLayout } from '../../../shared/components/layout/ScreenLayout';
+import { QueryFallback } from '../../../shared/components/states/QueryFallback';
+import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
+import { translateFutureTime } from '../translateFutureTime';
 
 const STATUS_APPEARANCES = {
   waiting: { icon: 'hourglass', tone: 'streak' },

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '../../../shared/components/Icon';
-import { PressableScale } from '../../../shared/components/PressableScale';
-import { StyledText } from '../../../shared/components/StyledText';
+import { PressableScale } from '../../../shared/components/buttons/PressableScale';
+import { Icon } from '../../../shared/components/labels/Icon';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useTextStyle } from '../../../shared/hooks/useTextStyle';
 import { BUTTON_HEIGHT, CORNER_RADII, GAP } from '../../../shared/theme/dimensions';
 import { useColorPalette } from '../../../shared/theme/useColorPalette';

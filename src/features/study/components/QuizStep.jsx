@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { getQuizGrade } from '../../../shared/domain/grades';
-import { shuffleIndices } from '../shuffleIndices';
 import { FeedbackPanel } from './FeedbackPanel';
 import { PromptCard } from './PromptCard';
 import { QuizChoice } from './QuizChoice';
 import { StepLayout } from './StepLayout';
 import { useTapGuard } from './TapGuard';
+import { getQuizGrade } from '../../../core/study/grades';
+import { shuffleIndices } from '../../../core/study/session/shuffleIndices';
 
 function getChoiceState({ item, result }, choiceIndex) {
   if (!result) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { useUnlockOffer } from '../hooks/useUnlockOffer';
 import { useTapGuard } from './TapGuard';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { useUnlockOffer } from '../hooks/useUnlockOffer';
 
 /** Returns the primary and the secondary action. One of them always leaves the screen. */
 function selectActionNames({ isFromGate, canUnlock, hasNextSession }) {
@@ -19,7 +19,7 @@ function selectActionNames({ isFromGate, canUnlock, hasNextSession }) {
 /**
  * @param {{
  *   flow: import('../hooks/useStudyFlow').StudyFlow,
- *   recap: import('../loadSessionRecap').SessionRecapData,
+ *   recap: import('../../../core/study/session/loadSessionRecap').SessionRecapData,
  * }} props
  */
 export function RecapActions({ flow, recap: { balanceMinutes, offers } }) {

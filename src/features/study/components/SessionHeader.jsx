@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { LinearProgress } from '../../../shared/components/LinearProgress';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { EarnedMinutesPill } from './EarnedMinutesPill';
+import { ScreenHeader } from '../../../shared/components/layout/ScreenHeader';
+import { LinearProgress } from '../../../shared/components/progress/LinearProgress';
 
-/** @param {{ totals: import('../createSessionStore').SessionTotals, itemCount: number }} props */
+/** @param {{ totals: import('../../../core/study/session/createSessionStore').SessionTotals, itemCount: number }} props */
 export function SessionHeader({ totals, itemCount }) {
   const { t } = useTranslation();
   return (

@@ -2,22 +2,22 @@ import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MetricTile, MetricTileRow } from '../../../shared/components/MetricTile';
-import { QueryFallback } from '../../../shared/components/QueryFallback';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
-import { ScreenLayout } from '../../../shared/components/ScreenLayout';
-import { SlideInView } from '../../../shared/components/SlideInView';
-import { StyledText } from '../../../shared/components/StyledText';
-import { SummaryRing } from '../../../shared/components/SummaryRing';
-import { computeAccuracyRatio } from '../../../shared/domain/accuracy';
+import { OralSkipNotice } from './OralSkipNotice';
+import { RecapActions } from './RecapActions';
+import { computeAccuracyRatio } from '../../../core/stats/accuracy';
+import { loadSessionRecap } from '../../../core/study/session/loadSessionRecap';
+import { formatDecimal, formatPercentage } from '../../../platform/i18n/formatters';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { ScreenHeader } from '../../../shared/components/layout/ScreenHeader';
+import { ScreenLayout } from '../../../shared/components/layout/ScreenLayout';
+import { SlideInView } from '../../../shared/components/layout/SlideInView';
+import { MetricTile, MetricTileRow } from '../../../shared/components/progress/MetricTile';
+import { SummaryRing } from '../../../shared/components/progress/SummaryRing';
+import { QueryFallback } from '../../../shared/components/states/QueryFallback';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { formatDecimal, formatPercentage } from '../../../shared/i18n/formatters';
 import { useUnlockOffer } from '../hooks/useUnlockOffer';
-import { loadSessionRecap } from '../loadSessionRecap';
-import { OralSkipNotice } from './OralSkipNotice';
-import { RecapActions } from './RecapActions';
 
 function RecapContent({ totals, recap }) {
   const { t } = useTranslation();
@@ -80,7 +80,7 @@ function RecapContent({ totals, recap }) {
  *
  * @param {{
  *   flow: import('../hooks/useStudyFlow').StudyFlow,
- *   session: import('../createSessionStore').SessionState,
+ *   session: import('../../../core/study/session/createSessionStore').SessionState,
  * }} props
  */
 export function SessionRecap({ flow, session: { totals, noticeReason } }) {

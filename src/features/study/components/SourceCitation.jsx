@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { StyledText } from '../../../shared/components/StyledText';
+import { StyledText } from '../../../shared/components/labels/StyledText';
 import { CORNER_RADII } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 
 /**
  * The sentence that an item was generated from. Other items render nothing.
  *
- * @param {{ item: import('../../../shared/database/itemRepository').Item }} props
+ * @param {{ item: import('../../../core/courses/itemRepository').Item }} props
  */
 export function SourceCitation({ item: { sourceQuote, sourcePage, language } }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { IconSquare } from '../../../shared/components/IconSquare';
-import { SlideInView } from '../../../shared/components/SlideInView';
-import { StyledText } from '../../../shared/components/StyledText';
+import { IconSquare } from '../../../shared/components/labels/IconSquare';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { SlideInView } from '../../../shared/components/layout/SlideInView';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
 import { TONE_ROLES } from '../../../shared/theme/colorPalettes';
 
@@ -10,7 +10,7 @@ import { TONE_ROLES } from '../../../shared/theme/colorPalettes';
  * A message centered in the space that other content leaves.
  *
  * @param {{
- *   icon?: import('../../../shared/components/Icon').IconName,
+ *   icon?: import('../../../shared/components/labels/Icon').IconName,
  *   tone?: import('../../../shared/theme/colorPalettes').Tone,
  *   title: string,
  *   message: string,

@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { SCREEN_CONTENT_STYLE } from '../../../shared/components/ScreenLayout';
-import { SlideInView } from '../../../shared/components/SlideInView';
+import { SCREEN_CONTENT_STYLE } from '../../../shared/components/layout/ScreenLayout';
+import { SlideInView } from '../../../shared/components/layout/SlideInView';
 import { CORNER_RADII, GAP, GUTTER } from '../../../shared/theme/dimensions';
 
 /**

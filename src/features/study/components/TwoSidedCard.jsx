@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { AppButton } from '../../../shared/components/AppButton';
-import { IconCaption } from '../../../shared/components/IconCaption';
-import { StyledText } from '../../../shared/components/StyledText';
-import { SurfaceCard } from '../../../shared/components/SurfaceCard';
+import { ItemHeadline } from './ItemHeadline';
+import { ItemPills } from './ItemPills';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { IconCaption } from '../../../shared/components/labels/IconCaption';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
 import { useAnimatedRatio } from '../../../shared/hooks/useAnimatedRatio';
 import { CORNER_RADII } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
-import { ItemHeadline } from './ItemHeadline';
-import { ItemPills } from './ItemPills';
 
 const PERSPECTIVE = 2400;
 
@@ -44,7 +44,7 @@ function CardFace({ step, flipRatio, offsetDegrees, isVisible, footer, children 
  * by one. The answer is not mounted until `isRevealed`.
  *
  * @param {{
- *   step: import('../createSessionStore').SessionStep,
+ *   step: import('../../../core/study/session/createSessionStore').SessionStep,
  *   isRevealed: boolean,
  *   isBackVisible: boolean,
  *   onPress: () => void,

@@ -9,9 +9,9 @@ import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 /**
  * @typedef {object} SessionActions
- * @property {(response: import('../createSessionStore').ItemResponse) => Promise<void>} submitResponse
+ * @property {(response: import('../../../core/study/session/createSessionStore').ItemResponse) => Promise<void>} submitResponse
  * @property {() => Promise<void>} showNextItem
- * @property {(reason: import('../createSessionStore').OralSkipReason) => Promise<void>} skipOralItems
+ * @property {(reason: import('../../../core/study/session/createSessionStore').OralSkipReason) => Promise<void>} skipOralItems
  */
 
 /**

@@ -1,20 +1,20 @@
 import { useCallback, useMemo, useState } from 'react';
 
+import { createSessionStore } from '../../../core/study/session/createSessionStore';
 import { useOralUnavailableReason } from '../../../shared/hooks/useCanStudyOral';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { useSettings } from '../../../shared/hooks/useSettings';
-import { createSessionStore } from '../createSessionStore';
 
-/** @typedef {import('../createSessionStore').OralSkipReason} OralSkipReason */
+/** @typedef {import('../../../core/study/session/createSessionStore').OralSkipReason} OralSkipReason */
 
 /**
  * @typedef {object} StudyFlow
  * @property {ReturnType<typeof createSessionStore> | null} sessionStore Null until a queue starts.
- * @property {Omit<import('../../../shared/study/studyQueues').QueueOptions, 'now'>} queueOptions
+ * @property {Omit<import('../../../core/study/plan/studyQueues').QueueOptions, 'now'>} queueOptions
  * @property {OralSkipReason | null} oralSkipReason
  * @property {(
- *   queue: import('../../../shared/study/studyQueues').StudyQueue,
- *   offers: import('../loadStudyOffers').StudyOffers,
+ *   queue: import('../../../core/study/plan/studyQueues').StudyQueue,
+ *   offers: import('../../../core/study/plan/loadStudyOffers').StudyOffers,
  * ) => Promise<void>} startQueue
  * @property {() => Promise<void>} showNextItem
  * @property {(reason: OralSkipReason) => Promise<void>} skipOralItems Lasts until the screen closes.

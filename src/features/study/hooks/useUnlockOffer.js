@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
-import { UNLOCK_DURATIONS_MINUTES } from '../../../shared/domain/settingsLimits';
+import { UNLOCK_DURATIONS_MINUTES } from '../../../core/settings/settingsLimits';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 /**

@@ -12,7 +12,7 @@ const CANCEL_THRESHOLD_DISTANCE = 80;
  * Records while a view is held, and cancels if the touch ends near the cancel target. Assistive
  * technologies activate the view once to start and once to finish.
  *
- * @param {ReturnType<typeof import('./createOralStore').createOralStore>} store
+ * @param {ReturnType<typeof import('../../../core/study/oral/createOralStore').createOralStore>} store
  * @returns {{
  *   viewProps: import('react-native').ViewProps,
  *   translateX: import('react-native-reanimated').SharedValue<number>,

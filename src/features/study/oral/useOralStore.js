@@ -1,16 +1,16 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getOralGrade } from '../../../shared/domain/grades';
+import { getOralGrade } from '../../../core/study/grades';
+import { createOralStore } from '../../../core/study/oral/createOralStore';
 import { useIsScreenVisible } from '../../../shared/hooks/useIsScreenVisible';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { createOralStore } from './createOralStore';
 
 /**
  * Creates the store of one oral item. A recording ends when the screen is hidden, and its file is
  * deleted on unmount. The arguments of the first render are used.
  *
- * @param {import('../../../shared/database/itemRepository').Item} item
+ * @param {import('../../../core/courses/itemRepository').Item} item
  * @param {import('../hooks/useSessionActions').SessionActions['submitResponse']} submitResponse
  * @returns {ReturnType<typeof createOralStore>}
  */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../../../../shared/components/AppButton';
+import { AppButton } from '../../../../shared/components/buttons/AppButton';
 import { useTapGuard } from '../../components/TapGuard';
 
 /** @param {Pick<import('./OralStep').OralViewProps, 'actions'>} props */

@@ -8,12 +8,12 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
-import { AppButton } from '../../../../shared/components/AppButton';
+import { LevelMeter } from './LevelMeter';
+import { LEVEL_HISTORY_LENGTH } from '../../../../core/study/oral/createOralStore';
+import { AppButton } from '../../../../shared/components/buttons/AppButton';
 import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useTapGuard } from '../../components/TapGuard';
-import { LEVEL_HISTORY_LENGTH } from '../createOralStore';
-import { LevelMeter } from './LevelMeter';
 
 const WAVE_PERIOD_MS = 1400;
 const PHASE_OFFSETS = Array.from({ length: LEVEL_HISTORY_LENGTH }, (_, index) => index * 0.6);

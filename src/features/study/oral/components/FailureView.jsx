@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppButton } from '../../../../shared/components/AppButton';
-import { useTapGuard } from '../../components/TapGuard';
 import { ProblemMessage } from './ProblemMessage';
+import { AppButton } from '../../../../shared/components/buttons/AppButton';
+import { useTapGuard } from '../../components/TapGuard';
 
 /** @param {Pick<import('./OralStep').OralViewProps, 'store'>} props */
 export function FailureStatus({ store }) {

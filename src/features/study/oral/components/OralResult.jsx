@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Callout } from '../../../../shared/components/Callout';
-import { StyledText } from '../../../../shared/components/StyledText';
+import { OralScoreCard } from './OralScoreCard';
+import { TranscriptCard } from './TranscriptCard';
+import { StyledText } from '../../../../shared/components/labels/StyledText';
+import { Callout } from '../../../../shared/components/states/Callout';
 import { FeedbackActions } from '../../components/FeedbackActions';
 import { SourceCitation } from '../../components/SourceCitation';
 import { StepLayout } from '../../components/StepLayout';
-import { OralScoreCard } from './OralScoreCard';
-import { TranscriptCard } from './TranscriptCard';
 
 function CorrectionSection({ paragraphs, language, ...calloutProps }) {
   if (paragraphs.length === 0) {
@@ -26,7 +26,7 @@ function CorrectionSection({ paragraphs, language, ...calloutProps }) {
   );
 }
 
-/** @param {{ step: import('../../createSessionStore').SessionStep, onContinue: () => unknown }} props */
+/** @param {{ step: import('../../../../core/study/session/createSessionStore').SessionStep, onContinue: () => unknown }} props */
 export function OralResult({ step, onContinue }) {
   const { t } = useTranslation();
   const { item, result } = step;

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CircularProgress } from '../../../../shared/components/CircularProgress';
-import { ParticleBurst } from '../../../../shared/components/ParticleBurst';
-import { StyledText } from '../../../../shared/components/StyledText';
-import { SurfaceCard } from '../../../../shared/components/SurfaceCard';
-import { MAX_ORAL_SCORE } from '../../../../shared/domain/earning';
+import { MAX_ORAL_SCORE } from '../../../../core/ledger/earning';
+import { formatDecimal } from '../../../../platform/i18n/formatters';
+import { ParticleBurst } from '../../../../shared/components/illustrations/ParticleBurst';
+import { StyledText } from '../../../../shared/components/labels/StyledText';
+import { SurfaceCard } from '../../../../shared/components/layout/SurfaceCard';
+import { CircularProgress } from '../../../../shared/components/progress/CircularProgress';
 import { useCountUp } from '../../../../shared/hooks/useCountUp';
-import { formatDecimal } from '../../../../shared/i18n/formatters';
 import { OutcomeHeading } from '../../components/OutcomeHeading';
 
 const RING_SIZE = 96;
@@ -19,7 +19,7 @@ const VERDICTS_BY_GRADE = {
   1: { titleKey: 'oral.verdict.incorrect', color: 'error' },
 };
 
-/** @param {{ result: import('../../createSessionStore').ItemResult }} props */
+/** @param {{ result: import('../../../../core/study/session/createSessionStore').ItemResult }} props */
 export function OralScoreCard({ result }) {
   const { t } = useTranslation();
   const { score } = result.evaluation;

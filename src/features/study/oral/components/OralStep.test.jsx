@@ -6,7 +6,7 @@ import {
   openStudyScreen,
   pressStudyButtons,
 } from '../../../../../test/studyScreenActions';
-import { ApiRequestError } from '../../../../shared/api/ApiRequestError';
+import { ApiRequestError } from '../../../../platform/api/ApiRequestError';
 
 const ORAL = { type: 'oral', difficulty: 3 };
 const QUIZ = { type: 'quiz' };

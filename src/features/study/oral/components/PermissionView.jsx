@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../../../../shared/components/AppButton';
+import { DeclineButton } from './DeclineButton';
+import { AppButton } from '../../../../shared/components/buttons/AppButton';
 import { useRuntime } from '../../../../shared/hooks/useRuntime';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useTapGuard } from '../../components/TapGuard';
-import { DeclineButton } from './DeclineButton';
 
 /** Gives the reason for the microphone before the system asks for it. */
 export function PermissionRationale() {

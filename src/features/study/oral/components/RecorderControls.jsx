@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { Icon } from '../../../../shared/components/Icon';
-import { IconCaption } from '../../../../shared/components/IconCaption';
-import { IconSquare } from '../../../../shared/components/IconSquare';
-import { PressableScale } from '../../../../shared/components/PressableScale';
-import { StyledText } from '../../../../shared/components/StyledText';
+import { PressableScale } from '../../../../shared/components/buttons/PressableScale';
+import { Icon } from '../../../../shared/components/labels/Icon';
+import { IconCaption } from '../../../../shared/components/labels/IconCaption';
+import { IconSquare } from '../../../../shared/components/labels/IconSquare';
+import { StyledText } from '../../../../shared/components/labels/StyledText';
 import { useAnimatedRatio } from '../../../../shared/hooks/useAnimatedRatio';
 import { useIsShortWindow } from '../../../../shared/hooks/useIsShortWindow';
 import { CORNER_RADII, MIN_TOUCH_TARGET } from '../../../../shared/theme/dimensions';

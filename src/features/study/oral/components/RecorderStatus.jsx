@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { StyledText } from '../../../../shared/components/StyledText';
-import { formatCountdown } from '../../../../shared/i18n/formatters';
-import { MAX_RECORDING_SECONDS, SAMPLE_INTERVAL_MS } from '../captureSpeech';
 import { LevelMeter } from './LevelMeter';
 import { ProblemMessage } from './ProblemMessage';
+import {
+  MAX_RECORDING_SECONDS,
+  SAMPLE_INTERVAL_MS,
+} from '../../../../core/study/oral/captureSpeech';
+import { formatCountdown } from '../../../../platform/i18n/formatters';
+import { StyledText } from '../../../../shared/components/labels/StyledText';
 
 const LIMIT_WARNING_SECONDS = 15;
 

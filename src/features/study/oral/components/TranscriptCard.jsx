@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../../../shared/components/Icon';
-import { StyledText } from '../../../../shared/components/StyledText';
-import { SurfaceCard } from '../../../../shared/components/SurfaceCard';
+import { Icon } from '../../../../shared/components/labels/Icon';
+import { StyledText } from '../../../../shared/components/labels/StyledText';
+import { SurfaceCard } from '../../../../shared/components/layout/SurfaceCard';
 
 const COLLAPSED_LINE_COUNT = 2;
 
@@ -12,7 +12,7 @@ const COLLAPSED_LINE_COUNT = 2;
  * The start of the transcript. A tap shows all of it, with the question.
  *
  * @param {{
- *   item: import('../../../../shared/database/itemRepository').Item,
+ *   item: import('../../../../core/courses/itemRepository').Item,
  *   transcript: string,
  * }} props
  */

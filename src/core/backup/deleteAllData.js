@@ -1,0 +1,20 @@
+import { deleteAllRows } from './collectionRepository';
+
+/**
+ * Returns the app to a fresh install. Every step is idempotent. Settings are reset last, because
+ * that opens onboarding: after a failure the student is still on the screen that retries.
+ *
+ * @param {import('../createRuntime').Runtime} runtime
+ * @returns {Promise<void>}
+ */
+export async function deleteAllData(runtime) {
+  const { database } = runtime;
+
+  await runtime.blocking.reset();
+  await runtime.pomodoro.reset();
+  await runtime.audioRecorder.deleteAllRecordings();
+  await runtime.documents.deleteCachedFiles();
+  await runtime.generationQueue.runWhileSuspended(() => database.runBulkTransaction(deleteAllRows));
+  await database.vacuum();
+  await runtime.settingsStore.resetState();
+}

@@ -1,0 +1,161 @@
+import { deleteAllData } from './deleteAllData';
+import { loadSampleStudent } from '../../../dev/sampleStudent/loadSampleStudent';
+import {
+  readStoredData,
+  replaceChecksum,
+  restoreBackupText,
+  writeBackupText,
+} from '../../../test/backupHelpers';
+import { createTestRuntime, selectRows } from '../../../test/createTestRuntime';
+import { MINUTE_MS } from '../../platform/time/timeUnits';
+import { getBalanceMinutes } from '../ledger/ledgerRepository';
+import { getStreakDayCount } from '../stats/dailyActivityRepository';
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2027, 2, 10, 12) });
+});
+
+test('returns the same due dates, streak and balance after all data is deleted', async () => {
+  const runtime = await createTestRuntime();
+  await loadSampleStudent(runtime, Date.now());
+  const readProgress = async (connection) => ({
+    dueDates: await connection.getAllAsync('SELECT id, dueDate FROM items ORDER BY id'),
+    streakDayCount: await getStreakDayCount(connection, '2027-03-10'),
+    balanceMinutes: await getBalanceMinutes(connection),
+  });
+  const expectedProgress = await runtime.database.runRead(readProgress);
+  const text = await writeBackupText(runtime);
+
+  await deleteAllData(runtime);
+  await restoreBackupText(runtime, text);
+
+  expect(await runtime.database.runRead(readProgress)).toEqual(expectedProgress);
+});
+
+test('fails a course whose pages were unread', async () => {
+  const runtime = await createTestRuntime({
+    courses: [{ sourceType: 'pdf', status: 'processing' }],
+  });
+
+  await restoreBackupText(runtime, await writeBackupText(runtime));
+
+  expect(await selectRows(runtime, 'SELECT status, error FROM courses')).toEqual([
+    { status: 'failed', error: 'source_missing' },
+  ]);
+});
+
+describe('changes no row or setting', () => {
+  let runtime;
+  let text;
+  let expectedData;
+
+  beforeEach(async () => {
+    const sourceSeed = { settings: { newItemsPerDay: 99 }, courses: [{ items: [{}] }] };
+    text = await writeBackupText(await createTestRuntime(sourceSeed));
+    runtime = await createTestRuntime({ balanceMinutes: 7, courses: [{ title: 'Kept' }] });
+    expectedData = await readStoredData(runtime);
+  });
+
+  test('when the checksum line is missing', async () => {
+    const truncatedText = text.slice(0, text.indexOf('{"checksum"'));
+
+    await expect(restoreBackupText(runtime, truncatedText)).rejects.toMatchObject({
+      code: 'truncated',
+    });
+
+    expect(await readStoredData(runtime)).toEqual(expectedData);
+  });
+
+  test.each([
+    ['a table that is not backed up', '"table":"items"', '"table":"active_unlock"'],
+    ['SQL as a table name', '"table":"items"', '"table":"items; DROP TABLE courses"'],
+    ['SQL as a column name', '"title"', '"title) SELECT 1; --"'],
+    ['items without their course', /^\{"table":"courses".*\n/m, ''],
+  ])('when a file with a valid checksum has %s', async (_, original, edited) => {
+    const editedText = await replaceChecksum(runtime, text.replace(original, edited));
+
+    await expect(restoreBackupText(runtime, editedText)).rejects.toMatchObject({ code: 'altered' });
+
+    expect(await readStoredData(runtime)).toEqual(expectedData);
+  });
+
+  test('when onProgress throws', async () => {
+    function onProgress(ratio) {
+      if (ratio === 1) {
+        throw new Error('cancelled');
+      }
+    }
+
+    await expect(restoreBackupText(runtime, text, { onProgress })).rejects.toThrow('cancelled');
+
+    expect(await readStoredData(runtime)).toEqual(expectedData);
+  });
+
+  test('when the settings cannot be saved', async () => {
+    jest.spyOn(runtime.keyValueStorage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+
+    await expect(restoreBackupText(runtime, text)).rejects.toThrow('ENOSPC');
+
+    expect(await readStoredData(runtime)).toEqual(expectedData);
+  });
+
+  test('when the commit fails after the settings are saved', async () => {
+    const connection = await runtime.openSqliteConnection();
+    const unsubscribe = runtime.settingsStore.subscribe(() => {
+      unsubscribe();
+      jest.spyOn(connection, 'execAsync').mockRejectedValueOnce(new Error('disk is full'));
+    });
+
+    await expect(restoreBackupText(runtime, text)).rejects.toThrow('disk is full');
+
+    expect(await readStoredData(runtime)).toEqual(expectedData);
+  });
+});
+
+describe('with blocking on and a balance of 20', () => {
+  let runtime;
+
+  beforeEach(async () => {
+    runtime = await createTestRuntime({ balanceMinutes: 20, blocking: { applicationCount: 1 } });
+  });
+
+  test('re-blocks during an unlock', async () => {
+    const text = await writeBackupText(runtime);
+    await runtime.blocking.startUnlock(15);
+
+    await restoreBackupText(runtime, text);
+
+    expect(runtime.deviceActivityLibrary.listShieldedApps()).toHaveLength(1);
+  });
+
+  test('does not refund an unlock that started after the backup', async () => {
+    const text = await writeBackupText(runtime);
+    await runtime.blocking.startUnlock(15);
+
+    await restoreBackupText(runtime, text);
+    await runtime.blocking.endUnlock();
+
+    expect(await runtime.database.runRead(getBalanceMinutes)).toBe(20);
+  });
+
+  test('does not refund an unlock that was active in the backup', async () => {
+    await runtime.blocking.startUnlock(15);
+
+    await restoreBackupText(runtime, await writeBackupText(runtime));
+    await runtime.blocking.endUnlock();
+
+    expect(await runtime.database.runRead(getBalanceMinutes)).toBe(5);
+  });
+});
+
+test('adds no study time from a timer that was running', async () => {
+  const runtime = await createTestRuntime();
+  const text = await writeBackupText(runtime);
+  await runtime.pomodoro.startRun();
+  jest.advanceTimersByTime(10 * MINUTE_MS);
+
+  await restoreBackupText(runtime, text);
+  await runtime.pomodoro.stopRun();
+
+  expect(await selectRows(runtime, 'SELECT * FROM daily_activity')).toEqual([]);
+});

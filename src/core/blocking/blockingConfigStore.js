@@ -1,0 +1,21 @@
+import { loadPersistedStore } from '../../platform/storage/loadPersistedStore';
+
+/**
+ * @typedef {object} BlockingConfig
+ * @property {boolean} hasRequestedAuthorization iOS can report `notDetermined` after a refusal.
+ * @property {boolean} isEnabled Never true while `selectionToken` is null.
+ * @property {string | null} selectionToken The opaque selection of Apple's picker; null if empty.
+ */
+
+export const EMPTY_SELECTION_CONFIG = { isEnabled: false, selectionToken: null };
+
+/**
+ * @param {Parameters<typeof loadPersistedStore>[0]} keyValueStorage
+ * @returns {Promise<import('../../platform/storage/loadPersistedStore').PersistedStore<BlockingConfig>>}
+ */
+export function loadBlockingConfigStore(keyValueStorage) {
+  return loadPersistedStore(keyValueStorage, 'unlatch.blocking', {
+    hasRequestedAuthorization: false,
+    ...EMPTY_SELECTION_CONFIG,
+  });
+}

@@ -1,0 +1,37 @@
+import { insertRows } from '../../platform/database/insertRows';
+
+/** @typedef {import('../../platform/database/openDatabase').Connection} Connection */
+
+/**
+ * @typedef {object} Unlock
+ * @property {number} startedAt Epoch milliseconds.
+ * @property {number} unlockUntil Epoch milliseconds.
+ * @property {string} localDate The day that the debit counts toward.
+ */
+
+/**
+ * @param {Connection} connection
+ * @returns {Promise<Unlock | null>} The unlock that has no `expiry` ledger entry yet.
+ */
+export function findActiveUnlock(connection) {
+  return connection.getFirstAsync('SELECT startedAt, unlockUntil, localDate FROM active_unlock');
+}
+
+/**
+ * Rejects, through a CHECK constraint, if an unlock is already active.
+ *
+ * @param {Connection} connection
+ * @param {Unlock} unlock
+ * @returns {Promise<void>}
+ */
+export function insertActiveUnlock(connection, unlock) {
+  return insertRows(connection, 'active_unlock', [unlock]);
+}
+
+/**
+ * @param {Connection} connection
+ * @returns {Promise<void>}
+ */
+export async function deleteActiveUnlock(connection) {
+  await connection.runAsync('DELETE FROM active_unlock');
+}

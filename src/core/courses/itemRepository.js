@@ -1,0 +1,151 @@
+import { MASTERED_INTERVAL_DAYS } from './mastery';
+import { insertRows } from '../../platform/database/insertRows';
+
+/** @typedef {import('../../platform/database/openDatabase').Connection} Connection */
+
+/**
+ * @typedef {object} NewItem
+ * @property {string} id
+ * @property {string} courseId
+ * @property {string | null} [chunkId]
+ * @property {number} sortOrder Items with equal values keep their insertion order.
+ * @property {'quiz' | 'flashcard' | 'oral'} type
+ * @property {'generated' | 'manual' | 'deck'} origin
+ * @property {1 | 2 | 3} difficulty
+ * @property {string} prompt
+ * @property {string} answer
+ * @property {string[] | null} [choices]
+ * @property {number | null} [correctIndex]
+ * @property {string} [explanation]
+ * @property {string | null} [sourceQuote]
+ * @property {number | null} [sourcePage]
+ */
+
+/**
+ * @typedef {object} ReviewState
+ * @property {number} ease
+ * @property {number} intervalDays
+ * @property {number} repetitions
+ * @property {number} lapses
+ * @property {string | null} dueDate Local date; null until the first answer.
+ * @property {number | null} lastEarnedAt Epoch milliseconds.
+ * @property {number | null} lastFailedAt Epoch milliseconds.
+ */
+
+/** @typedef {NewItem & ReviewState & { courseTitle: string, language: string | null }} Item */
+
+/** @typedef {Pick<Item, 'id' | 'type' | 'difficulty' | 'prompt' | 'answer' | 'dueDate' | 'intervalDays'>} ItemSummary */
+
+/**
+ * @typedef {Record<
+ *   'itemCount' | 'newCount' | 'masteredCount' | 'quizCount' | 'flashcardCount' | 'oralCount',
+ *   number
+ * >} ItemCounts
+ */
+
+function serializeContent(item) {
+  return {
+    type: item.type,
+    difficulty: item.difficulty,
+    prompt: item.prompt,
+    answer: item.answer,
+    choices: item.choices ? JSON.stringify(item.choices) : null,
+    correctIndex: item.correctIndex ?? null,
+    explanation: item.explanation ?? '',
+  };
+}
+
+/**
+ * @param {Connection} connection
+ * @param {NewItem[]} items
+ * @returns {Promise<void>}
+ */
+export function insertItems(connection, items) {
+  const rows = items.map((item) => ({
+    id: item.id,
+    courseId: item.courseId,
+    chunkId: item.chunkId ?? null,
+    sortOrder: item.sortOrder,
+    origin: item.origin,
+    ...serializeContent(item),
+    sourceQuote: item.sourceQuote ?? null,
+    sourcePage: item.sourcePage ?? null,
+  }));
+  return insertRows(connection, 'items', rows);
+}
+
+/**
+ * @param {Connection} connection
+ * @param {string} itemId
+ * @returns {Promise<Item | null>}
+ */
+export async function findItem(connection, itemId) {
+  const row = await connection.getFirstAsync(
+    `SELECT items.*, courses.title AS courseTitle, courses.language
+     FROM items JOIN courses ON courses.id = items.courseId
+     WHERE items.id = ?`,
+    [itemId],
+  );
+  return row && { ...row, choices: JSON.parse(row.choices) };
+}
+
+/**
+ * Replaces the content and marks the item as edited. Its review state is not written.
+ *
+ * @param {Connection} connection
+ * @param {string} itemId
+ * @param {import('./itemValidation').ItemContent} content
+ * @returns {Promise<boolean>} Whether the item exists.
+ */
+export async function updateItemContent(connection, itemId, content) {
+  const columns = serializeContent(content);
+  const assignments = Object.keys(columns).map((columnName) => `${columnName} = ?`);
+  const { changes } = await connection.runAsync(
+    `UPDATE items SET ${assignments.join(', ')}, isEdited = 1 WHERE id = ?`,
+    [...Object.values(columns), itemId],
+  );
+  return changes > 0;
+}
+
+/**
+ * Deletes an item and, through a foreign key, its attempts.
+ *
+ * @param {Connection} connection
+ * @param {string} itemId
+ * @returns {Promise<void>}
+ */
+export async function deleteItemRow(connection, itemId) {
+  await connection.runAsync('DELETE FROM items WHERE id = ?', [itemId]);
+}
+
+/**
+ * @param {Connection} connection
+ * @param {string} courseId
+ * @returns {Promise<ItemCounts>}
+ */
+export function countCourseItems(connection, courseId) {
+  return connection.getFirstAsync(
+    `SELECT COUNT(*) AS itemCount,
+       COUNT(*) - COUNT(dueDate) AS newCount,
+       COUNT(*) FILTER (WHERE intervalDays >= ?) AS masteredCount,
+       COUNT(*) FILTER (WHERE type = 'quiz') AS quizCount,
+       COUNT(*) FILTER (WHERE type = 'flashcard') AS flashcardCount,
+       COUNT(*) FILTER (WHERE type = 'oral') AS oralCount
+     FROM items WHERE courseId = ?`,
+    [MASTERED_INTERVAL_DAYS, courseId],
+  );
+}
+
+/**
+ * @param {Connection} connection
+ * @param {string} courseId
+ * @param {number} [maxCount] Defaults to no limit.
+ * @returns {Promise<ItemSummary[]>} In course order.
+ */
+export function listCourseItems(connection, courseId, maxCount = -1) {
+  return connection.getAllAsync(
+    `SELECT id, type, difficulty, prompt, answer, dueDate, intervalDays
+     FROM items WHERE courseId = ? ORDER BY sortOrder, rowid LIMIT ?`,
+    [courseId, maxCount],
+  );
+}

@@ -1,0 +1,47 @@
+import { insertItems, updateItemContent } from './itemRepository';
+
+/** Precedes every chunk index, so that the student's own items are listed and studied first. */
+const MANUAL_ITEM_SORT_ORDER = -1;
+
+function normalizeContent({
+  type,
+  difficulty,
+  prompt,
+  answer,
+  choices,
+  correctIndex,
+  explanation,
+}) {
+  const content = { type, difficulty, prompt: prompt.trim(), explanation: explanation.trim() };
+  if (type !== 'quiz') {
+    return { ...content, answer: answer.trim() };
+  }
+  const trimmedChoices = choices.map((choice) => choice.trim());
+  return {
+    ...content,
+    choices: trimmedChoices,
+    correctIndex,
+    answer: trimmedChoices[correctIndex],
+  };
+}
+
+/**
+ * Updates the item `itemId`, or adds a manual item if there is none. Regenerate may have replaced
+ * the item while it was being edited.
+ *
+ * @param {Pick<import('../createRuntime').Runtime, 'database' | 'createId'>} runtime
+ * @param {{ courseId: string, itemId?: string }} target
+ * @param {import('./itemValidation').ItemContent} draft Passes `validateItem`.
+ * @returns {Promise<void>}
+ */
+export function saveItem({ database, createId }, { courseId, itemId }, draft) {
+  const content = normalizeContent(draft);
+  return database.runTransaction(async (connection) => {
+    if (itemId && (await updateItemContent(connection, itemId, content))) {
+      return;
+    }
+    await insertItems(connection, [
+      { ...content, id: createId(), courseId, origin: 'manual', sortOrder: MANUAL_ITEM_SORT_ORDER },
+    ]);
+  });
+}

@@ -1,0 +1,65 @@
+import { createBlockingController } from './blocking/createBlockingController';
+import { createGenerationQueue } from './generation/createGenerationQueue';
+import { createPomodoroController } from './pomodoro/createPomodoroController';
+import { loadSettingsStore } from './settings/settingsStore';
+import { openDatabase } from '../platform/database/openDatabase';
+import { applyLocalePreferences } from '../platform/i18n/applyLocalePreferences';
+import { createMicrophoneController } from './study/oral/createMicrophoneController';
+import { subscribeToForeground } from '../platform/services/subscribeToForeground';
+
+/**
+ * @typedef {import('../platform/services/createDeviceServices').Services & {
+ *   database: import('../platform/database/openDatabase').Database,
+ *   settingsStore: Awaited<ReturnType<typeof loadSettingsStore>>,
+ * }} Dependencies
+ */
+
+/**
+ * @typedef {Dependencies & {
+ *   blocking: Awaited<ReturnType<typeof createBlockingController>>,
+ *   generationQueue: Awaited<ReturnType<typeof createGenerationQueue>>,
+ *   microphone: Awaited<ReturnType<typeof createMicrophoneController>>,
+ *   pomodoro: Awaited<ReturnType<typeof createPomodoroController>>,
+ * }} Runtime
+ */
+
+/**
+ * Opens the stored data and creates the controllers that outlive any screen.
+ *
+ * @param {import('../platform/services/createDeviceServices').Services} services
+ * @returns {Promise<Runtime>}
+ */
+export async function createRuntime(services) {
+  const dependencies = {
+    ...services,
+    database: await openDatabase(await services.openSqliteConnection()),
+    settingsStore: await loadSettingsStore(services.keyValueStorage),
+  };
+  return {
+    ...dependencies,
+    blocking: await createBlockingController(dependencies),
+    generationQueue: await createGenerationQueue(dependencies),
+    microphone: await createMicrophoneController(dependencies),
+    pomodoro: await createPomodoroController(dependencies),
+  };
+}
+
+/**
+ * Starts the background work of every controller.
+ *
+ * @param {Runtime} runtime
+ * @returns {() => void} Stops it.
+ */
+export function startRuntime(runtime) {
+  const stopFunctions = [
+    // Android changes the language and the clock format without restarting the app.
+    subscribeToForeground(runtime.foregroundStore, () =>
+      applyLocalePreferences(runtime.getLocalePreferences()),
+    ),
+    runtime.blocking.start(),
+    runtime.generationQueue.start(),
+    runtime.microphone.start(),
+    runtime.pomodoro.start(),
+  ];
+  return () => stopFunctions.forEach((stopController) => stopController());
+}

@@ -1,0 +1,104 @@
+import { detectLanguage } from '../../content/language/detectLanguage';
+import { findCourse, updateCourse } from '../../courses/courseRepository';
+import { countPages, insertPages, listPageNumbers, updatePage } from '../pageRepository';
+import { getPageImageName, PDF_FILE_NAME } from '../sourceFileNames';
+import { GenerationError, retryOnce } from './failures';
+import { processParts } from './processParts';
+import { normalizeSourceText } from '../text/normalizeSourceText';
+
+async function getSourceFileUri({ sourceFiles, course }, fileName) {
+  const uri = await sourceFiles.findFileUri(course.id, fileName);
+  if (!uri) {
+    throw new GenerationError('source_missing');
+  }
+  return uri;
+}
+
+function createPage(courseId, { pageNumber, text, imageBase64 }) {
+  const page = { courseId, pageNumber, text: normalizeSourceText(text) };
+  if (imageBase64) {
+    return { ...page, status: 'pending' };
+  }
+  return { ...page, status: page.text ? 'read' : 'empty' };
+}
+
+/** Chunking detects the language again, from the whole text. */
+async function saveProvisionalLanguage(connection, courseId, pages) {
+  const { language } = await findCourse(connection, courseId);
+  if (language === null) {
+    const text = pages.map((page) => page.text).join('\n');
+    await updateCourse(connection, courseId, { language: detectLanguage(text) });
+  }
+}
+
+async function requestPdfPages(job, firstPage) {
+  const { password } = job;
+  const uri = await getSourceFileUri(job, PDF_FILE_NAME);
+  const file = { uri, name: PDF_FILE_NAME, type: 'application/pdf' };
+  try {
+    return await retryOnce(() => job.sendRequest('extractPdfPages', { file, password, firstPage }));
+  } catch (error) {
+    if (error.code === 'pdf_password_required' && password) {
+      throw new GenerationError('pdf_password_incorrect');
+    }
+    throw error.code === 'payload_too_large' ? new GenerationError('pdf_too_large') : error;
+  }
+}
+
+async function savePdfPages({ database, sourceFiles, course }, response) {
+  for (const { pageNumber, imageBase64 } of response.pages.filter((page) => page.imageBase64)) {
+    await sourceFiles.writeBase64File(course.id, getPageImageName(pageNumber), imageBase64);
+  }
+  const pages = response.pages.map((page) => createPage(course.id, page));
+  await database.runTransaction(async (connection) => {
+    await insertPages(connection, pages);
+    await updateCourse(connection, course.id, { pageCount: response.pageCount });
+    await saveProvisionalLanguage(connection, course.id, pages);
+  });
+}
+
+async function extractRemainingPdfPages(job) {
+  const { database, course } = job;
+  const { storedCount } = await database.runRead((connection) => countPages(connection, course.id));
+  let nextPage = storedCount === course.pageCount ? null : storedCount + 1;
+  while (nextPage !== null) {
+    const response = await requestPdfPages(job, nextPage);
+    await savePdfPages(job, response);
+    nextPage = response.nextPage;
+  }
+}
+
+async function recognizePage(job, pageNumber) {
+  const { database, sourceFiles, course } = job;
+  const uri = await getSourceFileUri(job, getPageImageName(pageNumber));
+  // A detected language is not sent: it may be that of a cover page, and OCR would then fail.
+  const request = {
+    images: [await sourceFiles.readBase64File(uri)],
+    language: course.languageOverride ?? undefined,
+  };
+  const { text } = await retryOnce(() => job.sendRequest('recognizeImages', request));
+  const page = createPage(course.id, { pageNumber, text });
+  await database.runTransaction(async (connection) => {
+    await updatePage(connection, page);
+    await saveProvisionalLanguage(connection, course.id, [page]);
+  });
+}
+
+/**
+ * Gets the text of every page of a PDF or photo course that has none yet.
+ *
+ * @param {import('./runCourseJob').Job} job
+ * @returns {Promise<void>}
+ */
+export async function readPages(job) {
+  if (job.course.sourceType === 'pdf') {
+    await extractRemainingPdfPages(job);
+  }
+  const pageNumbers = await job.database.runRead((connection) =>
+    listPageNumbers(connection, job.course.id, 'pending'),
+  );
+  const failure = await processParts(job, pageNumbers, recognizePage);
+  if (failure) {
+    throw new GenerationError(failure.code, { pageNumbers: failure.parts });
+  }
+}

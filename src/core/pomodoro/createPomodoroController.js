@@ -1,0 +1,150 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+
+import { createLiveActivitySync } from './createLiveActivitySync';
+import { createRunRecorder } from './createRunRecorder';
+import { dismissPhaseNotifications, syncPhaseNotifications } from './phaseNotifications';
+import { loadRunPreferencesStore } from './runPreferences';
+import {
+  advanceRun,
+  createRun,
+  isCountingDown,
+  pauseRun,
+  resumeRun,
+  skipRunPhase,
+} from './runTransitions';
+import { MINUTE_MS } from '../../platform/time/timeUnits';
+
+/** Keeps the statistics current, and bounds the time lost when the clock is set back. */
+const CHECKPOINT_INTERVAL_MS = MINUTE_MS;
+
+/**
+ * @typedef {object} PomodoroController
+ * @property {import('zustand').StoreApi<{
+ *   runStatus: import('./runTransitions').PomodoroRun | null,
+ *   areNotificationsDenied: boolean,
+ * }>} store
+ * @property {Awaited<ReturnType<typeof loadRunPreferencesStore>>} preferencesStore
+ * @property {() => Promise<void>} startRun Replaces any run, then asks for notification permission.
+ * @property {() => Promise<void>} pauseRun
+ * @property {() => Promise<void>} resumeRun
+ * @property {() => Promise<void>} skipRunPhase
+ * @property {() => Promise<void>} stopRun Credits and deletes the run, if there is one.
+ * @property {() => Promise<void>} reset Also restores the default preferences.
+ * @property {import('./createRunRecorder').RunRecorder['getWorkOverlapMs']} getWorkOverlapMs
+ * @property {() => () => void} start
+ */
+
+/**
+ * @param {import('../createRuntime').Dependencies} dependencies
+ * @returns {Promise<PomodoroController>}
+ */
+export async function createPomodoroController(dependencies) {
+  const { createId, database, foregroundStore, keyValueStorage, logError, notifications } =
+    dependencies;
+  const preferencesStore = await loadRunPreferencesStore(keyValueStorage);
+  const syncLiveActivity = await createLiveActivitySync(dependencies);
+  const { getStoredRun, commitRun, getWorkOverlapMs } = await createRunRecorder(database);
+  const store = createStore(() => ({ runStatus: getCurrentRun(), areNotificationsDenied: false }));
+  const enqueue = pLimit(1);
+
+  function getCurrentRun() {
+    return getStoredRun() && advanceRun(getStoredRun(), Date.now());
+  }
+
+  async function publishRun() {
+    const runStatus = getCurrentRun();
+    store.setState({ runStatus });
+    await syncLiveActivity(runStatus).catch(logError);
+  }
+
+  async function syncNotifications() {
+    const permissionStatus = await notifications.getPermissionStatus();
+    store.setState({ areNotificationsDenied: permissionStatus === 'denied' });
+    const notifiedRun = permissionStatus === 'granted' ? getCurrentRun() : null;
+    await syncPhaseNotifications(notifications, notifiedRun);
+  }
+
+  function replaceRun(computeNextRun) {
+    return enqueue(async () => {
+      const now = Date.now();
+      await commitRun(computeNextRun(now), now);
+      await publishRun();
+      await syncNotifications().catch(logError);
+    });
+  }
+
+  function applyTransition(transition) {
+    return replaceRun((now) => getStoredRun() && transition(getStoredRun(), now));
+  }
+
+  /** A failed write is only logged: the phase is derived, and the next write credits the time. */
+  function saveCheckpoint({ shouldSyncNotifications }) {
+    return enqueue(async () => {
+      const now = Date.now();
+      const run = getStoredRun();
+      if (isCountingDown(run)) {
+        await commitRun(advanceRun(run, now), now).catch(logError);
+      }
+      await publishRun();
+      const wasClockSetBack = isCountingDown(run) && now < run.updatedAt;
+      if (shouldSyncNotifications || wasClockSetBack) {
+        await syncNotifications().catch(logError);
+      }
+    });
+  }
+
+  async function startRun() {
+    await replaceRun((now) => createRun(createId(), preferencesStore.getState(), now));
+    if ((await notifications.getPermissionStatus()) === 'undetermined') {
+      await notifications.requestPermission();
+      await saveCheckpoint({ shouldSyncNotifications: true });
+    }
+  }
+
+  async function stopRun() {
+    await replaceRun(() => null);
+    await dismissPhaseNotifications(notifications).catch(logError);
+  }
+
+  function start() {
+    let timeoutId;
+    const unsubscribeFromRun = store.subscribe(({ runStatus }) => {
+      clearTimeout(timeoutId);
+      if (isCountingDown(runStatus)) {
+        const delayMs = Math.min(CHECKPOINT_INTERVAL_MS, runStatus.phaseEndsAt - Date.now());
+        // Rescheduling at a phase boundary could cancel the notification that is being delivered.
+        timeoutId = setTimeout(() => saveCheckpoint({ shouldSyncNotifications: false }), delayMs);
+      }
+    });
+    // The permission, the language and the clock can all change while the app is in the background.
+    const unsubscribeFromForeground = foregroundStore.subscribe(({ isForeground }) => {
+      if (getStoredRun()) {
+        saveCheckpoint({ shouldSyncNotifications: isForeground });
+      }
+    });
+    saveCheckpoint({ shouldSyncNotifications: true });
+
+    return () => {
+      unsubscribeFromRun();
+      unsubscribeFromForeground();
+      clearTimeout(timeoutId);
+    };
+  }
+
+  return {
+    store,
+    preferencesStore,
+    startRun,
+    pauseRun: () => applyTransition(pauseRun),
+    resumeRun: () => applyTransition(resumeRun),
+    skipRunPhase: () => applyTransition(skipRunPhase),
+    stopRun,
+    async reset() {
+      await stopRun();
+      await preferencesStore.resetState();
+    },
+    getWorkOverlapMs,
+    start,
+  };
+}

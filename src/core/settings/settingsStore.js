@@ -1,0 +1,25 @@
+import { loadPersistedStore } from '../../platform/storage/loadPersistedStore';
+
+/**
+ * @typedef {object} Settings
+ * @property {boolean} hasCompletedOnboarding
+ * @property {5 | 15 | 30} defaultUnlockMinutes
+ * @property {number} newItemsPerDay
+ * @property {[number, number, number]} minutesByDifficulty
+ */
+
+/** @type {Settings} */
+const DEFAULT_SETTINGS = {
+  hasCompletedOnboarding: false,
+  defaultUnlockMinutes: 15,
+  newItemsPerDay: 20,
+  minutesByDifficulty: [1, 2, 3],
+};
+
+/**
+ * @param {Parameters<typeof loadPersistedStore>[0]} keyValueStorage
+ * @returns {Promise<import('../../platform/storage/loadPersistedStore').PersistedStore<Settings>>}
+ */
+export function loadSettingsStore(keyValueStorage) {
+  return loadPersistedStore(keyValueStorage, 'unlatch.settings', DEFAULT_SETTINGS);
+}

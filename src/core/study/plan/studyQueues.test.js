@@ -1,0 +1,155 @@
+import { loadStudyQueue } from './studyQueues';
+import { createTestRuntime } from '../../../../test/createTestRuntime';
+import { HOUR_MS, MINUTE_MS } from '../../../platform/time/timeUnits';
+
+const NOW = new Date(2027, 2, 10, 12).getTime();
+const YESTERDAY = '2027-03-09';
+const TODAY = '2027-03-10';
+const TOMORROW = '2027-03-11';
+
+async function listQueueIds(kind, seed, optionOverrides) {
+  const { database, settingsStore } = await createTestRuntime(seed);
+  const options = { now: NOW, settings: settingsStore.getState(), includesOral: true };
+  const queue = await database.runRead((connection) =>
+    loadStudyQueue(connection, kind, { ...options, ...optionOverrides }),
+  );
+  return queue.entries.map((entry) => entry.id);
+}
+
+describe('the scheduled queue', () => {
+  test('lists overdue, due and then new items', async () => {
+    const items = [
+      { id: 'new' },
+      { id: 'future', dueDate: TOMORROW },
+      { id: 'due', dueDate: TODAY },
+      { id: 'overdue', dueDate: YESTERDAY },
+    ];
+
+    const ids = await listQueueIds('scheduled', { courses: [{ items }] });
+
+    expect(ids).toEqual(['overdue', 'due', 'new']);
+  });
+
+  test('includes an item from the start of its due date', async () => {
+    const seed = { courses: [{ items: [{ id: 'due', dueDate: TOMORROW }] }] };
+    const midnight = new Date(2027, 2, 11).getTime();
+
+    expect(await listQueueIds('scheduled', seed, { now: midnight - 1 })).toEqual([]);
+    expect(await listQueueIds('scheduled', seed, { now: midnight })).toEqual(['due']);
+  });
+
+  test('puts due items that can earn before those in their cooldown', async () => {
+    const items = [
+      { id: 'inCooldown', dueDate: TODAY, lastEarnedAt: NOW - HOUR_MS },
+      { id: 'canEarn', dueDate: TODAY },
+    ];
+
+    const ids = await listQueueIds('scheduled', { courses: [{ items }] });
+
+    expect(ids).toEqual(['canEarn', 'inCooldown']);
+  });
+
+  test('orders new items by chunk, then by insertion', async () => {
+    const items = [
+      { id: 'third', sortOrder: 1 },
+      { id: 'first', sortOrder: 0, type: 'quiz' },
+      { id: 'second', sortOrder: 0 },
+    ];
+
+    const ids = await listQueueIds('scheduled', { courses: [{ items }] });
+
+    expect(ids).toEqual(['first', 'second', 'third']);
+  });
+
+  test('takes new items of the nearest upcoming exam first', async () => {
+    const courses = [
+      { createdAt: 1, items: [{ id: 'noExam' }] },
+      { createdAt: 2, examDate: YESTERDAY, items: [{ id: 'pastExam' }] },
+      { createdAt: 3, examDate: '2027-04-01', items: [{ id: 'laterExam' }] },
+      { createdAt: 4, examDate: TODAY, items: [{ id: 'examToday' }] },
+    ];
+
+    const ids = await listQueueIds('scheduled', { courses });
+
+    expect(ids).toEqual(['examToday', 'laterExam', 'noExam', 'pastExam']);
+  });
+
+  test.each([
+    [2, 1],
+    [3, 0],
+    [9, 0],
+  ])('after %i of 3 daily new items, holds %i more', async (newItemCount, expectedCount) => {
+    const ids = await listQueueIds('scheduled', {
+      settings: { newItemsPerDay: 3 },
+      dailyActivity: { [TODAY]: { newItemCount } },
+      courses: [{ items: [{}, {}, {}] }],
+    });
+
+    expect(ids).toHaveLength(expectedCount);
+  });
+});
+
+test('the practice queue lists answered items, those that can earn first', async () => {
+  const items = [
+    { id: 'inCooldown', dueDate: TOMORROW, lastEarnedAt: NOW - HOUR_MS },
+    { id: 'canEarn', dueDate: TOMORROW, lastEarnedAt: NOW - 24 * HOUR_MS },
+    { id: 'new' },
+  ];
+
+  const ids = await listQueueIds('practice', { courses: [{ items }] });
+
+  expect(ids).toEqual(['canEarn', 'inCooldown']);
+});
+
+test('the extraNew queue ignores the daily limit', async () => {
+  const ids = await listQueueIds('extraNew', {
+    dailyActivity: { [TODAY]: { newItemCount: 20 } },
+    courses: [{ items: [{ id: 'new' }] }],
+  });
+
+  expect(ids).toEqual(['new']);
+});
+
+describe.each([
+  ['scheduled', TODAY],
+  ['practice', TOMORROW],
+  ['extraNew', null],
+])('the %s queue', (kind, dueDate) => {
+  test('holds at most 20 items', async () => {
+    const items = Array(25).fill({ dueDate });
+
+    expect(await listQueueIds(kind, { courses: [{ items }] })).toHaveLength(20);
+  });
+
+  test('omits oral items when includesOral is false', async () => {
+    const items = [
+      { id: 'oral', type: 'oral', dueDate },
+      { id: 'quiz', type: 'quiz', dueDate },
+    ];
+
+    const ids = await listQueueIds(kind, { courses: [{ items }] }, { includesOral: false });
+
+    expect(ids).toEqual(['quiz']);
+  });
+
+  test('is restricted to courseId', async () => {
+    const courses = [
+      { id: 'biology', items: [{ id: 'cell', dueDate }] },
+      { id: 'history', items: [{ id: 'treaty', dueDate }] },
+    ];
+
+    expect(await listQueueIds(kind, { courses }, { courseId: 'history' })).toEqual(['treaty']);
+  });
+});
+
+test.each([
+  ['scheduled', TODAY],
+  ['practice', TOMORROW],
+])('the %s queue omits an item for 10 minutes after a wrong answer', async (kind, dueDate) => {
+  const items = [
+    { id: 'excluded', dueDate, lastFailedAt: NOW - 10 * MINUTE_MS + 1 },
+    { id: 'included', dueDate, lastFailedAt: NOW - 10 * MINUTE_MS },
+  ];
+
+  expect(await listQueueIds(kind, { courses: [{ items }] })).toEqual(['included']);
+});

@@ -1,0 +1,116 @@
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { ItemFields } from './components/ItemFields';
+import { useItemForm } from './hooks/useItemForm';
+import { findCourse } from '../../core/courses/courseRepository';
+import { findItem } from '../../core/courses/itemRepository';
+import { AppButton } from '../../shared/components/buttons/AppButton';
+import { SquareIconButton } from '../../shared/components/buttons/SquareIconButton';
+import { StyledText } from '../../shared/components/labels/StyledText';
+import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
+import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
+import { Callout } from '../../shared/components/states/Callout';
+import { MissingRecordScreen } from '../../shared/components/states/MissingRecordScreen';
+import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
+
+/**
+ * @typedef {object} EditorTarget
+ * @property {import('../../core/courses/courseRepository').Course} course
+ * @property {import('../../core/courses/itemRepository').Item | null} item Null for a new item.
+ */
+
+async function loadEditorTarget(connection, { itemId, courseId }) {
+  const item = itemId ? await findItem(connection, itemId) : null;
+  if (itemId && !item) {
+    return null;
+  }
+  const course = await findCourse(connection, item?.courseId ?? courseId);
+  return course && { course, item };
+}
+
+function SourceQuoteCallout({ item: { sourceQuote, sourcePage, language } }) {
+  const { t } = useTranslation();
+  const title = sourcePage
+    ? t('itemEditor.source.page', { page: sourcePage })
+    : t('itemEditor.source.title');
+  return (
+    <Callout icon="document-text-outline" title={title}>
+      <StyledText language={language} selectable>
+        {sourceQuote}
+      </StyledText>
+    </Callout>
+  );
+}
+
+function LoadedItemEditor({ target }) {
+  const { course, item } = target;
+  const { t } = useTranslation();
+  const scrollRef = useRef(null);
+  const fieldOffsetsRef = useRef({ prompt: 0 });
+
+  function recordFieldOffset(fieldName, offset) {
+    fieldOffsetsRef.current[fieldName] = offset;
+  }
+
+  function scrollToField(fieldName) {
+    const offsets = fieldOffsetsRef.current;
+    Keyboard.dismiss();
+    // `choices` and `correctIndex` are laid out in place of `answer`.
+    scrollRef.current.scrollTo({ y: offsets[fieldName] ?? offsets.answer });
+  }
+
+  const form = useItemForm(target, scrollToField);
+  const header = (
+    <ScreenHeader
+      title={t(item ? 'itemEditor.editTitle' : 'itemEditor.newTitle')}
+      navigationButton="close"
+    >
+      {item && (
+        <SquareIconButton
+          icon="trash-outline"
+          label={t('itemEditor.delete.button')}
+          isDestructive
+          onPress={form.confirmDeletion}
+        />
+      )}
+    </ScreenHeader>
+  );
+  const footer = (
+    <AppButton label={t('common.save')} isLoading={form.isSaving} onPress={form.submitDraft} />
+  );
+
+  return (
+    <ScreenLayout header={header} footer={footer} scrollRef={scrollRef}>
+      <ItemFields
+        form={form}
+        language={course.language}
+        canChangeType={!item}
+        onFieldLayout={recordFieldOffset}
+      />
+      {item?.sourceQuote ? <SourceQuoteCallout item={item} /> : null}
+    </ScreenLayout>
+  );
+}
+
+/**
+ * Edits the item `itemId`, or adds an item to the course `courseId`.
+ *
+ * @param {{ route: { params: { itemId?: string, courseId?: string } } }} props
+ */
+export function ItemEditorScreen({ route: { params } }) {
+  const query = useDatabaseQuery(
+    useCallback((connection) => loadEditorTarget(connection, params), [params]),
+  );
+  // The first result is kept, so that no later commit unmounts a form with unsaved text.
+  const [target, setTarget] = useState(null);
+  if (!target && query.data) {
+    setTarget(query.data);
+  }
+
+  if (target) {
+    return <LoadedItemEditor target={target} />;
+  }
+  return <MissingRecordScreen query={query} namespace="itemEditor" navigationButton="close" />;
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CycleProgress } from './components/CycleProgress';
+import { FinishedRunSummary } from './components/FinishedRunSummary';
+import { NotificationPermissionNotice } from './components/NotificationPermissionNotice';
+import { PhaseCountdown } from './components/PhaseCountdown';
+import { RunControls } from './components/RunControls';
+import { usePhaseChangeFeedback } from './hooks/usePhaseChangeFeedback';
+import { usePomodoroRun } from './hooks/usePomodoroRun';
+import { AppButton } from '../../shared/components/buttons/AppButton';
+import { SquareIconButton } from '../../shared/components/buttons/SquareIconButton';
+import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
+import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
+
+/** The Timer tab: idle, counting down, paused or finished. */
+export function PomodoroRunScreen() {
+  const { t } = useTranslation();
+  const { run, preferences, areNotificationsDenied, primaryControlName, ...actions } =
+    usePomodoroRun();
+  usePhaseChangeFeedback();
+
+  const header = (
+    <ScreenHeader title={t('common.tabs.Pomodoro')}>
+      <SquareIconButton
+        icon="options-outline"
+        label={t('pomodoro.preferences.title')}
+        onPress={actions.editPreferences}
+      />
+    </ScreenHeader>
+  );
+
+  if (run?.phase === 'done') {
+    const footer = (
+      <>
+        <AppButton label={t('common.done')} onPress={actions.dismissRun} />
+        <AppButton
+          variant="tonal"
+          icon="refresh"
+          label={t('pomodoro.finished.restart')}
+          onPress={actions.toggleRun}
+        />
+      </>
+    );
+    return (
+      <ScreenLayout header={header} footer={footer}>
+        <FinishedRunSummary run={run} />
+      </ScreenLayout>
+    );
+  }
+
+  return (
+    <ScreenLayout header={header}>
+      <View style={styles.timer}>
+        <PhaseCountdown run={run} preferences={preferences} />
+        <CycleProgress run={run} preferences={preferences} />
+        <RunControls
+          primaryControlName={primaryControlName}
+          onPrimaryPress={actions.toggleRun}
+          onStop={actions.confirmStop}
+          onSkip={actions.skipRunPhase}
+        />
+      </View>
+      {run && areNotificationsDenied && <NotificationPermissionNotice />}
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  timer: { flexGrow: 1, justifyContent: 'center', gap: 22 },
+});

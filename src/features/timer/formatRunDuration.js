@@ -1,9 +1,0 @@
-import { formatTimeSpan } from '../../shared/i18n/formatTimeSpan';
-
-/**
- * @param {import('../../shared/pomodoro/runPreferences').RunPreferences} preferences
- * @returns {string} The length of a whole run, breaks included.
- */
-export function formatRunDuration({ workMinutes, breakMinutes, cycleCount }) {
-  return formatTimeSpan((workMinutes + breakMinutes) * cycleCount * 60);
-}

@@ -1,0 +1,32 @@
+import i18next from 'i18next';
+
+import { formatDecimal } from './formatters';
+
+/**
+ * @param {number} totalSeconds
+ * @returns {{ hours: number, minutes: number }} Rounded to the nearest minute.
+ */
+export function splitTimeSpan(totalSeconds) {
+  const totalMinutes = Math.round(totalSeconds / 60);
+  return { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 };
+}
+
+/**
+ * @param {number} totalSeconds
+ * @returns {string} The nearest whole minute, such as "29 min", "3h 20" or "2h".
+ */
+export function formatTimeSpan(totalSeconds) {
+  const { hours, minutes } = splitTimeSpan(totalSeconds);
+  if (totalSeconds > 0 && hours === 0 && minutes === 0) {
+    return i18next.t('pomodoro.duration.underMinute');
+  }
+  if (hours === 0) {
+    return i18next.t('common.minutes', { count: minutes });
+  }
+  return minutes === 0
+    ? i18next.t('pomodoro.duration.hours', { hours })
+    : i18next.t('pomodoro.duration.hoursAndMinutes', {
+        hours,
+        minutes: formatDecimal(minutes, { minimumIntegerDigits: 2 }),
+      });
+}

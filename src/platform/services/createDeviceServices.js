@@ -1,0 +1,59 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as LiveActivity from 'expo-live-activity';
+import * as SplashScreen from 'expo-splash-screen';
+import * as DeviceActivity from 'react-native-device-activity';
+
+import { createAudioRecorderService } from './audioRecorderService';
+import { createConnectivityStore } from './connectivityService';
+import { computeSha256, createId } from './cryptoService';
+import { createDatePickerService } from './datePickerService';
+import { createDocumentService } from './documentService';
+import { loadFonts } from './fontService';
+import { createForegroundStore } from './foregroundService';
+import { createHapticsService } from './hapticsService';
+import { createLinkingService } from './linkingService';
+import { createLiveActivityService } from './liveActivityService';
+import { getLocalePreferences } from './localizationService';
+import { createNotificationService } from './notificationService';
+import { createPhotoService } from './photoService';
+import { createScreenTimeService } from './screenTimeService';
+import { createSourceFileService } from './sourceFileService';
+import { openSqliteConnection } from './sqliteService';
+import { createWakeLockService } from './wakeLockService';
+import { createApiClient } from '../api/createApiClient';
+
+/** @typedef {ReturnType<typeof createDeviceServices>} Services */
+
+/**
+ * Creates the adapters for everything outside JavaScript: the phone and the server.
+ *
+ * @param {{ apiBaseUrl: string }} options
+ * @returns {object} The services that `App` takes.
+ */
+export function createDeviceServices({ apiBaseUrl }) {
+  SplashScreen.preventAutoHideAsync();
+  return {
+    apiClient: createApiClient({ baseUrl: apiBaseUrl }),
+    audioRecorder: createAudioRecorderService(),
+    computeSha256,
+    connectivityStore: createConnectivityStore(),
+    createId,
+    datePicker: createDatePickerService(),
+    documents: createDocumentService(),
+    foregroundStore: createForegroundStore(),
+    getLocalePreferences,
+    haptics: createHapticsService(),
+    hideSplashScreen: SplashScreen.hide,
+    keyValueStorage: AsyncStorage,
+    linking: createLinkingService(),
+    liveActivity: createLiveActivityService(LiveActivity),
+    loadFonts,
+    logError: console.error,
+    notifications: createNotificationService(),
+    openSqliteConnection,
+    photos: createPhotoService(),
+    screenTime: createScreenTimeService(DeviceActivity),
+    sourceFiles: createSourceFileService(),
+    wakeLock: createWakeLockService(),
+  };
+}

@@ -1,0 +1,53 @@
+import { createFakeKeyValueStorage } from '../../../dev/fakes/createFakeKeyValueStorage';
+import { NewerFormatError } from '../errors';
+import { loadPersistedStore } from './loadPersistedStore';
+
+const DEFAULT_STATE = { width: 1, height: 2 };
+
+let storage;
+
+function loadStore() {
+  return loadPersistedStore(storage, 'size', DEFAULT_STATE);
+}
+
+beforeEach(() => {
+  storage = createFakeKeyValueStorage();
+});
+
+test('stores both of two concurrent changes', async () => {
+  const store = await loadStore();
+
+  await Promise.all([store.saveState({ width: 10 }), store.saveState({ height: 20 })]);
+
+  expect((await loadStore()).getState()).toEqual({ width: 10, height: 20 });
+});
+
+test('fills a key that version 1 did not store with its default', async () => {
+  await storage.setItem('size', '{"version":1,"state":{"width":10}}');
+
+  expect((await loadStore()).getState()).toEqual({ width: 10, height: 2 });
+});
+
+test('keeps the state when the write fails', async () => {
+  const store = await loadStore();
+  storage.setItem = () => Promise.reject(new Error('ENOSPC'));
+
+  await expect(store.saveState({ width: 10 })).rejects.toThrow('ENOSPC');
+
+  expect(store.getState()).toEqual(DEFAULT_STATE);
+});
+
+test('refuses a version from a later release', async () => {
+  await storage.setItem('size', '{"version":2,"state":{}}');
+
+  await expect(loadStore()).rejects.toThrow(NewerFormatError);
+});
+
+test('resetState removes the stored value', async () => {
+  const store = await loadStore();
+  await store.saveState({ width: 10 });
+
+  await store.resetState();
+
+  expect(await storage.getItem('size')).toBeNull();
+});

@@ -1,0 +1,80 @@
+import { ActivityIndicator, View } from 'react-native';
+
+import { CARD_PADDING, CORNER_RADII } from '../../theme/dimensions';
+import { useColorPalette } from '../../theme/useColorPalette';
+import { useStyleSheet } from '../../theme/useStyleSheet';
+import { PressableScale } from '../buttons/PressableScale';
+import { Icon } from '../labels/Icon';
+import { StyledText } from '../labels/StyledText';
+
+/**
+ * The dashed button that opens a system picker.
+ *
+ * @param {import('react-native').PressableProps & {
+ *   icon: import('../labels/Icon').IconName,
+ *   title: string,
+ *   subtitle?: string,
+ *   isLoading?: boolean,
+ * }} props
+ */
+export function DocumentPickerCard({
+  icon,
+  title,
+  subtitle,
+  isLoading = false,
+  style,
+  ...pressableProps
+}) {
+  const palette = useColorPalette();
+  const styles = useStyleSheet(defineStyles);
+  return (
+    <PressableScale
+      aria-label={title}
+      aria-busy={isLoading}
+      accessibilityHint={subtitle}
+      style={[styles.card, style]}
+      {...pressableProps}
+    >
+      <View style={styles.iconCircle}>
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={palette.onPrimaryContainer} />
+        ) : (
+          <Icon name={icon} size={26} color="onPrimaryContainer" />
+        )}
+      </View>
+      <StyledText variant="label" color="onPrimaryContainer" isCentered>
+        {title}
+      </StyledText>
+      {subtitle ? (
+        <StyledText variant="caption" color="onSurfaceVariant" isCentered>
+          {subtitle}
+        </StyledText>
+      ) : null}
+    </PressableScale>
+  );
+}
+
+const defineStyles = (palette) => ({
+  card: {
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 26,
+    borderRadius: CORNER_RADII.card,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.primary,
+    backgroundColor: palette.primaryContainer,
+  },
+  iconCircle: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: 4,
+    borderRadius: CORNER_RADII.pill,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.surface,
+  },
+});

@@ -1,0 +1,60 @@
+import { useEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { CORNER_RADII, GAP, GUTTER } from '../../theme/dimensions';
+import { useStyleSheet } from '../../theme/useStyleSheet';
+import { IconSquare } from '../labels/IconSquare';
+import { StyledText } from '../labels/StyledText';
+import { SlideInView } from '../layout/SlideInView';
+
+const TONE_OPTIONS = {
+  success: { icon: 'checkmark-circle', durationMs: 3000 },
+  error: { icon: 'alert-circle', durationMs: 7000 },
+};
+
+/**
+ * A transient message. It sits at the top, clear of the keyboard and the main action, and lets
+ * touches through.
+ *
+ * @param {{ message: string, tone?: 'success' | 'error', onTimeout: () => void }} props
+ */
+export function Snackbar({ message, tone = 'success', onTimeout }) {
+  const styles = useStyleSheet(defineStyles);
+  const insets = useSafeAreaInsets();
+  const { icon, durationMs } = TONE_OPTIONS[tone];
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(onTimeout, durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [onTimeout, durationMs]);
+
+  return (
+    <SlideInView role="alert" distance={-24} style={[styles.snackbar, { top: insets.top + 6 }]}>
+      <IconSquare icon={icon} tone={tone} size={36} isRound />
+      <StyledText variant="bodyStrong" style={styles.message}>
+        {message}
+      </StyledText>
+    </SlideInView>
+  );
+}
+
+const defineStyles = (palette) => ({
+  snackbar: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    padding: 10,
+    borderRadius: CORNER_RADII.card,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.surface,
+    boxShadow: `0 8px 24px ${palette.brandShadow}`,
+    pointerEvents: 'none',
+  },
+  message: { flex: 1 },
+});

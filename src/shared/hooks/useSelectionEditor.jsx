@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAsyncAction } from './useAsyncAction';
+import { useOverlays } from './useOverlays';
+import { useRuntime } from './useRuntime';
+import { exceedsSelectionLimit, MAX_SELECTION_COUNT } from '../../core/blocking/blockingSetup';
+import { SECOND_MS } from '../../platform/time/timeUnits';
+import { ConfirmationModal } from '../components/overlays/ConfirmationModal';
+import { DelayedConfirmationModal } from '../components/overlays/DelayedConfirmationModal';
+
+const DOUBLE_TAP_WINDOW_MS = SECOND_MS;
+
+function weakensBlocking({ blocking, screenTime }, nextSelectionToken) {
+  const { status, selectionToken } = blocking.store.getState();
+  if (selectionToken === null || status === 'off') {
+    return false;
+  }
+  return !nextSelectionToken || !screenTime.isSelectionSubset(selectionToken, nextSelectionToken);
+}
+
+/**
+ * Edits the selection in Apple's picker. Removing an app while blocking is on takes the same
+ * confirmation as turning blocking off.
+ *
+ * @returns {{ editSelection: () => void, pickerSheet: import('react').ReactNode }} Render
+ *   `pickerSheet` anywhere in the screen.
+ */
+export function useSelectionEditor() {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const { blocking, screenTime } = runtime;
+  const { showModal } = useOverlays();
+  // Apple's picker can crash without reporting a dismissal. A new key presents it again.
+  const [openedAt, setOpenedAt] = useState(null);
+
+  function openPicker(selectionToken) {
+    screenTime.setDraftSelection(selectionToken);
+    setOpenedAt(Date.now());
+  }
+
+  function editSelection() {
+    if (openedAt === null || Math.abs(Date.now() - openedAt) > DOUBLE_TAP_WINDOW_MS) {
+      openPicker(blocking.store.getState().selectionToken);
+    }
+  }
+
+  async function refuseOversizedSelection(selectionToken) {
+    const shouldEdit = await showModal(ConfirmationModal, {
+      icon: 'apps',
+      title: t('blocking.selectionLimit.title'),
+      message: t('blocking.selectionLimit.message', { count: MAX_SELECTION_COUNT }),
+      confirmLabel: t('blocking.editSelection'),
+    });
+    if (shouldEdit) {
+      openPicker(selectionToken);
+    }
+  }
+
+  function confirmRemoval() {
+    return showModal(DelayedConfirmationModal, {
+      title: t('blocking.confirmation.removeTitle'),
+      message: t('blocking.confirmation.removeMessage'),
+      confirmLabel: t('blocking.confirmation.remove'),
+    });
+  }
+
+  const [submitSelection] = useAsyncAction(async (selectionToken) => {
+    setOpenedAt(null);
+    if (exceedsSelectionLimit(runtime, selectionToken)) {
+      await refuseOversizedSelection(selectionToken);
+    } else if (!weakensBlocking(runtime, selectionToken) || (await confirmRemoval())) {
+      await blocking.saveSelection(selectionToken);
+    }
+  });
+
+  const pickerSheet = openedAt !== null && (
+    <screenTime.SelectionPickerSheet
+      key={openedAt}
+      headerText={t('blocking.pickerHeader')}
+      onClose={submitSelection}
+    />
+  );
+  return { editSelection, pickerSheet };
+}
