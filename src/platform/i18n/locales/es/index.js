@@ -5,7 +5,7 @@ import courseDetail from './courseDetail.json';
 import courseList from './courseList.json';
 import decks from './decks.json';
 import home from './home.json';
-import import from './import.json';
+import courseImport from './import.json';
 import itemEditor from './itemEditor.json';
 import onboarding from './onboarding.json';
 import oral from './oral.json';
@@ -15,4 +15,21 @@ import settings from './settings.json';
 import stats from './stats.json';
 import study from './study.json';
 
-export default { blocking, common, content, courseDetail, courseList, decks, home, import, itemEditor, onboarding, oral, plan, pomodoro, settings, stats, study };
+export default {
+  blocking,
+  common,
+  content,
+  courseDetail,
+  courseList,
+  decks,
+  home,
+  import: courseImport,
+  itemEditor,
+  onboarding,
+  oral,
+  plan,
+  pomodoro,
+  settings,
+  stats,
+  study,
+};
