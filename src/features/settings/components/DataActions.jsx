@@ -5,8 +5,8 @@ import { SectionHeading } from '../../../shared/components/labels/SectionHeading
 import { ListGroup } from '../../../shared/components/layout/ListGroup';
 import { ListRow } from '../../../shared/components/layout/ListRow';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useBackupRestore } from '../../../shared/hooks/useBackupRestore';
 import { useBackupExport } from '../hooks/useBackupExport';
-import { useBackupRestore } from '../hooks/useBackupRestore';
 import { useDataDeletion } from '../hooks/useDataDeletion';
 
 /** Backup, restore and deletion. They share one pending state, so only one runs at a time. */

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CollectionSummaryTable } from './CollectionSummaryTable';
+import { CollectionSummaryTable } from '../../../shared/components/backup/CollectionSummaryTable';
 import { ConfirmationModal } from '../../../shared/components/overlays/ConfirmationModal';
 
 /** The button opens near the row that was pressed, where a double tap would otherwise confirm. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useProgressModal } from './useProgressModal';
 import { writeBackup } from '../../../core/backup/writeBackup';
+import { useProgressModal } from '../../../shared/hooks/useProgressModal';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 /** @returns {() => Promise<void>} Writes a backup and opens the share sheet on it. */

@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { ModalSheet } from './ModalSheet';
 import { formatPercentage } from '../../../platform/i18n/formatters';
-import { AppButton } from '../../../shared/components/buttons/AppButton';
-import { IconSquare } from '../../../shared/components/labels/IconSquare';
-import { StyledText } from '../../../shared/components/labels/StyledText';
-import { ModalSheet } from '../../../shared/components/overlays/ModalSheet';
-import { LinearProgress } from '../../../shared/components/progress/LinearProgress';
-import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
-import { GAP } from '../../../shared/theme/dimensions';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { GAP } from '../../theme/dimensions';
+import { AppButton } from '../buttons/AppButton';
+import { IconSquare } from '../labels/IconSquare';
+import { StyledText } from '../labels/StyledText';
+import { LinearProgress } from '../progress/LinearProgress';
 
 /**
  * @param {{
- *   icon: import('../../../shared/components/labels/Icon').IconName,
+ *   icon: import('../labels/Icon').IconName,
  *   title: string,
  *   progressStore: import('zustand').StoreApi<{ percentage: number }>,
  *   onClose: () => void,

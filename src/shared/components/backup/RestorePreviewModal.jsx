@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 import { CollectionSummaryTable } from './CollectionSummaryTable';
 import { formatClockTime, formatLocalDate } from '../../../platform/i18n/formatters';
 import { getLocalDate } from '../../../platform/time/localDate';
-import { ConfirmationModal } from '../../../shared/components/overlays/ConfirmationModal';
-import { Callout } from '../../../shared/components/states/Callout';
-import { useRuntime } from '../../../shared/hooks/useRuntime';
+import { useRuntime } from '../../hooks/useRuntime';
+import { ConfirmationModal } from '../overlays/ConfirmationModal';
+import { Callout } from '../states/Callout';
 
 const DATE_OPTIONS = { year: 'numeric', month: 'long', day: 'numeric' };
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationModal } from '../../../shared/components/overlays/ConfirmationModal';
-import { Callout } from '../../../shared/components/states/Callout';
+import { ConfirmationModal } from '../overlays/ConfirmationModal';
+import { Callout } from '../states/Callout';
 
 /**
  * Says why a file was refused. Resolves to true if the student asks to choose another.

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+import { useOverlays } from './useOverlays';
 import { useProgressModal } from './useProgressModal';
-import { loadCollectionSummary } from '../../../core/backup/collectionRepository';
-import { InvalidBackupError } from '../../../core/backup/InvalidBackupError';
-import { readBackup } from '../../../core/backup/readBackup';
-import { restoreBackup } from '../../../core/backup/restoreBackup';
-import { useOverlays } from '../../../shared/hooks/useOverlays';
-import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { InvalidBackupModal } from '../components/InvalidBackupModal';
-import { RestorePreviewModal } from '../components/RestorePreviewModal';
+import { useRuntime } from './useRuntime';
+import { loadCollectionSummary } from '../../core/backup/collectionRepository';
+import { InvalidBackupError } from '../../core/backup/InvalidBackupError';
+import { readBackup } from '../../core/backup/readBackup';
+import { restoreBackup } from '../../core/backup/restoreBackup';
+import { InvalidBackupModal } from '../components/backup/InvalidBackupModal';
+import { RestorePreviewModal } from '../components/backup/RestorePreviewModal';
 
 /** JSON Lines has no registered type, so a narrower filter could hide the backup in the picker. */
 const PICKER_MIME_TYPES = ['*/*'];

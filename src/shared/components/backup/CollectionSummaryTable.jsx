@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatDecimal } from '../../../platform/i18n/formatters';
-import { StyledText } from '../../../shared/components/labels/StyledText';
-import { ListGroup } from '../../../shared/components/layout/ListGroup';
+import { StyledText } from '../labels/StyledText';
+import { ListGroup } from '../layout/ListGroup';
 
 const FIELD_NAMES = ['courseCount', 'itemCount', 'attemptCount', 'balanceMinutes'];
 const MAX_SINGLE_LINE_FONT_SCALE = 1.2;
@@ -39,7 +39,7 @@ function CountRow({ fieldName, columns, styles }) {
  * @param {{
  *   columns: {
  *     title: string,
- *     color: import('../../../shared/theme/colorPalettes').ColorRole,
+ *     color: import('../../theme/colorPalettes').ColorRole,
  *     summary: import('../../../core/backup/collectionRepository').CollectionSummary,
  *   }[],
  * }} props

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { useOverlays } from '../../../shared/hooks/useOverlays';
-import { TaskProgressModal } from '../components/TaskProgressModal';
+import { useOverlays } from './useOverlays';
+import { TaskProgressModal } from '../components/overlays/TaskProgressModal';
 
 /** A task that ends sooner shows no modal. */
 const MODAL_DELAY_MS = 300;
@@ -14,7 +14,7 @@ class TaskCancelledError extends Error {}
  *
  * @returns {<Result>(
  *   modalProps: { icon: string, title: string },
- *   runTask: (onProgress: import('../../../core/backup/readBackup').ProgressListener) => Promise<Result>,
+ *   runTask: (onProgress: import('../../core/backup/readBackup').ProgressListener) => Promise<Result>,
  * ) => Promise<Result | null>} It resolves to null if the task was cancelled.
  */
 export function useProgressModal() {
