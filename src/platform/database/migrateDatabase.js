@@ -14,6 +14,35 @@ export const MIGRATIONS = [
   CREATE_POMODORO_RUNS,
 ];
 
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+async function assertForeignKeys(connection, schemaVersion) {
+  const violation = await connection.getFirstAsync('PRAGMA foreign_key_check');
+  if (violation) {
+    throw new Error(
+      `Schema version ${schemaVersion} leaves a row of ${violation.table} without its parent in ${violation.parent}`,
+    );
+  }
+}
+
+/**
+ * Migrates inside the caller's `runBulkTransaction`. Foreign keys must be off: with them on, a
+ * migration that drops a table to rebuild it would cascade to every child row.
+ *
+ * @param {import('./openDatabase').Connection} connection
+ * @param {number} fromVersion
+ * @param {number} toVersion
+ * @param {string[]} [migrations] SQL scripts, in order.
+ * @returns {Promise<void>} Rejects if the result violates a foreign key.
+ */
+export async function applyMigrations(connection, fromVersion, toVersion, migrations = MIGRATIONS) {
+  for (const migration of migrations.slice(fromVersion, toVersion)) {
+    await connection.execAsync(migration);
+  }
+  await assertForeignKeys(connection, toVersion);
+  await connection.execAsync(`PRAGMA user_version = ${toVersion}`);
+}
+
 /**
  * Applies the pending migrations in one transaction.
  *
@@ -22,15 +51,16 @@ export const MIGRATIONS = [
  * @returns {Promise<void>}
  * @throws {NewerFormatError} If a later release wrote the database.
  */
-export function migrateDatabase(database, migrations = MIGRATIONS) {
-  return database.runTransaction(async (connection) => {
-    const { user_version: schemaVersion } = await connection.getFirstAsync('PRAGMA user_version');
-    if (schemaVersion > migrations.length) {
-      throw new NewerFormatError('database', schemaVersion, migrations.length);
-    }
-    for (const migration of migrations.slice(schemaVersion)) {
-      await connection.execAsync(migration);
-    }
-    await connection.execAsync(`PRAGMA user_version = ${migrations.length}`);
-  });
+export async function migrateDatabase(database, migrations = MIGRATIONS) {
+  const { user_version: storedVersion } = await database.runRead((connection) =>
+    connection.getFirstAsync('PRAGMA user_version'),
+  );
+  if (storedVersion > migrations.length) {
+    throw new NewerFormatError('database', storedVersion, migrations.length);
+  }
+  if (storedVersion < migrations.length) {
+    await database.runBulkTransaction((connection) =>
+      applyMigrations(connection, storedVersion, migrations.length, migrations),
+    );
+  }
 }
