@@ -51,3 +51,29 @@ test('resetState removes the stored value', async () => {
 
   expect(await storage.getItem('size')).toBeNull();
 });
+
+describe('a value with two upgrade steps', () => {
+  const UPGRADE_STEPS = [
+    ({ widthCm }) => ({ widthMm: widthCm * 10 }),
+    ({ widthMm }) => ({ width: widthMm }),
+  ];
+  const loadUpgradedStore = () => loadPersistedStore(storage, 'size', DEFAULT_STATE, UPGRADE_STEPS);
+
+  test.each([
+    [1, { widthCm: 3 }],
+    [2, { widthMm: 30 }],
+    [3, { width: 30 }],
+  ])('is read from version %i', async (version, state) => {
+    await storage.setItem('size', JSON.stringify({ version, state }));
+
+    expect((await loadUpgradedStore()).getState()).toEqual({ width: 30, height: 2 });
+  });
+
+  test('is written as version 3', async () => {
+    const store = await loadUpgradedStore();
+
+    await store.saveState({ width: 10 });
+
+    expect(JSON.parse(await storage.getItem('size')).version).toBe(3);
+  });
+});
