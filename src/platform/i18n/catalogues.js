@@ -1,9 +1,9 @@
-import ar from './locales/ar.json';
-import de from './locales/de.json';
-import en from './locales/en.json';
-import es from './locales/es.json';
-import fr from './locales/fr.json';
-import ja from './locales/ja.json';
+import ar from './locales/ar';
+import de from './locales/de';
+import en from './locales/en';
+import es from './locales/es';
+import fr from './locales/fr';
+import ja from './locales/ja';
 
 /** i18next resources, keyed by language. */
 export const CATALOGUES = {
