@@ -17,7 +17,7 @@ test('a correct answer to a hard quiz adds 3 minutes to the balance and its hist
   await clickButtons(app, 'Study', 'Right answer', 'Continue', 'Done');
   await clickButtons(app, /^Screen time balance: 3 minutes/);
 
-  await expect(app.getByText('1 right answer')).toBeVisible();
+  await expect(app.getByText('Earned by 1 answer')).toBeVisible();
   await expect(app.getByText('+3 min', { exact: true })).toBeVisible();
 });
 

@@ -37,7 +37,8 @@ export function listCourseProgress(connection, { today, includesOral }) {
  * `today`, and a date without reviews has no row.
  *
  * @param {import('../../platform/database/openDatabase').Connection} connection
- * @param {{ today: string, lastDate: string, includesOral: boolean }} options
+ * @param {{ today: string, lastDate: string, includesOral: boolean }} options `includesOral` affects
+ *   `today` only.
  * @returns {Promise<{ localDate: string, reviewCount: number }[]>}
  */
 export function countReviewsByDueDate(connection, { today, lastDate, includesOral }) {
@@ -46,7 +47,7 @@ export function countReviewsByDueDate(connection, { today, lastDate, includesOra
     `SELECT MAX(dueDate, $today) AS localDate, SUM(itemCount) AS reviewCount
      FROM (
        SELECT dueDate, COUNT(*) AS itemCount FROM items
-       WHERE dueDate <= $lastDate AND ($includesOral OR type <> 'oral')
+       WHERE dueDate <= $lastDate AND ($includesOral OR type <> 'oral' OR dueDate > $today)
        GROUP BY dueDate
      )
      GROUP BY localDate`,

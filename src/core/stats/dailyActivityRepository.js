@@ -22,6 +22,8 @@ export const EMPTY_ACTIVITY_COUNTERS = {
   minutesSpent: 0,
 };
 const COUNTER_NAMES = Object.keys(EMPTY_ACTIVITY_COUNTERS);
+/** UTC+14 and UTC-12 are 26 hours apart. */
+const MAX_TIME_ZONE_DIFFERENCE_DAYS = 2;
 
 /**
  * @param {Connection} connection
@@ -53,34 +55,27 @@ export function listDailyActivity(connection, firstDate, lastDate) {
   );
 }
 
-async function countConsecutiveStudyDays(connection, lastDate) {
-  const { dayCount } = await connection.getFirstAsync(
-    `WITH RECURSIVE streak (localDate) AS (
-       SELECT localDate FROM daily_activity WHERE localDate = ? AND attemptCount > 0
-       UNION ALL
-       SELECT previous.localDate
-       FROM streak JOIN daily_activity AS previous ON previous.localDate = date(streak.localDate, '-1 day')
-       WHERE previous.attemptCount > 0
-     )
-     SELECT COUNT(*) AS dayCount FROM streak`,
-    [lastDate],
-  );
-  return dayCount;
-}
-
 /**
- * Counts the consecutive days with an attempt that end today or yesterday. It reads only the rows
- * of that streak.
+ * Counts the consecutive days with an attempt that end yesterday or later. After travel to the
+ * west, the last of them can be after `today`. It reads only the rows of that streak.
  *
  * @param {Connection} connection
  * @param {string} today Local date.
  * @returns {Promise<number>}
  */
 export async function getStreakDayCount(connection, today) {
-  return (
-    (await countConsecutiveStudyDays(connection, today)) ||
-    (await countConsecutiveStudyDays(connection, shiftLocalDate(today, -1)))
+  const { dayCount } = await connection.getFirstAsync(
+    `WITH RECURSIVE streak (localDate, dayCount) AS (
+       SELECT localDate, 1 FROM daily_activity WHERE localDate BETWEEN ? AND ? AND attemptCount > 0
+       UNION ALL
+       SELECT previous.localDate, dayCount + 1
+       FROM streak JOIN daily_activity AS previous ON previous.localDate = date(streak.localDate, '-1 day')
+       WHERE previous.attemptCount > 0
+     )
+     SELECT IFNULL(MAX(dayCount), 0) AS dayCount FROM streak`,
+    [shiftLocalDate(today, -1), shiftLocalDate(today, MAX_TIME_ZONE_DIFFERENCE_DAYS)],
   );
+  return dayCount;
 }
 
 /**

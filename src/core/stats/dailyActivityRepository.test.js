@@ -43,6 +43,22 @@ describe('getStreakDayCount', () => {
     expect(await getStreakDayCount(await createHistory(history), TODAY)).toBe(expectedDayCount);
   });
 
+  test.each([
+    ['A', 1],
+    ['AAA', 3],
+  ])(
+    'keeps the streak %s when the local date moves back a day',
+    async (history, expectedDayCount) => {
+      const connection = await createHistory(history);
+
+      expect(await getStreakDayCount(connection, shiftLocalDate(TODAY, -1))).toBe(expectedDayCount);
+    },
+  );
+
+  test('ignores attempts dated later than any time zone allows', async () => {
+    expect(await getStreakDayCount(await createHistory('A'), shiftLocalDate(TODAY, -3))).toBe(0);
+  });
+
   test('equals the sequence of attempts that ends today or yesterday', () =>
     fc.assert(
       fc.asyncProperty(historyArbitrary, async (history) => {

@@ -1,4 +1,3 @@
-import { computeAccuracyRatio } from './accuracy';
 import { getStreakDayCount, listDailyActivity } from './dailyActivityRepository';
 import { getLocalDate, shiftLocalDate } from '../../platform/time/localDate';
 import { countCourses } from '../courses/courseRepository';
@@ -14,8 +13,7 @@ import { loadStudyOverview } from '../study/plan/loadStudyOverview';
  *   streakDayCount: number,
  *   today: string,
  *   studyDates: string[],
- *   accuracyRatio: number | null,
- * }} HomeSummary `studyDates` and `accuracyRatio` cover the last seven days.
+ * }} HomeSummary `studyDates` covers the last seven days.
  */
 
 /**
@@ -33,6 +31,5 @@ export async function loadHomeSummary(connection, options) {
     streakDayCount: await getStreakDayCount(connection, today),
     today,
     studyDates: recentDays.filter((day) => day.attemptCount > 0).map((day) => day.localDate),
-    accuracyRatio: computeAccuracyRatio(recentDays),
   };
 }

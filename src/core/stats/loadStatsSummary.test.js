@@ -29,15 +29,15 @@ test('forecasts seven days of reviews, with overdue items on the first', async (
   expect(forecastDays.map((day) => day.reviewCount)).toEqual([2, 1, 0, 0, 0, 0, 1]);
 });
 
-test('omits oral items from the forecast when includesOral is false', async () => {
-  const items = [{ dueDate: '2027-03-10' }, { dueDate: '2027-03-10', type: 'oral' }];
+test('omits oral items from today only when includesOral is false', async () => {
+  const items = ['2027-03-10', '2027-03-13'].map((dueDate) => ({ dueDate, type: 'oral' }));
 
   const { forecastDays } = await loadSeededSummary(
     { courses: [{ items }] },
     { includesOral: false },
   );
 
-  expect(forecastDays[0].reviewCount).toBe(1);
+  expect(forecastDays.map((day) => day.reviewCount)).toEqual([0, 0, 0, 1, 0, 0, 0]);
 });
 
 test('counts an item as mastered from an interval of 21 days', async () => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BalanceCard } from './components/BalanceCard';
 import { DueTodayCard } from './components/DueTodayCard';
 import { FirstCourseCard } from './components/FirstCourseCard';
-import { ShortcutGrid } from './components/ShortcutGrid';
+import { ShortcutRow } from './components/ShortcutRow';
 import { loadHomeSummary } from '../../core/stats/loadHomeSummary';
 import { SquareIconButton } from '../../shared/components/buttons/SquareIconButton';
 import { TonePill } from '../../shared/components/labels/TonePill';
@@ -24,7 +24,7 @@ function HomeCards({ summary }) {
         <BalanceCard balanceMinutes={summary.balanceMinutes} />
       )}
       {hasCourses ? <DueTodayCard summary={summary} /> : <FirstCourseCard />}
-      <ShortcutGrid summary={summary} />
+      <ShortcutRow />
     </>
   );
 }

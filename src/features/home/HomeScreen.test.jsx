@@ -72,6 +72,6 @@ test('sums consecutive answers in the minute history', async () => {
 
   await pressButton(/Screen time balance/);
 
-  expect(await screen.findByText('2 right answers')).toBeOnTheScreen();
+  expect(await screen.findByText('Earned by 2 answers')).toBeOnTheScreen();
   expect(screen.getByText('+5 min')).toBeOnTheScreen();
 });

@@ -31,10 +31,12 @@ export function formatDecimal(value, options) {
 
 /**
  * @param {number} ratio From 0 to 1.
- * @returns {string} A whole percentage, such as "64%".
+ * @returns {string} A whole percentage, such as "64%". Only 0 gives 0%, and only 1 gives 100%.
  */
 export function formatPercentage(ratio) {
-  return formatDecimal(ratio, { style: 'percent' });
+  const isPartial = ratio > 0 && ratio < 1;
+  const displayedRatio = isPartial ? Math.min(Math.max(ratio, 0.01), 0.99) : ratio;
+  return formatDecimal(displayedRatio, { style: 'percent' });
 }
 
 /**

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { WeekStrip } from './WeekStrip';
 import { joinDetails } from '../../../platform/i18n/joinDetails';
 import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { TonePill } from '../../../shared/components/labels/TonePill';
 import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
+import { StudyDayRow } from '../../../shared/components/progress/StudyDayRow';
 
 function describeWorkload(t, { hasItems, reviewCount, newCount, processingCount }) {
   if (reviewCount + newCount > 0) {
@@ -54,7 +54,7 @@ export function DueTodayCard({ summary }) {
           />
         )}
       </View>
-      <WeekStrip today={summary.today} studyDates={summary.studyDates} />
+      <StudyDayRow today={summary.today} studyDates={summary.studyDates} />
       <AppButton
         icon="play"
         label={t('home.study')}

@@ -3,18 +3,18 @@ import { View } from 'react-native';
 
 import { formatLocalDate } from '../../../platform/i18n/formatters';
 import { listWeekDates } from '../../../platform/time/localDate';
-import { Icon } from '../../../shared/components/labels/Icon';
-import { StyledText } from '../../../shared/components/labels/StyledText';
-import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { CORNER_RADII } from '../../../shared/theme/dimensions';
-import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
+import { useRuntime } from '../../hooks/useRuntime';
+import { CORNER_RADII } from '../../theme/dimensions';
+import { useStyleSheet } from '../../theme/useStyleSheet';
+import { Icon } from '../labels/Icon';
+import { StyledText } from '../labels/StyledText';
 
 /**
  * The days of this week, with a flame on each one that had an attempt.
  *
  * @param {{ today: string, studyDates: string[] }} props Local dates.
  */
-export function WeekStrip({ today, studyDates }) {
+export function StudyDayRow({ today, studyDates }) {
   const { t } = useTranslation();
   const styles = useStyleSheet(defineStyles);
   const { firstWeekday } = useRuntime().getLocalePreferences();
