@@ -30,8 +30,8 @@ function listTerms(sentence, sentenceIndex) {
 function scoreTerm({ sentence, term }, text) {
   const letterCount = term.match(LETTER_PATTERN)?.length ?? 0;
   const isRepeatedIn = (source) => source.indexOf(term) !== source.lastIndexOf(term);
-  const isPoorBlank = isRepeatedIn(sentence) || sentence.length < MIN_FULL_SENTENCE_LENGTH;
-  return letterCount * (isRepeatedIn(text) ? 1.5 : 1) * (isPoorBlank ? 0.5 : 1);
+  const isInvalidClozeTerm = isRepeatedIn(sentence) || sentence.length < MIN_FULL_SENTENCE_LENGTH;
+  return letterCount * (isRepeatedIn(text) ? 1.5 : 1) * (isInvalidClozeTerm ? 0.5 : 1);
 }
 
 function createCloze({ sentence, sentenceIndex, term, startIndex }) {
@@ -39,7 +39,8 @@ function createCloze({ sentence, sentenceIndex, term, startIndex }) {
   const after = sentence.slice(startIndex + term.length);
   const prefix = before.length > CONTEXT_LENGTH ? `…${before.slice(-CONTEXT_LENGTH)}` : before;
   const suffix = after.length > CONTEXT_LENGTH ? `${after.slice(0, CONTEXT_LENGTH)}…` : after;
-  const fillBlank = (filler) => `${prefix}${filler}${suffix}`.replace(/\s+/g, ' ').toWellFormed();
+  const fillBlank = (replacement) =>
+    `${prefix}${replacement}${suffix}`.replace(/\s+/g, ' ').toWellFormed();
   return { sentenceIndex, term, context: fillBlank(term), prompt: fillBlank(BLANK) };
 }
 

@@ -12,8 +12,8 @@ function repeatClozes(clozes, count) {
   });
 }
 
-/** Picks one of the best clozes from each of `count` consecutive parts of the text. */
-function pickClozes(clozes, count, getRandom) {
+/** Selects one of the best clozes from each of `count` consecutive ranges of the text. */
+function selectClozes(clozes, count, getRandom) {
   if (clozes.length < count) {
     return repeatClozes(clozes, count);
   }
@@ -21,20 +21,20 @@ function pickClozes(clozes, count, getRandom) {
   const candidates = clozes
     .slice(0, Math.max(count, candidateCount))
     .sort((first, second) => first.sentenceIndex - second.sentenceIndex);
-  const getPartStart = (partIndex) => Math.floor((partIndex * candidates.length) / count);
-  return Array.from({ length: count }, (_, partIndex) => {
-    const partLength = getPartStart(partIndex + 1) - getPartStart(partIndex);
-    return candidates[getPartStart(partIndex) + Math.floor(getRandom() * partLength)];
+  const getRangeStart = (rangeIndex) => Math.floor((rangeIndex * candidates.length) / count);
+  return Array.from({ length: count }, (_, rangeIndex) => {
+    const rangeLength = getRangeStart(rangeIndex + 1) - getRangeStart(rangeIndex);
+    return candidates[getRangeStart(rangeIndex) + Math.floor(getRandom() * rangeLength)];
   });
 }
 
-/** Picks other terms of similar length. Numbered variants fill in if the text has too few. */
-function pickDistractors({ term, context }, clozes) {
-  const getLengthGap = (otherTerm) => Math.abs(otherTerm.length - term.length);
+/** Selects other terms of similar length. Numbered variants are added if the text has too few. */
+function selectDistractors({ term, context }, clozes) {
+  const getLengthDifference = (otherTerm) => Math.abs(otherTerm.length - term.length);
   const otherTerms = [...new Set(clozes.map((cloze) => cloze.term))].sort(
     (first, second) =>
       context.includes(first) - context.includes(second) ||
-      getLengthGap(first) - getLengthGap(second),
+      getLengthDifference(first) - getLengthDifference(second),
   );
   const variants = Array.from({ length: DISTRACTOR_COUNT }, (_, index) => `${term} ${index + 2}`);
   const getKey = (text) => text.normalize('NFC').toLowerCase();
@@ -46,7 +46,7 @@ function pickDistractors({ term, context }, clozes) {
 const FIELD_WRITERS = {
   quiz(cloze, { clozes, getRandom }) {
     const correctIndex = Math.floor(getRandom() * (DISTRACTOR_COUNT + 1));
-    const choices = pickDistractors(cloze, clozes).toSpliced(correctIndex, 0, cloze.term);
+    const choices = selectDistractors(cloze, clozes).toSpliced(correctIndex, 0, cloze.term);
     return { prompt: cloze.prompt, choices, correctIndex };
   },
   flashcard: (cloze) => ({ prompt: cloze.prompt, answer: cloze.term }),
@@ -71,7 +71,7 @@ export function writeFakeItems({ data, jsonSchema, getRandom }) {
     Array(minItems).fill(type),
   );
   const output = {};
-  pickClozes(clozes, types.length, getRandom).forEach((cloze, index) => {
+  selectClozes(clozes, types.length, getRandom).forEach((cloze, index) => {
     const type = types[index];
     output[type] ??= [];
     output[type].push({

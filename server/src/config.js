@@ -34,7 +34,7 @@ const configSchema = z.object({
   RATE_LIMIT_PER_MINUTE: positiveInteger.default(5000),
   DAILY_TOKEN_BUDGET: positiveInteger.default(20_000_000),
   UPLOAD_MEMORY_MB: positiveInteger.min(64).default(256),
-  // The app gives up 60 s after its upload ends.
+  // The app times out 60 s after its upload ends.
   RESPONSE_TIMEOUT_MS: positiveInteger.max(59_000).default(55_000),
   LLM_BASE_URL: modelBaseUrl.optional(),
   LLM_MODEL: z.string().optional(),
@@ -87,12 +87,12 @@ export function parseConfig(settings, requiredNames = []) {
   const missingNames = [...new Set([...requiredNames, ...dependentNames])].filter(
     (name) => settings[name] === undefined,
   );
-  const problems = [
+  const errorMessages = [
     ...missingNames.map((name) => `${name} is required`),
     ...(error?.issues ?? []).map((issue) => `${issue.path[0]} is invalid (${issue.message})`),
   ];
-  if (problems.length > 0) {
-    throw new StartupError(problems.join('; '));
+  if (errorMessages.length > 0) {
+    throw new StartupError(errorMessages.join('; '));
   }
   return config;
 }

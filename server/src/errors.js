@@ -35,7 +35,7 @@ export class ApiError extends Error {
   }
 }
 
-/** A fault in the settings or the environment. Its message is the one line an operator sees. */
+/** An invalid setting or environment. The entry point prints its message without a stack. */
 export class StartupError extends Error {
   name = 'StartupError';
 }

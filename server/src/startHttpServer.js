@@ -17,7 +17,7 @@ const DRAIN_POLL_INTERVAL_MS = 50;
  *
  * @param {import('express').Express} app
  * @param {import('./config.js').Config} config
- * @returns {Promise<{ url: string, port: number, drain: () => Promise<void> }>} `drain` refuses new
+ * @returns {Promise<{ url: string, port: number, drain: () => Promise<void> }>} `drain` rejects new
  *   connections and resolves once the open requests are answered.
  * @throws {StartupError} If the address is unavailable.
  */

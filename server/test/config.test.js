@@ -39,7 +39,7 @@ test.each([
   ['RESPONSE_TIMEOUT_MS', '60000'],
   ['TRUST_PROXY', 'true'],
   ['OCR_DATA_DIRECTORY', 'missing-directory'],
-])('refuses %s=%s', (name, value) => {
+])('rejects %s=%s', (name, value) => {
   expect(() => parseConfig({ [name]: value })).toThrow(`${name} is invalid`);
 });
 

@@ -13,7 +13,7 @@ import { computeSum } from './statistics.js';
  */
 
 /**
- * Generates the items of one chunk as `/generate` does, and records what that took.
+ * Generates the items of one chunk as `/generate` does, and records latency and token count.
  *
  * @param {import('./readChunks.js').Chunk} chunk
  * @param {import('../../src/clients/createLanguageModelClient.js').LanguageModel} languageModel

@@ -30,7 +30,7 @@ function countCitedThirds({ chunk: { text }, items }) {
  * Computes one row of the report. docs/server.md defines the columns.
  *
  * @param {import('./evaluateChunk.js').ChunkResult[]} results Not empty.
- * @returns {Record<string, number | null>} `null` for a percentage of nothing.
+ * @returns {Record<string, number | null>} A percentage is `null` if its total is 0.
  */
 export function summarizeResults(results) {
   const sumOverResults = (getValue) => computeSum(results.map(getValue));

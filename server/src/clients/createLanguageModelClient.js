@@ -11,7 +11,7 @@ import { createProtocolClient, readModelResponse } from './protocolClient.js';
  * @property {AbortSignal} signal
  *
  * @typedef {object} Completion
- * @property {unknown} output The parsed JSON, not validated; `null` if it was cut or malformed.
+ * @property {unknown} output The parsed JSON, not validated; `null` if truncated or malformed.
  * @property {number} tokenCount Prompt and completion tokens.
  *
  * @typedef {{ completeJson: (request: CompletionRequest) => Promise<Completion> }} LanguageModel
@@ -64,7 +64,7 @@ export function createLanguageModelClient(settings) {
     );
     return {
       output: parseOutput(choices[0].message.content),
-      // A server that reports no usage must not escape the token budget.
+      // Without `usage`, the token budget is charged `maxTokens`.
       tokenCount: usage?.total_tokens ?? maxTokens,
     };
   }

@@ -24,7 +24,7 @@ export function createProtocolClient({ baseUrl, apiKey }) {
 }
 
 /**
- * Awaits a model server's response and checks its shape. The check matters: whisper.cpp can report
+ * Awaits a model server's response and validates it with `responseSchema`. whisper.cpp can report
  * an error as `{"error": "..."}` with a success status.
  *
  * @template T

@@ -44,7 +44,7 @@ function buildMessages(jpegBuffer, language) {
  * @param {string} [request.language] A BCP 47 tag.
  * @param {AbortSignal} request.signal
  * @returns {Promise<string>} Empty if the model finds no legible text.
- * @throws {ApiError} `model_output_invalid` if the output is cut, so no page is read in part.
+ * @throws {ApiError} `model_output_invalid` if the output is truncated or malformed.
  */
 export async function transcribeImage({ visionModel, jpegBuffer, language, signal }) {
   const { output } = await visionModel.completeJson({

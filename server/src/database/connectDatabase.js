@@ -34,7 +34,7 @@ export async function connectDatabase(databaseUrl, { timeoutMs } = {}) {
     return pool;
   } catch (error) {
     await pool.end();
-    // A refusal by a host with several addresses is an AggregateError with an empty message.
+    // ECONNREFUSED from a host with several addresses is an AggregateError with an empty message.
     const reason = error.message || error.code;
     throw new StartupError(
       `PostgreSQL at DATABASE_URL (${url.host}${url.pathname}) is unreachable: ${reason}`,

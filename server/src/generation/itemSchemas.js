@@ -23,7 +23,7 @@ function hasDuplicates(texts) {
   return new Set(texts.map((text) => text.normalize('NFC'))).size < texts.length;
 }
 
-// Constrained decoding ends a string at `maxLength` even mid-word, so one that reaches it was cut.
+// Constrained decoding ends a string at `maxLength` even mid-word, so that length means truncation.
 function createTextSchema(maxLength) {
   return z
     .string()
@@ -47,7 +47,7 @@ const choices = z
   .length(CHOICE_COUNT)
   .refine((texts) => !hasDuplicates(texts));
 
-// The model writes properties in this order: it picks its evidence first and rates the item last.
+// The model writes properties in this order: `sentenceIndex` first and `difficulty` last.
 const ITEM_SCHEMAS = {
   quiz: z.object({ sentenceIndex, prompt, choices, correctIndex, explanation, difficulty }),
   flashcard: z.object({ sentenceIndex, prompt, answer, explanation, difficulty }),

@@ -18,7 +18,7 @@ function splitAtSentenceEnds(text) {
   );
 }
 
-function findCutIndex(segment) {
+function findSplitIndex(segment) {
   for (const separator of ['\n', ' ']) {
     const index = segment.lastIndexOf(separator, MAX_SEGMENT_LENGTH);
     if (index > 0) {
@@ -34,11 +34,11 @@ function splitLongSegment(segment) {
   if (segment.length <= MAX_SEGMENT_LENGTH) {
     return [segment];
   }
-  const cutIndex = findCutIndex(segment);
-  return [segment.slice(0, cutIndex), ...splitLongSegment(segment.slice(cutIndex))];
+  const splitIndex = findSplitIndex(segment);
+  return [segment.slice(0, splitIndex), ...splitLongSegment(segment.slice(splitIndex))];
 }
 
-// A fragment such as "Fig." or "2." is no evidence on its own, so it joins what follows.
+// A fragment such as "Fig." or "2." is too short to cite, so it is merged with the next segment.
 function mergeShortSegments(segments) {
   const mergedSegments = [''];
   for (const segment of segments) {

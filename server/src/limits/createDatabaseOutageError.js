@@ -2,7 +2,7 @@ import { ApiError } from '../errors.js';
 
 /**
  * Returns the error for a request whose limits cannot be checked. It is `server_busy`, which the
- * app waits out, so a restart of PostgreSQL neither fails an import nor suspends a limit.
+ * app retries, so a restart of PostgreSQL neither fails an import nor suspends a limit.
  *
  * @param {unknown} cause
  * @returns {ApiError}

@@ -4,10 +4,10 @@ import { ApiError } from '../errors.js';
 const WAITING_TASKS_PER_SLOT = 4;
 
 const PRIORITIES = {
-  // Cheap to send again. Without the short wait, a phone that holds every slot would refill each
-  // one before another phone's retry arrived.
+  // A retry has a small body. With a `maxWaitMs` of 0, a client that holds every slot would
+  // reacquire each one before another client's retry arrived.
   low: { rank: 0, maxWaitMs: 750 },
-  // A student is waiting, or a refusal would discard an upload and finished work.
+  // Interactive requests, and those whose rejection would discard an upload or an OCR result.
   high: { rank: 1, maxWaitMs: 20_000 },
 };
 
@@ -28,7 +28,8 @@ const PRIORITIES = {
  */
 export function createModelQueue(slotCount) {
   const queue = new PQueue({ concurrency: slotCount });
-  const createBusyError = () => new ApiError('server_busy', 'every model slot is in use');
+  const createBusyError = () =>
+    new ApiError('server_busy', `all ${slotCount} model slots are in use`);
 
   async function runTask(task, { priority, signal }) {
     const { rank, maxWaitMs } = PRIORITIES[priority];

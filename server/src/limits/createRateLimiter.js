@@ -37,7 +37,7 @@ export function createRateLimiter({ pool, secret, requestsPerMinute }) {
     keyPrefix: '',
     points: requestsPerMinute,
     duration: WINDOW_SECONDS,
-    // A client past the limit is refused from memory for the rest of its window.
+    // A client past the limit is rejected without a query for the rest of its window.
     inMemoryBlockOnConsumed: requestsPerMinute + 1,
   });
 

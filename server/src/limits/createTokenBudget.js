@@ -21,7 +21,10 @@ export function createTokenBudget({ dailyTotals, tokenLimit }) {
       throw createDatabaseOutageError(error);
     });
     if (tokenCount >= tokenLimit) {
-      throw new ApiError('token_budget_exhausted', 'the token budget resets at 00:00 UTC');
+      throw new ApiError(
+        'token_budget_exhausted',
+        `DAILY_TOKEN_BUDGET of ${tokenLimit} is exhausted until 00:00 UTC`,
+      );
     }
   }
 

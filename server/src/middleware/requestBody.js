@@ -46,14 +46,17 @@ function convertBodyError(error, request, response, next) {
 }
 
 // JSON.parse blocks the event loop for seconds on a body of millions of small values.
-function assertFewJsonDelimiters(buffer) {
+function assertDelimiterLimit(buffer) {
   let delimiterCount = 0;
   for (const delimiter of ',[{') {
     let index = buffer.indexOf(delimiter);
     while (index !== -1) {
       delimiterCount += 1;
       if (delimiterCount > MAX_JSON_DELIMITER_COUNT) {
-        throw new ApiError('payload_too_large', 'body has more values than a valid request');
+        throw new ApiError(
+          'payload_too_large',
+          `body must have at most ${MAX_JSON_DELIMITER_COUNT} JSON delimiters`,
+        );
       }
       index = buffer.indexOf(delimiter, index + 1);
     }
@@ -65,7 +68,7 @@ function verifyJsonBytes(request, response, buffer, charset) {
   if (charset !== 'utf-8') {
     throw new ApiError('invalid_request', `charset must be utf-8, received ${charset}`);
   }
-  assertFewJsonDelimiters(buffer);
+  assertDelimiterLimit(buffer);
 }
 
 /**

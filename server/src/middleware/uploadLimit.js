@@ -13,7 +13,7 @@ function getDeclaredBytes(request, maxBodyBytes) {
 
 /**
  * Bounds the request bodies held in memory. Each body reserves its declared length before it is
- * read, so a refusal does not wait for the upload.
+ * read, so a rejection does not wait for the upload.
  *
  * @param {number} capacityBytes Shared by all middleware that the returned function creates.
  * @returns {(maxBodyBytes: number) => import('express').RequestHandler}
@@ -23,7 +23,10 @@ export function createUploadLimiter(capacityBytes) {
 
   function reserveBytes(byteCount, response) {
     if (reservedBytes + byteCount > capacityBytes) {
-      throw new ApiError('server_busy', 'the memory for uploads is in use');
+      throw new ApiError(
+        'server_busy',
+        `body of ${byteCount} bytes exceeds the free upload memory`,
+      );
     }
     reservedBytes += byteCount;
     addCloseListener(response, () => {

@@ -4,13 +4,13 @@ import { buildGradingMessages } from './gradingPrompt.js';
 
 const MAX_OUTPUT_TOKENS = 2048;
 
-const remarks = z.array(z.string().max(400).trim()).max(4);
+const feedbackListSchema = z.array(z.string().max(400).trim()).max(4);
 
-// The model writes properties in this order, so the score follows from its remarks.
+// The model writes properties in this order, so the score follows `strengths` and `mistakes`.
 const evaluationSchema = z.object({
   isAnswerAttempt: z.boolean(),
-  strengths: remarks,
-  mistakes: remarks,
+  strengths: feedbackListSchema,
+  mistakes: feedbackListSchema,
   score: z.int().min(0).max(100),
   modelExplanation: z.string().max(1500).trim().min(1),
 });

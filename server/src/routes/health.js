@@ -7,7 +7,7 @@ import { ApiError } from '../errors.js';
 export function createHealthHandler({ pool }) {
   return async (request, response) => {
     await pool.query('SELECT 1').catch((cause) => {
-      throw new ApiError('database_unavailable', 'PostgreSQL did not answer', { cause });
+      throw new ApiError('database_unavailable', 'the PostgreSQL health query failed', { cause });
     });
     response.json({ status: 'ok' });
   };

@@ -3,7 +3,7 @@ import { ApiError } from '../errors.js';
 /**
  * @param {string} language
  * @returns {string} The canonical form of the tag: `fra-ca` becomes `fr-CA`.
- * @throws {ApiError} `invalid_request` for a tag that the contract's pattern is too loose to refuse.
+ * @throws {ApiError} `invalid_request` for a malformed tag that matches the contract's pattern.
  */
 export function parseLanguageTag(language) {
   try {

@@ -27,16 +27,16 @@ describe('noise', () => {
   });
 
   test.each([
-    ['confident specks', createParagraph('i\n7\n—', 92)],
+    ['high-confidence noise', createParagraph('i\n7\n—', 92)],
     ['a repeating pattern', createParagraph('YYvvyy', 92)],
     ['a texture', createParagraph(NOISE_LINE, 30, { x0: 0, x1: 200, y0: 0, y1: 150 })],
-  ])('finds no writing in %s', (_, paragraph) => {
+  ])('detects no text in %s', (_, paragraph) => {
     expect(assessParagraphs([paragraph])).toMatchObject({ text: '', isIllegible: false });
   });
 });
 
-describe('illegible writing', () => {
-  test('rejects a page whose lines are all doubtful', () => {
+describe('illegible text', () => {
+  test('rejects a page whose lines all have confidence 65', () => {
     expect(assessParagraphs([createParagraph(ENGLISH_TEXT, 65)])).toMatchObject({
       text: '',
       isIllegible: true,

@@ -38,7 +38,7 @@ describe('text layer', () => {
     expect(pages).toEqual([{ pageNumber: 3, text: 'Three' }]);
   });
 
-  test('sets nextPage when the reply runs out of time', async () => {
+  test('sets nextPage at the deadline', async () => {
     const pdfBuffer = await createPdf(['One', 'Two', 'Three']);
     // The deadline comes from this thread's clock, and the workers keep the real one.
     vi.setSystemTime(0);
@@ -105,12 +105,16 @@ describe('OCR decision', () => {
 
   test.each([
     ['a page number', '17', 20],
-    ['a long stamp', 'Downloaded from the university library. Terms of use apply. '.repeat(2), 20],
+    [
+      'a download notice',
+      'Downloaded from the university library. Terms of use apply. '.repeat(2),
+      20,
+    ],
     ['a watermark', 'DRAFT COPY', 400],
-  ])('renders a scan whose text layer is only %s', async (_, stamp, y) => {
+  ])('renders a scan whose text layer is only %s', async (_, layerText, y) => {
     const extractedPage = await extractSinglePage(async (page) => {
       await drawScan(page, scanBuffer);
-      page.drawText(stamp, { x: 90, y, size: 8 });
+      page.drawText(layerText, { x: 90, y, size: 8 });
     });
 
     expect(extractedPage).toEqual(OCR_PAGE);

@@ -61,7 +61,7 @@ describe('limits', () => {
     await expectRejection({ pdfBuffer }, 'payload_too_large');
   });
 
-  test('renders a 200-inch page at the size of any other', async () => {
+  test('renders a 200-inch page at 2,200 pixels', async () => {
     const pdfBuffer = await createPdf([
       (page) => {
         page.setSize(14_400, 7200);

@@ -4,8 +4,8 @@ import { GENERATED_LINE_BREAK, GENERATED_SPACE } from '../../src/extraction/pdf/
 import { layoutText } from '../../src/extraction/pdf/layout/layoutText.js';
 import { createBidirectionalGlyphs, createGlyphs } from './fixtures/glyphFixtures.js';
 
-const RAISED = { fontSize: 7, baseline: 104 };
-const LOWERED = { fontSize: 7, baseline: 98 };
+const SUPERSCRIPT = { fontSize: 7, baseline: 104 };
+const SUBSCRIPT = { fontSize: 7, baseline: 98 };
 
 describe('lines', () => {
   test('keeps the break between two baselines', () => {
@@ -31,7 +31,7 @@ describe('lines', () => {
   test('removes the break after a subscript', () => {
     const glyphs = [
       ...createGlyphs('H'),
-      ...createGlyphs('2', { column: 1, ...LOWERED }),
+      ...createGlyphs('2', { column: 1, ...SUBSCRIPT }),
       GENERATED_LINE_BREAK,
       ...createGlyphs('O', { column: 2 }),
     ];
@@ -42,11 +42,11 @@ describe('lines', () => {
 
 describe('superscripts and subscripts', () => {
   test.each([
-    ['10⁻²³', '10', '−23', RAISED],
-    ['2^n', '2', 'n', RAISED],
-    ['a_(t+1)', 'a', 't+1', LOWERED],
-    ['21st', '21', 'st', RAISED],
-    ['f′', 'f', '′', RAISED],
+    ['10⁻²³', '10', '−23', SUPERSCRIPT],
+    ['2^n', '2', 'n', SUPERSCRIPT],
+    ['a_(t+1)', 'a', 't+1', SUBSCRIPT],
+    ['21st', '21', 'st', SUPERSCRIPT],
+    ['f′', 'f', '′', SUPERSCRIPT],
     ['SMALLCAPS', 'S', 'MALLCAPS', { fontSize: 7 }],
   ])('writes %s', (expectedText, base, script, properties) => {
     const scriptGlyphs = createGlyphs(script, { column: base.length, ...properties });

@@ -14,34 +14,34 @@ function createCursor(options) {
   return createPageCursor({ firstPage: 1, maxBytes: 500, deadline: DEADLINE, ...options });
 }
 
-function claimThreeTimes(cursor, now = 0) {
+function claimThreePages(cursor, now = 0) {
   return [1, 2, 3].map(() => claimPageNumber(cursor, { pageCount: 5, now }));
 }
 
-test('hands out each page from firstPage to pageCount once', () => {
-  expect(claimThreeTimes(createCursor({ firstPage: 4 }))).toEqual([4, 5, null]);
+test('allocates each page from firstPage to pageCount once', () => {
+  expect(claimThreePages(createCursor({ firstPage: 4 }))).toEqual([4, 5, null]);
 });
 
-test('hands out only firstPage at the deadline', () => {
-  expect(claimThreeTimes(createCursor(), DEADLINE)).toEqual([1, null, null]);
+test('allocates only firstPage at the deadline', () => {
+  expect(claimThreePages(createCursor(), DEADLINE)).toEqual([1, null, null]);
 });
 
 test('stops once maxBytes are recorded', () => {
   const cursor = createCursor();
-  claimThreeTimes(cursor);
+  claimThreePages(cursor);
 
   recordPage(cursor, { pageNumber: 1, text: 'é'.repeat(250) });
 
-  expect(claimThreeTimes(cursor)).toEqual([null, null, null]);
+  expect(claimThreePages(cursor)).toEqual([null, null, null]);
 });
 
 test('stops once it is closed', () => {
   const cursor = createCursor();
-  claimThreeTimes(cursor);
+  claimThreePages(cursor);
 
   closeCursor(cursor);
 
-  expect(claimThreeTimes(cursor)).toEqual([null, null, null]);
+  expect(claimThreePages(cursor)).toEqual([null, null, null]);
 });
 
 test('selects a first page that alone exceeds maxBytes', () => {

@@ -99,7 +99,7 @@ describe('language', () => {
   });
 });
 
-describe('refusals', () => {
+describe('errors', () => {
   test('names blur as the cause', async () => {
     const imageBuffer = await createPipeline(englishImage).blur(6).jpeg().toBuffer();
 

@@ -54,7 +54,7 @@ test.each([
   expect(readImageWithVisionModel).not.toHaveBeenCalled();
 });
 
-test('rejects writing that the model cannot read either', async () => {
+test('rejects text that the model cannot read either', async () => {
   readImageWithVisionModel.mockResolvedValue('');
 
   await expect(service.recognizeImages(germanRequest)).rejects.toMatchObject({
@@ -62,7 +62,7 @@ test('rejects writing that the model cannot read either', async () => {
   });
 });
 
-test("passes on the model's failure", async () => {
+test("propagates the model's error", async () => {
   readImageWithVisionModel.mockRejectedValue(new ApiError('model_unavailable', 'timeout'));
 
   await expect(service.recognizeImages(germanRequest)).rejects.toMatchObject({

@@ -68,7 +68,7 @@ describe('/ocr', () => {
     expect((await postOcr(server, [await createBlankImage()])).body).toEqual({ text: '' });
   });
 
-  test('spends the token budget on an image that VISION_MODEL reads', async () => {
+  test('consumes the token budget for an image that VISION_MODEL reads', async () => {
     const { server, chat } = await startServers({
       VISION_MODEL: 'vision-model',
       DAILY_TOKEN_BUDGET: TOKENS_PER_COMPLETION,

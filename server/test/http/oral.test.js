@@ -126,7 +126,7 @@ describe('grading', () => {
     expect((await postOral(server)).body).toMatchObject({ score: 0, strengths: [] });
   });
 
-  test('removes blank and repeated remarks', async () => {
+  test('removes blank and duplicate mistakes', async () => {
     const { server, chat } = await startServers();
     chat.enqueueReplies(replyWithOutput(createEvaluationOutput({ mistakes: ['A', ' ', 'A '] })));
 

@@ -75,7 +75,7 @@ describe('a JSON body', () => {
     expectProblem(await request(server.url).post('/ocr'), 400, 'invalid_request');
   });
 
-  test('that is compressed is refused', async () => {
+  test('that is compressed is rejected', async () => {
     const response = await fetch(`${server.url}/ocr`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
@@ -101,7 +101,7 @@ describe('a JSON body', () => {
 });
 
 describe('a multipart body', () => {
-  test('with a text field in place of the file is invalid_request', async () => {
+  test('with a text field instead of the file is invalid_request', async () => {
     const response = await request(server.url).post('/pdf').field('file', '%PDF-1.7');
 
     expectProblem(response, 400, 'invalid_request');

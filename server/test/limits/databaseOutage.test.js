@@ -59,7 +59,7 @@ test('a model call that ends during an outage still returns its items', async ()
   expect((await postGenerate(server)).body.items).toHaveLength(5);
 });
 
-test('tokens spent during an outage are counted after the restart', async () => {
+test('tokens consumed during an outage are counted after the restart', async () => {
   const { server, proxy, chat, pool } = await startServersWithProxy();
   chat.enqueueReplies(stopProxyThenReply(proxy));
   await postGenerate(server).expect(200);

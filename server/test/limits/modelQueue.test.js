@@ -35,7 +35,7 @@ describe('a queue whose only slot is in use', () => {
 
   afterEach(() => vi.useRealTimers());
 
-  test('refuses a low-priority task within a second', async () => {
+  test('rejects a low-priority task within a second', async () => {
     const result = enqueueTask('low');
 
     await vi.advanceTimersByTimeAsync(1000);
@@ -64,7 +64,7 @@ describe('a queue whose only slot is in use', () => {
     expect(order).toEqual(['high', 'low']);
   });
 
-  test('refuses the fifth waiting task at once', async () => {
+  test('rejects the fifth waiting task at once', async () => {
     const results = Array.from({ length: 5 }, () => enqueueTask('low'));
 
     expect(await results[4]).toBe('server_busy');

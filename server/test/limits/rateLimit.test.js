@@ -15,7 +15,7 @@ async function getStatusesForAddresses(settings, forwardedAddresses) {
   return statuses;
 }
 
-test('refuses the first request past the limit, with Retry-After', async () => {
+test('rejects the first request past the limit, with Retry-After', async () => {
   const { server } = await startServers({ RATE_LIMIT_PER_MINUTE: 2 });
   await postGenerate(server).expect(200);
   await postGenerate(server).expect(200);

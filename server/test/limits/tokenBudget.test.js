@@ -40,7 +40,7 @@ test('counts the tokens of invalid output', async () => {
   await expect.poll(() => readTotals(server)).toMatchObject([{ token_count: 200 }]);
 });
 
-test('makes no model call once the budget is spent', async () => {
+test('makes no model call once the budget is exhausted', async () => {
   const { server, chat } = await startServers(ONE_COMPLETION_BUDGET);
   await postGenerate(server).expect(200);
 
@@ -56,14 +56,14 @@ test('does not transcribe a recording that cannot be graded', async () => {
   expect(speech.requests).toHaveLength(0);
 });
 
-test('still extracts PDFs once the budget is spent', async () => {
+test('still extracts PDFs once the budget is exhausted', async () => {
   const { server } = await startServers(ONE_COMPLETION_BUDGET);
   await postGenerate(server).expect(200);
 
   expect((await postPdf(server, await createPdf(SENTENCES))).status).toBe(200);
 });
 
-test('an instance sees the tokens that another has spent', async () => {
+test('two instances share one token count', async () => {
   const first = await startServers(ONE_COMPLETION_BUDGET);
   const second = await startServers({
     ...ONE_COMPLETION_BUDGET,

@@ -8,18 +8,18 @@ import { startServers } from '../support/startServers.js';
 const MEGABYTE = 1024 * 1024;
 const SETTINGS = { UPLOAD_MEMORY_MB: 64 };
 const HALF_CAPACITY_BYTES = 32 * MEGABYTE;
-const RECORDING = Buffer.concat([M4A_HEADER], 100 * 1024);
+const AUDIO_BUFFER = Buffer.concat([M4A_HEADER], 100 * 1024);
 
 async function uploadRecording(server) {
-  // Without keep-alive, the server closes the socket while a refused body is still being written.
-  return (await postOral(server, { audio: RECORDING }).set('Connection', 'keep-alive')).status;
+  // Without keep-alive, the server closes the socket while a rejected body is still being written.
+  return (await postOral(server, { audio: AUDIO_BUFFER }).set('Connection', 'keep-alive')).status;
 }
 
-/** Starts three uploads of which two fit, and waits for the refusal of the other. */
+/** Starts three uploads of which two fit, and waits for the rejection of the other. */
 async function fillUploadMemory(server) {
   const uploads = Array.from({ length: 3 }, () => startUpload(server, '/pdf', HALF_CAPACITY_BYTES));
-  const [refusal] = await Promise.any(uploads.map((upload) => once(upload, 'response')));
-  return { uploads, refusal };
+  const [errorResponse] = await Promise.any(uploads.map((upload) => once(upload, 'response')));
+  return { uploads, errorResponse };
 }
 
 test.each([
@@ -27,7 +27,7 @@ test.each([
   ['/ocr', LIMITS.maxJsonBodyBytes + 1],
   ['/pdf', LIMITS.maxPdfBytes + MEGABYTE],
   ['/oral', LIMITS.maxAudioBytes + MEGABYTE],
-])('%s refuses %i declared bytes before the body is sent', async (path, declaredBytes) => {
+])('%s rejects %i declared bytes before the body is sent', async (path, declaredBytes) => {
   const { server } = await startServers();
 
   const [response] = await once(startUpload(server, path, declaredBytes), 'response');
@@ -35,13 +35,13 @@ test.each([
   expect(response.statusCode).toBe(413);
 });
 
-test('refuses an upload past UPLOAD_MEMORY_MB, with Retry-After', async () => {
+test('rejects an upload past UPLOAD_MEMORY_MB, with Retry-After', async () => {
   const { server } = await startServers(SETTINGS);
 
-  const { refusal } = await fillUploadMemory(server);
+  const { errorResponse } = await fillUploadMemory(server);
 
-  expect(refusal.statusCode).toBe(429);
-  expect(refusal.headers['retry-after']).toBe('2');
+  expect(errorResponse.statusCode).toBe(429);
+  expect(errorResponse.headers['retry-after']).toBe('2');
 });
 
 test('generates from text while the upload memory is full', async () => {

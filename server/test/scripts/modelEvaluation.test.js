@@ -32,7 +32,7 @@ describe('the report', () => {
     expect(await summarizeReplies([reply, reply])).toMatchObject({ 'covered %': 0 });
   });
 
-  test('gives the share of answers that are the longest choice', async () => {
+  test('reports the percentage of answers that are the longest choice', async () => {
     const quiz = [createModelQuiz(), createModelQuiz({ prompt: 'Shortest?', correctIndex: 0 })];
 
     const summary = await summarizeReplies([replyWithOutput(createGenerationOutput({ quiz }))]);
@@ -60,7 +60,7 @@ describe('readChunks', () => {
     return directory;
   }
 
-  test('cuts a text at sentence ends and loses none of it', async () => {
+  test('splits a text at sentence ends and loses none of it', async () => {
     const content = `${COURSE_TEXT} `.repeat(45);
 
     const texts = (await readChunks(await createDirectoryWithText(content), 5)).map(
@@ -71,7 +71,7 @@ describe('readChunks', () => {
     expect(texts.join('')).toBe(content);
   });
 
-  test('refuses a directory without text', async () => {
+  test('rejects a directory without text', async () => {
     await expect(readChunks(await createDirectoryWithText(''), 5)).rejects.toThrow('no .txt file');
   });
 });

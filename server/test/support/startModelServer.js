@@ -46,7 +46,11 @@ function createEndpoint(getDefaultReply) {
     const reply = replies.shift() ?? getDefaultReply(body);
     reply(response);
   }
-  return { requests, handleRequest, enqueueReplies: (...added) => replies.push(...added) };
+  return {
+    requests,
+    handleRequest,
+    enqueueReplies: (...newReplies) => replies.push(...newReplies),
+  };
 }
 
 function getDefaultChatReply(body) {

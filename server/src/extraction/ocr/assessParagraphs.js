@@ -4,12 +4,12 @@ import { cleanOcrText } from './cleanOcrText.js';
 // Tesseract's confidence runs from 0 to 100. Print scores above 70, and handwriting about 35.
 const MIN_LINE_CONFIDENCE = 60;
 export const MIN_TEXT_CONFIDENCE = 70;
-// Specks and parts of figures come back as one or two characters, sometimes with fair confidence.
+// Noise and figure fragments are recognized as 1 or 2 characters, some above MIN_LINE_CONFIDENCE.
 const MIN_FRAGMENT_CONFIDENCE = 85;
 
-// A rejected line of this shape is writing. Textures and drawings give short, compact lines.
-const MIN_WRITTEN_LINE_LENGTH = 10;
-const MIN_WRITTEN_ASPECT_RATIO = 7;
+// A rejected line counts as text from this length and aspect ratio. Textures and drawings are below.
+const MIN_TEXT_LINE_LENGTH = 10;
+const MIN_TEXT_LINE_ASPECT_RATIO = 7;
 const MIN_ILLEGIBLE_LENGTH = 20;
 const MAX_ILLEGIBLE_TO_LEGIBLE_RATIO = 0.5;
 const MIN_OMISSION_LENGTH = 80;
@@ -21,11 +21,11 @@ const REPEATED_LETTERS = /^(?=\D{6})(\p{L})(?:\1| )*(?:(?!\1)(\p{L})(?:\1|\2| )*
 
 /**
  * @typedef {object} Assessment
- * @property {string} text The lines that were read with confidence.
+ * @property {string} text The lines that reach their minimum confidence.
  * @property {number} characterCount Letters and digits in all lines, rejected ones included.
  * @property {number} confidence Mean over all lines, from 0 to 100.
- * @property {boolean} isIllegible `text` lacks a substantial part of the writing.
- * @property {boolean} hasOmissions `text` lacks a sentence or more, such as a handwritten note.
+ * @property {boolean} isIllegible `text` lacks over a third of the detected characters.
+ * @property {boolean} hasOmissions `text` lacks MIN_OMISSION_LENGTH or more characters.
  */
 
 /**
@@ -46,7 +46,9 @@ export function assessParagraphs(paragraphs) {
   const isAccepted = (line) => hasText && line.isConfident;
 
   const legibleLength = sumLengths(lines.filter(isAccepted));
-  const illegibleLength = sumLengths(lines.filter((line) => line.isWriting && !isAccepted(line)));
+  const illegibleLength = sumLengths(
+    lines.filter((line) => line.hasTextShape && !isAccepted(line)),
+  );
   const paragraphTexts = linesByParagraph.map((paragraphLines) =>
     paragraphLines
       .filter(isAccepted)
@@ -64,7 +66,7 @@ export function assessParagraphs(paragraphs) {
 
 function isMostlyIllegible(legibleLength, illegibleLength) {
   // Beside a legible title or caption, a few illegible words are the labels of a figure.
-  const hasCaption = legibleLength >= MIN_WRITTEN_LINE_LENGTH;
+  const hasCaption = legibleLength >= MIN_TEXT_LINE_LENGTH;
   return (
     illegibleLength >= (hasCaption ? MIN_OMISSION_LENGTH : MIN_ILLEGIBLE_LENGTH) &&
     illegibleLength > MAX_ILLEGIBLE_TO_LEGIBLE_RATIO * legibleLength
@@ -83,7 +85,8 @@ function assessLine(line, paragraph) {
     length,
     confidence: line.confidence,
     isConfident: contextConfidence >= minConfidence && !REPEATED_LETTERS.test(text),
-    isWriting: length >= MIN_WRITTEN_LINE_LENGTH && x1 - x0 >= MIN_WRITTEN_ASPECT_RATIO * (y1 - y0),
+    hasTextShape:
+      length >= MIN_TEXT_LINE_LENGTH && x1 - x0 >= MIN_TEXT_LINE_ASPECT_RATIO * (y1 - y0),
   };
 }
 

@@ -24,7 +24,7 @@ sharp.cache(false);
  * @returns {Promise<{ width: number, height: number }>} The size after EXIF orientation.
  */
 export async function validateImage(imageBuffer) {
-  const metadata = await rejectUndecodable(() =>
+  const metadata = await mapDecodeError(() =>
     sharp(imageBuffer, { limitInputPixels: false }).metadata(),
   );
   const { width, height } = metadata.autoOrient;
@@ -59,7 +59,7 @@ async function convertImage(imageBuffer, writeOutput) {
   const pipeline = sharp(imageBuffer, { autoOrient: true, failOn: 'truncated' })
     .resize(Math.ceil(width * scale), Math.ceil(height * scale), { fit: 'fill' })
     .flatten({ background: 'white' });
-  return rejectUndecodable(() => writeOutput(pipeline));
+  return mapDecodeError(() => writeOutput(pipeline));
 }
 
 function computeScale(width, height) {
@@ -70,7 +70,7 @@ function computeScale(width, height) {
   return maxScale >= SMALL_IMAGE_SCALE ? SMALL_IMAGE_SCALE : Math.min(1, maxScale);
 }
 
-async function rejectUndecodable(decode) {
+async function mapDecodeError(decode) {
   try {
     return await decode();
   } catch (cause) {

@@ -3,12 +3,12 @@ import { detect } from 'tinyld';
 const WORDS_PER_VOTE = 10;
 const MIN_CERTAIN_VOTE_COUNT = 3;
 const MIN_CERTAIN_VOTE_FRACTION = 0.6;
-// A list of anatomical or species names is no sign that the notes are in Latin.
-const LATIN = 'la';
+// Anatomical and species names cause false positives for Latin.
+const LATIN_LANGUAGE_CODE = 'la';
 
 /**
  * Detects the language of OCR output. One misread word can decide tinyld's result for a whole
- * text, so short runs of words vote.
+ * text, so the result is a plurality vote over runs of WORDS_PER_VOTE words.
  *
  * @param {string} text
  * @returns {{ language: string, isCertain: boolean } | null} `language` is a BCP 47 subtag.
@@ -30,7 +30,7 @@ export function detectLanguage(text) {
     ([, firstCount], [, secondCount]) => secondCount - firstCount,
   );
   const isCertain =
-    language !== LATIN &&
+    language !== LATIN_LANGUAGE_CODE &&
     voteCount >= MIN_CERTAIN_VOTE_COUNT &&
     voteCount >= (MIN_CERTAIN_VOTE_FRACTION * words.length) / WORDS_PER_VOTE;
   return { language, isCertain };

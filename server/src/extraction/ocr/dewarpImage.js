@@ -2,8 +2,8 @@ import { WHITE } from '../grayImage.js';
 import { CELL_PIXELS, estimateLineSlopes } from './estimateLineSlopes.js';
 
 /**
- * Straightens text lines that curve or converge, as in a photo of an open book. Tesseract jumps
- * from such a line to the next and mixes their words.
+ * Straightens text lines that curve or converge, as in a photo of an open book. Tesseract
+ * otherwise interleaves the words of adjacent lines.
  *
  * @param {import('../grayImage.js').GrayImage} image Upright, dark text on white.
  * @returns {import('../grayImage.js').GrayImage}

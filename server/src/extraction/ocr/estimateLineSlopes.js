@@ -7,7 +7,7 @@ const WINDOW_RADIUS_PIXELS = 96;
 const SMOOTHING_RADIUS_CELLS = 3;
 
 /**
- * Measures the local slope of the text lines. The image is cut into vertical strips, and at each
+ * Measures the local slope of the text lines. The image is divided into vertical strips, and at each
  * height the slope is the shift that best aligns a strip's rows of ink with its right neighbour's.
  *
  * @param {import('../grayImage.js').GrayImage} image Upright, dark text on white.
@@ -50,7 +50,7 @@ function matchProfiles(leftProfile, rightProfile, centerY) {
   const bestScore = Math.max(...scores);
   return {
     shift: scores.indexOf(bestScore) - MAX_SHIFT_PIXELS,
-    // Margins and solid areas score alike at every shift, and so have no weight.
+    // Margins and solid areas have the same score at every shift, and so have no weight.
     weight: bestScore - Math.min(...scores),
   };
 }

@@ -6,11 +6,11 @@ const MIN_SKEW_DEGREES = 3;
 const STEP_DEGREES = 0.5;
 // Rotating a long strip, such as a scrolling screenshot, would multiply its area.
 const MAX_ASPECT_RATIO = 4;
-const BAND_PIXELS = 4;
+const BIN_PIXELS = 4;
 const SAMPLE_INTERVAL = 11;
 
 /**
- * Finds the angle at which the ink falls into the sharpest bands, which are the lines of text.
+ * Finds the angle that maximizes the contrast of the projection profile: that of the text lines.
  * The lines may be horizontal or vertical, since the page's orientation is not yet known.
  *
  * @param {import('../grayImage.js').GrayImage} image Dark text on white.
@@ -23,17 +23,17 @@ export function estimateSkew(image) {
   }
   const points = sampleInkPoints(image);
   const diagonal = Math.hypot(width, height);
-  let best = { degrees: 0, contrast: 0 };
+  let bestCandidate = { degrees: 0, contrast: 0 };
   for (let degrees = -MAX_SKEW_DEGREES; degrees <= MAX_SKEW_DEGREES; degrees += STEP_DEGREES) {
     const contrast = Math.max(
-      measureBandContrast(points, degrees, diagonal),
-      measureBandContrast(points, degrees + 90, diagonal),
+      measureProjectionContrast(points, degrees, diagonal),
+      measureProjectionContrast(points, degrees + 90, diagonal),
     );
-    if (contrast > best.contrast) {
-      best = { degrees, contrast };
+    if (contrast > bestCandidate.contrast) {
+      bestCandidate = { degrees, contrast };
     }
   }
-  return Math.abs(best.degrees) >= MIN_SKEW_DEGREES ? best.degrees : 0;
+  return Math.abs(bestCandidate.degrees) >= MIN_SKEW_DEGREES ? bestCandidate.degrees : 0;
 }
 
 // The interval counts ink pixels. Counting all pixels would sample a lattice, whose diagonals look
@@ -52,12 +52,12 @@ function sampleInkPoints({ pixels, width }) {
   return points;
 }
 
-function measureBandContrast(points, degrees, diagonal) {
+function measureProjectionContrast(points, degrees, diagonal) {
   const sine = Math.sin((degrees * Math.PI) / 180);
   const cosine = Math.cos((degrees * Math.PI) / 180);
-  const inkCounts = new Uint32Array(Math.ceil((2 * diagonal) / BAND_PIXELS));
+  const inkCounts = new Uint32Array(Math.ceil((2 * diagonal) / BIN_PIXELS));
   for (const { x, y } of points) {
-    inkCounts[Math.floor((diagonal + y * cosine - x * sine) / BAND_PIXELS)] += 1;
+    inkCounts[Math.floor((diagonal + y * cosine - x * sine) / BIN_PIXELS)] += 1;
   }
   let contrast = 0;
   for (let index = 1; index < inkCounts.length; index += 1) {

@@ -2,7 +2,7 @@ import { MAX_INK_LEVEL, measureEdgeDensity } from '../grayImage.js';
 
 // Less than one printed word on a page.
 const MAX_BLANK_INK_FRACTION = 0.0001;
-// Less ink than this is a smudge or the edge of a shadow.
+// A lower ink fraction is noise or the edge of a shadow.
 const MIN_BLURRED_INK_FRACTION = 0.001;
 // Sharp print has about one edge pixel per ink pixel, and a photograph in focus above 0.15.
 const MIN_EDGES_PER_INK_PIXEL = 0.08;

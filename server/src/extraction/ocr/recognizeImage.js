@@ -1,19 +1,19 @@
 import { decodeImage } from './decodeImage.js';
 import { isBlank, isBlurred } from './imageQuality.js';
 import { findModelByLanguage, findModelsByScript } from './ocrModels.js';
-import { readFirstPass } from './readFirstPass.js';
-import { refineReading } from './refineReading.js';
+import { runFirstPass } from './runFirstPass.js';
+import { refineOcrResult } from './refineOcrResult.js';
 import { removeBackground } from './removeBackground.js';
 
 /**
  * @typedef {object} Recognition
- * @property {string} text Empty for a blank image, a figure or a refusal.
+ * @property {string} text Empty for a blank image, a figure or an error.
  * @property {boolean} isComplete False if the image may hold writing that `text` lacks.
- * @property {{ code: string, detail: string }} [refusal] Why there is writing but no `text`.
+ * @property {{ code: string, detail: string }} [error] Set if unrecognized text was detected.
  */
 
 /**
- * Reads one image with Tesseract.
+ * Recognizes one image with Tesseract.
  *
  * @param {object} task
  * @param {Uint8Array} task.imageBuffer
@@ -28,38 +28,41 @@ export async function recognizeImage({ imageBuffer, language, ocrModels }) {
   }
 
   const requestedModel = language ? findModelByLanguage(ocrModels, language) : undefined;
-  const firstPass = await readFirstPass(image, ocrModels, requestedModel);
-  const { reading, unsupportedLanguage } = await refineReading(firstPass.reading, ocrModels);
-  const hasWriting = reading.text !== '' || reading.isIllegible;
-  const isLegible = reading.text !== '' && !reading.isIllegible;
+  const firstPass = await runFirstPass(image, ocrModels, requestedModel);
+  const { ocrResult, unsupportedLanguage } = await refineOcrResult(firstPass.ocrResult, ocrModels);
+  const hasDetectedText = ocrResult.text !== '' || ocrResult.isIllegible;
+  const isLegible = ocrResult.text !== '' && !ocrResult.isIllegible;
 
   if (!isLegible && isBlurred(image)) {
-    return createRefusal('image_unreadable', 'The image is too blurred to read.');
+    return createErrorResult('image_unreadable', 'The image is too blurred to read.');
   }
-  if (!hasWriting) {
+  if (!hasDetectedText) {
     return { text: '', isComplete: false };
   }
   // The student's choice of language overrides the detected one.
   if (language ? !requestedModel : unsupportedLanguage) {
-    return createUnsupportedRefusal(`language ${language || unsupportedLanguage}`);
+    return createUnsupportedLanguageResult(`language ${language || unsupportedLanguage}`);
   }
   if (isLegible) {
-    return { text: reading.text, isComplete: !reading.hasOmissions };
+    return { text: ocrResult.text, isComplete: !ocrResult.hasOmissions };
   }
   const { printedScriptName } = firstPass;
   if (printedScriptName && findModelsByScript(ocrModels, printedScriptName).length === 0) {
-    return createUnsupportedRefusal(`the ${printedScriptName} script`);
+    return createUnsupportedLanguageResult(`the ${printedScriptName} script`);
   }
-  return createRefusal(
+  return createErrorResult(
     'image_unreadable',
     'The text cannot be read with confidence. It may be handwritten, blurred or too small.',
   );
 }
 
-function createUnsupportedRefusal(subject) {
-  return createRefusal('ocr_language_unsupported', `The server has no OCR data for ${subject}.`);
+function createUnsupportedLanguageResult(subject) {
+  return createErrorResult(
+    'ocr_language_unsupported',
+    `The server has no OCR data for ${subject}.`,
+  );
 }
 
-function createRefusal(code, detail) {
-  return { text: '', isComplete: false, refusal: { code, detail } };
+function createErrorResult(code, detail) {
+  return { text: '', isComplete: false, error: { code, detail } };
 }

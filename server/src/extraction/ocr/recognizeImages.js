@@ -36,14 +36,14 @@ async function readImage({ imageBuffer, language, signal }, dependencies) {
   const { pool, ocrModels, readImageWithVisionModel } = dependencies;
   const hasVisionModel = Boolean(readImageWithVisionModel);
   const task = { imageBuffer, language, ocrModels, hasVisionModel };
-  const { text: recognizedText, refusal, jpegBytes } = await pool.runTask(task, signal);
+  const { text: recognizedText, error, jpegBytes } = await pool.runTask(task, signal);
 
   const transcription = jpegBytes
     ? await readImageWithVisionModel({ jpegBuffer: Buffer.from(jpegBytes), language, signal })
     : '';
   const text = normalizeText(transcription) || recognizedText;
-  if (refusal && text === '') {
-    throw new ApiError(refusal.code, refusal.detail);
+  if (error && text === '') {
+    throw new ApiError(error.code, error.detail);
   }
   return text;
 }

@@ -28,7 +28,7 @@ export async function removeBackground(image) {
 
 async function estimateBackground(image) {
   const { width, height } = image;
-  // Samples, not averages: an average would mix ink into the paper under dense text.
+  // Samples, not averages: an average would include foreground pixels under dense text.
   const samples = await toGrayImage(
     createPipeline(image).resize({
       width: Math.ceil(width / SAMPLE_STEP_PIXELS),

@@ -23,12 +23,12 @@ const engineByCode = new Map();
  * @property {number} degrees The clockwise rotation that makes the text upright.
  * @property {number} confidence Mostly above 4 for print, and under 2 for handwriting and figures.
  * @property {string | null} scriptName Tesseract's name, such as `Cyrillic`.
- * @property {number} scriptConfidence Under 1 if another script is nearly as likely.
+ * @property {number} scriptConfidence Under 1 if another script has a similar score.
  *
  * @typedef {import('./assessParagraphs.js').Assessment & {
  *   image: import('../grayImage.js').GrayImage,
  *   model: import('./ocrModels.js').OcrModel,
- * }} Reading
+ * }} OcrResult
  */
 
 /**
@@ -56,9 +56,9 @@ export async function detectOrientation(image) {
 /**
  * @param {import('../grayImage.js').GrayImage} image
  * @param {import('./ocrModels.js').OcrModel} model
- * @returns {Promise<Reading>} Its text is in reading order, column by column.
+ * @returns {Promise<OcrResult>} Its text is in reading order, column by column.
  */
-export async function readText(image, model) {
+export async function recognizeText(image, model) {
   const pngBuffer = await encodePng(image);
   const engine = await getEngine(model, OEM.LSTM_ONLY);
   const { data } = await engine.recognize(pngBuffer, RECOGNITION_OPTIONS, {

@@ -15,7 +15,7 @@ const INVALID_SEQUENCES = [
 
 /**
  * Decides whether a text layer holds something other than the text that the page shows.
- * The thresholds leave room for formulas, whose large delimiters have no Unicode values.
+ * The thresholds tolerate formulas, whose large delimiters have no Unicode values.
  *
  * @param {import('./glyph.js').Glyph[]} glyphs
  * @returns {boolean}

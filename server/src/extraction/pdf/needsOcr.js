@@ -2,9 +2,9 @@ import { measureEdgeDensity } from '../grayImage.js';
 import { isGarbled } from './isGarbled.js';
 import { renderPage } from './renderPage.js';
 
-// Page numbers, running heads and the stamps of scanners and libraries are in the margins.
+// A scanned page may have this much text in its margins: page number, header, download notice.
 const MARGIN_FRACTION = 0.1;
-const MAX_STAMP_LENGTH = 500;
+const MAX_MARGIN_TEXT_LENGTH = 500;
 // Up to this length, the text between the margins may be a watermark or a heading above a scan.
 const MAX_SPARSE_BODY_LENGTH = 60;
 
@@ -25,7 +25,7 @@ export function needsOcr(page, glyphs) {
   if (isGarbled(glyphs)) {
     return true;
   }
-  if (page.api.FPDFText_CountChars(page.textHandle) > MAX_STAMP_LENGTH) {
+  if (page.api.FPDFText_CountChars(page.textHandle) > MAX_MARGIN_TEXT_LENGTH) {
     return false;
   }
   const bodyLength = measureBodyLength(page);
@@ -33,7 +33,7 @@ export function needsOcr(page, glyphs) {
     return false;
   }
 
-  // Pixels reveal scans, outlined fonts and pen annotations alike.
+  // Edge density detects scans, outlined fonts and ink annotations.
   setTextVisibility(page, false);
   const edgeDensity = measureEdgeDensity(renderPage(page, PROBE_LONG_SIDE_PIXELS));
   setTextVisibility(page, true);

@@ -2,7 +2,7 @@ const NEXT_PAGE_INDEX = 0;
 const REMAINING_BYTES_INDEX = 1;
 
 /**
- * Hands out consecutive page numbers to the threads that work on one reply. A thread finishes
+ * Allocates consecutive page numbers to the threads that work on one reply. A thread finishes
  * every page that it claims, so their results together have no gap.
  *
  * @typedef {object} PageCursor
@@ -23,12 +23,11 @@ export function createPageCursor({ firstPage, maxBytes, deadline }) {
 }
 
 /**
- * Claims the next page. `firstPage` is granted even past the deadline, so that every reply makes
- * progress.
+ * Claims the next page. `firstPage` is allocated even past `deadline`, so that no reply is empty.
  *
  * @param {PageCursor} cursor
  * @param {{ pageCount: number, now: number }} state `now` is in epoch milliseconds.
- * @returns {number | null} `null` once the pages, the bytes or the time have run out.
+ * @returns {number | null} `null` once `pageCount`, `maxBytes` or `deadline` is reached.
  */
 export function claimPageNumber({ counters, firstPage, deadline }, { pageCount, now }) {
   const hasProgress = Atomics.load(counters, NEXT_PAGE_INDEX) > firstPage;

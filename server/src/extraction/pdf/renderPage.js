@@ -3,8 +3,8 @@ const FPDF_ANNOT = 0x01;
 const OPAQUE_WHITE = 0xffffffff;
 
 /**
- * Renders a page with its annotations. The output size does not depend on the page's dimensions
- * in points, so a poster takes no more memory than a postcard.
+ * Renders a page with its annotations. The bitmap has at most `longSidePixels`² bytes, whatever
+ * the page's dimensions in points.
  *
  * @param {import('./loadPage.js').PdfPage} page
  * @param {number} longSidePixels

@@ -55,7 +55,7 @@ function createLoadError(errorCode, password) {
 }
 
 function validateDocument({ api, documentHandle, pageCount }, pdfBytes) {
-  // PDFium repairs some truncated files, and the pages that were cut off then look blank.
+  // PDFium repairs some truncated files, and the missing pages then render blank.
   if (!api.FPDF_DocumentHasValidCrossReferenceTable(documentHandle) && !hasEndMarker(pdfBytes)) {
     throw new ApiError('pdf_unreadable', 'The PDF is truncated.');
   }

@@ -1,7 +1,7 @@
 const MIN_SIZE_RATIO = 0.5;
 const MAX_SIZE_RATIO = 0.9;
-const MIN_RAISE_EM = 0.2;
-const MIN_DROP_EM = 0.07;
+const MIN_SUPERSCRIPT_OFFSET_EM = 0.2;
+const MIN_SUBSCRIPT_OFFSET_EM = 0.07;
 const MAX_OFFSET_EM = 0.7;
 
 const PLAIN_CHARACTERS = '0123456789+-−–';
@@ -43,10 +43,10 @@ function getPosition(glyph, baseGlyph) {
   if (!hasScriptSize || Math.abs(offsetEm) > MAX_OFFSET_EM) {
     return 'baseline';
   }
-  if (offsetEm >= MIN_RAISE_EM) {
+  if (offsetEm >= MIN_SUPERSCRIPT_OFFSET_EM) {
     return 'superscript';
   }
-  return offsetEm <= -MIN_DROP_EM ? 'subscript' : 'baseline';
+  return offsetEm <= -MIN_SUBSCRIPT_OFFSET_EM ? 'subscript' : 'baseline';
 }
 
 function formatSegment({ position, text }) {

@@ -2,9 +2,9 @@ import { countMatchedCharacters } from '../../countMatchedCharacters.js';
 import { GENERATED_SPACE } from '../glyph.js';
 import { appendGlyph, createRun, hasWordGap } from './glyphRun.js';
 
-// PDFium gets each right-to-left word right, but reverses the Latin words between them and
-// misplaces brackets and the punctuation beside numbers. So such a line is sorted as printed, with
-// its words intact, and the reading order is derived from that.
+// PDFium returns each right-to-left word in logical order, but reverses the Latin words between
+// them and misorders brackets and the punctuation beside numbers. Such a line is therefore sorted
+// into visual order, with its words intact, and the logical order is derived from that.
 
 const RTL_LETTER = String.raw`[[\p{sc=Arab}\p{sc=Hebr}\p{sc=Syrc}\p{sc=Thaa}\u0640]&&\p{L}]`;
 const LTR_LETTER = String.raw`[\p{L}--${RTL_LETTER}]`;
@@ -12,13 +12,13 @@ const RTL_WORD = String.raw`${RTL_LETTER}[${RTL_LETTER}\p{M}\u200C]*`;
 const NUMBER = String.raw`\p{N}+(?:[.,:\/٫٬⁻]\p{N}+)*%?`;
 const LTR_PHRASE = String.raw`\p{N}*${LTR_LETTER}(?:[^${RTL_LETTER}]*[${LTR_LETTER}\p{N}])?`;
 // The last bracket of f(x), which belongs to the phrase that opened it.
-const PHRASE_CLOSER = String.raw`(?<=\([^\(\)${RTL_LETTER}]*)[\(\)]`;
+const CLOSING_BRACKET = String.raw`(?<=\([^\(\)${RTL_LETTER}]*)[\(\)]`;
 
 const RTL_LETTERS = new RegExp(RTL_LETTER, 'gv');
 const LTR_LETTERS = new RegExp(LTR_LETTER, 'gv');
 const RTL_WORD_CHARACTER = new RegExp(String.raw`[${RTL_LETTER}\p{M}\u200C]`, 'v');
 const RTL_PHRASES = new RegExp(String.raw`${RTL_WORD}(?:[^\p{L}\p{M}]+${RTL_WORD})*`, 'gv');
-const TOKENS = new RegExp(`${RTL_WORD}|${LTR_PHRASE}(?:${PHRASE_CLOSER})?|${NUMBER}|.`, 'gsv');
+const TOKENS = new RegExp(`${RTL_WORD}|${LTR_PHRASE}(?:${CLOSING_BRACKET})?|${NUMBER}|.`, 'gsv');
 const BRACKETS = /[()[\]{}«»]/g;
 const BRACKET_PAIRS = ['()', '[]', '{}', '«»'];
 

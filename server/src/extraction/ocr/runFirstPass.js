@@ -2,7 +2,7 @@ import { createPipeline, toGrayImage } from '../grayImage.js';
 import { MIN_TEXT_CONFIDENCE } from './assessParagraphs.js';
 import { estimateSkew } from './estimateSkew.js';
 import { findModelByLanguage, findModelsByScript } from './ocrModels.js';
-import { detectOrientation, readText } from './tesseract.js';
+import { detectOrientation, recognizeText } from './tesseract.js';
 
 const MIN_PRINT_ORIENTATION_CONFIDENCE = 4;
 const MIN_SCRIPT_CONFIDENCE = 1;
@@ -11,28 +11,29 @@ const CONCLUSIVE_CONFIDENCE = 80;
 const MIN_CONFIDENCE_GAIN = 8;
 const MIN_CHARACTER_COVERAGE = 0.25;
 
-/** @typedef {import('./tesseract.js').Reading} Reading */
+/** @typedef {import('./tesseract.js').OcrResult} OcrResult */
 
 /**
- * Reads an image at its likely rotations and in its likely scripts, until a reading is conclusive.
+ * Recognizes `image` at each candidate rotation and with each candidate model, until a result
+ * reaches CONCLUSIVE_CONFIDENCE.
  *
  * @param {import('../grayImage.js').GrayImage} image Dark text on white.
  * @param {import('./ocrModels.js').OcrModel[]} ocrModels
  * @param {import('./ocrModels.js').OcrModel} [requestedModel] Is tried first.
- * @returns {Promise<{ reading: Reading, printedScriptName: string | null }>} The most confident
- *   reading, and the script if the image is clearly print.
+ * @returns {Promise<{ ocrResult: OcrResult, printedScriptName: string | null }>} The best
+ *   result, and the script if orientation confidence reaches MIN_PRINT_ORIENTATION_CONFIDENCE.
  */
-export async function readFirstPass(image, ocrModels, requestedModel) {
+export async function runFirstPass(image, ocrModels, requestedModel) {
   const deskewDegrees = -estimateSkew(image);
   const orientation = await detectOrientation(await rotateImage(image, deskewDegrees));
   const models = listModels(orientation, ocrModels, requestedModel);
   const [likelyDegrees, ...otherRotations] = listRotations(orientation, deskewDegrees);
 
-  const reading = await findBestReading(image, [
+  const ocrResult = await findBestResult(image, [
     ...models.map((model) => ({ degrees: likelyDegrees, model })),
     ...otherRotations.map((degrees) => ({ degrees, model: models[0] })),
   ]);
-  return { reading, printedScriptName: isPrint(orientation) ? orientation.scriptName : null };
+  return { ocrResult, printedScriptName: isPrint(orientation) ? orientation.scriptName : null };
 }
 
 function isPrint(orientation) {
@@ -59,38 +60,38 @@ function listRotations(orientation, deskewDegrees) {
   return [...new Set(rotations)];
 }
 
-async function findBestReading(image, attempts) {
-  let bestReading;
-  // Finding lines does not depend on the model, so where one finds none the others are skipped.
+async function findBestResult(image, attempts) {
+  let bestResult;
+  // Line segmentation is independent of the model, so a rotation without lines is tried once.
   const emptyRotations = new Set();
   for (const { degrees, model } of attempts) {
     if (emptyRotations.has(degrees)) {
       continue;
     }
-    const reading = await readText(await rotateImage(image, degrees), model);
-    if (reading.characterCount === 0) {
+    const ocrResult = await recognizeText(await rotateImage(image, degrees), model);
+    if (ocrResult.characterCount === 0) {
       emptyRotations.add(degrees);
     }
-    if (!bestReading || isBetterReading(reading, bestReading)) {
-      bestReading = reading;
+    if (!bestResult || isBetterResult(ocrResult, bestResult)) {
+      bestResult = ocrResult;
     }
-    if (bestReading.text && bestReading.confidence >= CONCLUSIVE_CONFIDENCE) {
+    if (bestResult.text && bestResult.confidence >= CONCLUSIVE_CONFIDENCE) {
       break;
     }
   }
-  return bestReading;
+  return bestResult;
 }
 
-function isBetterReading(reading, bestReading) {
-  const foundNothing = bestReading.text === '' && !bestReading.isIllegible;
-  if (foundNothing && reading.isIllegible) {
+function isBetterResult(ocrResult, bestResult) {
+  const isEmptyResult = bestResult.text === '' && !bestResult.isIllegible;
+  if (isEmptyResult && ocrResult.isIllegible) {
     return true;
   }
-  // Among several attempts at handwriting or a figure, one may turn up a stray word by chance.
-  const confidenceToBeat = bestReading.text ? bestReading.confidence + MIN_CONFIDENCE_GAIN : 0;
+  // MIN_CHARACTER_COVERAGE rejects a single false-positive word in handwriting or a figure.
+  const minConfidence = bestResult.text ? bestResult.confidence + MIN_CONFIDENCE_GAIN : 0;
   return (
-    reading.confidence >= Math.max(MIN_TEXT_CONFIDENCE, confidenceToBeat) &&
-    reading.text.length > MIN_CHARACTER_COVERAGE * bestReading.characterCount
+    ocrResult.confidence >= Math.max(MIN_TEXT_CONFIDENCE, minConfidence) &&
+    ocrResult.text.length > MIN_CHARACTER_COVERAGE * bestResult.characterCount
   );
 }
 
