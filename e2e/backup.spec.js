@@ -26,7 +26,7 @@ test('restores due dates, streak and balance after all data is deleted', async (
   expect(await selectRows(DUE_DATES_QUERY)).toEqual([]);
   await pressButton('Skip');
   await pressButton('Not now');
-  await pressButton('Allow notifications');
+  await pressButton('Continue');
 
   await pressButton('Settings');
   const [fileChooser] = await Promise.all([

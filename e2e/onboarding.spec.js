@@ -6,13 +6,36 @@ test('a fresh install leads through onboarding to the empty Home', async ({ app,
   await app.getByRole('button', { name: 'Next' }).click();
   await app.getByRole('button', { name: 'Next' }).click();
   await app.getByRole('button', { name: 'Get started' }).click();
-  await app.getByRole('button', { name: 'Allow Screen Time access' }).click();
+  await app.getByRole('button', { name: 'Continue' }).click();
   await expect(app.getByRole('heading', { name: 'What distracts you?' })).toBeVisible();
   await app.getByRole('button', { name: 'Not now' }).click();
-  await app.getByRole('button', { name: 'Allow notifications' }).click();
+  await app.getByRole('button', { name: 'Continue' }).click();
 
   await expect(app.getByRole('button', { name: 'Import your first course' })).toBeVisible();
   await expect(app.getByRole('button', { name: 'Study', exact: true })).toBeDisabled();
+});
+
+test('refusing both permissions leads to Home with blocking disabled', async ({
+  app,
+  devicePanel,
+  launchApp,
+}) => {
+  const continueFrom = async (heading) => {
+    await expect(app.getByRole('heading', { name: heading })).toBeVisible();
+    await app.getByRole('button', { name: 'Continue' }).click();
+  };
+  await launchApp();
+  await devicePanel.getByRole('switch', { name: 'Refuse Screen Time' }).click();
+  await devicePanel.getByRole('switch', { name: 'Refuse notifications' }).click();
+
+  await app.getByRole('button', { name: 'Skip' }).click();
+  await continueFrom('Connect Screen Time');
+  await continueFrom('Screen time access is off');
+  await continueFrom('Turn on notifications');
+  await continueFrom('Notifications are off');
+
+  await app.getByRole('tab', { name: 'Blocking' }).click();
+  await expect(app.getByRole('button', { name: 'Open settings' })).toBeVisible();
 });
 
 test('a swipe turns to the next onboarding panel', async ({ app, launchApp, page }) => {

@@ -4,6 +4,8 @@ import { MINUTE_MS } from '../src/platform/time/timeUnits';
 
 /** @typedef {import('../src/core/createRuntime').Runtime} Runtime */
 
+const stopFunctionsByRuntime = new WeakMap();
+
 /**
  * Advances the fake clock and runs its timers, as in the foreground.
  *
@@ -15,7 +17,7 @@ export function advanceMinutes(minutes) {
 }
 
 async function startController(runtime) {
-  runtime.pomodoro.start();
+  stopFunctionsByRuntime.set(runtime, runtime.pomodoro.start());
   await advanceMinutes(0);
   return runtime;
 }
@@ -34,6 +36,7 @@ export async function createPomodoroRuntime(serviceOverrides) {
  * @returns {Promise<Runtime>}
  */
 export async function killAndRelaunch(runtime, minutes) {
+  stopFunctionsByRuntime.get(runtime)();
   // A new fake clock drops the timers of the killed runtime.
   jest.useFakeTimers({ now: Date.now() + minutes * MINUTE_MS });
   return startController(await createRuntime(runtime));

@@ -61,7 +61,7 @@ function validatePayload(state, config) {
  *
  * @param {import('./createDeviceStore').DeviceStorage} [deviceStorage]
  * @returns {Pick<typeof import('expo-live-activity'),
- *   'startActivity' | 'updateActivity' | 'stopActivity'> & {
+ *   'startActivity' | 'updateActivity' | 'stopActivity' | 'addActivityUpdatesListener'> & {
  *   store: import('zustand').StoreApi<{
  *     areActivitiesEnabled: boolean,
  *     activities: { id: string, startedAt: number, updatedAt: number, state: object, config: object }[],
@@ -118,5 +118,12 @@ export function createFakeLiveActivityLibrary(deviceStorage) {
       validatePayload(state, activity.config);
       store.setState({ activities: listActivitiesExcept(activity) });
     },
+    addActivityUpdatesListener: (listener) => ({
+      remove: store.subscribe(({ activities }, { activities: previousActivities }) => {
+        previousActivities
+          .filter(({ id }) => !activities.some((activity) => activity.id === id))
+          .forEach(({ id }) => listener({ activityID: id, activityState: 'dismissed' }));
+      }),
+    }),
   };
 }

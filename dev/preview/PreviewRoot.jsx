@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { BlockedAppPanel } from './BlockedAppPanel';
 import { LiveActivityPanel } from './LiveActivityPanel';
 import { applyPendingSeed } from './pendingSeed';
+import { PermissionPanel } from './PermissionPanel';
 import { SampleDataPanel } from './SampleDataPanel';
 import { suppressBrowserOnlyWarnings } from './suppressBrowserOnlyWarnings';
 import { App } from '../../src/App';
@@ -51,6 +52,7 @@ export function PreviewRoot() {
         >
           <BlockedAppPanel services={services} />
           <LiveActivityPanel services={services} />
+          <PermissionPanel services={services} />
           <SampleDataPanel services={services} />
         </ScrollView>
       )}

@@ -40,6 +40,11 @@ export const STACK_ROUTES = [
   // The iOS back swipe would take over the touch that slides to cancel a recording.
   { name: 'Study', component: StudyScreen, options: { gestureEnabled: false } },
   { name: 'UnlockGate', component: UnlockGateScreen },
+  {
+    name: 'PushedPomodoro',
+    component: PomodoroRunScreen,
+    initialParams: { navigationButton: 'close' },
+  },
   { name: 'Settings', component: AppSettingsScreen },
   { name: 'DataDisclosure', component: DataDisclosureScreen },
 ];

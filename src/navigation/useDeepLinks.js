@@ -1,25 +1,31 @@
-import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { POMODORO_URL, UNLOCK_GATE_URL } from '../platform/deepLinks';
 import { useRuntime } from '../shared/hooks/useRuntime';
 
+function hasPushedScreen(navigationRef) {
+  return navigationRef.getRootState().routes.length > 1;
+}
+
 function openUnlockGate(navigationRef) {
-  // A pushed screen, such as a study session or a form, stays under the gate.
-  if (navigationRef.getRootState().routes.length === 1) {
+  if (!hasPushedScreen(navigationRef)) {
     navigationRef.navigate('Tabs', { screen: 'Home' });
   }
   navigationRef.navigate('UnlockGate');
 }
 
-function openTimer(navigationRef) {
-  // A screen with unsaved input asks before it is popped.
-  navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Pomodoro' }));
+function openPomodoro(navigationRef) {
+  if (hasPushedScreen(navigationRef)) {
+    navigationRef.navigate('PushedPomodoro');
+  } else {
+    navigationRef.navigate('Tabs', { screen: 'Pomodoro' });
+  }
 }
 
+/** No handler closes a pushed screen, such as a study session or a form: it opens over it. */
 const URL_HANDLERS = new Map([
   [UNLOCK_GATE_URL, openUnlockGate],
-  [POMODORO_URL, openTimer],
+  [POMODORO_URL, openPomodoro],
 ]);
 
 /**

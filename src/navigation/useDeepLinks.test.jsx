@@ -108,6 +108,21 @@ test('unlatch://timer opens the Timer tab on a cold start', async () => {
   expect(await findTab('Timer')).toBeSelected();
 });
 
+test('unlatch://timer opens the timer over a study session, which then resumes', async () => {
+  runtime = await createBlockedRuntime({ courses: [{ items: [{ type: 'flashcard' }] }] });
+  await openLink('unlatch://unlock');
+  await renderApp(runtime);
+  await pressButton('Study now');
+  await pressButton('Show answer');
+  await act(() => openLink('unlatch://timer'));
+  await act(() => openLink('unlatch://timer'));
+  await screen.findByRole('heading', { name: 'Timer' });
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: /^Good/ })).toBeOnTheScreen();
+});
+
 test('an unknown link is ignored', async () => {
   await openLink('unlatch://settings');
 

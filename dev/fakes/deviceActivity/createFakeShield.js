@@ -47,6 +47,10 @@ export function createFakeShield(store) {
       const entries = subtractEntries(parseSelection(input), parseSelection(removedInput));
       return { ...getSelectionMetadata(entries), familyActivitySelection: JSON.stringify(entries) };
     },
+    union(firstInput, secondInput) {
+      const entries = [...new Set([firstInput, secondInput].flatMap(parseSelection))];
+      return { ...getSelectionMetadata(entries), familyActivitySelection: JSON.stringify(entries) };
+    },
     blockSelection: (input) =>
       setBlocklist([...new Set([...store.getState().blocklist, ...parseSelection(input)])]),
     unblockSelection: (input) =>

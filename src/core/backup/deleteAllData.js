@@ -11,7 +11,7 @@ export async function deleteAllData(runtime) {
   const { database } = runtime;
 
   await runtime.blocking.reset();
-  await runtime.pomodoro.reset();
+  await runtime.pomodoro.resetPomodoro();
   await runtime.audioRecorder.deleteAllRecordings();
   await runtime.documents.deleteCachedFiles();
   await runtime.generationQueue.runWhileSuspended(() => database.runBulkTransaction(deleteAllRows));

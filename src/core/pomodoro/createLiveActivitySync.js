@@ -8,9 +8,16 @@ import { HOUR_MS } from '../../platform/time/timeUnits';
 const MAX_ACTIVITY_AGE_MS = 8 * HOUR_MS;
 
 /**
+ * @typedef {object} LiveActivitySync
+ * @property {(run: import('./runTransitions').PomodoroRun | null) => Promise<void>} syncLiveActivity
+ *   Starts, updates or ends the Live Activity so that it shows `run`. Calls must not overlap.
+ * @property {(listener: () => void) => () => void} subscribeToDismissal After a dismissal on the
+ *   Lock Screen, the next sync in the foreground starts a new activity.
+ */
+
+/**
  * @param {import('../createRuntime').Dependencies} dependencies
- * @returns {Promise<(run: import('./runTransitions').PomodoroRun | null) => Promise<void>>} Starts,
- *   updates or ends the Live Activity so that it shows `run`. Calls must not overlap.
+ * @returns {Promise<LiveActivitySync>}
  */
 export async function createLiveActivitySync({ foregroundStore, keyValueStorage, liveActivity }) {
   // The library cannot list activities. The id is stored apart from the run, so that an activity
@@ -19,6 +26,7 @@ export async function createLiveActivitySync({ foregroundStore, keyValueStorage,
     activity: null,
   });
   let displayedContent = null;
+  let dismissedActivityId = null;
 
   async function startActivity(content, now) {
     const id = liveActivity.startActivity(content);
@@ -43,10 +51,23 @@ export async function createLiveActivitySync({ foregroundStore, keyValueStorage,
     return shallow(content, displayedContent) || liveActivity.updateActivity(id, content);
   }
 
-  return async function syncLiveActivity(run) {
+  function subscribeToDismissal(listener) {
+    return liveActivity.subscribeToDismissals((activityId) => {
+      if (activityId === activityStore.getState().activity?.id) {
+        dismissedActivityId = activityId;
+        listener();
+      }
+    });
+  }
+
+  async function syncLiveActivity(run) {
     const { activity } = activityStore.getState();
     const content = run && run.phase !== 'done' ? describeLiveActivity(run) : null;
-    const isReusable = activity && content && run.phaseEndsAt < activity.expiresAt;
+    const isReusable =
+      activity &&
+      content &&
+      activity.id !== dismissedActivityId &&
+      run.phaseEndsAt < activity.expiresAt;
     const isCurrent = isReusable && updateActivity(activity, content);
 
     if (activity && !isCurrent) {
@@ -57,5 +78,7 @@ export async function createLiveActivitySync({ foregroundStore, keyValueStorage,
       await startActivity(content, run.updatedAt);
     }
     displayedContent = content;
-  };
+  }
+
+  return { syncLiveActivity, subscribeToDismissal };
 }

@@ -77,12 +77,23 @@ describe('10 minutes into a run', () => {
     expect(listActivities(runtime)).toMatchObject([{ id, state: { title: 'Break until 10:30' } }]);
   });
 
-  test('returns at the next phase after it was dismissed', async () => {
+  test.each([
+    ['counting down', 'resumeRun', 'Focus until 10:25'],
+    ['paused', 'pauseRun', 'Focus paused'],
+  ])('returns on foreground after a dismissal while %s', async (_, methodName, title) => {
+    await runtime.pomodoro[methodName]();
+    runtime.foregroundStore.setState({ isForeground: false });
     runtime.liveActivityLibrary.store.setState({ activities: [] });
 
-    await advanceMinutes(15);
+    await suspendAndResume(runtime, 1);
 
-    expect(listActivityStates(runtime)).toMatchObject([{ title: 'Break until 10:30' }]);
+    expect(listActivityStates(runtime)).toMatchObject([{ title }]);
+  });
+
+  test('keeps its progress bar on foreground if it was not dismissed', async () => {
+    await suspendAndResume(runtime, 1);
+
+    expect(listActivities(runtime)).toMatchObject([{ updatedAt: STARTED_AT }]);
   });
 
   test('is replaced once iOS has expired it', async () => {
@@ -94,7 +105,7 @@ describe('10 minutes into a run', () => {
     expect(listActivityStates(runtime)).toMatchObject([{ title: 'Focus until 19:25' }]);
   });
 
-  test.each(['stopRun', 'reset'])('ends on %s', async (methodName) => {
+  test.each(['stopRun', 'resetPomodoro'])('ends on %s', async (methodName) => {
     await runtime.pomodoro[methodName]();
 
     expect(listActivities(runtime)).toEqual([]);
@@ -136,7 +147,7 @@ describe('with Live Activities turned off', () => {
   test('the run proceeds', async () => {
     await advanceMinutes(25);
 
-    expect(runtime.pomodoro.store.getState().runStatus.phase).toBe('break');
+    expect(runtime.pomodoro.store.getState().currentRun.phase).toBe('break');
   });
 
   test('the activity starts once they are turned on', async () => {
@@ -156,6 +167,6 @@ test('runs on Android without calling the library', async () => {
   await runtime.pomodoro.startRun();
   await advanceMinutes(25);
 
-  expect(runtime.pomodoro.store.getState().runStatus.phase).toBe('break');
+  expect(runtime.pomodoro.store.getState().currentRun.phase).toBe('break');
   expect(runtime.liveActivityLibrary.startActivity).not.toHaveBeenCalled();
 });

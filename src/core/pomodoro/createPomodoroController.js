@@ -21,7 +21,7 @@ const CHECKPOINT_INTERVAL_MS = MINUTE_MS;
 /**
  * @typedef {object} PomodoroController
  * @property {import('zustand').StoreApi<{
- *   runStatus: import('./runTransitions').PomodoroRun | null,
+ *   currentRun: import('./runTransitions').PomodoroRun | null,
  *   areNotificationsDenied: boolean,
  * }>} store
  * @property {Awaited<ReturnType<typeof loadRunPreferencesStore>>} preferencesStore
@@ -30,7 +30,7 @@ const CHECKPOINT_INTERVAL_MS = MINUTE_MS;
  * @property {() => Promise<void>} resumeRun
  * @property {() => Promise<void>} skipRunPhase
  * @property {() => Promise<void>} stopRun Credits and deletes the run, if there is one.
- * @property {() => Promise<void>} reset Also restores the default preferences.
+ * @property {() => Promise<void>} resetPomodoro Also restores the default preferences.
  * @property {import('./createRunRecorder').RunRecorder['getWorkOverlapMs']} getWorkOverlapMs
  * @property {() => () => void} start
  */
@@ -43,9 +43,9 @@ export async function createPomodoroController(dependencies) {
   const { createId, database, foregroundStore, keyValueStorage, logError, notifications } =
     dependencies;
   const preferencesStore = await loadRunPreferencesStore(keyValueStorage);
-  const syncLiveActivity = await createLiveActivitySync(dependencies);
+  const { syncLiveActivity, subscribeToDismissal } = await createLiveActivitySync(dependencies);
   const { getStoredRun, commitRun, getWorkOverlapMs } = await createRunRecorder(database);
-  const store = createStore(() => ({ runStatus: getCurrentRun(), areNotificationsDenied: false }));
+  const store = createStore(() => ({ currentRun: getCurrentRun(), areNotificationsDenied: false }));
   const enqueue = pLimit(1);
 
   function getCurrentRun() {
@@ -53,9 +53,9 @@ export async function createPomodoroController(dependencies) {
   }
 
   async function publishRun() {
-    const runStatus = getCurrentRun();
-    store.setState({ runStatus });
-    await syncLiveActivity(runStatus).catch(logError);
+    const currentRun = getCurrentRun();
+    store.setState({ currentRun });
+    await syncLiveActivity(currentRun).catch(logError);
   }
 
   async function syncNotifications() {
@@ -109,10 +109,10 @@ export async function createPomodoroController(dependencies) {
 
   function start() {
     let timeoutId;
-    const unsubscribeFromRun = store.subscribe(({ runStatus }) => {
+    const unsubscribeFromRun = store.subscribe(({ currentRun }) => {
       clearTimeout(timeoutId);
-      if (isCountingDown(runStatus)) {
-        const delayMs = Math.min(CHECKPOINT_INTERVAL_MS, runStatus.phaseEndsAt - Date.now());
+      if (isCountingDown(currentRun)) {
+        const delayMs = Math.min(CHECKPOINT_INTERVAL_MS, currentRun.phaseEndsAt - Date.now());
         // Rescheduling at a phase boundary could cancel the notification that is being delivered.
         timeoutId = setTimeout(() => saveCheckpoint({ shouldSyncNotifications: false }), delayMs);
       }
@@ -123,9 +123,13 @@ export async function createPomodoroController(dependencies) {
         saveCheckpoint({ shouldSyncNotifications: isForeground });
       }
     });
+    const unsubscribeFromDismissal = subscribeToDismissal(() =>
+      saveCheckpoint({ shouldSyncNotifications: false }),
+    );
     saveCheckpoint({ shouldSyncNotifications: true });
 
     return () => {
+      unsubscribeFromDismissal();
       unsubscribeFromRun();
       unsubscribeFromForeground();
       clearTimeout(timeoutId);
@@ -140,7 +144,7 @@ export async function createPomodoroController(dependencies) {
     resumeRun: () => applyTransition(resumeRun),
     skipRunPhase: () => applyTransition(skipRunPhase),
     stopRun,
-    async reset() {
+    async resetPomodoro() {
       await stopRun();
       await preferencesStore.resetState();
     },

@@ -12,7 +12,7 @@ import { MINUTE_MS, SECOND_MS } from '../../platform/time/timeUnits';
 
 const STARTED_AT = new Date(2027, 2, 10, 9).getTime();
 
-const getRunStatus = ({ pomodoro }) => pomodoro.store.getState().runStatus;
+const getCurrentRun = ({ pomodoro }) => pomodoro.store.getState().currentRun;
 const listStudyTime = (runtime) =>
   selectRows(runtime, 'SELECT localDate, studySeconds FROM daily_activity');
 const getStudySeconds = async (runtime) =>
@@ -40,7 +40,7 @@ describe('the run', () => {
 
     await advanceMinutes(25);
 
-    expect(getRunStatus(runtime).phase).toBe('break');
+    expect(getCurrentRun(runtime).phase).toBe('break');
   });
 
   test('stays paused across a kill', async () => {
@@ -50,7 +50,7 @@ describe('the run', () => {
 
     const relaunchedRuntime = await killAndRelaunch(runtime, 600);
 
-    expect(getRunStatus(relaunchedRuntime)).toMatchObject({
+    expect(getCurrentRun(relaunchedRuntime)).toMatchObject({
       isPaused: true,
       phaseEndsAt: Date.now() + 15 * MINUTE_MS,
     });
@@ -62,7 +62,7 @@ describe('the run', () => {
 
     await suspendAndResume(runtime, -120);
 
-    expect(getRunStatus(runtime).phaseEndsAt).toBe(Date.now() + 14.5 * MINUTE_MS);
+    expect(getCurrentRun(runtime).phaseEndsAt).toBe(Date.now() + 14.5 * MINUTE_MS);
   });
 
   test('keeps its lengths when the preferences change', async () => {
@@ -71,7 +71,7 @@ describe('the run', () => {
     await runtime.pomodoro.preferencesStore.saveState({ breakMinutes: 10 });
     await runtime.pomodoro.skipRunPhase();
 
-    expect(getRunStatus(runtime).phaseEndsAt).toBe(STARTED_AT + 5 * MINUTE_MS);
+    expect(getCurrentRun(runtime).phaseEndsAt).toBe(STARTED_AT + 5 * MINUTE_MS);
   });
 
   test('changes phase while writes fail', async () => {
@@ -80,7 +80,7 @@ describe('the run', () => {
 
     await advanceMinutes(25);
 
-    expect(getRunStatus(runtime).phase).toBe('break');
+    expect(getCurrentRun(runtime).phase).toBe('break');
   });
 
   test('keeps running when a pause cannot be stored', async () => {
@@ -89,17 +89,17 @@ describe('the run', () => {
 
     await expect(runtime.pomodoro.pauseRun()).rejects.toThrow('readonly');
 
-    expect(getRunStatus(runtime).isPaused).toBe(false);
+    expect(getCurrentRun(runtime).isPaused).toBe(false);
   });
 
   test('is deleted with the preferences on a reset', async () => {
     const runtime = await createRuntimeWithRun();
     await runtime.pomodoro.preferencesStore.saveState({ workMinutes: 50 });
 
-    await runtime.pomodoro.reset();
+    await runtime.pomodoro.resetPomodoro();
 
     const relaunchedRuntime = await killAndRelaunch(runtime, 0);
-    expect(getRunStatus(relaunchedRuntime)).toBeNull();
+    expect(getCurrentRun(relaunchedRuntime)).toBeNull();
     expect(relaunchedRuntime.pomodoro.preferencesStore.getState().workMinutes).toBe(25);
   });
 });
@@ -163,7 +163,7 @@ describe('work time', () => {
           await runtime.pomodoro[methodName]();
         }
 
-        const { workedMs } = getRunStatus(runtime);
+        const { workedMs } = getCurrentRun(runtime);
         expect(await getStudySeconds(runtime)).toBe(Math.floor(workedMs / SECOND_MS));
       }),
       { numRuns: 25 },

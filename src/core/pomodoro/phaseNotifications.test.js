@@ -64,7 +64,7 @@ describe('10 minutes into a run', () => {
     await advanceMinutes(10);
   });
 
-  test.each(['pauseRun', 'stopRun', 'reset'])(
+  test.each(['pauseRun', 'stopRun', 'resetPomodoro'])(
     '%s cancels every notification',
     async (methodName) => {
       await runtime.pomodoro[methodName]();

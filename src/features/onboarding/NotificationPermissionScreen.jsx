@@ -42,17 +42,11 @@ export function NotificationPermissionScreen() {
   }
 
   const footer = (
-    <>
-      <AppButton
-        label={t('blocking.allowNotifications')}
-        isLoading={isRequesting}
-        onPress={requestPermission}
-      />
-      <AppButton variant="text" label={t('blocking.notNow')} onPress={completeOnboarding} />
-    </>
+    <AppButton label={t('common.continue')} isLoading={isRequesting} onPress={requestPermission} />
   );
   return (
     <PermissionLayout
+      precedesDialog
       icon="notifications"
       title={t('onboarding.notifications.title')}
       message={t('onboarding.notifications.message')}

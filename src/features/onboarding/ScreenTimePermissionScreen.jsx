@@ -28,8 +28,8 @@ export function ScreenTimePermissionScreen() {
       icon: 'shield-checkmark',
       title: t('onboarding.screenTime.title'),
       message: t('onboarding.screenTime.message'),
-      primaryButton: { label: t('blocking.allowAccess'), ...requestProps },
-      secondaryButton: skipProps,
+      precedesDialog: true,
+      primaryButton: { label: t('common.continue'), ...requestProps },
     },
     denied: {
       icon: 'alert-circle',
@@ -61,7 +61,7 @@ export function ScreenTimePermissionScreen() {
   const footer = (
     <>
       <AppButton {...primaryButton} />
-      <AppButton variant="text" {...secondaryButton} />
+      {secondaryButton && <AppButton variant="text" {...secondaryButton} />}
       {pickerSheet}
     </>
   );

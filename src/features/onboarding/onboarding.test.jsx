@@ -1,13 +1,23 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createAndroidRuntime } from '../../../test/blockingHelpers';
 import { createTestRuntime } from '../../../test/createTestRuntime';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
 import { createRuntime } from '../../core/createRuntime';
 
 const FRESH_INSTALL_SEED = { settings: { hasCompletedOnboarding: false } };
 
 const findHeading = (name) => screen.findByRole('heading', { name });
+const listButtonLabels = () =>
+  screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
+
+async function toggleInPicker(...appNames) {
+  for (const appName of appNames) {
+    await pressControl('checkbox', appName);
+  }
+  await pressButton('Done');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 2, 10, 12) });
@@ -27,11 +37,39 @@ describe('on an iPhone', () => {
     expect(screen.getByRole('heading')).toHaveTextContent('Study your own notes');
   });
 
+  test('offers only Continue before the Screen Time dialog', async () => {
+    await pressButton('Skip');
+    await findHeading('Connect Screen Time');
+
+    expect(listButtonLabels()).toEqual(['Continue']);
+  });
+
+  test('offers only Continue before the notification dialog', async () => {
+    await pressButton('Skip');
+    await pressButton('Continue');
+    await pressButton('Not now');
+    await findHeading('Turn on notifications');
+
+    expect(listButtonLabels()).toEqual(['Continue']);
+  });
+
+  test('applies a corrected selection without a confirmation', async () => {
+    await pressButton('Skip');
+    await pressButton('Continue');
+    await pressButton('Choose apps');
+    await toggleInPicker('Clips', 'Chatter');
+
+    await pressButton('Edit selection');
+    await toggleInPicker('Clips');
+
+    expect(runtime.deviceActivityLibrary.listShieldedApps()).toEqual(['Chatter']);
+  });
+
   test('shows a notice after Screen Time is refused, and continues', async () => {
     runtime.deviceActivityLibrary.store.setState({ grantsAuthorization: false });
     await pressButton('Skip');
 
-    await pressButton('Allow Screen Time access');
+    await pressButton('Continue');
     await findHeading('Screen time access is off');
     await pressButton('Continue');
 
@@ -41,9 +79,10 @@ describe('on an iPhone', () => {
   test('shows a notice after notifications are refused, and continues to Home', async () => {
     runtime.notifications.store.setState({ grantsPermission: false });
     await pressButton('Skip');
+    await pressButton('Continue');
     await pressButton('Not now');
 
-    await pressButton('Allow notifications');
+    await pressButton('Continue');
     await findHeading('Notifications are off');
     await pressButton('Continue');
 
@@ -52,8 +91,9 @@ describe('on an iPhone', () => {
 
   test('stores its completion', async () => {
     await pressButton('Skip');
+    await pressButton('Continue');
     await pressButton('Not now');
-    await pressButton('Allow notifications');
+    await pressButton('Continue');
     await findHeading('Today');
 
     const { settingsStore } = await createRuntime(runtime);

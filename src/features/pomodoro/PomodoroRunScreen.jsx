@@ -13,15 +13,22 @@ import { SquareIconButton } from '../../shared/components/buttons/SquareIconButt
 import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
 import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
 
-/** The Timer tab: idle, counting down, paused or finished. */
-export function PomodoroRunScreen() {
+/**
+ * The timer: idle, counting down, paused or finished.
+ *
+ * @param {{ route: { params?: { navigationButton: 'close' } } }} props The tab has no params.
+ */
+export function PomodoroRunScreen({ route }) {
   const { t } = useTranslation();
   const { run, preferences, areNotificationsDenied, primaryControlName, ...actions } =
     usePomodoroRun();
   usePhaseChangeFeedback();
 
   const header = (
-    <ScreenHeader title={t('common.tabs.Pomodoro')}>
+    <ScreenHeader
+      title={t('common.tabs.Pomodoro')}
+      navigationButton={route.params?.navigationButton}
+    >
       <SquareIconButton
         icon="options-outline"
         label={t('pomodoro.preferences.title')}
@@ -51,7 +58,7 @@ export function PomodoroRunScreen() {
 
   return (
     <ScreenLayout header={header}>
-      <View style={styles.timer}>
+      <View style={styles.run}>
         <PhaseCountdown run={run} preferences={preferences} />
         <CycleProgress run={run} preferences={preferences} />
         <RunControls
@@ -67,5 +74,5 @@ export function PomodoroRunScreen() {
 }
 
 const styles = StyleSheet.create({
-  timer: { flexGrow: 1, justifyContent: 'center', gap: 22 },
+  run: { flexGrow: 1, justifyContent: 'center', gap: 22 },
 });

@@ -41,6 +41,8 @@ const ACTIVITY_CONFIG = {
  * @property {(activityId: string, content: LiveActivityContent) => boolean} updateActivity Returns
  *   false if the activity no longer exists.
  * @property {(activityId: string) => boolean} stopActivity Returns false likewise.
+ * @property {(listener: (activityId: string) => void) => () => void} subscribeToDismissals A
+ *   suspended app receives a dismissal when it resumes.
  */
 
 function createActivityState({ title, subtitle, countdownEndsAt, remainingRatio }) {
@@ -67,7 +69,7 @@ function tryActivityChange(changeActivity) {
 
 /**
  * @param {Pick<typeof import('expo-live-activity'),
- *   'startActivity' | 'updateActivity' | 'stopActivity'>} library
+ *   'startActivity' | 'updateActivity' | 'stopActivity' | 'addActivityUpdatesListener'>} library
  * @returns {LiveActivityService}
  */
 export function createLiveActivityService(library) {
@@ -91,5 +93,16 @@ export function createLiveActivityService(library) {
     // The library requires a final state, but dismisses the activity without showing it.
     stopActivity: (activityId) =>
       tryActivityChange(() => library.stopActivity(activityId, { title: '' })),
+    subscribeToDismissals(listener) {
+      if (Platform.OS === 'android') {
+        return () => {};
+      }
+      const subscription = library.addActivityUpdatesListener(({ activityID, activityState }) => {
+        if (activityState === 'dismissed') {
+          listener(activityID);
+        }
+      });
+      return () => subscription.remove();
+    },
   };
 }

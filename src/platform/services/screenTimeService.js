@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../time/timeUnits';
+import { createSelectionOperations } from './screenTime/createSelectionOperations';
 import { createSelectionPicker } from './screenTime/createSelectionPicker';
 import { buildReblockMonitors } from './screenTime/reblockMonitors';
 import { buildShieldActions, buildShieldConfiguration } from './screenTime/shieldConfiguration';
@@ -9,7 +10,6 @@ const REBLOCK_SELECTION_ID = 'blockedSelection';
 const EARLY_CALLBACK_TOLERANCE_MS = MINUTE_MS;
 
 /** @typedef {'unsupported' | 'notDetermined' | 'denied' | 'approved'} AuthorizationStatus */
-/** @typedef {{ applicationCount: number, categoryCount: number, webDomainCount: number }} SelectionCounts */
 
 /**
  * @typedef {object} ScreenTimeMethods
@@ -19,8 +19,6 @@ const EARLY_CALLBACK_TOLERANCE_MS = MINUTE_MS;
  *   than `notDetermined`, which iOS reports for a moment at launch.
  * @property {() => Promise<boolean>} requestAuthorization Resolves to whether access was granted.
  * @property {(listener: () => void) => () => void} subscribeToAuthorization
- * @property {(selectionToken: string) => SelectionCounts} getSelectionCounts
- * @property {(subsetToken: string, supersetToken: string) => boolean} isSelectionSubset
  * @property {(content: import('./screenTime/shieldConfiguration').ShieldContent) => void} setShieldContent
  * @property {() => boolean} isShieldActive
  * @property {(selectionToken: string) => void} applyShield Shields exactly this selection. Throws if
@@ -42,7 +40,9 @@ function isEmptySelection({ applicationCount, categoryCount, webdomainCount }) {
 
 /**
  * @param {typeof import('react-native-device-activity')} library
- * @returns {ScreenTimeMethods & import('./screenTime/createSelectionPicker').SelectionPicker}
+ * @returns {ScreenTimeMethods
+ *   & import('./screenTime/createSelectionOperations').SelectionOperations
+ *   & import('./screenTime/createSelectionPicker').SelectionPicker}
  */
 export function createScreenTimeService(library) {
   function getAuthorizationStatus() {
@@ -65,30 +65,19 @@ export function createScreenTimeService(library) {
     return () => subscription.remove();
   }
 
-  function getSelectionCounts(activitySelectionToken) {
-    // The Swift record spells the last key `webdomainCount`, unlike the library's types.
-    const { applicationCount, categoryCount, webdomainCount } = library.activitySelectionMetadata({
-      activitySelectionToken,
-    });
-    return { applicationCount, categoryCount, webDomainCount: webdomainCount };
-  }
-
-  function isSelectionSubset(subsetToken, supersetToken) {
-    const surplus = library.difference(
-      { activitySelectionToken: subsetToken },
-      { activitySelectionToken: supersetToken },
-    );
-    return isEmptySelection(surplus);
-  }
-
   function applyShield(activitySelectionToken) {
     // The library reads a null or undecodable token as an empty selection, which clears the shield.
     if (isEmptySelection(library.activitySelectionMetadata({ activitySelectionToken }))) {
       throw new RangeError('selectionToken must contain an app, a category or a website');
     }
-    // Blocks accumulate. Removing only the surplus keeps the other apps shielded throughout.
-    const surplus = library.difference({ currentBlocklist: true }, { activitySelectionToken });
-    library.unblockSelection({ activitySelectionToken: surplus.familyActivitySelection });
+    // Blocks accumulate. Removing only the difference keeps the other apps shielded throughout.
+    const selectionDifference = library.difference(
+      { currentBlocklist: true },
+      { activitySelectionToken },
+    );
+    library.unblockSelection({
+      activitySelectionToken: selectionDifference.familyActivitySelection,
+    });
     library.blockSelection({ activitySelectionToken });
     // `blockSelection` swallows native errors.
     if (getAuthorizationStatus() === 'approved' && !library.isShieldActive()) {
@@ -144,13 +133,12 @@ export function createScreenTimeService(library) {
   }
 
   return {
+    ...createSelectionOperations(library),
     ...createSelectionPicker(library),
     getAuthorizationStatus,
     waitForAuthorizationStatus: () => library.pollAuthorizationStatus(),
     requestAuthorization,
     subscribeToAuthorization,
-    getSelectionCounts,
-    isSelectionSubset,
     setShieldContent: (content) =>
       library.updateShield(buildShieldConfiguration(content), buildShieldActions(content)),
     isShieldActive: () => library.isShieldActive(),

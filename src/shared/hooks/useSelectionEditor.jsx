@@ -5,23 +5,24 @@ import { useAsyncAction } from './useAsyncAction';
 import { useOverlays } from './useOverlays';
 import { useRuntime } from './useRuntime';
 import { exceedsSelectionLimit, MAX_SELECTION_COUNT } from '../../core/blocking/blockingSetup';
+import { hasEnabledSelection, resolveSelectionChange } from '../../core/blocking/selectionChange';
 import { SECOND_MS } from '../../platform/time/timeUnits';
 import { ConfirmationModal } from '../components/overlays/ConfirmationModal';
 import { DelayedConfirmationModal } from '../components/overlays/DelayedConfirmationModal';
 
 const DOUBLE_TAP_WINDOW_MS = SECOND_MS;
 
-function weakensBlocking({ blocking, screenTime }, nextSelectionToken) {
-  const { status, selectionToken } = blocking.store.getState();
-  if (selectionToken === null || status === 'off') {
-    return false;
-  }
-  return !nextSelectionToken || !screenTime.isSelectionSubset(selectionToken, nextSelectionToken);
+function resolveEdit(runtime, editedToken) {
+  const blockingState = runtime.blocking.store.getState();
+  const { hasCompletedOnboarding } = runtime.settingsStore.getState();
+  return hasCompletedOnboarding && hasEnabledSelection(blockingState)
+    ? resolveSelectionChange(runtime, blockingState.selectionToken, editedToken)
+    : { selectionToken: editedToken, isLoosening: false };
 }
 
 /**
- * Edits the selection in Apple's picker. Removing an app while blocking is on takes the same
- * confirmation as turning blocking off.
+ * Edits the selection in Apple's picker. After onboarding, removing an app while blocking is on
+ * takes the same confirmation as turning blocking off.
  *
  * @returns {{ editSelection: () => void, pickerSheet: import('react').ReactNode }} Render
  *   `pickerSheet` anywhere in the screen.
@@ -30,7 +31,7 @@ export function useSelectionEditor() {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { blocking, screenTime } = runtime;
-  const { showModal } = useOverlays();
+  const { showModal, showSnackbar } = useOverlays();
   // Apple's picker can crash without reporting a dismissal. A new key presents it again.
   const [openedAt, setOpenedAt] = useState(null);
 
@@ -45,7 +46,7 @@ export function useSelectionEditor() {
     }
   }
 
-  async function refuseOversizedSelection(selectionToken) {
+  async function showSelectionLimit(selectionToken) {
     const shouldEdit = await showModal(ConfirmationModal, {
       icon: 'apps',
       title: t('blocking.selectionLimit.title'),
@@ -65,12 +66,19 @@ export function useSelectionEditor() {
     });
   }
 
-  const [submitSelection] = useAsyncAction(async (selectionToken) => {
+  const [submitSelection] = useAsyncAction(async (editedToken) => {
     setOpenedAt(null);
-    if (exceedsSelectionLimit(runtime, selectionToken)) {
-      await refuseOversizedSelection(selectionToken);
-    } else if (!weakensBlocking(runtime, selectionToken) || (await confirmRemoval())) {
-      await blocking.saveSelection(selectionToken);
+    if (exceedsSelectionLimit(runtime, editedToken)) {
+      await showSelectionLimit(editedToken);
+      return;
+    }
+    const { selectionToken, isLoosening } = resolveEdit(runtime, editedToken);
+    if (isLoosening && !(await confirmRemoval())) {
+      return;
+    }
+    await blocking.saveSelection(selectionToken);
+    if (selectionToken !== editedToken) {
+      showSnackbar({ message: t('onboarding.categoryAdded') });
     }
   });
 

@@ -12,7 +12,7 @@ import { useRuntime } from '../../../shared/hooks/useRuntime';
 /**
  * @param {{
  *   isEnabled: boolean,
- *   selectionCounts: import('../../../platform/services/screenTimeService').SelectionCounts,
+ *   selectionCounts: import('../../../platform/services/screenTime/createSelectionOperations').SelectionCounts,
  *   onChooseApps: () => void,
  * }} props
  */

@@ -38,20 +38,20 @@ function CameraDeniedNotice() {
 /** @param {{ selection: import('../hooks/usePhotoSelection').PhotoSelection, errorMessage?: string }} props */
 export function PhotoSourceInput({ selection, errorMessage }) {
   const { t } = useTranslation();
-  const { isCameraDenied, isOverLimit, undecodedNumbers } = selection.problems;
+  const { isCameraDenied, isOverLimit, undecodedPhotoNumbers } = selection.pickErrors;
   const photoCount = selection.uris.length;
-  const problemMessages = [
-    undecodedNumbers.length > 0 &&
+  const pickErrorMessages = [
+    undecodedPhotoNumbers.length > 0 &&
       t('import.photo.unopened', {
-        count: undecodedNumbers.length,
-        numbers: formatNumberRanges(undecodedNumbers),
+        count: undecodedPhotoNumbers.length,
+        numbers: formatNumberRanges(undecodedPhotoNumbers),
       }),
     isOverLimit && t('import.photo.tooMany', SOURCE_LIMITS),
   ].filter(Boolean);
 
   return (
     <>
-      <FieldFrame errorMessage={problemMessages.join('\n') || errorMessage}>
+      <FieldFrame errorMessage={pickErrorMessages.join('\n') || errorMessage}>
         {photoCount < SOURCE_LIMITS.maxPhotoCount && (
           <View style={styles.pickers}>
             {Object.entries(ORIGIN_ICONS).map(([origin, icon]) => (

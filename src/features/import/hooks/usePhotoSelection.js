@@ -5,12 +5,12 @@ import { isStorageFullError } from '../../../platform/errors';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
-const NO_PROBLEMS = { isCameraDenied: false, isOverLimit: false, undecodedNumbers: [] };
+const NO_PICK_ERRORS = { isCameraDenied: false, isOverLimit: false, undecodedPhotoNumbers: [] };
 
 /**
  * @typedef {object} PhotoSelection
  * @property {string[]} uris In reading order.
- * @property {typeof NO_PROBLEMS} problems Of the last pick, whose photos are numbered from 1.
+ * @property {typeof NO_PICK_ERRORS} pickErrors Of the last pick, whose photos are numbered from 1.
  * @property {'camera' | 'library' | null} pendingOrigin
  * @property {(origin: 'camera' | 'library') => Promise<void>} addPhotos
  * @property {(uri: string) => Promise<void>} deletePhoto
@@ -21,12 +21,12 @@ const NO_PROBLEMS = { isCameraDenied: false, isOverLimit: false, undecodedNumber
 export function usePhotoSelection() {
   const { photos, documents, logError } = useRuntime();
   const [uris, setUris] = useState([]);
-  const [problems, setProblems] = useState(NO_PROBLEMS);
+  const [pickErrors, setPickErrors] = useState(NO_PICK_ERRORS);
   const [lastOrigin, setLastOrigin] = useState(null);
 
   // One at a time: a decoded 48-megapixel photo takes about 200 MB.
   async function appendPhotos(pickedPhotos) {
-    const undecodedNumbers = [];
+    const undecodedPhotoNumbers = [];
     for (const [photoIndex, photo] of pickedPhotos.entries()) {
       try {
         const uri = await photos.convertPhoto(photo);
@@ -35,31 +35,31 @@ export function usePhotoSelection() {
         if (isStorageFullError(error)) {
           throw error;
         }
-        undecodedNumbers.push(photoIndex + 1);
+        undecodedPhotoNumbers.push(photoIndex + 1);
       }
       await documents.deleteDocument(photo.uri).catch(logError);
     }
-    return undecodedNumbers;
+    return undecodedPhotoNumbers;
   }
 
   const [addPhotos, isAdding] = useAsyncAction(async (origin) => {
     setLastOrigin(origin);
     if (origin === 'camera' && !(await photos.requestCameraAccess())) {
-      setProblems({ ...NO_PROBLEMS, isCameraDenied: true });
+      setPickErrors({ ...NO_PICK_ERRORS, isCameraDenied: true });
       return;
     }
     const remainingCount = SOURCE_LIMITS.maxPhotoCount - uris.length;
     const pickedPhotos = await (origin === 'camera'
       ? photos.captureCameraPhotos()
       : photos.pickLibraryPhotos(remainingCount));
-    const undecodedNumbers = await appendPhotos(pickedPhotos.slice(0, remainingCount));
+    const undecodedPhotoNumbers = await appendPhotos(pickedPhotos.slice(0, remainingCount));
     const isOverLimit = pickedPhotos.length > remainingCount;
-    setProblems({ ...NO_PROBLEMS, isOverLimit, undecodedNumbers });
+    setPickErrors({ ...NO_PICK_ERRORS, isOverLimit, undecodedPhotoNumbers });
   });
 
   async function deletePhoto(uri) {
     setUris((currentUris) => currentUris.filter((otherUri) => otherUri !== uri));
-    setProblems(NO_PROBLEMS);
+    setPickErrors(NO_PICK_ERRORS);
     await documents.deleteDocument(uri).catch(logError);
   }
 
@@ -71,5 +71,5 @@ export function usePhotoSelection() {
   }
 
   const pendingOrigin = isAdding ? lastOrigin : null;
-  return { uris, problems, pendingOrigin, addPhotos, deletePhoto, movePhoto };
+  return { uris, pickErrors, pendingOrigin, addPhotos, deletePhoto, movePhoto };
 }

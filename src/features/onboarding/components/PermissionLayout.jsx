@@ -15,15 +15,28 @@ import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
  *   tone?: import('../../../shared/theme/colorPalettes').Tone,
  *   title: string,
  *   message: string,
+ *   precedesDialog?: boolean,
  *   footer: import('react').ReactNode,
  *   children?: import('react').ReactNode,
- * }} props
+ * }} props With `precedesDialog` there is no Back button: App Review rejects a way to leave such a
+ *   screen without seeing the system's dialog.
  */
-export function PermissionLayout({ icon, tone, title, message, footer, children }) {
+export function PermissionLayout({
+  icon,
+  tone,
+  title,
+  message,
+  precedesDialog = false,
+  footer,
+  children,
+}) {
   const isShortWindow = useIsShortWindow();
   useAnnouncement(title);
   return (
-    <ScreenLayout header={<ScreenHeader navigationButton="back" />} footer={footer}>
+    <ScreenLayout
+      header={<ScreenHeader navigationButton={precedesDialog ? undefined : 'back'} />}
+      footer={footer}
+    >
       <View style={styles.content}>
         {!(isShortWindow && children) && (
           <View style={styles.icon}>

@@ -38,8 +38,8 @@ function findPresetName({ workMinutes, breakMinutes }) {
  */
 export function RunPreferencesModal({ preferences, isRunActive, onClose }) {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState(preferences);
-  const updateDraft = (changes) => setDraft({ ...draft, ...changes });
+  const [editedPreferences, setEditedPreferences] = useState(preferences);
+  const mergePreferences = (changes) => setEditedPreferences({ ...editedPreferences, ...changes });
 
   return (
     <ModalSheet title={t('pomodoro.preferences.title')} onClose={onClose}>
@@ -49,8 +49,8 @@ export function RunPreferencesModal({ preferences, isRunActive, onClose }) {
           value: presetName,
           label: t(`pomodoro.preferences.preset.${presetName}`),
         }))}
-        value={findPresetName(draft)}
-        onChange={(presetName) => updateDraft(DURATION_PRESETS[presetName])}
+        value={findPresetName(editedPreferences)}
+        onChange={(presetName) => mergePreferences(DURATION_PRESETS[presetName])}
       />
       <ListGroup>
         {Object.entries(RUN_PREFERENCE_RANGES).map(([fieldName, range]) => (
@@ -61,8 +61,8 @@ export function RunPreferencesModal({ preferences, isRunActive, onClose }) {
               <NumberStepper
                 {...range}
                 label={t(`pomodoro.preferences.${fieldName}`)}
-                value={draft[fieldName]}
-                onChange={(value) => updateDraft({ [fieldName]: value })}
+                value={editedPreferences[fieldName]}
+                onChange={(value) => mergePreferences({ [fieldName]: value })}
               />
             }
           />
@@ -70,14 +70,14 @@ export function RunPreferencesModal({ preferences, isRunActive, onClose }) {
       </ListGroup>
       <StyledText variant="caption" color="onSurfaceVariant" isCentered>
         {t('pomodoro.preferences.summary', {
-          workDuration: formatRunDuration({ ...draft, breakMinutes: 0 }),
-          totalDuration: formatRunDuration(draft),
+          workDuration: formatRunDuration({ ...editedPreferences, breakMinutes: 0 }),
+          totalDuration: formatRunDuration(editedPreferences),
         })}
       </StyledText>
       {isRunActive && (
         <Callout icon="information-circle" title={t('pomodoro.preferences.appliesLater')} />
       )}
-      <AppButton label={t('common.save')} onPress={() => onClose(draft)} />
+      <AppButton label={t('common.save')} onPress={() => onClose(editedPreferences)} />
     </ModalSheet>
   );
 }

@@ -19,11 +19,11 @@ export function usePhaseChangeFeedback() {
     if (!isScreenVisible) {
       return undefined;
     }
-    return pomodoro.store.subscribe(({ runStatus }, { runStatus: previousStatus }) => {
-      if (runStatus && previousStatus && runStatus.phase !== previousStatus.phase) {
+    return pomodoro.store.subscribe(({ currentRun }, { currentRun: previousRun }) => {
+      if (currentRun && previousRun && currentRun.phase !== previousRun.phase) {
         haptics.playSuccess();
         AccessibilityInfo.announceForAccessibility(
-          t(`pomodoro.notification.${runStatus.phase}.title`),
+          t(`pomodoro.notification.${currentRun.phase}.title`),
         );
       }
     });

@@ -30,7 +30,7 @@ export function usePomodoroRun() {
   const { t } = useTranslation();
   const { haptics, pomodoro } = useRuntime();
   const { showModal } = useOverlays();
-  const { runStatus: run, areNotificationsDenied } = useStore(pomodoro.store);
+  const { currentRun: run, areNotificationsDenied } = useStore(pomodoro.store);
   const preferences = useStore(pomodoro.preferencesStore);
   const primaryControlName = getPrimaryControlName(run);
   const primaryTransitions = {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { loadCollectionSummary } from '../../../core/backup/collectionRepository';
 import { deleteAllData } from '../../../core/backup/deleteAllData';
+import { hasEnabledSelection } from '../../../core/blocking/selectionChange';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { DataDeletionModal } from '../components/DataDeletionModal';
@@ -14,7 +15,8 @@ export function useDataDeletion() {
 
   return async function confirmAndDeleteData() {
     const summary = await runtime.database.runRead(loadCollectionSummary);
-    if (await showModal(DataDeletionModal, { summary })) {
+    const isBlockingEnabled = hasEnabledSelection(runtime.blocking.store.getState());
+    if (await showModal(DataDeletionModal, { summary, isBlockingEnabled })) {
       await deleteAllData(runtime);
       showSnackbar({ message: t('settings.deletion.success') });
     }

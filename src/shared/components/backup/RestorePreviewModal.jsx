@@ -25,7 +25,7 @@ export function RestorePreviewModal({ header, currentSummary, onClose }) {
   const hasUnlock = useStore(blocking.store, (state) => state.unlock !== null);
   const hasTimer = useStore(
     pomodoro.store,
-    ({ runStatus }) => runStatus !== null && runStatus.phase !== 'done',
+    ({ currentRun }) => currentRun !== null && currentRun.phase !== 'done',
   );
   const hasData = Object.values(currentSummary).some((value) => value > 0);
   const creationTime = {

@@ -10,12 +10,7 @@ const CONFIRMATION_DELAY_SECONDS = 10;
  * Confirms a change that weakens blocking. Its button enables after 10 seconds, counted in timer
  * ticks so that changing the clock does not shorten the wait.
  *
- * @param {{
- *   title: string,
- *   message: string,
- *   confirmLabel: string,
- *   onClose: (isConfirmed: boolean) => void,
- * }} props
+ * @param {Partial<Parameters<typeof ConfirmationModal>[0]>} props
  */
 export function DelayedConfirmationModal({ confirmLabel, ...modalProps }) {
   const { t } = useTranslation();
