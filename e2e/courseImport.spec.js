@@ -35,7 +35,7 @@ test('6,000 pasted characters become a ready course of two covered chunks', asyn
   await app.getByRole('button', { name: 'Generate' }).click();
 
   await expect(app.getByRole('progressbar', { name: '0% mastered' })).toBeVisible();
-  expect(await selectRows('SELECT status FROM courses')).toEqual([{ status: 'ready' }]);
+  expect(await selectRows('SELECT status FROM sources')).toEqual([{ status: 'ready' }]);
   expect(await selectRows('SELECT status FROM source_chunks')).toEqual([
     { status: 'covered' },
     { status: 'covered' },
@@ -67,7 +67,7 @@ test('a PDF imported offline needs a connection, and is ready after reconnecting
   await app.getByRole('button', { name: 'Retry' }).click();
 
   await expect(app.getByRole('progressbar', { name: '0% mastered' })).toBeVisible();
-  expect(await selectRows('SELECT status, pageCount FROM courses')).toEqual([
+  expect(await selectRows('SELECT status, pageCount FROM sources')).toEqual([
     { status: 'ready', pageCount: 3 },
   ]);
 });

@@ -26,22 +26,25 @@ export async function launchQueue(killedRuntime) {
   killedRuntime?.stopQueue();
   await advanceQueue();
   const runtime = await (killedRuntime ? createRuntime(killedRuntime) : createTestRuntime());
-  const stopQueue = runtime.generationQueue.start();
+  const stopQueue = runtime.generationQueue.startQueue();
   await advanceQueue();
   return { ...runtime, stopQueue };
 }
 
-async function importSource({ generationQueue }, source, languageOverride = null) {
+async function importSource(runtime, source, languageOverride = null) {
   const courseImport = { title: 'Cell Biology', languageOverride, source };
-  const courseId = await generationQueue.importCourse(courseImport, Date.now());
+  const courseId = await runtime.generationQueue.importCourse(courseImport, Date.now());
   await advanceQueue();
-  return courseId;
+  const [{ id }] = await selectRows(runtime, 'SELECT id FROM sources WHERE courseId = ?', [
+    courseId,
+  ]);
+  return { courseId, sourceId: id };
 }
 
 /**
  * @param {QueueRuntime} runtime
  * @param {{ chunkCount?: number, text?: string, languageOverride?: string }} [options]
- * @returns {Promise<string>} The course's ID.
+ * @returns {Promise<{ courseId: string, sourceId: string }>}
  */
 export function importText(runtime, options = {}) {
   const { chunkCount = 1, text = createLectureNotes(chunkCount * 3000) } = options;
@@ -52,7 +55,7 @@ export function importText(runtime, options = {}) {
  * @param {QueueRuntime} runtime
  * @param {{ text: string, isScan?: boolean }[]} pages
  * @param {{ requiredPassword?: string, password?: string }} [options]
- * @returns {Promise<string>} The course's ID.
+ * @returns {Promise<{ courseId: string, sourceId: string }>}
  */
 export async function importPdf(runtime, pages, { requiredPassword, password } = {}) {
   runtime.documents.setNextDocument('notes.pdf', createFakePdf(pages, requiredPassword));
@@ -64,7 +67,7 @@ export async function importPdf(runtime, pages, { requiredPassword, password } =
  * @param {QueueRuntime} runtime
  * @param {string[]} texts The text that each photo shows.
  * @param {string} [languageOverride]
- * @returns {Promise<string>} The course's ID.
+ * @returns {Promise<{ courseId: string, sourceId: string }>}
  */
 export async function importPhotos(runtime, texts, languageOverride) {
   runtime.photos.setNextPhotos(texts);
@@ -119,10 +122,10 @@ export async function selectValues(runtime, sql) {
 
 /**
  * @param {QueueRuntime} runtime
- * @returns {Promise<object>} The row of the only course.
+ * @returns {Promise<object>} The row of the only source.
  */
-export async function getCourseRow(runtime) {
-  return (await selectRows(runtime, 'SELECT * FROM courses'))[0];
+export async function getSourceRow(runtime) {
+  return (await selectRows(runtime, 'SELECT * FROM sources'))[0];
 }
 
 /**

@@ -1,12 +1,12 @@
 const CACHE_NAME_PREFIX = 'sources/';
 
-function openCourseCache(courseId) {
-  return caches.open(CACHE_NAME_PREFIX + courseId);
+function openSourceCache(sourceId) {
+  return caches.open(CACHE_NAME_PREFIX + sourceId);
 }
 
-async function copyFile(courseId, fileName, sourceUri) {
+async function copyFile(sourceId, fileName, sourceUri) {
   const blob = await (await fetch(sourceUri)).blob();
-  const cache = await openCourseCache(courseId);
+  const cache = await openSourceCache(sourceId);
   await cache.put(`/${fileName}`, new Response(blob));
 }
 
@@ -28,22 +28,22 @@ async function readBase64File(uri) {
 export function createBrowserSourceFileService() {
   return {
     copyFile,
-    writeBase64File: (courseId, fileName, base64) =>
-      copyFile(courseId, fileName, `data:application/octet-stream;base64,${base64}`),
-    async findFileUri(courseId, fileName) {
-      const cache = await openCourseCache(courseId);
+    writeBase64File: (sourceId, fileName, base64) =>
+      copyFile(sourceId, fileName, `data:application/octet-stream;base64,${base64}`),
+    async findFileUri(sourceId, fileName) {
+      const cache = await openSourceCache(sourceId);
       const response = await cache.match(`/${fileName}`);
       return response ? URL.createObjectURL(await response.blob()) : null;
     },
     readBase64File,
-    async listCourseIds() {
+    async listSourceIds() {
       const cacheNames = await caches.keys();
       return cacheNames
         .filter((cacheName) => cacheName.startsWith(CACHE_NAME_PREFIX))
         .map((cacheName) => cacheName.slice(CACHE_NAME_PREFIX.length));
     },
-    async deleteCourseFiles(courseId) {
-      await caches.delete(CACHE_NAME_PREFIX + courseId);
+    async deleteSourceFiles(sourceId) {
+      await caches.delete(CACHE_NAME_PREFIX + sourceId);
     },
   };
 }

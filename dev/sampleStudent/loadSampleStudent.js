@@ -60,6 +60,7 @@ export function loadSampleStudent({ database, createId, settingsStore }, now) {
   const today = getLocalDate(now);
   const rows = {
     courses: [],
+    sources: [],
     source_chunks: [],
     items: [],
     sessions: [],

@@ -11,28 +11,39 @@ import { insertRows } from '../../src/platform/database/insertRows';
  * @property {Partial<import('../../src/core/settings/settingsStore').Settings>} [settings]
  *   Onboarding is completed unless this says otherwise.
  * @property {number} [balanceMinutes]
- * @property {(object & { items?: object[] })[]} [courses]
+ * @property {(object & { items?: object[] })[]} [courses] Each gets one source with its `id`,
+ *   from `sourceType`, `status`, `pageCount` and the further columns in `source`.
  * @property {Record<string, object>} [dailyActivity] Counters by local date.
  * @property {Record<string, object[]>} [rows] Further rows by table name.
  * @property {object} [blocking] See `applyBlockingSeed`.
  */
 
-async function insertCourse(connection, createId, { items = [], ...columns }) {
+async function insertCourse(connection, createId, courseSeed) {
+  const {
+    items = [],
+    sourceType = 'text',
+    status = 'ready',
+    pageCount = null,
+    source,
+    ...columns
+  } = courseSeed;
   const course = {
     id: createId(),
     title: 'Cell Biology',
     language: 'en',
-    sourceType: 'text',
-    status: 'ready',
     createdAt: Date.now(),
     ...columns,
   };
+  const { id: courseId, createdAt } = course;
   await insertRows(connection, 'courses', [course]);
+  await insertRows(connection, 'sources', [
+    { id: courseId, courseId, type: sourceType, status, pageCount, createdAt, ...source },
+  ]);
   await insertRows(
     connection,
     'items',
     items.map((item, sortOrder) =>
-      createItemRow({ id: createId(), courseId: course.id, sortOrder, ...item }),
+      createItemRow({ id: createId(), courseId, sourceId: courseId, sortOrder, ...item }),
     ),
   );
 }

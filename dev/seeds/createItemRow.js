@@ -16,6 +16,7 @@ export function createItemRow({
 }) {
   const isQuiz = type === 'quiz';
   return {
+    sourceId: null,
     chunkId: null,
     type,
     origin: 'generated',

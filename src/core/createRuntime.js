@@ -57,7 +57,7 @@ export function startRuntime(runtime) {
       applyLocalePreferences(runtime.getLocalePreferences()),
     ),
     runtime.blocking.start(),
-    runtime.generationQueue.start(),
+    runtime.generationQueue.startQueue(),
     runtime.microphone.start(),
     runtime.pomodoro.start(),
   ];

@@ -3,7 +3,7 @@ import { deleteAllRows, hasForeignKeyViolation, runWithoutIndexes } from './coll
 import { InvalidBackupError } from './InvalidBackupError';
 import { readBackup } from './readBackup';
 import { insertRowBatch } from './rowBatchRepository';
-import { failCoursesWithUnreadPages } from '../courses/courseRepository';
+import { failSourcesWithUnreadPages } from '../generation/sourceRepository';
 
 async function replaceRows(connection, { runtime, document, onProgress }) {
   await deleteAllRows(connection);
@@ -16,7 +16,7 @@ async function replaceRows(connection, { runtime, document, onProgress }) {
   if (await hasForeignKeyViolation(connection)) {
     throw new InvalidBackupError('altered');
   }
-  await failCoursesWithUnreadPages(connection);
+  await failSourcesWithUnreadPages(connection);
   return header;
 }
 

@@ -8,22 +8,25 @@ import { insertRows } from '../../platform/database/insertRows';
  * @property {string} title
  * @property {string | null} language
  * @property {string | null} languageOverride
- * @property {'pdf' | 'photo' | 'text' | 'deck'} sourceType
- * @property {number | null} pageCount
- * @property {'processing' | 'ready' | 'failed'} status
- * @property {boolean} isRegenerating
- * @property {string | null} error
+ * @property {'processing' | 'ready' | 'failed'} status Derived from its sources.
  * @property {string | null} examDate Local date.
  * @property {number} createdAt Epoch milliseconds.
  */
 
-function parseCourseRow(row) {
-  return { ...row, isRegenerating: Boolean(row.isRegenerating) };
-}
+const SELECT_COURSES = `
+  SELECT courses.*, (
+    SELECT CASE
+      WHEN MAX(status = 'processing') THEN 'processing'
+      WHEN MAX(status = 'failed') THEN 'failed'
+      ELSE 'ready'
+    END
+    FROM sources WHERE courseId = courses.id
+  ) AS status
+  FROM courses`;
 
 /**
  * @param {Connection} connection
- * @param {Pick<Course, 'id' | 'title' | 'sourceType' | 'status' | 'createdAt'> & Partial<Course>} course
+ * @param {Pick<Course, 'id' | 'title' | 'createdAt'> & Partial<Course>} course
  * @returns {Promise<void>}
  */
 export function insertCourse(connection, course) {
@@ -35,18 +38,16 @@ export function insertCourse(connection, course) {
  * @param {string} courseId
  * @returns {Promise<Course | null>}
  */
-export async function findCourse(connection, courseId) {
-  const row = await connection.getFirstAsync('SELECT * FROM courses WHERE id = ?', [courseId]);
-  return row && parseCourseRow(row);
+export function findCourse(connection, courseId) {
+  return connection.getFirstAsync(`${SELECT_COURSES} WHERE id = ?`, [courseId]);
 }
 
 /**
  * @param {Connection} connection
  * @returns {Promise<Course[]>} Newest first.
  */
-export async function listCourses(connection) {
-  const rows = await connection.getAllAsync('SELECT * FROM courses ORDER BY createdAt DESC');
-  return rows.map(parseCourseRow);
+export function listCourses(connection) {
+  return connection.getAllAsync(`${SELECT_COURSES} ORDER BY createdAt DESC`);
 }
 
 /**
@@ -58,7 +59,7 @@ export function countCourses(connection) {
     `SELECT COUNT(*) AS courseCount,
        COUNT(*) FILTER (WHERE status = 'processing') AS processingCount,
        COUNT(*) FILTER (WHERE status = 'failed') AS failedCount
-     FROM courses`,
+     FROM (${SELECT_COURSES})`,
   );
 }
 
@@ -77,7 +78,7 @@ export async function updateCourse(connection, courseId, changes) {
 }
 
 /**
- * Deletes a course and, through foreign keys, its pages, chunks, items and attempts.
+ * Deletes a course and, through foreign keys, its sources, pages, chunks, items and attempts.
  *
  * @param {Connection} connection
  * @param {string} courseId
@@ -85,18 +86,4 @@ export async function updateCourse(connection, courseId, changes) {
  */
 export async function deleteCourseRow(connection, courseId) {
   await connection.runAsync('DELETE FROM courses WHERE id = ?', [courseId]);
-}
-
-/**
- * Fails every course that still needs its source files, which a backup does not hold.
- *
- * @param {Connection} connection
- * @returns {Promise<void>}
- */
-export async function failCoursesWithUnreadPages(connection) {
-  await connection.runAsync(
-    `UPDATE courses SET status = 'failed', error = 'source_missing'
-     WHERE status <> 'ready' AND sourceType IN ('pdf', 'photo')
-       AND NOT EXISTS (SELECT 1 FROM source_chunks WHERE courseId = courses.id)`,
-  );
 }

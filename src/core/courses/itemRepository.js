@@ -7,6 +7,7 @@ import { insertRows } from '../../platform/database/insertRows';
  * @typedef {object} NewItem
  * @property {string} id
  * @property {string} courseId
+ * @property {string | null} [sourceId] Null for an item that the student wrote.
  * @property {string | null} [chunkId]
  * @property {number} sortOrder Items with equal values keep their insertion order.
  * @property {'quiz' | 'flashcard' | 'oral'} type
@@ -64,6 +65,7 @@ export function insertItems(connection, items) {
   const rows = items.map((item) => ({
     id: item.id,
     courseId: item.courseId,
+    sourceId: item.sourceId ?? null,
     chunkId: item.chunkId ?? null,
     sortOrder: item.sortOrder,
     origin: item.origin,

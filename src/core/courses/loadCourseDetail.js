@@ -5,11 +5,13 @@ import { countDaysBetween, getLocalDate } from '../../platform/time/localDate';
 import { countChunks } from '../generation/chunkRepository';
 import { loadGenerationProgress } from '../generation/loadGenerationProgress';
 import { loadOmittedParts } from '../generation/loadOmittedParts';
+import { listCourseSources } from '../generation/sourceRepository';
 import { listDailyActivity } from '../stats/dailyActivityRepository';
 
 /**
  * @typedef {object} CourseDetail
  * @property {import('./courseRepository').Course} course
+ * @property {import('../generation/sourceRepository').Source} source
  * @property {import('./itemRepository').ItemCounts} counts
  * @property {{ includedCount: number, coveredCount: number }} chunkCounts
  * @property {import('../generation/loadGenerationProgress').GenerationProgress | null} progress
@@ -54,15 +56,17 @@ export async function loadCourseDetail(connection, courseId, now) {
   if (!course) {
     return null;
   }
+  const [source] = await listCourseSources(connection, courseId);
   const today = getLocalDate(now);
   const canForecast =
     course.status === 'ready' && course.examDate !== null && course.examDate > today;
   return {
     course,
+    source,
     counts: await countCourseItems(connection, courseId),
-    chunkCounts: await countChunks(connection, courseId),
-    progress: await loadGenerationProgress(connection, course),
-    omittedParts: await loadOmittedParts(connection, courseId),
+    chunkCounts: await countChunks(connection, source.id),
+    progress: await loadGenerationProgress(connection, source),
+    omittedParts: await loadOmittedParts(connection, source.id),
     today,
     examSchedule: canForecast ? await loadExamSchedule(connection, course, today) : null,
   };

@@ -1,6 +1,7 @@
 import { deleteCourseRow, insertCourse } from '../courses/courseRepository';
 import { normalizeCourseTitle } from '../courses/courseTitle';
 import { insertItems } from '../courses/itemRepository';
+import { insertSource } from '../generation/sourceRepository';
 
 export const CARDS_PER_BATCH = 1000;
 
@@ -18,11 +19,13 @@ const DECK_CARD_DIFFICULTY = 1;
 export function importDeck({ database, createId }, deck, { now, signal, onProgress }) {
   const { title, language, cards } = deck;
   const courseId = createId();
+  const sourceId = createId();
 
   function createItem({ front, back }, sortOrder) {
     return {
       id: createId(),
       courseId,
+      sourceId,
       sortOrder,
       type: 'flashcard',
       origin: 'deck',
@@ -37,7 +40,13 @@ export function importDeck({ database, createId }, deck, { now, signal, onProgre
       id: courseId,
       title: normalizeCourseTitle(title),
       language,
-      sourceType: 'deck',
+      createdAt: now,
+    });
+    await insertSource(connection, {
+      id: sourceId,
+      courseId,
+      type: 'deck',
+      title: normalizeCourseTitle(title),
       status: 'ready',
       createdAt: now,
     });

@@ -1,23 +1,24 @@
 import pLimit from 'p-limit';
 
-import { isCourseQueued, queueRegeneration, requeueCourse } from './courseTransitions';
 import { createJobRunner } from './createJobRunner';
 import { saveImport } from './saveImport';
 import { getPageImageName } from './sourceFileNames';
+import { findSource, listCourseSources, listSources } from './sourceRepository';
+import { isSourceQueued, queueRegeneration, requeueSource } from './sourceTransitions';
 import { subscribeToForeground } from '../../platform/services/subscribeToForeground';
-import { deleteCourseRow, findCourse, listCourses } from '../courses/courseRepository';
+import { deleteCourseRow } from '../courses/courseRepository';
 
 /**
  * Each command resolves once its change is stored; the job continues in the background.
  *
  * @typedef {object} GenerationQueue
  * @property {import('./createJobRunner').JobRunner['pauseReasonStore']} pauseReasonStore
- * @property {() => () => void} start
+ * @property {() => () => void} startQueue
  * @property {(courseImport: import('./saveImport').CourseImport, now: number) => Promise<string>} importCourse
- * @property {(courseId: string, password?: string) => Promise<void>} retryCourse
- * @property {(courseId: string, pageNumber: number, uri: string) => Promise<void>} replacePageImage
- *   Also retries the course.
- * @property {(courseId: string) => Promise<void>} excludeFailedParts
+ * @property {(sourceId: string, password?: string) => Promise<void>} retrySource
+ * @property {(sourceId: string, pageNumber: number, uri: string) => Promise<void>} replacePageImage
+ *   Also retries the source.
+ * @property {(sourceId: string) => Promise<void>} excludeFailedParts
  * @property {(courseId: string) => Promise<void>} regenerateCourse
  * @property {(courseId: string) => Promise<void>} deleteCourse
  * @property {<Result>(replaceData: () => Promise<Result>) => Promise<Result>} runWhileSuspended
@@ -37,59 +38,74 @@ export function createGenerationQueue(dependencies) {
   const runCommand = pLimit(1);
   let isStarted = false;
 
-  function startJobIfStarted(courseId, password) {
+  function startJobIfStarted(sourceId, password) {
     if (isStarted) {
-      jobRunner.startJob(courseId, password);
+      jobRunner.startJob(sourceId, password);
     }
   }
 
-  async function deleteUnusedFiles(courses) {
-    for (const courseId of await sourceFiles.listCourseIds()) {
-      if (!courses.some((course) => course.id === courseId && course.status !== 'ready')) {
-        await sourceFiles.deleteCourseFiles(courseId);
+  async function deleteUnusedFiles(sources) {
+    for (const sourceId of await sourceFiles.listSourceIds()) {
+      if (!sources.some((source) => source.id === sourceId && source.status !== 'ready')) {
+        await sourceFiles.deleteSourceFiles(sourceId);
       }
     }
   }
 
   async function resumeFromDatabase() {
-    const courses = await database.runRead(listCourses);
-    courses.filter(isCourseQueued).forEach((course) => startJobIfStarted(course.id));
-    await deleteUnusedFiles(courses);
+    const sources = await database.runRead(listSources);
+    sources.filter(isSourceQueued).forEach((source) => startJobIfStarted(source.id));
+    await deleteUnusedFiles(sources);
   }
 
   async function importCourse(courseImport, now) {
-    const courseId = await saveImport(dependencies, courseImport, now);
-    startJobIfStarted(courseId, courseImport.source.password);
-    return courseId;
+    const source = await saveImport(dependencies, courseImport, now);
+    startJobIfStarted(source.id, courseImport.source.password);
+    return source.courseId;
   }
 
-  async function changeCourse(courseId, applyTransition, password) {
-    await jobRunner.stopJob(courseId);
+  async function changeSource(sourceId, applyTransition, password) {
+    await jobRunner.stopJob(sourceId);
     try {
       await database.runTransaction(async (connection) => {
-        const course = await findCourse(connection, courseId);
-        if (course) {
-          await applyTransition(connection, course);
+        const source = await findSource(connection, sourceId);
+        if (source) {
+          await applyTransition(connection, source);
         }
       });
     } finally {
-      startJobIfStarted(courseId, password);
+      startJobIfStarted(sourceId, password);
     }
   }
 
-  function resumeCourse(courseId, failedPartStatus, password) {
-    const requeue = (connection, course) => requeueCourse(connection, course, failedPartStatus);
-    return changeCourse(courseId, requeue, password);
+  function resumeSource(sourceId, failedPartStatus, password) {
+    const requeue = (connection, source) => requeueSource(connection, source, failedPartStatus);
+    return changeSource(sourceId, requeue, password);
   }
 
-  async function replacePageImage(courseId, pageNumber, uri) {
-    await sourceFiles.copyFile(courseId, getPageImageName(pageNumber), uri);
-    await resumeCourse(courseId, 'pending');
+  async function replacePageImage(sourceId, pageNumber, uri) {
+    await sourceFiles.copyFile(sourceId, getPageImageName(pageNumber), uri);
+    await resumeSource(sourceId, 'pending');
+  }
+
+  function loadCourseSources(courseId) {
+    return database.runRead((connection) => listCourseSources(connection, courseId));
+  }
+
+  async function regenerateCourse(courseId) {
+    for (const source of await loadCourseSources(courseId)) {
+      await changeSource(source.id, queueRegeneration);
+    }
   }
 
   async function deleteCourse(courseId) {
-    await changeCourse(courseId, (connection) => deleteCourseRow(connection, courseId));
-    await sourceFiles.deleteCourseFiles(courseId).catch(logError);
+    const sources = await loadCourseSources(courseId);
+    await Promise.all(sources.map((source) => jobRunner.stopJob(source.id)));
+    try {
+      await database.runTransaction((connection) => deleteCourseRow(connection, courseId));
+    } finally {
+      await resumeFromDatabase().catch(logError);
+    }
   }
 
   async function runWhileSuspended(replaceData) {
@@ -101,7 +117,7 @@ export function createGenerationQueue(dependencies) {
     }
   }
 
-  function start() {
+  function startQueue() {
     isStarted = true;
     runCommand(resumeFromDatabase).catch(logError);
     const unsubscribeFunctions = [
@@ -117,13 +133,13 @@ export function createGenerationQueue(dependencies) {
 
   return {
     pauseReasonStore: jobRunner.pauseReasonStore,
-    start,
+    startQueue,
     importCourse: (courseImport, now) => runCommand(importCourse, courseImport, now),
-    retryCourse: (courseId, password) => runCommand(resumeCourse, courseId, 'pending', password),
-    replacePageImage: (courseId, pageNumber, uri) =>
-      runCommand(replacePageImage, courseId, pageNumber, uri),
-    excludeFailedParts: (courseId) => runCommand(resumeCourse, courseId, 'excluded'),
-    regenerateCourse: (courseId) => runCommand(changeCourse, courseId, queueRegeneration),
+    retrySource: (sourceId, password) => runCommand(resumeSource, sourceId, 'pending', password),
+    replacePageImage: (sourceId, pageNumber, uri) =>
+      runCommand(replacePageImage, sourceId, pageNumber, uri),
+    excludeFailedParts: (sourceId) => runCommand(resumeSource, sourceId, 'excluded'),
+    regenerateCourse: (courseId) => runCommand(regenerateCourse, courseId),
     deleteCourse: (courseId) => runCommand(deleteCourse, courseId),
     runWhileSuspended: (replaceData) => runCommand(runWhileSuspended, replaceData),
   };

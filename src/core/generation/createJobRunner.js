@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
-import { isCourseQueued } from './courseTransitions';
 import { classifyFailure } from './job/failures';
-import { runCourseJob } from './job/runCourseJob';
+import { runSourceJob } from './job/runSourceJob';
 import { createRequestScheduler } from './requests/createRequestScheduler';
+import { findSource } from './sourceRepository';
+import { isSourceQueued } from './sourceTransitions';
 import { MINUTE_MS, SECOND_MS } from '../../platform/time/timeUnits';
-import { findCourse } from '../courses/courseRepository';
 
 const MIN_BACKOFF_MS = 2 * SECOND_MS;
 const MAX_BACKOFF_MS = MINUTE_MS;
@@ -15,15 +15,15 @@ const RESUME_GRACE_MS = 5 * SECOND_MS;
 /**
  * @typedef {object} JobRunner
  * @property {import('zustand').StoreApi<Record<string, string | undefined>>} pauseReasonStore Why a
- *   queued course is waiting, by ID: `offline`, or the code of a failure that could not be stored.
- * @property {(courseId: string, password?: string) => void} startJob
- * @property {(courseId: string) => Promise<void>} stopJob Resolves after the job's last write.
+ *   queued source is waiting, by ID: `offline`, or the code of a failure that could not be stored.
+ * @property {(sourceId: string, password?: string) => void} startJob
+ * @property {(sourceId: string) => Promise<void>} stopJob Resolves after the job's last write.
  * @property {() => Promise<void>} stopAllJobs
  * @property {() => void} resumeNow Resumes the paused jobs, and resets the backoff.
  */
 
 /**
- * Runs at most one job per course, and restarts those that could not reach the server.
+ * Runs at most one job per source, and restarts those that could not reach the server.
  *
  * @param {import('../createRuntime').Dependencies} dependencies
  * @returns {JobRunner}
@@ -33,66 +33,66 @@ export function createJobRunner(dependencies) {
   const scheduleRequest = createRequestScheduler(dependencies);
   const pauseReasonStore = createStore(() => ({}));
   const runningJobs = new Map();
-  // In memory only, until the course is ready or fails.
+  // In memory only, until the source is ready or fails.
   const passwords = new Map();
   let backoffMs = MIN_BACKOFF_MS;
   let backoffTimeoutId;
 
-  async function runJob(courseId, signal) {
-    const course = await database.runRead((connection) => findCourse(connection, courseId));
-    if (!course || !isCourseQueued(course)) {
-      passwords.delete(courseId);
+  async function runJob(sourceId, signal) {
+    const source = await database.runRead((connection) => findSource(connection, sourceId));
+    if (!source || !isSourceQueued(source)) {
+      passwords.delete(sourceId);
       return undefined;
     }
-    const outcome = await runCourseJob({
+    const outcome = await runSourceJob({
       ...dependencies,
-      course,
+      source,
       signal,
-      password: passwords.get(courseId),
+      password: passwords.get(sourceId),
       async sendRequest(methodName, request) {
         const response = await scheduleRequest(methodName, request, signal);
-        setPauseReason(courseId, undefined);
+        setPauseReason(sourceId, undefined);
         return response;
       },
     });
     if (outcome === 'ready' || outcome === 'failed') {
-      passwords.delete(courseId);
+      passwords.delete(sourceId);
       backoffMs = MIN_BACKOFF_MS;
     }
     return outcome === 'offline' ? outcome : undefined;
   }
 
-  function setPauseReason(courseId, pauseReason) {
-    pauseReasonStore.setState({ [courseId]: pauseReason });
+  function setPauseReason(sourceId, pauseReason) {
+    pauseReasonStore.setState({ [sourceId]: pauseReason });
   }
 
-  function startJob(courseId, password) {
-    if (runningJobs.has(courseId)) {
+  function startJob(sourceId, password) {
+    if (runningJobs.has(sourceId)) {
       return;
     }
     if (password) {
-      passwords.set(courseId, password);
+      passwords.set(sourceId, password);
     }
     const abortController = new AbortController();
-    const graceTimeoutId = setTimeout(() => setPauseReason(courseId, undefined), RESUME_GRACE_MS);
-    const completion = runJob(courseId, abortController.signal)
+    const graceTimeoutId = setTimeout(() => setPauseReason(sourceId, undefined), RESUME_GRACE_MS);
+    const completion = runJob(sourceId, abortController.signal)
       .catch((error) => classifyFailure(error, logError))
       .then((pauseReason) => {
         clearTimeout(graceTimeoutId);
-        runningJobs.delete(courseId);
-        setPauseReason(courseId, pauseReason);
+        runningJobs.delete(sourceId);
+        setPauseReason(sourceId, pauseReason);
         if (pauseReason === 'offline' && connectivityStore.getState().isOnline) {
           scheduleResume();
         }
       });
-    runningJobs.set(courseId, { abortController, completion });
+    runningJobs.set(sourceId, { abortController, completion });
   }
 
   function resumePausedJobs(nextBackoffMs) {
     backoffMs = nextBackoffMs;
-    for (const [courseId, pauseReason] of Object.entries(pauseReasonStore.getState())) {
+    for (const [sourceId, pauseReason] of Object.entries(pauseReasonStore.getState())) {
       if (pauseReason) {
-        startJob(courseId);
+        startJob(sourceId);
       }
     }
   }
@@ -103,11 +103,11 @@ export function createJobRunner(dependencies) {
     backoffTimeoutId = setTimeout(() => resumePausedJobs(nextBackoffMs), backoffMs);
   }
 
-  async function stopJob(courseId) {
-    const runningJob = runningJobs.get(courseId);
+  async function stopJob(sourceId) {
+    const runningJob = runningJobs.get(sourceId);
     runningJob?.abortController.abort();
     await runningJob?.completion;
-    setPauseReason(courseId, undefined);
+    setPauseReason(sourceId, undefined);
   }
 
   async function stopAllJobs() {

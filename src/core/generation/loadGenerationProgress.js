@@ -1,4 +1,4 @@
-import { countChunks, listChunkIndexes, listChunkIndexesToRegenerate } from './chunkRepository';
+import { countChunks, listChunkIndexes, listChunkIndexesToUpdate } from './chunkRepository';
 import { countPages, listPageNumbers } from './pageRepository';
 
 /**
@@ -11,20 +11,20 @@ import { countPages, listPageNumbers } from './pageRepository';
  */
 
 /**
- * @param {{ sourceType: string }} course
- * @returns {'page' | 'photo'} What the interface calls the course's pages.
+ * @param {{ type: string }} source
+ * @returns {'page' | 'photo'} What the interface calls the source's pages.
  */
-export function getPageUnit(course) {
-  return course.sourceType === 'photo' ? 'photo' : 'page';
+export function getPageUnit(source) {
+  return source.type === 'photo' ? 'photo' : 'page';
 }
 
-async function loadPageProgress(connection, course) {
-  const { readCount, emptyCount, excludedCount } = await countPages(connection, course.id);
-  const failedNumbers = await listPageNumbers(connection, course.id, 'failed');
+async function loadPageProgress(connection, source) {
+  const { readCount, emptyCount, excludedCount } = await countPages(connection, source.id);
+  const failedNumbers = await listPageNumbers(connection, source.id, 'failed');
   return {
-    unit: getPageUnit(course),
+    unit: getPageUnit(source),
     completedCount: readCount + emptyCount,
-    totalCount: (course.pageCount ?? 0) - excludedCount,
+    totalCount: (source.pageCount ?? 0) - excludedCount,
     failedNumbers,
     canExclude: failedNumbers.length > 0 && readCount > 0,
   };
@@ -32,19 +32,19 @@ async function loadPageProgress(connection, course) {
 
 /**
  * @param {import('../../platform/database/openDatabase').Connection} connection
- * @param {import('../courses/courseRepository').Course} course
+ * @param {import('./sourceRepository').Source} source
  * @returns {Promise<GenerationProgress | null>} Null if nothing is running and nothing failed.
  */
-export async function loadGenerationProgress(connection, course) {
-  if (course.status === 'ready' && !course.isRegenerating && !course.error) {
+export async function loadGenerationProgress(connection, source) {
+  if (source.status === 'ready' && !source.isUpdating && !source.errorCode) {
     return null;
   }
-  const { includedCount, coveredCount } = await countChunks(connection, course.id);
+  const { includedCount, coveredCount } = await countChunks(connection, source.id);
   if (includedCount === 0) {
-    return loadPageProgress(connection, course);
+    return loadPageProgress(connection, source);
   }
-  const staleIndexes = await listChunkIndexesToRegenerate(connection, course.id);
-  const failedIndexes = await listChunkIndexes(connection, course.id, 'failed');
+  const staleIndexes = await listChunkIndexesToUpdate(connection, source.id);
+  const failedIndexes = await listChunkIndexes(connection, source.id, 'failed');
   return {
     unit: 'section',
     completedCount: coveredCount - staleIndexes.length,

@@ -13,21 +13,21 @@ const EXCERPT_LENGTH = 160;
 
 /**
  * @param {import('../../platform/database/openDatabase').Connection} connection
- * @param {string} courseId
+ * @param {string} sourceId
  * @returns {Promise<OmittedParts>} Everything in the source that has no questions.
  */
-export async function loadOmittedParts(connection, courseId) {
+export async function loadOmittedParts(connection, sourceId) {
   const excludedSections = [];
-  for (const chunkIndex of await listChunkIndexes(connection, courseId, 'excluded')) {
-    const { text } = await getChunk(connection, courseId, chunkIndex);
+  for (const chunkIndex of await listChunkIndexes(connection, sourceId, 'excluded')) {
+    const { text } = await getChunk(connection, sourceId, chunkIndex);
     excludedSections.push({
       number: chunkIndex + 1,
       excerpt: collapseWhitespace(text.slice(0, EXCERPT_LENGTH)),
     });
   }
   return {
-    emptyPageNumbers: await listPageNumbers(connection, courseId, 'empty'),
-    excludedPageNumbers: await listPageNumbers(connection, courseId, 'excluded'),
+    emptyPageNumbers: await listPageNumbers(connection, sourceId, 'empty'),
+    excludedPageNumbers: await listPageNumbers(connection, sourceId, 'excluded'),
     excludedSections,
   };
 }

@@ -2,7 +2,7 @@ import { BLURRED_IMAGE_TEXT } from '../../../dev/fakes/fakeSourceFiles';
 import {
   advanceQueue,
   createTextPages,
-  getCourseRow,
+  getSourceRow,
   getCoveredText,
   importPhotos,
   launchQueue,
@@ -29,23 +29,23 @@ describe('photos', () => {
   });
 
   test('are chunked in order once the blurred one is excluded', async () => {
-    const courseId = await importPhotos(runtime, [
+    const { sourceId } = await importPhotos(runtime, [
       PHOTO_TEXTS[0],
       BLURRED_IMAGE_TEXT,
       PHOTO_TEXTS[1],
     ]);
 
-    await runtime.generationQueue.excludeFailedParts(courseId);
+    await runtime.generationQueue.excludeFailedParts(sourceId);
     await advanceQueue();
 
     expect(await getCoveredText(runtime)).toBe(`${PHOTO_TEXTS[0]}\n\n${PHOTO_TEXTS[1]}`);
   });
 
   test('that were read are not sent again on retry', async () => {
-    const courseId = await importPhotos(runtime, [PHOTO_TEXTS[0], BLURRED_IMAGE_TEXT]);
+    const { sourceId } = await importPhotos(runtime, [PHOTO_TEXTS[0], BLURRED_IMAGE_TEXT]);
     const failedRequest = listRequests(runtime, 'recognizeImages')[1];
 
-    await runtime.generationQueue.retryCourse(courseId);
+    await runtime.generationQueue.retrySource(sourceId);
     await advanceQueue();
 
     expect(listRequests(runtime, 'recognizeImages').slice(2)).toEqual([failedRequest]);
@@ -62,23 +62,23 @@ describe('source files', () => {
   test('are deleted when the course is ready', async () => {
     await importPhotos(runtime, PHOTO_TEXTS);
 
-    expect(await runtime.sourceFiles.listCourseIds()).toEqual([]);
+    expect(await runtime.sourceFiles.listSourceIds()).toEqual([]);
   });
 
   test('of a failed course survive a relaunch', async () => {
-    const courseId = await importPhotos(runtime, [BLURRED_IMAGE_TEXT]);
+    const { sourceId } = await importPhotos(runtime, [BLURRED_IMAGE_TEXT]);
 
     runtime = await launchQueue(runtime);
 
-    expect(await runtime.sourceFiles.listCourseIds()).toEqual([courseId]);
+    expect(await runtime.sourceFiles.listSourceIds()).toEqual([sourceId]);
   });
 
   test('are deleted with their course', async () => {
-    const courseId = await importPhotos(runtime, [BLURRED_IMAGE_TEXT]);
+    const { courseId } = await importPhotos(runtime, [BLURRED_IMAGE_TEXT]);
 
     await runtime.generationQueue.deleteCourse(courseId);
 
-    expect(await runtime.sourceFiles.listCourseIds()).toEqual([]);
+    expect(await runtime.sourceFiles.listSourceIds()).toEqual([]);
   });
 
   test('without a course are deleted after a suspension', async () => {
@@ -88,7 +88,7 @@ describe('source files', () => {
       runtime.database.runTransaction((connection) => connection.runAsync('DELETE FROM courses')),
     );
 
-    expect(await runtime.sourceFiles.listCourseIds()).toEqual([]);
+    expect(await runtime.sourceFiles.listSourceIds()).toEqual([]);
   });
 
   test('are deleted if the course cannot be stored', async () => {
@@ -96,16 +96,16 @@ describe('source files', () => {
 
     await expect(importPhotos(runtime, PHOTO_TEXTS)).rejects.toThrow('disk is full');
 
-    expect(await runtime.sourceFiles.listCourseIds()).toEqual([]);
+    expect(await runtime.sourceFiles.listSourceIds()).toEqual([]);
   });
 
   test('that are missing fail the course', async () => {
-    const courseId = await importPhotos(runtime, [BLURRED_IMAGE_TEXT]);
-    await runtime.sourceFiles.deleteCourseFiles(courseId);
+    const { sourceId } = await importPhotos(runtime, [BLURRED_IMAGE_TEXT]);
+    await runtime.sourceFiles.deleteSourceFiles(sourceId);
 
-    await runtime.generationQueue.retryCourse(courseId);
+    await runtime.generationQueue.retrySource(sourceId);
     await advanceQueue();
 
-    expect(await getCourseRow(runtime)).toMatchObject({ error: 'source_missing' });
+    expect(await getSourceRow(runtime)).toMatchObject({ errorCode: 'source_missing' });
   });
 });

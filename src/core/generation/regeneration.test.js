@@ -3,7 +3,7 @@ import { createLectureNotes } from '../../../dev/seeds/createLectureNotes';
 import { selectRows } from '../../../test/createTestRuntime';
 import {
   advanceQueue,
-  getCourseRow,
+  getSourceRow,
   importText,
   launchQueue,
   listRequests,
@@ -16,12 +16,13 @@ const ROUND_TRIP_MS = 1000;
 
 let runtime;
 let courseId;
+let sourceId;
 let originalIds;
 
 beforeEach(async () => {
   jest.useFakeTimers();
   runtime = await launchQueue();
-  courseId = await importText(runtime, { chunkCount: 2 });
+  ({ courseId, sourceId } = await importText(runtime, { chunkCount: 2 }));
   originalIds = await listItemIds();
 });
 
@@ -87,10 +88,10 @@ test('leaves the course ready if it fails', async () => {
 
   await regenerateCourse();
 
-  expect(await getCourseRow(runtime)).toMatchObject({
+  expect(await getSourceRow(runtime)).toMatchObject({
     status: 'ready',
-    isRegenerating: 0,
-    error: 'model_unavailable',
+    isUpdating: 0,
+    errorCode: 'model_unavailable',
   });
 });
 
@@ -108,7 +109,7 @@ test('sends only the remaining chunk on retry', async () => {
   const failedRequest = listRequests(runtime).at(-1);
   runtime.apiClient.requests.length = 0;
 
-  await runtime.generationQueue.retryCourse(courseId);
+  await runtime.generationQueue.retrySource(sourceId);
   await advanceQueue();
 
   expect(listRequests(runtime)).toEqual([failedRequest]);
@@ -144,5 +145,5 @@ test('resumes after a kill', async () => {
   runtime = await launchQueue(runtime);
   await advanceQueue(ROUND_TRIP_MS);
 
-  expect(await getCourseRow(runtime)).toMatchObject({ isRegenerating: 0, error: null });
+  expect(await getSourceRow(runtime)).toMatchObject({ isUpdating: 0, errorCode: null });
 });

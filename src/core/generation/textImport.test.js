@@ -2,7 +2,7 @@ import { createFakeItems } from '../../../dev/fakes/createFakeApiClient';
 import { createLectureNotes } from '../../../dev/seeds/createLectureNotes';
 import {
   advanceQueue,
-  getCourseRow,
+  getSourceRow,
   importText,
   launchQueue,
   listRequests,
@@ -43,7 +43,7 @@ describe('scheduling', () => {
     expect(await selectValues(runtime, 'SELECT DISTINCT sortOrder FROM items')).toEqual([
       0, 1, 2, 3,
     ]);
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'processing' });
+    expect(await getSourceRow(runtime)).toMatchObject({ status: 'processing' });
   });
 
   test('finishes a short course without waiting for a long one', async () => {
@@ -52,7 +52,7 @@ describe('scheduling', () => {
 
     await advanceQueue(2 * ROUND_TRIP_MS);
 
-    expect(await selectValues(runtime, 'SELECT status FROM courses')).toEqual([
+    expect(await selectValues(runtime, 'SELECT status FROM sources')).toEqual([
       'processing',
       'ready',
     ]);
@@ -74,14 +74,14 @@ describe('scheduling', () => {
     await importText(runtime);
 
     runtime.stopQueue();
-    runtime.generationQueue.start();
+    runtime.generationQueue.startQueue();
     await advanceQueue(ROUND_TRIP_MS);
 
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'ready' });
+    expect(await getSourceRow(runtime)).toMatchObject({ status: 'ready' });
   });
 
   test('sends and stores nothing more for a course deleted midway', async () => {
-    const courseId = await importText(runtime, { chunkCount: 10 });
+    const { courseId } = await importText(runtime, { chunkCount: 10 });
 
     await runtime.generationQueue.deleteCourse(courseId);
     await advanceQueue(10 * ROUND_TRIP_MS);
@@ -91,8 +91,8 @@ describe('scheduling', () => {
   });
 
   test('deletes a course without waiting for the slots that another course holds', async () => {
-    const firstCourseId = await importText(runtime, { chunkCount: 4 });
-    const secondCourseId = await importText(runtime);
+    const { courseId: firstCourseId } = await importText(runtime, { chunkCount: 4 });
+    const { courseId: secondCourseId } = await importText(runtime);
 
     await runtime.generationQueue.deleteCourse(secondCourseId);
 
@@ -119,7 +119,7 @@ describe('scheduling', () => {
     await expect(suspension).rejects.toThrow('restore failed');
     await advanceQueue(ROUND_TRIP_MS);
 
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'ready' });
+    expect(await getSourceRow(runtime)).toMatchObject({ status: 'ready' });
   });
 });
 
@@ -171,26 +171,29 @@ describe('coverage', () => {
     await importText(runtime);
 
     expect(listRequests(runtime)).toHaveLength(3);
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'failed', error: 'too_few_items' });
+    expect(await getSourceRow(runtime)).toMatchObject({
+      status: 'failed',
+      errorCode: 'too_few_items',
+    });
   });
 
   test('becomes ready without another request when the failed chunk is excluded', async () => {
     enqueueItems(ITEMS, [], [], []);
-    const courseId = await importText(runtime, { chunkCount: 2 });
+    const { sourceId } = await importText(runtime, { chunkCount: 2 });
 
-    await runtime.generationQueue.excludeFailedParts(courseId);
+    await runtime.generationQueue.excludeFailedParts(sourceId);
     await advanceQueue();
 
     expect(listRequests(runtime)).toHaveLength(4);
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'ready', error: null });
+    expect(await getSourceRow(runtime)).toMatchObject({ status: 'ready', errorCode: null });
   });
 
   test('sends only the failed chunk on retry', async () => {
     enqueueItems(ITEMS, [], [], []);
-    const courseId = await importText(runtime, { chunkCount: 2 });
+    const { sourceId } = await importText(runtime, { chunkCount: 2 });
     const failedRequest = listRequests(runtime).at(-1);
 
-    await runtime.generationQueue.retryCourse(courseId);
+    await runtime.generationQueue.retrySource(sourceId);
     await advanceQueue();
 
     expect(listRequests(runtime).slice(4)).toEqual([failedRequest]);

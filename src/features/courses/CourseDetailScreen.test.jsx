@@ -125,7 +125,7 @@ test('offers no Regenerate for a deck', async () => {
 });
 
 describe('Regenerate', () => {
-  const chunk = { id: 'chunk', courseId: 'course', chunkIndex: 0, text: 'ATP', status: 'covered' };
+  const chunk = { id: 'chunk', sourceId: 'course', chunkIndex: 0, text: 'ATP', status: 'covered' };
   const seed = { courses: [{ id: 'course' }], rows: { source_chunks: [chunk] } };
 
   test('says what is kept before it sends anything', async () => {

@@ -164,7 +164,9 @@ test('shows a general message for an unknown failure code', async () => {
 });
 
 test('dismisses the failure of a regeneration', async () => {
-  await openCourses(await createTestRuntime({ courses: [{ error: 'timeout', items: [{}] }] }));
+  await openCourses(
+    await createTestRuntime({ courses: [{ source: { errorCode: 'timeout' }, items: [{}] }] }),
+  );
 
   await pressButton('Dismiss');
 

@@ -1,4 +1,4 @@
-/** Props of `IconSquare`, by `sourceType`. */
+/** Props of `IconSquare`, by the source's `type`. */
 export const COURSE_SOURCE_ICONS = {
   pdf: { icon: 'document-text', tone: 'primary' },
   photo: { icon: 'images', tone: 'streak' },

@@ -3,7 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createFakePdf } from '../../../dev/fakes/fakeSourceFiles';
 import { createLectureNotes } from '../../../dev/seeds/createLectureNotes';
 import { createTestRuntime } from '../../../test/createTestRuntime';
-import { createTextPages, getCourseRow, selectValues } from '../../../test/generationTestUtils';
+import { createTextPages, getSourceRow, selectValues } from '../../../test/generationTestUtils';
 import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
 
 const NOTES = createLectureNotes(600);
@@ -74,7 +74,7 @@ describe('text', () => {
     await pressControl('radio', 'Spanish');
     await generateCourse();
 
-    expect(await getCourseRow(runtime)).toMatchObject({ language: 'es' });
+    expect(await selectValues(runtime, 'SELECT language FROM courses')).toEqual(['es']);
   });
 
   test('asks before discarding the notes', async () => {
@@ -117,7 +117,7 @@ describe('PDF', () => {
     await fillField('PDF password', 'secret');
     await generateCourse();
 
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'ready' });
+    expect(await getSourceRow(runtime)).toMatchObject({ status: 'ready' });
   });
 
   test('can be submitted again after a full disk', async () => {

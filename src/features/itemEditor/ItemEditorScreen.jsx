@@ -6,6 +6,7 @@ import { ItemFields } from './components/ItemFields';
 import { useItemForm } from './hooks/useItemForm';
 import { findCourse } from '../../core/courses/courseRepository';
 import { findItem } from '../../core/courses/itemRepository';
+import { listCourseSources } from '../../core/generation/sourceRepository';
 import { AppButton } from '../../shared/components/buttons/AppButton';
 import { SquareIconButton } from '../../shared/components/buttons/SquareIconButton';
 import { StyledText } from '../../shared/components/labels/StyledText';
@@ -19,6 +20,7 @@ import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
  * @typedef {object} EditorTarget
  * @property {import('../../core/courses/courseRepository').Course} course
  * @property {import('../../core/courses/itemRepository').Item | null} item Null for a new item.
+ * @property {import('../../core/generation/sourceRepository').Source[]} sources
  */
 
 async function loadEditorTarget(connection, { itemId, courseId }) {
@@ -27,7 +29,7 @@ async function loadEditorTarget(connection, { itemId, courseId }) {
     return null;
   }
   const course = await findCourse(connection, item?.courseId ?? courseId);
-  return course && { course, item };
+  return course && { course, item, sources: await listCourseSources(connection, course.id) };
 }
 
 function SourceQuoteCallout({ item: { sourceQuote, sourcePage, language } }) {

@@ -4,6 +4,7 @@ import { CREATE_ITEMS } from './migrations/002CreateItems';
 import { CREATE_HISTORY } from './migrations/003CreateHistory';
 import { CREATE_UNLOCKS } from './migrations/004CreateUnlocks';
 import { CREATE_POMODORO_RUNS } from './migrations/005CreatePomodoroRuns';
+import { CREATE_SOURCES } from './migrations/006CreateSources';
 
 /** Append only: `PRAGMA user_version` is the number of migrations applied. */
 export const MIGRATIONS = [
@@ -12,6 +13,7 @@ export const MIGRATIONS = [
   CREATE_HISTORY,
   CREATE_UNLOCKS,
   CREATE_POMODORO_RUNS,
+  CREATE_SOURCES,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

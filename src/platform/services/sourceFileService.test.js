@@ -15,48 +15,48 @@ function writeCachedFile(name, text) {
   return file;
 }
 
-async function readStoredText(courseId, fileName) {
-  return new File(await service.findFileUri(courseId, fileName)).text();
+async function readStoredText(sourceId, fileName) {
+  return new File(await service.findFileUri(sourceId, fileName)).text();
 }
 
 test('keeps a copied file after its source is deleted', async () => {
   const cachedFile = writeCachedFile('notes.pdf', 'Cells');
 
-  await service.copyFile('course-1', 'source.pdf', cachedFile.uri);
+  await service.copyFile('source-1', 'source.pdf', cachedFile.uri);
   cachedFile.delete();
 
-  expect(await readStoredText('course-1', 'source.pdf')).toBe('Cells');
+  expect(await readStoredText('source-1', 'source.pdf')).toBe('Cells');
 });
 
 test('replaces a file that is copied again', async () => {
-  await service.copyFile('course-1', 'page-1', writeCachedFile('first.jpg', 'Blurred').uri);
+  await service.copyFile('source-1', 'page-1', writeCachedFile('first.jpg', 'Blurred').uri);
 
-  await service.copyFile('course-1', 'page-1', writeCachedFile('second.jpg', 'Sharp').uri);
+  await service.copyFile('source-1', 'page-1', writeCachedFile('second.jpg', 'Sharp').uri);
 
-  expect(await readStoredText('course-1', 'page-1')).toBe('Sharp');
+  expect(await readStoredText('source-1', 'page-1')).toBe('Sharp');
 });
 
 test('reads the base64 that it wrote', async () => {
-  await service.writeBase64File('course-1', 'page-1', IMAGE_BASE64);
+  await service.writeBase64File('source-1', 'page-1', IMAGE_BASE64);
 
-  const uri = await service.findFileUri('course-1', 'page-1');
+  const uri = await service.findFileUri('source-1', 'page-1');
 
   expect(await service.readBase64File(uri)).toBe(IMAGE_BASE64);
 });
 
 test('returns no URI for a missing file', async () => {
-  expect(await service.findFileUri('course-1', 'page-1')).toBeNull();
+  expect(await service.findFileUri('source-1', 'page-1')).toBeNull();
 });
 
-test('lists no course before the first import', async () => {
-  expect(await service.listCourseIds()).toEqual([]);
+test('lists no source before the first import', async () => {
+  expect(await service.listSourceIds()).toEqual([]);
 });
 
-test('deletes the files of one course only', async () => {
-  await service.writeBase64File('course-1', 'page-1', IMAGE_BASE64);
-  await service.writeBase64File('course-2', 'page-1', IMAGE_BASE64);
+test('deletes the files of one source only', async () => {
+  await service.writeBase64File('source-1', 'page-1', IMAGE_BASE64);
+  await service.writeBase64File('source-2', 'page-1', IMAGE_BASE64);
 
-  await service.deleteCourseFiles('course-1');
+  await service.deleteSourceFiles('source-1');
 
-  expect(await service.listCourseIds()).toEqual(['course-2']);
+  expect(await service.listSourceIds()).toEqual(['source-2']);
 });

@@ -15,7 +15,7 @@ function hasSamePrompt(item, otherItem) {
   return normalizePrompt(item) === normalizePrompt(otherItem);
 }
 
-function isRewording(item, keptItem) {
+function hasSameAnswerAndQuote(item, keptItem) {
   return (
     item.type === keptItem.type &&
     item.answer === keptItem.answer &&
@@ -54,6 +54,8 @@ export function selectNewItems(receivedItems, keptItems) {
     .filter((item) => validItems.find((otherItem) => hasSamePrompt(item, otherItem)) === item)
     .filter(
       (item) =>
-        !keptItems.some((keptItem) => hasSamePrompt(item, keptItem) || isRewording(item, keptItem)),
+        !keptItems.some(
+          (keptItem) => hasSamePrompt(item, keptItem) || hasSameAnswerAndQuote(item, keptItem),
+        ),
     );
 }

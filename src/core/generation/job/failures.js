@@ -12,7 +12,7 @@ const CONTENT_FAILURE_CODES = new Set([
 ]);
 
 /** These say nothing about the page or chunk that met them, so none is named or excluded. */
-const COURSE_WIDE_FAILURE_CODES = new Set([
+const SOURCE_WIDE_FAILURE_CODES = new Set([
   'rate_limited',
   'server_busy',
   'source_missing',
@@ -29,7 +29,7 @@ const RETRIED_FAILURE_CODES = new Set([
   'token_budget_exhausted',
 ]);
 
-/** Ends a job. `code` is stored with the course, and the interface translates it. */
+/** Ends a job. `code` is stored with the source, and the interface translates it. */
 export class GenerationError extends Error {
   /**
    * @param {string} code
@@ -39,7 +39,7 @@ export class GenerationError extends Error {
     super(`Generation failed with code ${code}`);
     this.name = 'GenerationError';
     this.code = code;
-    this.failedParts = COURSE_WIDE_FAILURE_CODES.has(code) ? {} : failedParts;
+    this.failedParts = SOURCE_WIDE_FAILURE_CODES.has(code) ? {} : failedParts;
   }
 }
 

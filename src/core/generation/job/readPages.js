@@ -4,18 +4,19 @@ import { countPages, insertPages, listPageNumbers, updatePage } from '../pageRep
 import { getPageImageName, PDF_FILE_NAME } from '../sourceFileNames';
 import { GenerationError, retryOnce } from './failures';
 import { processParts } from './processParts';
+import { updateSource } from '../sourceRepository';
 import { normalizeSourceText } from '../text/normalizeSourceText';
 
-async function getSourceFileUri({ sourceFiles, course }, fileName) {
-  const uri = await sourceFiles.findFileUri(course.id, fileName);
+async function getSourceFileUri({ sourceFiles, source }, fileName) {
+  const uri = await sourceFiles.findFileUri(source.id, fileName);
   if (!uri) {
     throw new GenerationError('source_missing');
   }
   return uri;
 }
 
-function createPage(courseId, { pageNumber, text, imageBase64 }) {
-  const page = { courseId, pageNumber, text: normalizeSourceText(text) };
+function createPage(sourceId, { pageNumber, text, imageBase64 }) {
+  const page = { sourceId, pageNumber, text: normalizeSourceText(text) };
   if (imageBase64) {
     return { ...page, status: 'pending' };
   }
@@ -45,22 +46,22 @@ async function requestPdfPages(job, firstPage) {
   }
 }
 
-async function savePdfPages({ database, sourceFiles, course }, response) {
+async function savePdfPages({ database, sourceFiles, source }, response) {
   for (const { pageNumber, imageBase64 } of response.pages.filter((page) => page.imageBase64)) {
-    await sourceFiles.writeBase64File(course.id, getPageImageName(pageNumber), imageBase64);
+    await sourceFiles.writeBase64File(source.id, getPageImageName(pageNumber), imageBase64);
   }
-  const pages = response.pages.map((page) => createPage(course.id, page));
+  const pages = response.pages.map((page) => createPage(source.id, page));
   await database.runTransaction(async (connection) => {
     await insertPages(connection, pages);
-    await updateCourse(connection, course.id, { pageCount: response.pageCount });
-    await saveProvisionalLanguage(connection, course.id, pages);
+    await updateSource(connection, source.id, { pageCount: response.pageCount });
+    await saveProvisionalLanguage(connection, source.courseId, pages);
   });
 }
 
 async function extractRemainingPdfPages(job) {
-  const { database, course } = job;
-  const { storedCount } = await database.runRead((connection) => countPages(connection, course.id));
-  let nextPage = storedCount === course.pageCount ? null : storedCount + 1;
+  const { database, source } = job;
+  const { storedCount } = await database.runRead((connection) => countPages(connection, source.id));
+  let nextPage = storedCount === source.pageCount ? null : storedCount + 1;
   while (nextPage !== null) {
     const response = await requestPdfPages(job, nextPage);
     await savePdfPages(job, response);
@@ -69,36 +70,39 @@ async function extractRemainingPdfPages(job) {
 }
 
 async function recognizePage(job, pageNumber) {
-  const { database, sourceFiles, course } = job;
+  const { database, sourceFiles, source } = job;
   const uri = await getSourceFileUri(job, getPageImageName(pageNumber));
+  const { languageOverride } = await database.runRead((connection) =>
+    findCourse(connection, source.courseId),
+  );
   // A detected language is not sent: it may be that of a cover page, and OCR would then fail.
   const request = {
     images: [await sourceFiles.readBase64File(uri)],
-    language: course.languageOverride ?? undefined,
+    language: languageOverride ?? undefined,
   };
   const { text } = await retryOnce(() => job.sendRequest('recognizeImages', request));
-  const page = createPage(course.id, { pageNumber, text });
+  const page = createPage(source.id, { pageNumber, text });
   await database.runTransaction(async (connection) => {
     await updatePage(connection, page);
-    await saveProvisionalLanguage(connection, course.id, [page]);
+    await saveProvisionalLanguage(connection, source.courseId, [page]);
   });
 }
 
 /**
- * Gets the text of every page of a PDF or photo course that has none yet.
+ * Gets the text of every page of a PDF or photo source that has none yet.
  *
- * @param {import('./runCourseJob').Job} job
+ * @param {import('./runSourceJob').Job} job
  * @returns {Promise<void>}
  */
 export async function readPages(job) {
-  if (job.course.sourceType === 'pdf') {
+  if (job.source.type === 'pdf') {
     await extractRemainingPdfPages(job);
   }
   const pageNumbers = await job.database.runRead((connection) =>
-    listPageNumbers(connection, job.course.id, 'pending'),
+    listPageNumbers(connection, job.source.id, 'pending'),
   );
   const failure = await processParts(job, pageNumbers, recognizePage);
   if (failure) {
-    throw new GenerationError(failure.code, { pageNumbers: failure.parts });
+    throw new GenerationError(failure.code, { pageNumbers: failure.partNumbers });
   }
 }

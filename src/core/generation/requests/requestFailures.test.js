@@ -1,7 +1,7 @@
 import {
   advanceQueue,
   enqueueErrors,
-  getCourseRow,
+  getSourceRow,
   importText,
   launchQueue,
   listRequests,
@@ -29,7 +29,7 @@ describe.each([
 
     await importText(runtime);
 
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'ready' });
+    expect(await getSourceRow(runtime)).toMatchObject({ status: 'ready' });
   });
 
   test('fails the course the second time', async () => {
@@ -37,7 +37,7 @@ describe.each([
 
     await importText(runtime);
 
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'failed', error: code });
+    expect(await getSourceRow(runtime)).toMatchObject({ status: 'failed', errorCode: code });
   });
 });
 
@@ -46,7 +46,7 @@ test.each(['invalid_request', 'payload_too_large'])('%s is not retried', async (
 
   await importText(runtime);
 
-  expect(await getCourseRow(runtime)).toMatchObject({ status: 'failed', error: code });
+  expect(await getSourceRow(runtime)).toMatchObject({ status: 'failed', errorCode: code });
 });
 
 test('model output that ends mid-item is retried, and no partial item is stored', async () => {
@@ -55,7 +55,7 @@ test('model output that ends mid-item is retried, and no partial item is stored'
 
   await importText(runtime);
 
-  expect(await getCourseRow(runtime)).toMatchObject({ status: 'ready' });
+  expect(await getSourceRow(runtime)).toMatchObject({ status: 'ready' });
   expect(await selectValues(runtime, 'SELECT prompt FROM items')).not.toContain(partialItem.prompt);
 });
 
@@ -85,9 +85,9 @@ describe.each(['rate_limited', 'server_busy'])('%s', (code) => {
     await importText(runtime);
 
     await advanceQueue(5 * MINUTE_MS - 1);
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'processing' });
+    expect(await getSourceRow(runtime)).toMatchObject({ status: 'processing' });
     await advanceQueue(1);
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'failed', error: code });
+    expect(await getSourceRow(runtime)).toMatchObject({ status: 'failed', errorCode: code });
   });
 
   test('is waited out beyond five minutes if another request succeeds', async () => {
@@ -97,7 +97,7 @@ describe.each(['rate_limited', 'server_busy'])('%s', (code) => {
 
     await advanceQueue(8 * MINUTE_MS);
 
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'ready' });
+    expect(await getSourceRow(runtime)).toMatchObject({ status: 'ready' });
   });
 });
 
@@ -108,7 +108,7 @@ describe('without a connection', () => {
     await importText(runtime);
     await advanceQueue(10 * MINUTE_MS);
 
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'processing' });
+    expect(await getSourceRow(runtime)).toMatchObject({ status: 'processing' });
     expect(listRequests(runtime)).toEqual([]);
   });
 
@@ -118,7 +118,7 @@ describe('without a connection', () => {
     runtime.connectivityStore.setState({ isOnline: true });
     await advanceQueue();
 
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'ready' });
+    expect(await getSourceRow(runtime)).toMatchObject({ status: 'ready' });
   });
 });
 
@@ -140,7 +140,7 @@ describe('with an unreachable server', () => {
     runtime.apiClient.setOffline(false);
     await advanceQueue(MINUTE_MS);
 
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'ready' });
+    expect(await getSourceRow(runtime)).toMatchObject({ status: 'ready' });
   });
 
   test('a return to the foreground retries at once', async () => {
@@ -150,7 +150,7 @@ describe('with an unreachable server', () => {
     runtime.foregroundStore.setState({ isForeground: true });
     await advanceQueue();
 
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'ready' });
+    expect(await getSourceRow(runtime)).toMatchObject({ status: 'ready' });
   });
 
   test('a stopped queue makes no further attempt', async () => {
@@ -162,12 +162,12 @@ describe('with an unreachable server', () => {
 });
 
 describe('with a disk too full to store the failure', () => {
-  let courseId;
+  let sourceId;
   let transactionSpy;
 
   beforeEach(async () => {
     runtime.apiClient.setDelayMs(SECOND_MS);
-    courseId = await importText(runtime);
+    ({ sourceId } = await importText(runtime));
     transactionSpy = jest
       .spyOn(runtime.database, 'runTransaction')
       .mockRejectedValue(new Error('database or disk is full'));
@@ -176,16 +176,16 @@ describe('with a disk too full to store the failure', () => {
 
   test('the cause is kept in memory', () => {
     expect(runtime.generationQueue.pauseReasonStore.getState()).toEqual({
-      [courseId]: 'storage_full',
+      [sourceId]: 'storage_full',
     });
   });
 
   test('retry finishes the course once there is space', async () => {
     transactionSpy.mockRestore();
 
-    await runtime.generationQueue.retryCourse(courseId);
+    await runtime.generationQueue.retrySource(sourceId);
     await advanceQueue(SECOND_MS);
 
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'ready' });
+    expect(await getSourceRow(runtime)).toMatchObject({ status: 'ready' });
   });
 });

@@ -1,7 +1,7 @@
 import {
   advanceQueue,
   enqueueErrors,
-  getCourseRow,
+  getSourceRow,
   importText,
   launchQueue,
   listRequests,
@@ -12,12 +12,13 @@ const ROUND_TRIP_MS = 1000;
 
 let runtime;
 let courseId;
+let sourceId;
 
 beforeEach(async () => {
   jest.useFakeTimers();
   runtime = await launchQueue();
   runtime.apiClient.setDelayMs(ROUND_TRIP_MS);
-  courseId = await importText(runtime);
+  ({ courseId, sourceId } = await importText(runtime));
 });
 
 function setForeground(isForeground) {
@@ -38,13 +39,13 @@ test('finishes a course whose request timed out across five suspensions', async 
 
   await advanceQueue(ROUND_TRIP_MS);
 
-  expect(await getCourseRow(runtime)).toMatchObject({ status: 'ready' });
+  expect(await getSourceRow(runtime)).toMatchObject({ status: 'ready' });
 });
 
 test('does not report a socket closed by a suspension as a lost connection', async () => {
   await failRequestOnResume('offline');
 
-  expect(runtime.generationQueue.pauseReasonStore.getState()[courseId]).toBeUndefined();
+  expect(runtime.generationQueue.pauseReasonStore.getState()[sourceId]).toBeUndefined();
 });
 
 test('counts timeouts that follow in the foreground', async () => {
@@ -53,14 +54,14 @@ test('counts timeouts that follow in the foreground', async () => {
 
   await advanceQueue(MINUTE_MS);
 
-  expect(await getCourseRow(runtime)).toMatchObject({ status: 'failed', error: 'timeout' });
+  expect(await getSourceRow(runtime)).toMatchObject({ status: 'failed', errorCode: 'timeout' });
 });
 
 test('counts server errors across suspensions', async () => {
   await failRequestOnResume('model_unavailable');
   await failRequestOnResume('model_unavailable');
 
-  expect(await getCourseRow(runtime)).toMatchObject({ status: 'failed' });
+  expect(await getSourceRow(runtime)).toMatchObject({ status: 'failed' });
 });
 
 describe('after a timeout in the background', () => {
@@ -78,12 +79,12 @@ describe('after a timeout in the background', () => {
     setForeground(true);
     await advanceQueue(ROUND_TRIP_MS);
 
-    expect(await getCourseRow(runtime)).toMatchObject({ status: 'ready' });
+    expect(await getSourceRow(runtime)).toMatchObject({ status: 'ready' });
   });
 
   test('deletes the course without waiting for the foreground', async () => {
     await runtime.generationQueue.deleteCourse(courseId);
 
-    expect(await getCourseRow(runtime)).toBeUndefined();
+    expect(await getSourceRow(runtime)).toBeUndefined();
   });
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { canRegenerateCourse } from '../../../core/generation/courseTransitions';
+import { canRegenerateSource } from '../../../core/generation/sourceTransitions';
 import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { ConfirmationModal } from '../../../shared/components/overlays/ConfirmationModal';
 import { Callout } from '../../../shared/components/states/Callout';
@@ -11,7 +11,7 @@ import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 /** @param {{ detail: import('../../../core/courses/loadCourseDetail').CourseDetail }} props */
-export function CourseDetailFooter({ detail: { course, counts } }) {
+export function CourseDetailFooter({ detail: { course, source, counts } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { generationQueue } = useRuntime();
@@ -39,7 +39,7 @@ export function CourseDetailFooter({ detail: { course, counts } }) {
 
   return (
     <View style={styles.row}>
-      {canRegenerateCourse(course) && (
+      {canRegenerateSource(source) && (
         <AppButton
           label={t('courseDetail.regenerate.button')}
           variant="tonal"

@@ -14,11 +14,12 @@ import { COURSE_SOURCE_ICONS } from '../courseSourceIcons';
  *
  * @param {{
  *   course: import('../../../core/courses/courseRepository').Course,
+ *   sourceType: string,
  *   subtitle: string,
  *   dueCount: number,
  * }} props
  */
-export function CourseHeading({ course, subtitle, dueCount }) {
+export function CourseHeading({ course, sourceType, subtitle, dueCount }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowWindow();
   const duePill = dueCount > 0 && (
@@ -27,7 +28,7 @@ export function CourseHeading({ course, subtitle, dueCount }) {
   const chevron = <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />;
   return (
     <View style={styles.heading}>
-      <IconSquare {...COURSE_SOURCE_ICONS[course.sourceType]} />
+      <IconSquare {...COURSE_SOURCE_ICONS[sourceType]} />
       <View style={styles.textColumn}>
         <StyledText variant="label" language={course.language} numberOfLines={2}>
           {course.title}

@@ -16,9 +16,9 @@ import { CARD_PADDING, GAP } from '../../../shared/theme/dimensions';
 import { useCourseDeletion } from '../hooks/useCourseDeletion';
 import { useInterruptionCode } from '../hooks/useInterruptionCode';
 
-function getSubtitleKey({ course, itemCounts, progress }, isInterrupted) {
+function getSubtitleKey({ course, source, itemCounts, progress }, isInterrupted) {
   if (course.status === 'ready') {
-    return course.isRegenerating ? getActivityKey(course, progress) : 'common.itemCount';
+    return source.isUpdating ? getActivityKey(source, progress) : 'common.itemCount';
   }
   if (itemCounts.itemCount > 0) {
     return 'courseList.itemsSoFar';
@@ -26,7 +26,7 @@ function getSubtitleKey({ course, itemCounts, progress }, isInterrupted) {
   if (course.status === 'failed') {
     return 'courseList.noItems';
   }
-  return isInterrupted ? 'courseList.saved' : getActivityKey(course, progress);
+  return isInterrupted ? 'courseList.saved' : getActivityKey(source, progress);
 }
 
 function MasteryBar({ itemCounts }) {
@@ -42,10 +42,10 @@ function MasteryBar({ itemCounts }) {
  * @param {import('../../../core/courses/loadCourseList').CourseListEntry} entry
  */
 export function CourseListItem(entry) {
-  const { course, itemCounts, progress } = entry;
+  const { course, source, itemCounts, progress } = entry;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const interruptionCode = useInterruptionCode(course);
+  const interruptionCode = useInterruptionCode(source);
   const isInterrupted = interruptionCode !== null;
   const confirmAndDelete = useCourseDeletion();
   const [requestDeletion] = useAsyncAction(() => confirmAndDelete(course));
@@ -62,13 +62,23 @@ export function CourseListItem(entry) {
           onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
           style={styles.summary}
         >
-          <CourseHeading course={course} subtitle={subtitle} dueCount={itemCounts.dueCount} />
+          <CourseHeading
+            course={course}
+            sourceType={source.type}
+            subtitle={subtitle}
+            dueCount={itemCounts.dueCount}
+          />
           {!progress && <MasteryBar itemCounts={itemCounts} />}
           {progress && !isInterrupted && <GenerationProgressBar progress={progress} />}
         </PressableScale>
         {isInterrupted && (
           <View style={styles.notice}>
-            <InterruptionNotice course={course} progress={progress} code={interruptionCode} />
+            <InterruptionNotice
+              course={course}
+              source={source}
+              progress={progress}
+              code={interruptionCode}
+            />
           </View>
         )}
       </SurfaceCard>

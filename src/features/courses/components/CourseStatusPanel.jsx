@@ -11,22 +11,27 @@ import { useInterruptionCode } from '../hooks/useInterruptionCode';
  *
  * @param {{ detail: import('../../../core/courses/loadCourseDetail').CourseDetail }} props
  */
-export function CourseStatusPanel({ detail: { course, progress } }) {
+export function CourseStatusPanel({ detail: { course, source, progress } }) {
   const { t } = useTranslation();
-  const interruptionCode = useInterruptionCode(course);
+  const interruptionCode = useInterruptionCode(source);
   if (!progress) {
     return null;
   }
   if (interruptionCode) {
     return (
       <SurfaceCard>
-        <InterruptionNotice course={course} progress={progress} code={interruptionCode} />
+        <InterruptionNotice
+          course={course}
+          source={source}
+          progress={progress}
+          code={interruptionCode}
+        />
       </SurfaceCard>
     );
   }
   return (
     <SurfaceCard>
-      <StyledText variant="label">{t(getActivityKey(course, progress))}</StyledText>
+      <StyledText variant="label">{t(getActivityKey(source, progress))}</StyledText>
       <GenerationProgressBar progress={progress} />
     </SurfaceCard>
   );

@@ -16,9 +16,9 @@ import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 
 const MIN_TEXT_COLUMN_WIDTH = 130;
 
-function describeSource(t, { sourceType, pageCount, language }) {
+function describeSource(t, { type, pageCount }, language) {
   const details = [
-    t(`courseDetail.source.${sourceType}`),
+    t(`courseDetail.source.${type}`),
     pageCount && t('courseDetail.pageCount', { count: pageCount }),
     language && getLanguageName(language),
   ];
@@ -30,7 +30,7 @@ function describeSource(t, { sourceType, pageCount, language }) {
  *
  * @param {{ detail: import('../../../core/courses/loadCourseDetail').CourseDetail }} props
  */
-export function CourseSummary({ detail: { course, counts, chunkCounts } }) {
+export function CourseSummary({ detail: { course, source, counts, chunkCounts } }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   // In a narrow window the coverage pill moves under the ring, where it fits on one line.
@@ -50,7 +50,7 @@ export function CourseSummary({ detail: { course, counts, chunkCounts } }) {
             {hasItems ? t('courseDetail.mastered', counts) : t('common.itemCount', { count: 0 })}
           </StyledText>
           <StyledText variant="caption" color="onSurfaceVariant">
-            {describeSource(t, course)}
+            {describeSource(t, source, course.language)}
           </StyledText>
           {!isNarrow && <CourseCoverage {...chunkCounts} />}
         </View>

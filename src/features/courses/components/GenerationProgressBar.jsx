@@ -7,12 +7,12 @@ import { useWakeLock } from '../hooks/useWakeLock';
 /** @typedef {import('../../../core/generation/loadGenerationProgress').GenerationProgress} GenerationProgress */
 
 /**
- * @param {{ isRegenerating: boolean }} course
+ * @param {{ isUpdating: boolean }} source
  * @param {GenerationProgress} progress
  * @returns {string} The key of the message that says what the queue is doing.
  */
-export function getActivityKey(course, progress) {
-  return `courseList.activity.${course.isRegenerating ? 'regeneration' : progress.unit}`;
+export function getActivityKey(source, progress) {
+  return `courseList.activity.${source.isUpdating ? 'regeneration' : progress.unit}`;
 }
 
 /**

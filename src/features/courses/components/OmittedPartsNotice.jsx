@@ -11,7 +11,7 @@ import { Callout } from '../../../shared/components/states/Callout';
  *
  * @param {{ detail: import('../../../core/courses/loadCourseDetail').CourseDetail }} props
  */
-export function OmittedPartsNotice({ detail: { course, omittedParts } }) {
+export function OmittedPartsNotice({ detail: { course, source, omittedParts } }) {
   const { t } = useTranslation();
   if (Object.values(omittedParts).every((parts) => parts.length === 0)) {
     return null;
@@ -19,7 +19,7 @@ export function OmittedPartsNotice({ detail: { course, omittedParts } }) {
 
   function renderPageLine(reason, pageNumbers) {
     const values = { count: pageNumbers.length, numbers: formatNumberRanges(pageNumbers) };
-    const key = `courseList.omitted.${reason}.${getPageUnit(course)}`;
+    const key = `courseList.omitted.${reason}.${getPageUnit(source)}`;
     return pageNumbers.length > 0 && <StyledText>{t(key, values)}</StyledText>;
   }
 

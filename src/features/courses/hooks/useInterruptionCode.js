@@ -1,21 +1,21 @@
 import { useStore } from 'zustand';
 
-import { isCourseQueued } from '../../../core/generation/courseTransitions';
+import { isSourceQueued } from '../../../core/generation/sourceTransitions';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 /**
- * @param {import('../../../core/courses/courseRepository').Course} course
+ * @param {import('../../../core/generation/sourceRepository').Source} source
  * @returns {string | null} Why its import or regeneration is not advancing: `offline` or a failure
  *   code. Null if it is advancing or complete.
  */
-export function useInterruptionCode(course) {
+export function useInterruptionCode(source) {
   const { pauseReasonStore } = useRuntime().generationQueue;
-  const pauseReason = useStore(pauseReasonStore, (pauseReasons) => pauseReasons[course.id]);
+  const pauseReason = useStore(pauseReasonStore, (pauseReasons) => pauseReasons[source.id]);
   const isOnline = useIsOnline();
 
-  if (isCourseQueued(course)) {
+  if (isSourceQueued(source)) {
     return pauseReason ?? (isOnline ? null : 'offline');
   }
-  return course.error;
+  return source.errorCode;
 }

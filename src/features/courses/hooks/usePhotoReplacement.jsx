@@ -20,7 +20,7 @@ function PhotoOriginModal({ uri, number, onClose }) {
 }
 
 /**
- * @returns {(courseId: string, photoNumber: number) => Promise<void>} Shows an unreadable photo,
+ * @returns {(sourceId: string, photoNumber: number) => Promise<void>} Shows an unreadable photo,
  *   and resumes the import with the one that the student takes or picks in its place.
  */
 export function usePhotoReplacement() {
@@ -29,8 +29,8 @@ export function usePhotoReplacement() {
   const { showModal, showSnackbar } = useOverlays();
 
   // A data URI, because React Native caches images by URI and this file's content is replaced.
-  async function loadPreviewUri(courseId, photoNumber) {
-    const fileUri = await sourceFiles.findFileUri(courseId, getPageImageName(photoNumber));
+  async function loadPreviewUri(sourceId, photoNumber) {
+    const fileUri = await sourceFiles.findFileUri(sourceId, getPageImageName(photoNumber));
     return `data:image/jpeg;base64,${await sourceFiles.readBase64File(fileUri)}`;
   }
 
@@ -45,13 +45,13 @@ export function usePhotoReplacement() {
     return [];
   }
 
-  return async function replacePhoto(courseId, photoNumber) {
-    const previewUri = await loadPreviewUri(courseId, photoNumber);
+  return async function replacePhoto(sourceId, photoNumber) {
+    const previewUri = await loadPreviewUri(sourceId, photoNumber);
     const origin = await showModal(PhotoOriginModal, { uri: previewUri, number: photoNumber });
     const [photo] = origin ? await pickPhotos(origin) : [];
     if (photo) {
       const uri = await photos.convertPhoto(photo);
-      await generationQueue.replacePageImage(courseId, photoNumber, uri);
+      await generationQueue.replacePageImage(sourceId, photoNumber, uri);
       await documents.deleteDocument(photo.uri);
       await documents.deleteDocument(uri);
     }

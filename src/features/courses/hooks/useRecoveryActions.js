@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { updateCourse } from '../../../core/courses/courseRepository';
+import { updateSource } from '../../../core/generation/sourceRepository';
 import { ConfirmationModal } from '../../../shared/components/overlays/ConfirmationModal';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
@@ -20,8 +20,8 @@ const SOURCE_FAILURE_ACTIONS = {
   pdf_unreadable: ['delete', 'retry'],
 };
 
-function listActionNames({ course, progress, code }) {
-  if (course.status === 'ready' && course.error) {
+function listActionNames({ source, progress, code }) {
+  if (source.status === 'ready' && source.errorCode) {
     return ['dismiss', 'retry'];
   }
   const canReplace = progress.unit === 'photo' && code === 'image_unreadable';
@@ -32,13 +32,14 @@ function listActionNames({ course, progress, code }) {
 /**
  * @param {{
  *   course: import('../../../core/courses/courseRepository').Course,
+ *   source: import('../../../core/generation/sourceRepository').Source,
  *   progress: import('../../../core/generation/loadGenerationProgress').GenerationProgress,
  *   code: string,
  * }} interruption `code` is the result of `useInterruptionCode`.
  * @returns {{ label: string, icon: string, onPress: () => void }[]} The buttons that apply to it.
  */
 export function useRecoveryActions(interruption) {
-  const { course, progress, code } = interruption;
+  const { course, source, progress, code } = interruption;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { database, generationQueue } = useRuntime();
@@ -48,16 +49,16 @@ export function useRecoveryActions(interruption) {
   const replacePhoto = usePhotoReplacement();
   const [firstFailedNumber] = progress.failedNumbers;
 
-  const [retryCourse] = useAsyncAction(async () => {
+  const [retrySource] = useAsyncAction(async () => {
     if (isPasswordFailure(code)) {
       const password = await showModal(PdfPasswordModal);
       if (password) {
-        await generationQueue.retryCourse(course.id, password);
+        await generationQueue.retrySource(source.id, password);
       }
     } else if (code === 'offline' && !isOnline) {
       showSnackbar({ tone: 'error', message: t('courseList.stillOffline') });
     } else {
-      await generationQueue.retryCourse(course.id);
+      await generationQueue.retrySource(source.id);
     }
   });
 
@@ -69,14 +70,16 @@ export function useRecoveryActions(interruption) {
       confirmLabel: t('courseList.exclusion.confirm'),
     });
     if (isConfirmed) {
-      await generationQueue.excludeFailedParts(course.id);
+      await generationQueue.excludeFailedParts(source.id);
     }
   });
 
-  const [replaceFirstPhoto] = useAsyncAction(() => replacePhoto(course.id, firstFailedNumber));
+  const [replaceFirstPhoto] = useAsyncAction(() => replacePhoto(source.id, firstFailedNumber));
 
   const [dismissFailure] = useAsyncAction(() =>
-    database.runTransaction((connection) => updateCourse(connection, course.id, { error: null })),
+    database.runTransaction((connection) =>
+      updateSource(connection, source.id, { errorCode: null }),
+    ),
   );
 
   const [deleteCourse] = useAsyncAction(async () => {
@@ -86,7 +89,7 @@ export function useRecoveryActions(interruption) {
   });
 
   const actions = {
-    retry: { label: t('common.retry'), icon: 'refresh', onPress: retryCourse },
+    retry: { label: t('common.retry'), icon: 'refresh', onPress: retrySource },
     replace: {
       label: t('courseList.replacement.title', { number: firstFailedNumber }),
       icon: 'camera-outline',

@@ -23,9 +23,10 @@ import { useRuntime } from '../../../shared/hooks/useRuntime';
  * @property {() => Promise<void>} confirmDeletion
  */
 
-function createDraft({ course, item }) {
+function createDraft({ sources, item }) {
+  const isDeck = sources.every((source) => source.type === 'deck');
   return {
-    type: item?.type ?? (course.sourceType === 'deck' ? 'flashcard' : 'quiz'),
+    type: item?.type ?? (isDeck ? 'flashcard' : 'quiz'),
     prompt: item?.prompt ?? '',
     answer: item?.answer ?? '',
     choices: item?.choices ?? Array(CHOICE_COUNT).fill(''),

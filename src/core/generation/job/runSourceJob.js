@@ -1,58 +1,58 @@
-import { updateCourse } from '../../courses/courseRepository';
-import { countChunks, listChunkIndexes, listChunkIndexesToRegenerate } from '../chunkRepository';
-import { saveFailure } from '../courseTransitions';
+import { countChunks, listChunkIndexes, listChunkIndexesToUpdate } from '../chunkRepository';
 import { deleteReadPages, listReadPages } from '../pageRepository';
 import { saveChunks } from '../saveChunks';
 import { SOURCE_LIMITS } from '../sourceLimits';
-import { coverChunk } from './coverChunk';
+import { updateSource } from '../sourceRepository';
+import { saveFailure } from '../sourceTransitions';
 import { classifyFailure, GenerationError } from './failures';
+import { generateChunkItems } from './generateChunkItems';
 import { processParts } from './processParts';
 import { readPages } from './readPages';
 import { splitPagesIntoChunks } from '../text/pagedChunks';
 
 /**
  * @typedef {import('../../createRuntime').Dependencies & {
- *   course: import('../../courses/courseRepository').Course,
+ *   source: import('../sourceRepository').Source,
  *   password?: string,
  *   signal: AbortSignal,
  *   sendRequest: (methodName: string, request: object) => Promise<object>,
- * }} Job `course` is the row as it was when the job started.
+ * }} Job `source` is the row as it was when the job started.
  */
 
 async function chunkReadPages(job, connection) {
-  const chunks = splitPagesIntoChunks(await listReadPages(connection, job.course.id));
+  const chunks = splitPagesIntoChunks(await listReadPages(connection, job.source.id));
   if (chunks[0].text.length < SOURCE_LIMITS.minTextLength) {
     throw new GenerationError('no_text');
   }
-  await saveChunks(job, connection, job.course.id, chunks);
-  await deleteReadPages(connection, job.course.id);
+  await saveChunks(job, connection, job.source, chunks);
+  await deleteReadPages(connection, job.source.id);
 }
 
-async function coverRemainingChunks(job) {
-  const { database, course } = job;
+async function generateRemainingItems(job) {
+  const { database, source } = job;
   const chunkIndexes = await database.runRead((connection) =>
-    course.isRegenerating
-      ? listChunkIndexesToRegenerate(connection, course.id)
-      : listChunkIndexes(connection, course.id, 'pending'),
+    source.isUpdating
+      ? listChunkIndexesToUpdate(connection, source.id)
+      : listChunkIndexes(connection, source.id, 'pending'),
   );
-  const failure = await processParts(job, chunkIndexes, coverChunk);
+  const failure = await processParts(job, chunkIndexes, generateChunkItems);
   if (failure) {
-    throw new GenerationError(failure.code, { chunkIndexes: failure.parts });
+    throw new GenerationError(failure.code, { chunkIndexes: failure.partNumbers });
   }
 }
 
-async function completeCourse(job) {
-  const { database, course } = job;
+async function completeSource(job) {
+  const { database, source } = job;
   const { includedCount } = await database.runRead((connection) =>
-    countChunks(connection, course.id),
+    countChunks(connection, source.id),
   );
   if (includedCount === 0) {
     await readPages(job);
     await database.runTransaction((connection) => chunkReadPages(job, connection));
   }
-  await coverRemainingChunks(job);
+  await generateRemainingItems(job);
   await database.runTransaction((connection) =>
-    updateCourse(connection, course.id, { status: 'ready', isRegenerating: false }),
+    updateSource(connection, source.id, { status: 'ready', isUpdating: false }),
   );
 }
 
@@ -60,24 +60,24 @@ async function completeCourse(job) {
  * Does what the database shows to be left of an import or a regeneration, and stores the outcome.
  *
  * @param {Job} job
- * @returns {Promise<'ready' | 'failed' | 'offline' | 'cancelled'>} The last two leave the course's
+ * @returns {Promise<'ready' | 'failed' | 'offline' | 'cancelled'>} The last two leave the source's
  *   status as it was. Rejects if the failure cannot be stored.
  */
-export async function runCourseJob(job) {
-  const { database, sourceFiles, logError, course, signal } = job;
+export async function runSourceJob(job) {
+  const { database, sourceFiles, logError, source, signal } = job;
   try {
-    await completeCourse(job);
+    await completeSource(job);
   } catch (error) {
     const code = signal.aborted ? 'cancelled' : classifyFailure(error, logError);
     if (code === 'offline' || code === 'cancelled') {
       return code;
     }
     await database.runTransaction((connection) =>
-      saveFailure(connection, course, { code, ...error.failedParts }),
+      saveFailure(connection, source, { code, ...error.failedParts }),
     );
     return 'failed';
   }
   // The next launch deletes any file that is left.
-  await sourceFiles.deleteCourseFiles(course.id).catch(logError);
+  await sourceFiles.deleteSourceFiles(source.id).catch(logError);
   return 'ready';
 }

@@ -4,6 +4,7 @@ import { deleteReplaceableItems, listChunkItems } from '../chunkItemRepository';
 import { getChunk, updateChunkStatus } from '../chunkRepository';
 import { hasFullCoverage, selectNewItems } from './coverage';
 import { GenerationError, retryOnce } from './failures';
+import { getItemSortOrder } from '../sourceRepository';
 import { findQuotePage } from '../text/pagedChunks';
 
 const MAX_REQUESTS_PER_CHUNK = 3;
@@ -13,7 +14,7 @@ function selectKeptItems(storedItems) {
 }
 
 async function requestItems(job, chunk, storedItems) {
-  const { courseId, id: chunkId, language, text } = chunk;
+  const { id: chunkId, language, text } = chunk;
   const keptItems = selectKeptItems(storedItems);
   const needsReplacements = keptItems.length < storedItems.length;
   const receivedItems = [];
@@ -30,7 +31,7 @@ async function requestItems(job, chunk, storedItems) {
     while (!hasEnoughItems() && requestCount < MAX_REQUESTS_PER_CHUNK) {
       requestCount++;
       const { items } = await job.sendRequest('generateItems', {
-        courseId,
+        courseId: job.source.courseId,
         chunkId,
         language,
         text,
@@ -44,7 +45,7 @@ async function requestItems(job, chunk, storedItems) {
   return receivedItems;
 }
 
-async function replaceItems({ createId }, connection, chunk, receivedItems) {
+async function replaceItems({ createId, source }, connection, chunk, receivedItems) {
   // Read again: the student may have answered or edited an item during the request.
   const keptItems = selectKeptItems(await listChunkItems(connection, chunk.id));
   await deleteReplaceableItems(connection, chunk.id);
@@ -53,9 +54,10 @@ async function replaceItems({ createId }, connection, chunk, receivedItems) {
     selectNewItems(receivedItems, keptItems).map((item) => ({
       ...item,
       id: createId(),
-      courseId: chunk.courseId,
+      courseId: source.courseId,
+      sourceId: source.id,
       chunkId: chunk.id,
-      sortOrder: chunk.chunkIndex,
+      sortOrder: getItemSortOrder(source, chunk.chunkIndex),
       origin: 'generated',
       // The line breaks inside a quoted sentence are those of the page's layout.
       sourceQuote: collapseWhitespace(item.sourceQuote),
@@ -69,13 +71,13 @@ async function replaceItems({ createId }, connection, chunk, receivedItems) {
  * Generates the items of one chunk, and commits them together with its `covered` status. Items that
  * were answered or edited are kept and count toward coverage; the chunk's other items are replaced.
  *
- * @param {import('./runCourseJob').Job} job
+ * @param {import('./runSourceJob').Job} job
  * @param {number} chunkIndex
  * @returns {Promise<void>}
  */
-export async function coverChunk(job, chunkIndex) {
-  const { database, course } = job;
-  const chunk = await database.runRead((connection) => getChunk(connection, course.id, chunkIndex));
+export async function generateChunkItems(job, chunkIndex) {
+  const { database, source } = job;
+  const chunk = await database.runRead((connection) => getChunk(connection, source.id, chunkIndex));
   const storedItems = await database.runRead((connection) => listChunkItems(connection, chunk.id));
   const receivedItems = await requestItems(job, chunk, storedItems);
   await database.runTransaction((connection) =>
