@@ -10,7 +10,7 @@ test('oral items are skipped with a notice when the microphone is denied', async
   await app.getByRole('button', { name: 'Study', exact: true }).click();
 
   // Headless Chromium refuses every permission that the test has not granted.
-  await app.getByRole('button', { name: 'Use the microphone' }).click();
+  await app.getByRole('button', { name: 'Continue' }).click();
 
   await expect(app.getByText('Microphone access is off')).toBeVisible();
   await expect(app.getByRole('heading', { name: 'Question 3' })).toBeVisible();

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from './shared/components/buttons/DoubleTapGuard';
 import { OverlayProvider } from './shared/components/overlays/OverlayProvider';
 import { RenderErrorBoundary } from './shared/components/states/RenderErrorBoundary';
 import { useLayoutDirection } from './shared/hooks/useLayoutDirection';
@@ -28,7 +29,9 @@ export function AppProviders({ runtime, children }) {
           <ColorPaletteContext value={palette}>
             <RuntimeContext value={runtime}>
               <RenderErrorBoundary>
-                <OverlayProvider>{children}</OverlayProvider>
+                <DoubleTapGuard>
+                  <OverlayProvider>{children}</OverlayProvider>
+                </DoubleTapGuard>
               </RenderErrorBoundary>
             </RuntimeContext>
           </ColorPaletteContext>

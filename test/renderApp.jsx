@@ -1,4 +1,4 @@
-import { renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEventAsync, renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import { AppProviders } from '../src/AppProviders';
@@ -41,4 +41,34 @@ export async function pressControl(role, name) {
  */
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+/**
+ * @param {...(string | RegExp)} names Pressed in this order.
+ * @returns {Promise<void>}
+ */
+export async function pressButtons(...names) {
+  for (const name of names) {
+    await pressButton(name);
+  }
+}
+
+/**
+ * Taps a button at a position in the window. Only such a tap is subject to the double-tap guard.
+ *
+ * @param {string | RegExp} name
+ * @param {number} pageY
+ * @returns {Promise<void>}
+ */
+export async function tapButtonAt(name, pageY) {
+  const button = await screen.findByRole('button', { name });
+  await fireEventAsync.press(button, { nativeEvent: { pageY } });
+}
+
+/**
+ * @param {number} durationMs
+ * @returns {Promise<void>}
+ */
+export function advanceScreenTimers(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

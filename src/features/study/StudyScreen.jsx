@@ -2,8 +2,7 @@ import { useStore } from 'zustand';
 
 import { ActiveSession } from './components/ActiveSession';
 import { QueueSelection } from './components/QueueSelection';
-import { SessionRecap } from './components/SessionRecap';
-import { TapGuard } from './components/TapGuard';
+import { SessionSummary } from './components/SessionSummary';
 import { useStudyFlow } from './hooks/useStudyFlow';
 
 function SessionContent({ flow }) {
@@ -11,7 +10,7 @@ function SessionContent({ flow }) {
   if (session.step) {
     return <ActiveSession key={session.id} flow={flow} session={session} />;
   }
-  return session.totals.attemptCount > 0 && <SessionRecap flow={flow} session={session} />;
+  return session.totals.attemptCount > 0 && <SessionSummary flow={flow} session={session} />;
 }
 
 /**
@@ -21,9 +20,5 @@ function SessionContent({ flow }) {
  */
 export function StudyScreen({ route }) {
   const flow = useStudyFlow(route.params ?? {});
-  return (
-    <TapGuard>
-      {flow.sessionStore ? <SessionContent flow={flow} /> : <QueueSelection flow={flow} />}
-    </TapGuard>
-  );
+  return flow.sessionStore ? <SessionContent flow={flow} /> : <QueueSelection flow={flow} />;
 }

@@ -2,12 +2,8 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { AccessibilityInfo } from 'react-native';
 
 import { createTestRuntime, selectRows } from '../../../test/createTestRuntime';
-import { renderApp } from '../../../test/renderApp';
-import {
-  advanceScreenTimers,
-  openStudyScreen,
-  pressStudyButtons,
-} from '../../../test/studyScreenActions';
+import { advanceScreenTimers, pressButtons, renderApp } from '../../../test/renderApp';
+import { openStudyScreen } from '../../../test/studyScreenActions';
 
 const QUIZ = { type: 'quiz', difficulty: 3 };
 const FLASHCARD = { type: 'flashcard' };
@@ -33,7 +29,7 @@ describe('feedback', () => {
       { ...QUIZ, explanation: 'Because.', sourceQuote: 'It is so.', sourcePage: 14 },
     ]);
 
-    await pressStudyButtons('Wrong answer A');
+    await pressButtons('Wrong answer A');
 
     expect(screen.getByText('Because.')).toBeOnTheScreen();
     expect(screen.getByText('From your notes, page 14')).toBeOnTheScreen();
@@ -46,7 +42,7 @@ describe('feedback', () => {
   ])('on %s is announced', async (choice, expectedPattern) => {
     await studyItems([QUIZ]);
 
-    await pressStudyButtons(choice);
+    await pressButtons(choice);
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       expect.stringMatching(expectedPattern),
@@ -55,20 +51,20 @@ describe('feedback', () => {
 
   test('shows an item as it was saved in the editor', async () => {
     await studyItems([QUIZ]);
-    await pressStudyButtons('Right answer', 'Edit this item');
+    await pressButtons('Right answer', 'Edit this item');
 
     fireEvent.changeText(screen.getByDisplayValue('Question 1'), 'A clearer question');
-    await pressStudyButtons('Save');
+    await pressButtons('Save');
 
     expect(screen.getByRole('heading', { name: 'A clearer question' })).toBeOnTheScreen();
   });
 
-  test('gives way to the next item if its item was deleted meanwhile', async () => {
+  test('advances to the next item if its item was deleted meanwhile', async () => {
     const runtime = await studyItems([QUIZ, QUIZ]);
-    await pressStudyButtons('Right answer', 'Edit this item');
+    await pressButtons('Right answer', 'Edit this item');
 
     await executeSql(runtime, 'DELETE FROM items WHERE sortOrder = 0');
-    await pressStudyButtons(/^(Back|Close)$/);
+    await pressButtons(/^(Back|Close)$/);
 
     expect(screen.getByRole('heading', { name: 'Question 2' })).toBeOnTheScreen();
   });
@@ -92,7 +88,7 @@ describe('a flashcard', () => {
   test('gives its next review after a grade', async () => {
     await studyItems([{ ...FLASHCARD, dueDate: '2027-03-10', repetitions: 2, intervalDays: 6 }]);
 
-    await pressStudyButtons('Show answer', 'Good');
+    await pressButtons('Show answer', 'Good');
 
     expect(screen.getByText('Next review in 15 days')).toBeOnTheScreen();
   });
@@ -114,18 +110,40 @@ test('excludes time in the background from study time', async () => {
   await advanceScreenTimers(120_000);
   await act(async () => runtime.foregroundStore.setState({ isForeground: true }));
 
-  await pressStudyButtons('Right answer');
+  await pressButtons('Right answer');
 
   expect(await selectRows(runtime, 'SELECT studySeconds FROM sessions')).toEqual([
     { studySeconds: 20 },
   ]);
 });
 
+test.each(['Continue', 'Close'])('counts the time on the last feedback after %s', async (name) => {
+  const runtime = await studyItems([QUIZ]);
+  await pressButtons('Right answer');
+  await advanceScreenTimers(30_000);
+
+  await pressButtons(name);
+
+  const sql = 'SELECT studySeconds FROM sessions UNION ALL SELECT studySeconds FROM daily_activity';
+  expect(await selectRows(runtime, sql)).toEqual([{ studySeconds: 30 }, { studySeconds: 30 }]);
+});
+
+test('counts simultaneous presses on two choices as the first one', async () => {
+  const runtime = await studyItems([QUIZ]);
+
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Wrong answer A' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Right answer' }));
+  });
+
+  expect(await selectRows(runtime, 'SELECT grade FROM attempts')).toEqual([{ grade: 1 }]);
+});
+
 describe('the summary', () => {
   test('shows the items, accuracy and minutes of the session', async () => {
     await studyItems([QUIZ, QUIZ]);
 
-    await pressStudyButtons('Right answer', 'Continue', 'Wrong answer A', 'Continue');
+    await pressButtons('Right answer', 'Continue', 'Wrong answer A', 'Continue');
 
     expect(screen.getByLabelText('Items, 2')).toBeOnTheScreen();
     expect(screen.getByLabelText('Accuracy, 50%')).toBeOnTheScreen();
@@ -136,7 +154,7 @@ describe('the summary', () => {
     const seed = { courses: [{ items: [QUIZ] }], blocking: { applicationCount: 1 } };
     await openStudyScreen(await createTestRuntime({ ...seed, balanceMinutes: 2 }));
 
-    await pressStudyButtons('Right answer', 'Continue', 'Unlock apps');
+    await pressButtons('Right answer', 'Continue', 'Unlock apps');
 
     expect(screen.getByRole('button', { name: 'Unlock for 5 min' })).toBeOnTheScreen();
   });
@@ -145,7 +163,7 @@ describe('the summary', () => {
     await studyItems([QUIZ, { ...QUIZ, dueDate: '2027-03-11' }]);
     jest.setSystemTime(new Date(2027, 2, 11, 0, 1));
 
-    await pressStudyButtons('Right answer', 'Continue', 'Study 1 more');
+    await pressButtons('Right answer', 'Continue', 'Study 1 more');
 
     expect(screen.getByRole('heading', { name: 'Question 2' })).toBeOnTheScreen();
   });
@@ -162,9 +180,9 @@ test('offers the way back to the gate once the balance covers an unlock', async 
   const courses = [{ items: [QUIZ, QUIZ, QUIZ] }];
   await renderApp(await createTestRuntime({ courses, blocking: { applicationCount: 1 } }));
 
-  await pressStudyButtons('Unlock', 'Study now', 'Right answer');
+  await pressButtons('Unlock', 'Study now', 'Right answer');
   expect(screen.queryByRole('button', { name: /^Unlock apps/ })).toBeNull();
 
-  await pressStudyButtons('Continue', 'Right answer', /^Unlock apps/);
+  await pressButtons('Continue', 'Right answer', /^Unlock apps/);
   expect(screen.getByRole('button', { name: 'Unlock for 5 min' })).toBeOnTheScreen();
 });

@@ -38,7 +38,7 @@ import { deleteIfExists } from './deleteIfExists';
  * the server refuses. The native constructor takes the options of the platform at the top level, as
  * `useAudioRecorder` passes them.
  */
-const RECORDING_OPTIONS = {
+const SPEECH_ENCODING = {
   ...RecordingPresets.HIGH_QUALITY[Platform.OS],
   extension: '.m4a',
   sampleRate: 16000,
@@ -62,7 +62,7 @@ async function releaseRecorder(recorder) {
 
 async function startRecording({ maxDurationSeconds }) {
   // eslint-disable-next-line import/namespace -- AudioModule is a native object, not an ES module.
-  const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
+  const recorder = new AudioModule.AudioRecorder(SPEECH_ENCODING);
   try {
     await setAudioModeAsync({
       allowsRecording: true,

@@ -8,12 +8,12 @@ export const LEVEL_HISTORY_LENGTH = 11;
 
 const IDLE_STATE = {
   phase: 'idle',
-  problem: null,
+  errorCode: null,
   elapsedSeconds: 0,
   levelRatios: Array(LEVEL_HISTORY_LENGTH).fill(0),
 };
 
-const PROBLEMS_BY_ERROR_CODE = {
+const ERROR_CODES_BY_API_CODE = {
   offline: 'offline',
   timeout: 'timeout',
   rate_limited: 'busy',
@@ -24,7 +24,7 @@ const PROBLEMS_BY_ERROR_CODE = {
 /**
  * @typedef {object} OralState
  * @property {'idle' | 'recording' | 'evaluating' | 'failed'} phase Only `failed` keeps a recording.
- * @property {string | null} problem A key under `oral.problem`, in the phases `idle` and `failed`.
+ * @property {string | null} errorCode A key under `oral.error`, in the phases `idle` and `failed`.
  * @property {number} elapsedSeconds
  * @property {number[]} levelRatios Recent input levels from 0 to 1, newest first.
  * @property {() => Promise<void>} beginRecording Resolves after the evaluation.
@@ -33,11 +33,11 @@ const PROBLEMS_BY_ERROR_CODE = {
  * @property {() => void} resetExercise Cancels any recording or request, and deletes the audio file.
  */
 
-function classifyError(error, fallbackProblem) {
+function classifyError(error, fallbackCode) {
   if (error instanceof ApiRequestError) {
-    return PROBLEMS_BY_ERROR_CODE[error.code] ?? fallbackProblem;
+    return ERROR_CODES_BY_API_CODE[error.code] ?? fallbackCode;
   }
-  return isStorageFullError(error) ? 'storageFull' : fallbackProblem;
+  return isStorageFullError(error) ? 'storageFull' : fallbackCode;
 }
 
 /**
@@ -65,9 +65,9 @@ export function createOralStore({ apiClient, audioRecorder, logError }, { questi
   }
 
   return createStore((setState, getState) => {
-    function returnToIdle(problem) {
+    function returnToIdle(errorCode) {
       deleteAudioFile();
-      setState({ ...IDLE_STATE, problem: problem === 'cancelled' ? null : problem });
+      setState({ ...IDLE_STATE, errorCode: errorCode === 'cancelled' ? null : errorCode });
     }
 
     function handleEvaluationError(error) {
@@ -77,12 +77,12 @@ export function createOralStore({ apiClient, audioRecorder, logError }, { questi
       if (error.code === 'no_speech') {
         returnToIdle('silent');
       } else if (error.code !== 'cancelled') {
-        setState({ phase: 'failed', problem: classifyError(error, 'evaluationFailed') });
+        setState({ phase: 'failed', errorCode: classifyError(error, 'evaluationFailed') });
       }
     }
 
     async function evaluateRecording() {
-      setState({ phase: 'evaluating', problem: null });
+      setState({ phase: 'evaluating', errorCode: null });
       try {
         const request = { ...question, audio: audioFile };
         const { signal } = abortController;

@@ -32,8 +32,8 @@ function failNextRequest(code) {
   services.apiClient.enqueueResponse('evaluateOralAnswer', new ApiRequestError(code));
 }
 
-function expectDiscardedRecording(problem) {
-  expect(getState()).toMatchObject({ phase: 'idle', problem });
+function expectDiscardedRecording(errorCode) {
+  expect(getState()).toMatchObject({ phase: 'idle', errorCode });
   expect(onEvaluated).not.toHaveBeenCalled();
   expect(services.audioRecorder.listRecordingUris()).toEqual([]);
   expect(services.audioRecorder.store.getState().isRecorderOpen).toBe(false);
@@ -140,12 +140,12 @@ describe('a failed evaluation', () => {
     ['token_budget_exhausted', 'budgetExhausted'],
     ['model_unavailable', 'evaluationFailed'],
     ['malformed_response', 'evaluationFailed'],
-  ])('reports the code %s as the problem %s', async (code, problem) => {
+  ])('reports the code %s as %s', async (code, errorCode) => {
     failNextRequest(code);
 
     await recordSpeech();
 
-    expect(getState()).toMatchObject({ phase: 'failed', problem });
+    expect(getState()).toMatchObject({ phase: 'failed', errorCode });
   });
 
   test('can be repeated with the same file', async () => {
@@ -163,7 +163,7 @@ describe('a failed evaluation', () => {
 
     await recordSpeech();
 
-    expect(getState()).toMatchObject({ phase: 'failed', problem: 'storageFull' });
+    expect(getState()).toMatchObject({ phase: 'failed', errorCode: 'storageFull' });
     expect(services.audioRecorder.listRecordingUris()).toHaveLength(1);
   });
 });

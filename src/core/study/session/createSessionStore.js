@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { findItem } from '../../courses/itemRepository';
 import { submitAnswer } from '../submitAnswer';
 import { createStudyStopwatch } from './createStudyStopwatch';
+import { saveStudyTime } from './saveStudyTime';
 
 /** @typedef {'denied' | 'offline' | 'declined'} OralSkipReason */
 
@@ -36,7 +37,8 @@ import { createStudyStopwatch } from './createStudyStopwatch';
  * @property {(response: ItemResponse) => Promise<ItemResult | null>} answerItem Resolves to null if
  *   the item was deleted.
  * @property {() => Promise<boolean>} reloadItem Resolves to whether the item can still be shown.
- * @property {(isVisible: boolean) => void} setVisible Study time runs only while visible.
+ * @property {(isVisible: boolean) => void} setVisible Study time runs only while visible. The time
+ *   since the last answer is stored when the session is hidden.
  */
 
 function addToTotals(totals, { isCorrect, minutesEarned }) {
@@ -95,6 +97,7 @@ export function createSessionStore(runtime, { entries, kind, omitsOral }) {
       const hasSkipped = omitsOral || skipsCurrentItem || candidates.length < pendingEntries.length;
       const noticeReason = hasSkipped && !hasShownNotice ? oralSkipReason : null;
       hasShownNotice ||= noticeReason !== null;
+      stopwatch.beginItem(Date.now());
       setState({ ...nextState, noticeReason });
     },
 
@@ -107,7 +110,7 @@ export function createSessionStore(runtime, { entries, kind, omitsOral }) {
         grade: response.grade,
         oralScore: response.evaluation?.score,
         transcript: response.evaluation?.transcript,
-        studySeconds: stopwatch.takeLapSeconds(now),
+        studySeconds: stopwatch.consumeElapsedSeconds(now),
       };
       const outcome = await submitAnswer(runtime, answer, now);
       if (!outcome) {
@@ -128,6 +131,14 @@ export function createSessionStore(runtime, { entries, kind, omitsOral }) {
       return canShowItem;
     },
 
-    setVisible: (isVisible) => stopwatch.setRunning(isVisible, Date.now()),
+    setVisible(isVisible) {
+      const now = Date.now();
+      stopwatch.setRunning(isVisible, now);
+      const mustSave = !isVisible && getState().totals.attemptCount > 0;
+      const studySeconds = mustSave ? stopwatch.consumeElapsedSeconds(now) : 0;
+      if (studySeconds > 0) {
+        saveStudyTime(runtime.database, { session, studySeconds }, now).catch(runtime.logError);
+      }
+    },
   }));
 }

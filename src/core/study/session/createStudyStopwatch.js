@@ -5,34 +5,51 @@ const MAX_ITEM_DURATION_MS = 5 * MINUTE_MS;
 /**
  * @typedef {object} StudyStopwatch
  * @property {(isRunning: boolean, now: number) => void} setRunning
- * @property {(now: number) => number} takeLapSeconds Returns the time since the previous lap, at
- *   most 5 minutes, and starts the next lap.
+ * @property {(now: number) => void} beginItem An item and its feedback count for at most 5 minutes.
+ * @property {(now: number) => number} getItemDurationMs The running time since `beginItem`.
+ * @property {(now: number) => number} consumeElapsedSeconds Returns the study time since the
+ *   previous call. Time in a Pomodoro work phase is excluded, because the timer records it.
  */
 
 /**
- * Measures study time between answers. Time in a Pomodoro work phase is excluded, because the
- * timer records it. The stopwatch is initially paused.
- *
  * @param {{ getWorkOverlapMs: (startedAt: number, endedAt: number) => number }} pomodoro
- * @returns {StudyStopwatch}
+ * @returns {StudyStopwatch} It is initially paused.
  */
 export function createStudyStopwatch(pomodoro) {
-  let lapMs = 0;
+  let itemDurationMs = 0;
+  let unconsumedMs = 0;
   let runningSince = null;
 
-  function setRunning(isRunning, now) {
-    if (runningSince !== null && now > runningSince) {
-      lapMs += now - runningSince - pomodoro.getWorkOverlapMs(runningSince, now);
+  function accumulateTime(now) {
+    if (runningSince === null) {
+      return;
     }
-    runningSince = isRunning ? now : null;
+    const elapsedMs = Math.min(now - runningSince, MAX_ITEM_DURATION_MS - itemDurationMs);
+    if (elapsedMs > 0) {
+      itemDurationMs += elapsedMs;
+      unconsumedMs += elapsedMs - pomodoro.getWorkOverlapMs(runningSince, runningSince + elapsedMs);
+    }
+    runningSince = now;
   }
 
-  function takeLapSeconds(now) {
-    setRunning(runningSince !== null, now);
-    const lapSeconds = Math.round(Math.min(lapMs, MAX_ITEM_DURATION_MS) / SECOND_MS);
-    lapMs = 0;
-    return lapSeconds;
-  }
-
-  return { setRunning, takeLapSeconds };
+  return {
+    setRunning(isRunning, now) {
+      accumulateTime(now);
+      runningSince = isRunning ? now : null;
+    },
+    beginItem(now) {
+      accumulateTime(now);
+      itemDurationMs = 0;
+    },
+    getItemDurationMs(now) {
+      accumulateTime(now);
+      return itemDurationMs;
+    },
+    consumeElapsedSeconds(now) {
+      accumulateTime(now);
+      const elapsedSeconds = Math.max(0, Math.round(unconsumedMs / SECOND_MS));
+      unconsumedMs -= elapsedSeconds * SECOND_MS;
+      return elapsedSeconds;
+    },
+  };
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTapGuard } from './TapGuard';
 import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { PressableScale } from '../../../shared/components/buttons/PressableScale';
 import { Icon } from '../../../shared/components/labels/Icon';
@@ -19,7 +18,6 @@ export function FeedbackActions({ step: { item, result }, onContinue }) {
   const { t } = useTranslation();
   const styles = useStyleSheet(defineStyles);
   const navigation = useNavigation();
-  const guardTap = useTapGuard();
   const { isFromGate, canUnlock, openGate } = useUnlockOffer(result.balanceMinutes);
 
   return (
@@ -30,20 +28,20 @@ export function FeedbackActions({ step: { item, result }, onContinue }) {
           isCompact
           icon="lock-open"
           label={t('study.feedback.unlock', { count: result.balanceMinutes })}
-          onPress={guardTap(openGate)}
+          onPress={openGate}
         />
       )}
       <View style={styles.row}>
         <PressableScale
           aria-label={t('study.feedback.edit')}
-          onPress={guardTap(() => navigation.navigate('ItemEditor', { itemId: item.id }))}
+          onPress={() => navigation.navigate('ItemEditor', { itemId: item.id })}
           style={styles.editButton}
         >
           <Icon name="create-outline" size={22} color="onPrimaryContainer" />
         </PressableScale>
         <AppButton
           label={t('common.continue')}
-          onPress={guardTap(onContinue)}
+          onPress={onContinue}
           style={styles.continueButton}
         />
       </View>

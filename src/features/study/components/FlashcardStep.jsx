@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { FeedbackPanel } from './FeedbackPanel';
 import { GradeButtons } from './GradeButtons';
 import { StepLayout } from './StepLayout';
-import { useTapGuard } from './TapGuard';
 import { TwoSidedCard } from './TwoSidedCard';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
@@ -19,16 +18,15 @@ import { useRuntime } from '../../../shared/hooks/useRuntime';
 export function FlashcardStep({ step, actions, notice }) {
   const { t } = useTranslation();
   const { haptics } = useRuntime();
-  const guardTap = useTapGuard();
   const [flipCount, setFlipCount] = useState(0);
   const isRevealed = flipCount > 0;
   const isBackVisible = flipCount % 2 === 1;
   useAnnouncement(isBackVisible ? step.item.answer : step.item.prompt);
 
-  const toggleSide = guardTap(() => {
+  function toggleSide() {
     haptics.playSelection();
     setFlipCount(flipCount + 1);
-  });
+  }
 
   const controls = (
     <>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useTapGuard } from './TapGuard';
 import { FLASHCARD_GRADES } from '../../../core/study/grades';
 import { PressableScale } from '../../../shared/components/buttons/PressableScale';
 import { StyledText } from '../../../shared/components/labels/StyledText';
@@ -39,7 +38,6 @@ function GradeButton({ gradeName, disabled, onPress }) {
  * @param {{ disabled: boolean, onGrade: (grade: number) => Promise<void> }} props
  */
 export function GradeButtons({ disabled, onGrade }) {
-  const guardTap = useTapGuard();
   return (
     <View style={styles.row}>
       {Object.entries(FLASHCARD_GRADES).map(([gradeName, grade]) => (
@@ -47,7 +45,7 @@ export function GradeButtons({ disabled, onGrade }) {
           key={gradeName}
           gradeName={gradeName}
           disabled={disabled}
-          onPress={guardTap(() => onGrade(grade))}
+          onPress={() => onGrade(grade)}
         />
       ))}
     </View>

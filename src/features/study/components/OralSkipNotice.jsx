@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useTapGuard } from './TapGuard';
 import { PressableScale } from '../../../shared/components/buttons/PressableScale';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { Callout } from '../../../shared/components/states/Callout';
@@ -18,13 +17,12 @@ const REASON_APPEARANCES = {
 export function OralSkipNotice({ reason }) {
   const { t } = useTranslation();
   const { linking } = useRuntime();
-  const guardTap = useTapGuard();
   const { tone, icon, titleKey } = REASON_APPEARANCES[reason];
 
   return (
     <Callout tone={tone} icon={icon} title={t(titleKey)} message={t('oral.skipped.message')}>
       {reason === 'denied' && (
-        <PressableScale onPress={guardTap(linking.openSystemSettings)} style={styles.link}>
+        <PressableScale onPress={linking.openSystemSettings} style={styles.link}>
           <StyledText variant="labelSmall" color="warning" style={styles.linkText}>
             {t('common.openSettings')}
           </StyledText>

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { OralSkipNotice } from './OralSkipNotice';
 import { QueueOfferCard } from './QueueOfferCard';
 import { StatusMessage } from './StatusMessage';
-import { useTapGuard } from './TapGuard';
 import { loadStudyOffers } from '../../../core/study/plan/loadStudyOffers';
 import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { ScreenHeader } from '../../../shared/components/layout/ScreenHeader';
 import { ScreenLayout } from '../../../shared/components/layout/ScreenLayout';
 import { QueryFallback } from '../../../shared/components/states/QueryFallback';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { translateFutureTime } from '../translateFutureTime';
@@ -56,7 +56,7 @@ export function QueueSelection({ flow: { queueOptions, oralSkipReason, startQueu
   const { t } = useTranslation();
   const { logError } = useRuntime();
   const navigation = useNavigation();
-  const guardTap = useTapGuard();
+  const [selectQueue] = useAsyncAction(startQueue);
   const query = useDatabaseQuery(
     useCallback(
       (connection, now) => loadStudyOffers(connection, { ...queueOptions, now }),
@@ -87,7 +87,7 @@ export function QueueSelection({ flow: { queueOptions, oralSkipReason, startQueu
       variant={canEarn ? 'tonal' : 'primary'}
       icon="add"
       label={t('common.addCourse')}
-      onPress={guardTap(() => navigation.navigate('Import'))}
+      onPress={() => navigation.navigate('Import')}
     />
   );
 
@@ -96,11 +96,7 @@ export function QueueSelection({ flow: { queueOptions, oralSkipReason, startQueu
       {offers.omitsOral && oralSkipReason && <OralSkipNotice reason={oralSkipReason} />}
       <OffersMessage offers={offers} />
       {offers.queues.map((queue) => (
-        <QueueOfferCard
-          key={queue.kind}
-          queue={queue}
-          onPress={guardTap(() => startQueue(queue, offers))}
-        />
+        <QueueOfferCard key={queue.kind} queue={queue} onPress={() => selectQueue(queue, offers)} />
       ))}
     </ScreenLayout>
   );

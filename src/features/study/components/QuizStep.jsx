@@ -4,7 +4,6 @@ import { FeedbackPanel } from './FeedbackPanel';
 import { PromptCard } from './PromptCard';
 import { QuizChoice } from './QuizChoice';
 import { StepLayout } from './StepLayout';
-import { useTapGuard } from './TapGuard';
 import { getQuizGrade } from '../../../core/study/grades';
 import { shuffleIndices } from '../../../core/study/session/shuffleIndices';
 
@@ -21,7 +20,6 @@ function getChoiceState({ item, result }, choiceIndex) {
 /** @param {import('./ActiveSession').StepProps} props */
 export function QuizStep({ step, actions, notice }) {
   const { item, result } = step;
-  const guardTap = useTapGuard();
   const [displayOrder] = useState(() => shuffleIndices(item.choices.length));
   // The feedback panel would otherwise cover the choice that it is about.
   const isLowerChoiceSelected = displayOrder.slice(-2).includes(result?.choiceIndex);
@@ -42,7 +40,7 @@ export function QuizStep({ step, actions, notice }) {
             text={item.choices[choiceIndex]}
             language={item.language}
             state={getChoiceState(step, choiceIndex)}
-            onPress={guardTap(() => selectChoice(choiceIndex))}
+            onPress={() => selectChoice(choiceIndex)}
           />
         ))}
       </StepLayout>

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { ItemHeadline } from './ItemHeadline';
 import { ItemPills } from './ItemPills';
 import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { GuardedPressable } from '../../../shared/components/buttons/GuardedPressable';
 import { IconCaption } from '../../../shared/components/labels/IconCaption';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
@@ -57,7 +58,7 @@ export function TwoSidedCard({ step, isRevealed, isBackVisible, onPress }) {
   const { prompt, answer, language } = step.item;
 
   return (
-    <Pressable accessible={false} focusable={false} onPress={onPress} style={styles.card}>
+    <GuardedPressable accessible={false} focusable={false} onPress={onPress} style={styles.card}>
       <View style={styles.nextCard} />
       {/* Its own layer keeps iOS from drawing the receding half of a face behind `nextCard`. */}
       <View collapsable={false} style={styles.grow}>
@@ -94,7 +95,7 @@ export function TwoSidedCard({ step, isRevealed, isBackVisible, onPress }) {
           </CardFace>
         )}
       </View>
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

@@ -8,8 +8,11 @@ import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 /**
+ * A call made while another is pending is ignored, and a failure is shown in a snackbar.
+ *
  * @typedef {object} SessionActions
  * @property {(response: import('../../../core/study/session/createSessionStore').ItemResponse) => Promise<void>} submitResponse
+ * @property {SessionActions['submitResponse']} commitResponse Always runs, and rejects on failure.
  * @property {() => Promise<void>} showNextItem
  * @property {(reason: import('../../../core/study/session/createSessionStore').OralSkipReason) => Promise<void>} skipOralItems
  */
@@ -34,9 +37,12 @@ export function useSessionActions({ sessionStore, showNextItem, skipOralItems })
     }
   });
   useEffect(() => navigation.addListener('focus', refreshItem), [navigation, refreshItem]);
-  useEffect(() => setVisible(isScreenVisible), [setVisible, isScreenVisible]);
+  useEffect(() => {
+    setVisible(isScreenVisible);
+    return () => setVisible(false);
+  }, [setVisible, isScreenVisible]);
 
-  async function submitResponse(response) {
+  async function commitResponse(response) {
     const result = await answerItem(response);
     if (!result) {
       showSnackbar({ tone: 'error', message: t('study.itemRemoved') });
@@ -48,5 +54,11 @@ export function useSessionActions({ sessionStore, showNextItem, skipOralItems })
     }
   }
 
-  return { submitResponse, showNextItem, skipOralItems };
+  const [runAction] = useAsyncAction((performAction) => performAction());
+  return {
+    commitResponse,
+    submitResponse: (response) => runAction(() => commitResponse(response)),
+    showNextItem: () => runAction(showNextItem),
+    skipOralItems: (reason) => runAction(() => skipOralItems(reason)),
+  };
 }

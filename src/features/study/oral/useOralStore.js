@@ -11,10 +11,10 @@ import { useRuntime } from '../../../shared/hooks/useRuntime';
  * deleted on unmount. The arguments of the first render are used.
  *
  * @param {import('../../../core/courses/itemRepository').Item} item
- * @param {import('../hooks/useSessionActions').SessionActions['submitResponse']} submitResponse
+ * @param {import('../hooks/useSessionActions').SessionActions['commitResponse']} commitResponse
  * @returns {ReturnType<typeof createOralStore>}
  */
-export function useOralStore({ prompt, answer, language }, submitResponse) {
+export function useOralStore({ prompt, answer, language }, commitResponse) {
   const { i18n } = useTranslation();
   const runtime = useRuntime();
   const isScreenVisible = useIsScreenVisible();
@@ -22,7 +22,7 @@ export function useOralStore({ prompt, answer, language }, submitResponse) {
     createOralStore(runtime, {
       question: { prompt, referenceAnswer: answer, language: language ?? i18n.resolvedLanguage },
       onEvaluated: (evaluation) =>
-        submitResponse({ grade: getOralGrade(evaluation.score), evaluation }),
+        commitResponse({ grade: getOralGrade(evaluation.score), evaluation }),
     }),
   );
 

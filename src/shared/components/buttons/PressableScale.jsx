@@ -1,4 +1,3 @@
-import { Pressable } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -7,14 +6,15 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { ANIMATION_DURATIONS_MS, PRESSED_SCALE } from '../../theme/dimensions';
+import { GuardedPressable } from './GuardedPressable';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const AnimatedPressable = Animated.createAnimatedComponent(GuardedPressable);
 const PRESSED_OPACITY = 0.8;
 
 /**
  * A button that shrinks and dims while it is pressed.
  *
- * @param {Omit<import('react-native').PressableProps, 'onPressIn' | 'onPressOut'>} props
+ * @param {Omit<import('react').ComponentProps<typeof GuardedPressable>, 'onPressIn' | 'onPressOut'>} props
  */
 export function PressableScale({ style, ...pressableProps }) {
   const pressProgress = useSharedValue(0);
@@ -23,7 +23,7 @@ export function PressableScale({ style, ...pressableProps }) {
     transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, PRESSED_SCALE]) }],
   }));
 
-  function animatePress(targetProgress) {
+  function setPressProgress(targetProgress) {
     pressProgress.set(withTiming(targetProgress, { duration: ANIMATION_DURATIONS_MS.press }));
   }
 
@@ -31,8 +31,8 @@ export function PressableScale({ style, ...pressableProps }) {
     <AnimatedPressable
       role="button"
       {...pressableProps}
-      onPressIn={() => animatePress(1)}
-      onPressOut={() => animatePress(0)}
+      onPressIn={() => setPressProgress(1)}
+      onPressOut={() => setPressProgress(0)}
       style={[style, pressStyle]}
     />
   );

@@ -12,7 +12,13 @@ import { StyledText } from '../labels/StyledText';
 function StepButton({ icon, label, disabled, onPress }) {
   const styles = useStyleSheet(defineStyles);
   return (
-    <PressableScale aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
+    <PressableScale
+      isRepeatable
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.button}
+    >
       <IconSquare icon={icon} tone={disabled ? 'neutral' : 'primary'} size={32} isRound />
     </PressableScale>
   );

@@ -35,6 +35,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
           <PressableScale
             key={String(option.value)}
             role="radio"
+            isRepeatable
             aria-checked={isSelected}
             aria-label={option.label}
             onPress={() => selectOption(option)}

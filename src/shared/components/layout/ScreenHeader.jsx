@@ -26,20 +26,13 @@ export function ScreenHeader({ title, language, navigationButton, onNavigationPr
   const navigation = useNavigation();
   const pushedTitleVariant = useIsNarrowWindow() ? 'label' : 'heading';
 
-  function closeScreen() {
-    // The second tap of a double tap arrives after the screen has lost focus.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
-
   return (
     <View style={[styles.header, !navigationButton && styles.tabHeader]}>
       {navigationButton && (
         <SquareIconButton
           icon={NAVIGATION_ICONS[navigationButton]}
           label={t(`common.${navigationButton}`)}
-          onPress={onNavigationPress ?? closeScreen}
+          onPress={onNavigationPress ?? navigation.goBack}
         />
       )}
       {title ? (

@@ -1,10 +1,11 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackHandler } from '../../hooks/useAndroidBackHandler';
 import { CORNER_RADII, GUTTER } from '../../theme/dimensions';
 import { useStyleSheet } from '../../theme/useStyleSheet';
+import { GuardedPressable } from '../buttons/GuardedPressable';
 import { SlideInView } from '../layout/SlideInView';
 
 /**
@@ -25,7 +26,7 @@ export function ModalContainer({ onDismiss, children }) {
         keyboardVerticalOffset={-insets.bottom}
         style={styles.column}
       >
-        <Pressable
+        <GuardedPressable
           accessible={false}
           focusable={false}
           onPress={onDismiss}

@@ -13,7 +13,6 @@ import { LEVEL_HISTORY_LENGTH } from '../../../../core/study/oral/createOralStor
 import { AppButton } from '../../../../shared/components/buttons/AppButton';
 import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
 import { StatusMessage } from '../../components/StatusMessage';
-import { useTapGuard } from '../../components/TapGuard';
 
 const WAVE_PERIOD_MS = 1400;
 const PHASE_OFFSETS = Array.from({ length: LEVEL_HISTORY_LENGTH }, (_, index) => index * 0.6);
@@ -42,12 +41,7 @@ export function EvaluatingStatus() {
 /** @param {import('./OralStep').OralViewProps} props */
 export function EvaluatingControls({ store }) {
   const { t } = useTranslation();
-  const guardTap = useTapGuard();
   return (
-    <AppButton
-      variant="text"
-      label={t('common.cancel')}
-      onPress={guardTap(store.getState().resetExercise)}
-    />
+    <AppButton variant="text" label={t('common.cancel')} onPress={store.getState().resetExercise} />
   );
 }

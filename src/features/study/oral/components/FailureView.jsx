@@ -2,55 +2,43 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ProblemMessage } from './ProblemMessage';
+import { OralErrorMessage } from './OralErrorMessage';
 import { AppButton } from '../../../../shared/components/buttons/AppButton';
-import { useTapGuard } from '../../components/TapGuard';
 
 /** @param {Pick<import('./OralStep').OralViewProps, 'store'>} props */
 export function FailureStatus({ store }) {
-  return <ProblemMessage problem={useStore(store, (state) => state.problem)} />;
+  return <OralErrorMessage errorCode={useStore(store, (state) => state.errorCode)} />;
 }
 
 /** @param {import('./OralStep').OralViewProps} props */
 export function FailureControls({ store, actions }) {
   const { t } = useTranslation();
-  const guardTap = useTapGuard();
-  const { problem, resendRecording, resetExercise } = useStore(store);
-
-  function startResend() {
-    // The promise is not returned, because the tap guard would block Cancel until it settles.
-    resendRecording();
-  }
+  const { errorCode, resendRecording, resetExercise } = useStore(store);
 
   function skipItem() {
-    return problem === 'offline' ? actions.skipOralItems('offline') : actions.showNextItem();
+    return errorCode === 'offline' ? actions.skipOralItems('offline') : actions.showNextItem();
   }
 
   // Every further recording would fail too, for the rest of the day.
-  if (problem === 'budgetExhausted') {
-    return (
-      <AppButton
-        label={t('oral.skip')}
-        onPress={guardTap(() => actions.skipOralItems('declined'))}
-      />
-    );
+  if (errorCode === 'budgetExhausted') {
+    return <AppButton label={t('oral.skip')} onPress={() => actions.skipOralItems('declined')} />;
   }
   return (
     <>
-      <AppButton icon="refresh" label={t('oral.resend')} onPress={guardTap(startResend)} />
+      <AppButton icon="refresh" label={t('oral.resend')} onPress={resendRecording} />
       <View style={styles.row}>
         <AppButton
           variant="tonal"
           isCompact
           label={t('oral.recordAgain')}
-          onPress={guardTap(resetExercise)}
+          onPress={resetExercise}
           style={styles.secondaryButton}
         />
         <AppButton
           variant="tonal"
           isCompact
           label={t('oral.skip')}
-          onPress={guardTap(skipItem)}
+          onPress={skipItem}
           style={styles.secondaryButton}
         />
       </View>

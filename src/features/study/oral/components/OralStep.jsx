@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
-import { useAsyncAction } from '../../../../shared/hooks/useAsyncAction';
 import { useCanStudyOral } from '../../../../shared/hooks/useCanStudyOral';
 import { useMicrophonePermission } from '../../../../shared/hooks/useMicrophonePermission';
 import { PromptCard } from '../../components/PromptCard';
@@ -30,15 +29,14 @@ const PHASE_VIEWS = {
 
 /** @param {import('../../components/ActiveSession').StepProps} props */
 export function OralStep({ step, actions }) {
-  const store = useOralStore(step.item, actions.submitResponse);
+  const store = useOralStore(step.item, actions.commitResponse);
   const phase = useStore(store, (state) => state.phase);
   const needsPermission = useMicrophonePermission() !== 'granted' && phase === 'idle';
   const { Status, Controls } = needsPermission ? PERMISSION_VIEW : PHASE_VIEWS[phase];
 
   // A recording in progress outlasts a lost connection, so that it can be sent later.
   const mustSkip = !useCanStudyOral() && phase === 'idle' && !step.result;
-  const [showNextItem] = useAsyncAction(actions.showNextItem);
-  const skipItem = useEffectEvent(showNextItem);
+  const skipItem = useEffectEvent(actions.showNextItem);
   useEffect(() => {
     if (mustSkip) {
       skipItem();

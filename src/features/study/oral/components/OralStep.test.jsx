@@ -1,11 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestRuntime, selectRows } from '../../../../../test/createTestRuntime';
-import {
-  advanceScreenTimers,
-  openStudyScreen,
-  pressStudyButtons,
-} from '../../../../../test/studyScreenActions';
+import { advanceScreenTimers, pressButtons } from '../../../../../test/renderApp';
+import { openStudyScreen } from '../../../../../test/studyScreenActions';
 import { ApiRequestError } from '../../../../platform/api/ApiRequestError';
 
 const ORAL = { type: 'oral', difficulty: 3 };
@@ -23,7 +20,7 @@ async function studyItems(items = [ORAL, ORAL, QUIZ]) {
 
 async function openRecorder(items) {
   const runtime = await studyItems(items);
-  await pressStudyButtons('Use the microphone');
+  await pressButtons('Continue');
   return runtime;
 }
 
@@ -110,7 +107,7 @@ describe('after a server failure', () => {
   test('Send again gives the result', async () => {
     await failEvaluation();
 
-    await pressStudyButtons('Send again');
+    await pressButtons('Send again');
 
     expect(screen.getByLabelText('Score: 80 out of 100')).toBeOnTheScreen();
   });
@@ -118,7 +115,7 @@ describe('after a server failure', () => {
   test('Skip deletes the recording', async () => {
     const runtime = await failEvaluation();
 
-    await pressStudyButtons('Skip');
+    await pressButtons('Skip');
 
     expect(runtime.audioRecorder.listRecordingUris()).toEqual([]);
   });
@@ -126,7 +123,7 @@ describe('after a server failure', () => {
   test('Skip does not restart the only item', async () => {
     await failEvaluation([ORAL]);
 
-    await pressStudyButtons('Skip');
+    await pressButtons('Skip');
 
     expect(screen.getByText('Nothing to study right now')).toBeOnTheScreen();
   });
@@ -136,7 +133,7 @@ describe('oral items are skipped with a notice', () => {
   test('after Can’t talk now', async () => {
     await studyItems();
 
-    await pressStudyButtons('Can’t talk now');
+    await pressButtons('Can’t talk now');
 
     expect(screen.getByText('Saved for later')).toBeOnTheScreen();
     expect(screen.getByText('Question 3')).toBeOnTheScreen();
@@ -147,7 +144,7 @@ describe('oral items are skipped with a notice', () => {
     apiClient.enqueueResponse('evaluateOralAnswer', new ApiRequestError('token_budget_exhausted'));
     await speakAnswer();
 
-    await pressStudyButtons('Skip');
+    await pressButtons('Skip');
 
     expect(screen.getByText('Saved for later')).toBeOnTheScreen();
     expect(screen.getByText('Question 3')).toBeOnTheScreen();
@@ -177,7 +174,7 @@ test('Home does not count oral items after the microphone is denied', async () =
   const runtime = await studyItems();
   runtime.audioRecorder.store.setState({ permissionResponse: 'denied' });
 
-  await pressStudyButtons('Use the microphone', 'Close');
+  await pressButtons('Continue', 'Close');
 
   expect(screen.getByText('1 due today')).toBeOnTheScreen();
 });

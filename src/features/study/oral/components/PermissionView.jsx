@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { DeclineButton } from './DeclineButton';
 import { AppButton } from '../../../../shared/components/buttons/AppButton';
+import { useAsyncAction } from '../../../../shared/hooks/useAsyncAction';
 import { useRuntime } from '../../../../shared/hooks/useRuntime';
 import { StatusMessage } from '../../components/StatusMessage';
-import { useTapGuard } from '../../components/TapGuard';
 
 /** Gives the reason for the microphone before the system asks for it. */
 export function PermissionRationale() {
@@ -18,20 +17,9 @@ export function PermissionRationale() {
   );
 }
 
-/** @param {import('./OralStep').OralViewProps} props */
-export function PermissionControls({ actions }) {
+/** App Review requires that a screen before a permission dialog only leads to that dialog. */
+export function PermissionControls() {
   const { t } = useTranslation();
-  const { microphone } = useRuntime();
-  const guardTap = useTapGuard();
-
-  return (
-    <>
-      <AppButton
-        icon="mic"
-        label={t('oral.permission.request')}
-        onPress={guardTap(microphone.requestPermission)}
-      />
-      <DeclineButton actions={actions} />
-    </>
-  );
+  const [requestPermission] = useAsyncAction(useRuntime().microphone.requestPermission);
+  return <AppButton label={t('common.continue')} onPress={requestPermission} />;
 }

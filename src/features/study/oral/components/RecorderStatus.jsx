@@ -5,7 +5,7 @@ import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { LevelMeter } from './LevelMeter';
-import { ProblemMessage } from './ProblemMessage';
+import { OralErrorMessage } from './OralErrorMessage';
 import {
   MAX_RECORDING_SECONDS,
   SAMPLE_INTERVAL_MS,
@@ -37,7 +37,7 @@ function ElapsedTime({ store }) {
  * @param {Pick<import('./OralStep').OralViewProps, 'store'>} props
  */
 export function RecorderStatus({ store }) {
-  const problem = useStore(store, (state) => state.problem);
+  const errorCode = useStore(store, (state) => state.errorCode);
   const isRecording = useStore(store, (state) => state.phase === 'recording');
   const levelRatios = useSharedValue([...store.getState().levelRatios]);
 
@@ -50,8 +50,8 @@ export function RecorderStatus({ store }) {
     [store, levelRatios],
   );
 
-  if (problem) {
-    return <ProblemMessage problem={problem} />;
+  if (errorCode) {
+    return <OralErrorMessage errorCode={errorCode} />;
   }
   return (
     <View style={styles.container}>

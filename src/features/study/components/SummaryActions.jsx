@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useTapGuard } from './TapGuard';
 import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useUnlockOffer } from '../hooks/useUnlockOffer';
 
 /** Returns the primary and the secondary action. One of them always leaves the screen. */
@@ -19,13 +19,13 @@ function selectActionNames({ isFromGate, canUnlock, hasNextSession }) {
 /**
  * @param {{
  *   flow: import('../hooks/useStudyFlow').StudyFlow,
- *   recap: import('../../../core/study/session/loadSessionRecap').SessionRecapData,
+ *   summary: import('../../../core/study/session/loadSessionSummary').SessionSummaryData,
  * }} props
  */
-export function RecapActions({ flow, recap: { balanceMinutes, offers } }) {
+export function SummaryActions({ flow, summary: { balanceMinutes, offers } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const guardTap = useTapGuard();
+  const [startQueue] = useAsyncAction(flow.startQueue);
   const { isFromGate, canUnlock, openGate } = useUnlockOffer(balanceMinutes);
   // A student who came for minutes sees the offers first if the scheduled items cannot earn.
   const nextQueue = isFromGate
@@ -33,15 +33,15 @@ export function RecapActions({ flow, recap: { balanceMinutes, offers } }) {
     : offers.queues.find((queue) => queue.kind === 'scheduled');
 
   const buttonProps = {
-    done: { label: t('common.done'), onPress: guardTap(navigation.goBack) },
-    unlock: { label: t('study.summary.unlock'), icon: 'lock-open', onPress: guardTap(openGate) },
+    done: { label: t('common.done'), onPress: navigation.goBack },
+    unlock: { label: t('study.summary.unlock'), icon: 'lock-open', onPress: openGate },
     study: nextQueue
       ? {
           label: t('study.summary.nextSession', { count: nextQueue.entries.length }),
           icon: 'play',
-          onPress: guardTap(() => flow.startQueue(nextQueue, offers)),
+          onPress: () => startQueue(nextQueue, offers),
         }
-      : { label: t('study.summary.keepStudying'), onPress: guardTap(flow.showOffers) },
+      : { label: t('study.summary.keepStudying'), onPress: flow.showOffers },
   };
   const [primaryName, secondaryName] = selectActionNames({
     isFromGate,

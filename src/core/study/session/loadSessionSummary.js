@@ -4,7 +4,7 @@ import { getStreakDayCount } from '../../stats/dailyActivityRepository';
 import { loadStudyOffers } from '../plan/loadStudyOffers';
 
 /**
- * @typedef {object} SessionRecapData
+ * @typedef {object} SessionSummaryData
  * @property {number} balanceMinutes
  * @property {number} streakDayCount
  * @property {import('../plan/loadStudyOffers').StudyOffers} offers
@@ -13,9 +13,9 @@ import { loadStudyOffers } from '../plan/loadStudyOffers';
 /**
  * @param {import('../../../platform/database/openDatabase').Connection} connection
  * @param {import('../plan/studyQueues').QueueOptions} options
- * @returns {Promise<SessionRecapData>}
+ * @returns {Promise<SessionSummaryData>}
  */
-export async function loadSessionRecap(connection, options) {
+export async function loadSessionSummary(connection, options) {
   return {
     balanceMinutes: await getBalanceMinutes(connection),
     streakDayCount: await getStreakDayCount(connection, getLocalDate(options.now)),

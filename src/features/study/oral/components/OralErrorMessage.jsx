@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
 import { useRuntime } from '../../../../shared/hooks/useRuntime';
 import { StatusMessage } from '../../components/StatusMessage';
 
-const PROBLEM_ICONS = {
+const ERROR_ICONS = {
   tooShort: 'hand-left',
   silent: 'ear',
   interrupted: 'pause',
@@ -18,12 +18,12 @@ const PROBLEM_ICONS = {
   evaluationFailed: 'alert-circle',
 };
 
-/** @param {{ problem: keyof typeof PROBLEM_ICONS }} props */
-export function ProblemMessage({ problem }) {
+/** @param {{ errorCode: keyof typeof ERROR_ICONS }} props */
+export function OralErrorMessage({ errorCode }) {
   const { t } = useTranslation();
   const { haptics } = useRuntime();
-  const title = t(`oral.problem.${problem}.title`);
-  const message = t(`oral.problem.${problem}.message`);
+  const title = t(`oral.error.${errorCode}.title`);
+  const message = t(`oral.error.${errorCode}.message`);
 
   useAnnouncement(`${title}. ${message}`);
   useEffect(() => {
@@ -31,6 +31,6 @@ export function ProblemMessage({ problem }) {
   }, [haptics]);
 
   return (
-    <StatusMessage icon={PROBLEM_ICONS[problem]} tone="warning" title={title} message={message} />
+    <StatusMessage icon={ERROR_ICONS[errorCode]} tone="warning" title={title} message={message} />
   );
 }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OralSkipNotice } from './OralSkipNotice';
-import { RecapActions } from './RecapActions';
+import { SummaryActions } from './SummaryActions';
 import { computeAccuracyRatio } from '../../../core/stats/accuracy';
-import { loadSessionRecap } from '../../../core/study/session/loadSessionRecap';
+import { loadSessionSummary } from '../../../core/study/session/loadSessionSummary';
 import { formatDecimal, formatPercentage } from '../../../platform/i18n/formatters';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { ScreenHeader } from '../../../shared/components/layout/ScreenHeader';
@@ -19,16 +19,16 @@ import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { useUnlockOffer } from '../hooks/useUnlockOffer';
 
-function RecapContent({ totals, recap }) {
+function SummaryContent({ totals, summary }) {
   const { t } = useTranslation();
   const { haptics } = useRuntime();
-  const { isFromGate, missingMinutes } = useUnlockOffer(recap.balanceMinutes);
+  const { isFromGate, missingMinutes } = useUnlockOffer(summary.balanceMinutes);
   const accuracyRatio = computeAccuracyRatio([totals]);
   const title = t('study.summary.title');
   const balanceMessage =
     isFromGate && missingMinutes > 0
       ? t('study.summary.missing', { count: missingMinutes })
-      : t('study.summary.balance', { count: recap.balanceMinutes });
+      : t('study.summary.balance', { count: summary.balanceMinutes });
 
   useAnnouncement(`${title}. ${balanceMessage}`);
   useEffect(() => {
@@ -67,7 +67,7 @@ function RecapContent({ totals, recap }) {
         <MetricTile
           icon="flame"
           color="streak"
-          value={formatDecimal(recap.streakDayCount)}
+          value={formatDecimal(summary.streakDayCount)}
           label={t('study.summary.streak')}
         />
       </MetricTileRow>
@@ -83,11 +83,11 @@ function RecapContent({ totals, recap }) {
  *   session: import('../../../core/study/session/createSessionStore').SessionState,
  * }} props
  */
-export function SessionRecap({ flow, session: { totals, noticeReason } }) {
+export function SessionSummary({ flow, session: { totals, noticeReason } }) {
   const { queueOptions } = flow;
   const query = useDatabaseQuery(
     useCallback(
-      (connection, now) => loadSessionRecap(connection, { ...queueOptions, now }),
+      (connection, now) => loadSessionSummary(connection, { ...queueOptions, now }),
       [queueOptions],
     ),
   );
@@ -100,9 +100,9 @@ export function SessionRecap({ flow, session: { totals, noticeReason } }) {
     );
   }
   return (
-    <ScreenLayout footer={<RecapActions flow={flow} recap={query.data} />}>
+    <ScreenLayout footer={<SummaryActions flow={flow} summary={query.data} />}>
       {noticeReason && <OralSkipNotice reason={noticeReason} />}
-      <RecapContent totals={totals} recap={query.data} />
+      <SummaryContent totals={totals} summary={query.data} />
     </ScreenLayout>
   );
 }
