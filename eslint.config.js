@@ -99,6 +99,14 @@ module.exports = defineConfig([
         'error',
         ...['crypto', 'Iterator', 'Buffer'].map((name) => ({ name, message: HERMES_MESSAGE })),
       ],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable', 'TouchableOpacity'],
+          message: 'Use PressableScale or GuardedPressable, which discard a double tap.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...HERMES_MISSING_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { advanceMinutes } from '../../../test/pomodoroHelpers';
-import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl, renderApp, tapButtonAt } from '../../../test/renderApp';
 import { createRuntime } from '../../core/createRuntime';
 import { MINUTE_MS, SECOND_MS } from '../../platform/time/timeUnits';
 
@@ -63,8 +63,8 @@ test('postpones the break on a resume', async () => {
 test('skips one phase on a double tap', async () => {
   await reopenTimerAfter(10);
 
-  await pressButton('Skip');
-  await pressButton('Skip');
+  await tapButtonAt('Skip', 600);
+  await tapButtonAt('Skip', 600);
 
   expect(screen.getByText('Focus at 10:15')).toBeOnTheScreen();
 });

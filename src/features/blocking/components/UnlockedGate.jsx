@@ -18,7 +18,6 @@ export function UnlockedGate({ unlock }) {
     t('blocking.unlocked.announcement', { time: formatClockTime(unlock.unlockUntil) }),
   );
 
-  // The callout takes the position of the Unlock button, so a double tap cannot press "Lock now".
   return (
     <GateLayout footer={<LockNowButton unlock={unlock} />}>
       <View style={styles.countdown}>

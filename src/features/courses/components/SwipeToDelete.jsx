@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { GuardedPressable } from '../../../shared/components/buttons/GuardedPressable';
 import { PressableScale } from '../../../shared/components/buttons/PressableScale';
 import { Icon } from '../../../shared/components/labels/Icon';
 import { StyledText } from '../../../shared/components/labels/StyledText';
@@ -79,7 +80,7 @@ export function SwipeToDelete({ onDelete, renderRow }) {
         <Animated.View style={rowStyle}>
           {renderRow(isOpen)}
           {isOpen && (
-            <Pressable
+            <GuardedPressable
               accessible={false}
               onPress={() => settleRow(false)}
               style={StyleSheet.absoluteFill}

@@ -1,11 +1,7 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CollectionSummaryTable } from '../../../shared/components/backup/CollectionSummaryTable';
 import { ConfirmationModal } from '../../../shared/components/overlays/ConfirmationModal';
-
-/** The button opens near the row that was pressed, where a double tap would otherwise confirm. */
-const CONFIRM_DELAY_MS = 1000;
 
 /**
  * @param {{
@@ -15,13 +11,6 @@ const CONFIRM_DELAY_MS = 1000;
  */
 export function DataDeletionModal({ summary, onClose }) {
   const { t } = useTranslation();
-  const [isConfirmDisabled, setIsConfirmDisabled] = useState(true);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsConfirmDisabled(false), CONFIRM_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
-
   return (
     <ConfirmationModal
       icon="trash"
@@ -29,7 +18,6 @@ export function DataDeletionModal({ summary, onClose }) {
       message={t('settings.deletion.message')}
       confirmLabel={t('settings.deletion.confirm')}
       isDestructive
-      isConfirmDisabled={isConfirmDisabled}
       onClose={onClose}
     >
       <CollectionSummaryTable

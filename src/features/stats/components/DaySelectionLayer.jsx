@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { GuardedPressable } from '../../../shared/components/buttons/GuardedPressable';
 import { useLayoutDirection } from '../../../shared/hooks/useLayoutDirection';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 import { findColumnIndex } from '../findColumnIndex';
@@ -55,7 +56,8 @@ export function DaySelectionLayer({ dayDescriptions, selectedIndex, onSelect, ch
           {dayDescriptions.map(({ dayName, accessibleLabel }, dayIndex) => {
             const isSelected = dayIndex === selectedIndex;
             return (
-              <Pressable
+              <GuardedPressable
+                isRepeatable
                 key={dayName}
                 role="button"
                 aria-label={accessibleLabel}
