@@ -6,11 +6,8 @@ import { useOverlays } from './useOverlays';
 import { useRuntime } from './useRuntime';
 import { exceedsSelectionLimit, MAX_SELECTION_COUNT } from '../../core/blocking/blockingSetup';
 import { hasEnabledSelection, resolveSelectionChange } from '../../core/blocking/selectionChange';
-import { SECOND_MS } from '../../platform/time/timeUnits';
 import { ConfirmationModal } from '../components/overlays/ConfirmationModal';
 import { DelayedConfirmationModal } from '../components/overlays/DelayedConfirmationModal';
-
-const DOUBLE_TAP_WINDOW_MS = SECOND_MS;
 
 function resolveEdit(runtime, editedToken) {
   const blockingState = runtime.blocking.store.getState();
@@ -41,9 +38,7 @@ export function useSelectionEditor() {
   }
 
   function editSelection() {
-    if (openedAt === null || Math.abs(Date.now() - openedAt) > DOUBLE_TAP_WINDOW_MS) {
-      openPicker(blocking.store.getState().selectionToken);
-    }
+    openPicker(blocking.store.getState().selectionToken);
   }
 
   async function showSelectionLimit(selectionToken) {

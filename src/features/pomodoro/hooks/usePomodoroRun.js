@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 
 import { ConfirmationModal } from '../../../shared/components/overlays/ConfirmationModal';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
-import { useDoubleTapGuard } from '../../../shared/hooks/useDoubleTapGuard';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { RunPreferencesModal } from '../components/RunPreferencesModal';
@@ -39,14 +38,10 @@ export function usePomodoroRun() {
     resume: pomodoro.resumeRun,
   };
 
-  const [runGuardedAction] = useDoubleTapGuard();
-
-  function handleTransition(applyTransition) {
-    return runGuardedAction(() => {
-      haptics.playSelection();
-      return applyTransition();
-    });
-  }
+  const [handleTransition] = useAsyncAction((applyTransition) => {
+    haptics.playSelection();
+    return applyTransition();
+  });
 
   const [confirmStop] = useAsyncAction(async () => {
     const isConfirmed = await showModal(ConfirmationModal, {

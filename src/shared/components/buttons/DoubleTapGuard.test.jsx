@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { createTestRuntime, selectRows } from '../../../../test/createTestRuntime';
 import {
   advanceScreenTimers,
@@ -43,8 +41,8 @@ test('counts both taps on a stepper', async () => {
   await renderApp(runtime);
   await pressButtons('Settings');
 
-  await tapButtonAt(/^Increase Hard/, 400);
-  await tapButtonAt(/^Increase Hard/, 400);
+  await tapButtonAt(/^Increase .*hard/i, 400);
+  await tapButtonAt(/^Increase .*hard/i, 400);
 
   expect(runtime.settingsStore.getState().minutesByDifficulty).toEqual([1, 2, 5]);
 });

@@ -5,8 +5,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { ANIMATION_DURATIONS_MS, PRESSED_SCALE } from '../../theme/dimensions';
 import { GuardedPressable } from './GuardedPressable';
+import { ANIMATION_DURATIONS_MS, PRESSED_SCALE } from '../../theme/dimensions';
 
 const AnimatedPressable = Animated.createAnimatedComponent(GuardedPressable);
 const PRESSED_OPACITY = 0.8;
