@@ -14,6 +14,8 @@ import { upsertSession } from '../stats/sessionRepository';
  * @property {string} itemId
  * @property {{ id: string, kind: 'study' | 'unlockStudy', startedAt: number }} session
  * @property {number} grade SM-2 grade, from 0 to 5.
+ * @property {'flip' | 'choose' | 'type' | 'speak'} [answerMode]
+ * @property {number} [durationMs] The time for which the question was visible.
  * @property {number} studySeconds
  * @property {number} [oralScore] From 0 to 100.
  * @property {string} [transcript]
@@ -77,6 +79,10 @@ export function submitAnswer({ database, settingsStore, createId }, answer, now)
       transcript: answer.transcript ?? null,
       minutesEarned,
       answeredAt: now,
+      kind: nextSchedule ? 'review' : 'practice',
+      answerMode: answer.answerMode ?? null,
+      intervalDays: (nextSchedule ?? item).intervalDays,
+      durationMs: answer.durationMs ?? null,
     };
 
     await appendHistory(connection, { answer, attempt, isNewItem: item.dueDate === null });

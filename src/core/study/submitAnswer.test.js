@@ -156,3 +156,18 @@ describe('the history', () => {
     expect(await readTable('daily_activity')).toEqual([]);
   });
 });
+
+test.each([
+  { dueDate: '2027-02-10', kind: 'review', intervalDays: 15 },
+  { dueDate: '2027-02-12', kind: 'practice', intervalDays: 6 },
+])('logs a $kind attempt with the interval after it', async ({ dueDate, ...expected }) => {
+  const { answerItem, readTable } = await createFixture({
+    dueDate,
+    repetitions: 2,
+    intervalDays: 6,
+  });
+
+  await answerItem(GOOD);
+
+  expect(await readTable('attempts')).toMatchObject([expected]);
+});

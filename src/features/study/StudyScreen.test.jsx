@@ -128,6 +128,16 @@ test.each(['Continue', 'Close'])('counts the time on the last feedback after %s'
   expect(await selectRows(runtime, sql)).toEqual([{ studySeconds: 30 }, { studySeconds: 30 }]);
 });
 
+test('logs the answer mode and the duration of an attempt', async () => {
+  const runtime = await studyItems([QUIZ]);
+  await advanceScreenTimers(8000);
+
+  await pressButtons('Right answer');
+
+  const sql = 'SELECT answerMode, durationMs / 1000 AS durationSeconds FROM attempts';
+  expect(await selectRows(runtime, sql)).toEqual([{ answerMode: 'choose', durationSeconds: 8 }]);
+});
+
 test('counts simultaneous presses on two choices as the first one', async () => {
   const runtime = await studyItems([QUIZ]);
 

@@ -5,6 +5,8 @@ import { submitAnswer } from '../submitAnswer';
 import { createStudyStopwatch } from './createStudyStopwatch';
 import { saveStudyTime } from './saveStudyTime';
 
+const ANSWER_MODES_BY_TYPE = { quiz: 'choose', flashcard: 'flip', oral: 'speak' };
+
 /** @typedef {'denied' | 'offline' | 'declined'} OralSkipReason */
 
 /**
@@ -110,6 +112,8 @@ export function createSessionStore(runtime, { entries, kind, omitsOral }) {
         grade: response.grade,
         oralScore: response.evaluation?.score,
         transcript: response.evaluation?.transcript,
+        answerMode: ANSWER_MODES_BY_TYPE[step.item.type],
+        durationMs: stopwatch.getItemDurationMs(now),
         studySeconds: stopwatch.consumeElapsedSeconds(now),
       };
       const outcome = await submitAnswer(runtime, answer, now);

@@ -131,7 +131,7 @@ describe('after a server failure', () => {
 
 describe('oral items are skipped with a notice', () => {
   test('after Can’t talk now', async () => {
-    await studyItems();
+    await openRecorder();
 
     await pressButtons('Can’t talk now');
 
