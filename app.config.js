@@ -4,17 +4,24 @@ const { version } = require('./package.json');
 
 const BRAND_COLOR = '#4F46E5';
 const SPLASH_IMAGE = './assets/splash-icon.png';
+const RELEASE_URLS = {
+  EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL,
+  PRIVACY_POLICY_URL: process.env.PRIVACY_POLICY_URL,
+};
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const bundleIdentifier = process.env.BUNDLE_IDENTIFIER || 'com.example.unlatch';
+const buildNumber = process.env.BUILD_NUMBER || '1';
+if (!/^[1-9]\d*$/.test(buildNumber)) {
+  throw new Error(`BUILD_NUMBER must be a positive integer, received ${buildNumber}`);
+}
 
 // Xcode and Gradle bundle a release through `expo export:embed`.
 const isReleaseBuild =
   process.argv.includes('export:embed') && process.env.NODE_ENV === 'production';
-if (isReleaseBuild && !apiUrl?.startsWith('https://')) {
-  throw new Error(
-    `EXPO_PUBLIC_API_URL must be an https URL in a release build, received ${apiUrl}`,
-  );
+for (const [name, url] of Object.entries(RELEASE_URLS)) {
+  if (isReleaseBuild && !url?.startsWith('https://')) {
+    throw new Error(`${name} must be an https URL in a release build, received ${url}`);
+  }
 }
 
 module.exports = {
@@ -27,16 +34,19 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   primaryColor: BRAND_COLOR,
+  extra: { privacyPolicyUrl: RELEASE_URLS.PRIVACY_POLICY_URL },
   locales: Object.fromEntries(
     Object.entries(PERMISSION_TEXTS).map(([language, texts]) => [language, { ios: texts }]),
   ),
   ios: {
     bundleIdentifier,
+    buildNumber,
     appleTeamId: process.env.APPLE_TEAM_ID,
     // The Screen Time extensions target iOS 18. On an older iOS nothing would re-block.
     deploymentTarget: '18.0',
     config: { usesNonExemptEncryption: false },
-    infoPlist: { ...PERMISSION_TEXTS.en },
+    // By default, a restored phone would have the courses but not the settings.
+    infoPlist: { ...PERMISSION_TEXTS.en, RCTAsyncStorageExcludeFromBackup: false },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyAccessedAPITypes: [
@@ -50,6 +60,7 @@ module.exports = {
   },
   android: {
     package: bundleIdentifier,
+    versionCode: Number(buildNumber),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
@@ -60,10 +71,13 @@ module.exports = {
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
+    // Built with the iOS 27 SDK, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // This must precede react-native-device-activity, or the extensions get the wrong version.
     'expo-live-activity',
     './plugins/withLiveActivityUrlScheme',
     ['react-native-device-activity', { appGroup: `group.${bundleIdentifier}` }],
+    './plugins/withExtensionPrivacyManifests',
     './plugins/withoutPushEntitlement',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-audio', { enableBackgroundPlayback: false }],

@@ -20,27 +20,35 @@ const PREBUILD_INPUTS = [
 ];
 const BUILD_ENVIRONMENT = {
   APPLE_TEAM_ID: 'ABCDE12345',
+  BUILD_NUMBER: '42',
   BUNDLE_IDENTIFIER: 'com.example.check',
-  EXPO_PUBLIC_API_URL: '',
+  EXPO_PUBLIC_API_URL: 'https://api.example.com',
+  PRIVACY_POLICY_URL: 'https://example.com/privacy',
 };
 
-function runExpo(projectRoot, cliArguments) {
+function runExpo(projectRoot, cliArguments, overrides) {
   return spawnSync('npx', ['expo', ...cliArguments], {
     cwd: projectRoot,
     encoding: 'utf8',
-    env: { ...process.env, ...BUILD_ENVIRONMENT, CI: '1', EXPO_OFFLINE: '1' },
+    env: { ...process.env, ...BUILD_ENVIRONMENT, ...overrides, CI: '1', EXPO_OFFLINE: '1' },
   });
 }
 
-function checkReleaseRequiresApiUrl(projectRoot) {
-  const { status, stdout, stderr } = runExpo(projectRoot, [
+function checkReleaseRequiresUrl(projectRoot, settingName) {
+  const cliArguments = [
     'export:embed',
     ...['--platform', 'ios'],
     ...['--dev', 'false'],
     ...['--bundle-output', 'main.jsbundle'],
-  ]);
-  assert.notEqual(status, 0, 'export:embed must fail without EXPO_PUBLIC_API_URL');
-  assert.match(stdout + stderr, /EXPO_PUBLIC_API_URL must be an https URL/);
+  ];
+  const { status, stdout, stderr } = runExpo(projectRoot, cliArguments, { [settingName]: '' });
+  assert.notEqual(status, 0, `export:embed must fail without ${settingName}`);
+  assert.match(stdout + stderr, new RegExp(`${settingName} must be an https URL`));
+}
+
+function checkPrivacyPolicyUrl(projectRoot) {
+  const { stdout } = runExpo(projectRoot, ['config', '--type', 'public', '--json']);
+  assert.equal(JSON.parse(stdout).extra.privacyPolicyUrl, BUILD_ENVIRONMENT.PRIVACY_POLICY_URL);
 }
 
 async function checkNativeProjects() {
@@ -56,8 +64,10 @@ async function checkNativeProjects() {
     const prebuild = runExpo(projectRoot, ['prebuild', '--no-install']);
     assert.equal(prebuild.status, 0, `expo prebuild failed:\n${prebuild.stderr}`);
     checkIosProject(projectRoot, BUILD_ENVIRONMENT);
-    await checkAndroidProject(projectRoot);
-    checkReleaseRequiresApiUrl(projectRoot);
+    await checkAndroidProject(projectRoot, BUILD_ENVIRONMENT);
+    checkPrivacyPolicyUrl(projectRoot);
+    checkReleaseRequiresUrl(projectRoot, 'EXPO_PUBLIC_API_URL');
+    checkReleaseRequiresUrl(projectRoot, 'PRIVACY_POLICY_URL');
     console.log('The iOS and Android projects have the expected configuration.');
   } finally {
     rmSync(projectRoot, { recursive: true, force: true });

@@ -1,6 +1,6 @@
 const { AndroidConfig } = require('expo/config-plugins');
 const assert = require('node:assert/strict');
-const { existsSync } = require('node:fs');
+const { existsSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 
 const { dependencies } = require('../../package.json');
@@ -23,11 +23,8 @@ const EXPECTED_PERMISSIONS = [
 /**
  * Checks the permissions of the app's manifest merged with those of its npm dependencies. Maven
  * dependencies are resolved only by Gradle, so theirs are not seen.
- *
- * @param {string} projectRoot
- * @returns {Promise<void>}
  */
-exports.checkAndroidProject = async function checkAndroidProject(projectRoot) {
+async function checkPermissions(projectRoot) {
   const manifestPaths = [
     path.join(projectRoot, 'android/app', MANIFEST_PATH),
     ...Object.keys(dependencies)
@@ -45,4 +42,15 @@ exports.checkAndroidProject = async function checkAndroidProject(projectRoot) {
     }
   }
   assert.deepEqual([...permissions].sort(), EXPECTED_PERMISSIONS);
+}
+
+/**
+ * @param {string} projectRoot
+ * @param {{ BUILD_NUMBER: string }} environment Used by the prebuild.
+ * @returns {Promise<void>}
+ */
+exports.checkAndroidProject = async function checkAndroidProject(projectRoot, { BUILD_NUMBER }) {
+  await checkPermissions(projectRoot);
+  const buildScript = readFileSync(path.join(projectRoot, 'android/app/build.gradle'), 'utf8');
+  assert.equal(buildScript.match(/versionCode (\d+)/)[1], BUILD_NUMBER);
 };

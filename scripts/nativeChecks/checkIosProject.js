@@ -39,7 +39,7 @@ function getBuildSettings(project, targetName) {
   return Object.fromEntries(entries);
 }
 
-function checkExtensions(project, { APPLE_TEAM_ID, BUNDLE_IDENTIFIER }) {
+function checkExtensions(project, { APPLE_TEAM_ID, BUILD_NUMBER, BUNDLE_IDENTIFIER }) {
   const embeddedTargets = Object.values(project.hash.project.objects.PBXCopyFilesBuildPhase)
     .flatMap((buildPhase) => buildPhase.files ?? [])
     .map((file) => file.comment.split('.appex')[0]);
@@ -50,6 +50,7 @@ function checkExtensions(project, { APPLE_TEAM_ID, BUNDLE_IDENTIFIER }) {
     assert.equal(settings.PRODUCT_BUNDLE_IDENTIFIER, `${BUNDLE_IDENTIFIER}.${targetName}`);
     assert.equal(settings.DEVELOPMENT_TEAM, APPLE_TEAM_ID);
     assert.equal(settings.MARKETING_VERSION, version);
+    assert.equal(settings.CURRENT_PROJECT_VERSION, BUILD_NUMBER);
   }
 }
 
@@ -65,7 +66,39 @@ function checkScreenTimeTargets(projectRoot, project, appGroup) {
   }
 }
 
-function checkInfoPlists(projectRoot) {
+function checkPrivacyManifest(projectRoot, directory) {
+  const manifest = readPlist(projectRoot, `${directory}/PrivacyInfo.xcprivacy`);
+  const userDefaults = manifest.NSPrivacyAccessedAPITypes.find(
+    (api) => api.NSPrivacyAccessedAPIType === 'NSPrivacyAccessedAPICategoryUserDefaults',
+  );
+  assert.equal(manifest.NSPrivacyTracking, false);
+  assert.deepEqual(userDefaults.NSPrivacyAccessedAPITypeReasons, ['1C8F.1']);
+}
+
+/** Xcode adds every file of a target's synchronized directory to that target. */
+function checkPrivacyManifests(projectRoot, project) {
+  checkPrivacyManifest(projectRoot, APP_TARGET);
+  const groups = project.hash.project.objects.PBXFileSystemSynchronizedRootGroup;
+  for (const targetName of SCREEN_TIME_TARGETS) {
+    const [, target] = IOSConfig.Target.findNativeTargetByName(project, targetName);
+    const [{ value: groupId }] = target.fileSystemSynchronizedGroups;
+    checkPrivacyManifest(projectRoot, `../targets/${groups[groupId].path}`);
+  }
+}
+
+function checkSceneLifeCycle(projectRoot) {
+  const { UIApplicationSceneManifest } = readPlist(projectRoot, `${APP_TARGET}/Info.plist`);
+  const [scene] =
+    UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+
+  const appDelegatePath = path.join(projectRoot, `ios/${APP_TARGET}/AppDelegate.swift`);
+  const appDelegate = readFileSync(appDelegatePath, 'utf8');
+  assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(appDelegate, /startReactNative/);
+}
+
+function checkInfoPlists(projectRoot, { BUILD_NUMBER }) {
   const appPlist = readPlist(projectRoot, `${APP_TARGET}/Info.plist`);
   assert.deepEqual(
     Object.keys(appPlist)
@@ -73,6 +106,8 @@ function checkInfoPlists(projectRoot) {
       .sort(),
     [...PERMISSION_KEYS, DEBUG_PERMISSION_KEY].sort(),
   );
+  assert.equal(appPlist.CFBundleVersion, BUILD_NUMBER);
+  assert.equal(appPlist.RCTAsyncStorageExcludeFromBackup, false);
   assert.equal(appPlist.UIBackgroundModes, undefined);
   assert.equal(appPlist.NSSupportsLiveActivities, true);
   assert.equal(appPlist.ExpoLocalization_supportsRTL, true);
@@ -93,13 +128,15 @@ function checkPermissionTranslations(projectRoot) {
 
 /**
  * @param {string} projectRoot
- * @param {{ APPLE_TEAM_ID: string, BUNDLE_IDENTIFIER: string }} environment Used by the prebuild.
+ * @param {Record<string, string>} environment Used by the prebuild.
  * @returns {void}
  */
 exports.checkIosProject = function checkIosProject(projectRoot, environment) {
   const project = getPbxproj(projectRoot);
   checkExtensions(project, environment);
   checkScreenTimeTargets(projectRoot, project, `group.${environment.BUNDLE_IDENTIFIER}`);
-  checkInfoPlists(projectRoot);
+  checkPrivacyManifests(projectRoot, project);
+  checkSceneLifeCycle(projectRoot);
+  checkInfoPlists(projectRoot, environment);
   checkPermissionTranslations(projectRoot);
 };
