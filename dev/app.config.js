@@ -5,4 +5,5 @@ module.exports = {
   scheme: 'unlatch',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
+  extra: { privacyPolicyUrl: process.env.PRIVACY_POLICY_URL },
 };

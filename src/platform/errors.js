@@ -11,14 +11,22 @@ export class NewerFormatError extends Error {
   }
 }
 
-/** SQLITE_FULL, POSIX ENOSPC (Android) and Foundation's NSFileWriteOutOfSpaceError (iOS). */
-const STORAGE_FULL_PATTERN =
-  /disk is full|ENOSPC|no space left|out of space|enough space|Code=640/i;
+/** A file could not be written because the phone's storage is full. */
+export class StorageFullError extends Error {
+  /** @param {unknown} cause */
+  constructor(cause) {
+    super('File write failed with too little free storage', { cause });
+    this.name = 'StorageFullError';
+  }
+}
+
+/** SQLite's message for SQLITE_FULL and the POSIX error name are never localized. */
+const STORAGE_FULL_PATTERN = /disk is full|ENOSPC/;
 
 /**
  * @param {unknown} error
  * @returns {boolean} Whether a write failed because the phone's storage is full.
  */
 export function isStorageFullError(error) {
-  return STORAGE_FULL_PATTERN.test(String(error));
+  return error instanceof StorageFullError || STORAGE_FULL_PATTERN.test(String(error));
 }

@@ -85,6 +85,12 @@ test('opens the account of what leaves the phone', async () => {
   expect(screen.getByRole('heading', { name: 'Sent to the Unlatch server' })).toBeOnTheScreen();
 });
 
+test('opens the privacy policy in the browser', async () => {
+  await pressControl('link', 'Privacy policy');
+
+  expect(runtime.linking.openedUrls).toEqual(['https://example.com/privacy']);
+});
+
 test('shares a backup named for the local date', async () => {
   await pressButton('Save a backup');
 

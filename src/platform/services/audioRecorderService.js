@@ -10,6 +10,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { deleteIfExists } from './deleteIfExists';
+import { detectFullStorage } from './detectFullStorage';
 
 /** @typedef {'granted' | 'denied' | 'undetermined'} PermissionStatus */
 /** @typedef {{ uri: string, name: string, type: string }} AudioFile */
@@ -69,7 +70,7 @@ async function startRecording({ maxDurationSeconds }) {
       playsInSilentMode: true,
       interruptionMode: 'doNotMix',
     });
-    await recorder.prepareToRecordAsync();
+    await detectFullStorage(() => recorder.prepareToRecordAsync());
     recorder.record({ forDuration: maxDurationSeconds });
   } catch (error) {
     await releaseRecorder(recorder);
@@ -84,7 +85,7 @@ async function startRecording({ maxDurationSeconds }) {
     }),
     async stop() {
       try {
-        await recorder.stop();
+        await detectFullStorage(() => recorder.stop());
         return { uri: recorder.uri, name: 'answer.m4a', type: 'audio/mp4' };
       } finally {
         await releaseRecorder(recorder);

@@ -3,6 +3,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { deleteIfExists } from './deleteIfExists';
+import { detectFullStorage } from './detectFullStorage';
 
 const READ_CHUNK_BYTES = 256 * 1024;
 const EXPORT_DIRECTORY_NAME = 'Exports';
@@ -31,7 +32,7 @@ const USER_CONTENT_DIRECTORY_NAMES = [
  */
 
 async function pickDocument(mimeTypes) {
-  const { canceled, assets } = await getDocumentAsync({ type: mimeTypes });
+  const { canceled, assets } = await detectFullStorage(() => getDocumentAsync({ type: mimeTypes }));
   if (canceled) {
     return null;
   }
@@ -56,13 +57,13 @@ async function writeDocument(name, textChunks) {
   const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   deleteIfExists(directory);
   const file = new File(directory, name);
-  file.create({ intermediates: true });
+  await detectFullStorage(() => file.create({ intermediates: true }));
 
   const encoder = new TextEncoder();
   const handle = file.open(FileMode.WriteOnly);
   try {
     for await (const text of textChunks) {
-      handle.writeBytes(encoder.encode(text));
+      await detectFullStorage(() => handle.writeBytes(encoder.encode(text)));
     }
   } catch (error) {
     file.delete();

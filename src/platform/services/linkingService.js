@@ -1,7 +1,10 @@
+import Constants from 'expo-constants';
 import { Linking } from 'react-native';
 
 /**
  * @typedef {object} LinkingService
+ * @property {string} [privacyPolicyUrl] Absent only in a development build.
+ * @property {(url: string) => Promise<unknown>} openUrl
  * @property {() => Promise<void>} openSystemSettings
  * @property {(listener: (url: string) => void) => () => void} subscribeToUrls Also reports the URL
  *   that launched the app.
@@ -15,5 +18,10 @@ function subscribeToUrls(listener) {
 
 /** @returns {LinkingService} */
 export function createLinkingService() {
-  return { openSystemSettings: () => Linking.openSettings(), subscribeToUrls };
+  return {
+    privacyPolicyUrl: Constants.expoConfig?.extra?.privacyPolicyUrl,
+    openUrl: (url) => Linking.openURL(url),
+    openSystemSettings: () => Linking.openSettings(),
+    subscribeToUrls,
+  };
 }

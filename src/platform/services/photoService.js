@@ -5,6 +5,8 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
+import { detectFullStorage } from './detectFullStorage';
+
 /** An area, because a limit on the long side would make a tall screenshot illegible. */
 const MAX_PIXEL_COUNT = 2400 * 1800;
 const JPEG_QUALITY = 0.8;
@@ -46,15 +48,17 @@ async function convertPhoto({ uri, mimeType }) {
 export function createPhotoService() {
   return {
     async pickLibraryPhotos(maxPhotoCount) {
-      const { assets } = await launchImageLibraryAsync({
-        allowsMultipleSelection: true,
-        orderedSelection: true,
-        selectionLimit: maxPhotoCount,
-      });
+      const { assets } = await detectFullStorage(() =>
+        launchImageLibraryAsync({
+          allowsMultipleSelection: true,
+          orderedSelection: true,
+          selectionLimit: maxPhotoCount,
+        }),
+      );
       return assets ?? [];
     },
     requestCameraAccess: async () => (await requestCameraPermissionsAsync()).granted,
-    captureCameraPhotos: async () => (await launchCameraAsync()).assets ?? [],
-    convertPhoto,
+    captureCameraPhotos: async () => (await detectFullStorage(launchCameraAsync)).assets ?? [],
+    convertPhoto: (photo) => detectFullStorage(() => convertPhoto(photo)),
   };
 }

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { deleteIfExists } from './deleteIfExists';
+import { detectFullStorage } from './detectFullStorage';
 
 const ROOT_DIRECTORY_NAME = 'sources';
 
@@ -31,10 +32,16 @@ function prepareFile(sourceId, fileName) {
 export function createSourceFileService() {
   return {
     async copyFile(sourceId, fileName, sourceUri) {
-      await new File(sourceUri).copy(prepareFile(sourceId, fileName), { overwrite: true });
+      const file = new File(sourceUri);
+      await detectFullStorage(
+        () => file.copy(prepareFile(sourceId, fileName), { overwrite: true }),
+        file.size,
+      );
     },
     async writeBase64File(sourceId, fileName, base64) {
-      prepareFile(sourceId, fileName).write(base64, { encoding: 'base64' });
+      await detectFullStorage(() =>
+        prepareFile(sourceId, fileName).write(base64, { encoding: 'base64' }),
+      );
     },
     async findFileUri(sourceId, fileName) {
       const file = new File(getSourceDirectory(sourceId), fileName);

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { PrivacyPolicyRow } from './PrivacyPolicyRow';
 import { SectionHeading } from '../../../shared/components/labels/SectionHeading';
 import { ListGroup } from '../../../shared/components/layout/ListGroup';
 import { ListRow } from '../../../shared/components/layout/ListRow';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useBackupRestore } from '../../../shared/hooks/useBackupRestore';
+import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { useBackupExport } from '../hooks/useBackupExport';
 import { useDataDeletion } from '../hooks/useDataDeletion';
 
@@ -13,6 +15,7 @@ import { useDataDeletion } from '../hooks/useDataDeletion';
 export function DataActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { linking } = useRuntime();
   const exportBackup = useBackupExport();
   const restoreBackup = useBackupRestore();
   const deleteData = useDataDeletion();
@@ -28,6 +31,7 @@ export function DataActions() {
           title={t('settings.disclosure.title')}
           onPress={() => navigation.navigate('DataDisclosure')}
         />
+        {linking.privacyPolicyUrl ? <PrivacyPolicyRow /> : null}
         <ListRow
           icon="archive"
           title={t('settings.backup.action')}
