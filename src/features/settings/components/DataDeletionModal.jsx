@@ -2,17 +2,22 @@ import { useTranslation } from 'react-i18next';
 
 import { CollectionSummaryTable } from '../../../shared/components/backup/CollectionSummaryTable';
 import { ConfirmationModal } from '../../../shared/components/overlays/ConfirmationModal';
+import { DelayedConfirmationModal } from '../../../shared/components/overlays/DelayedConfirmationModal';
 
 /**
+ * Deleting also unblocks the apps, so while blocking is on it takes the same wait as turning it off.
+ *
  * @param {{
  *   summary: import('../../../core/backup/collectionRepository').CollectionSummary,
+ *   isBlockingEnabled: boolean,
  *   onClose: (isConfirmed: boolean) => void,
  * }} props
  */
-export function DataDeletionModal({ summary, onClose }) {
+export function DataDeletionModal({ summary, isBlockingEnabled, onClose }) {
   const { t } = useTranslation();
+  const Modal = isBlockingEnabled ? DelayedConfirmationModal : ConfirmationModal;
   return (
-    <ConfirmationModal
+    <Modal
       icon="trash"
       title={t('settings.deletion.title')}
       message={t('settings.deletion.message')}
@@ -23,6 +28,6 @@ export function DataDeletionModal({ summary, onClose }) {
       <CollectionSummaryTable
         columns={[{ title: t('settings.summary.phone'), color: 'error', summary }]}
       />
-    </ConfirmationModal>
+    </Modal>
   );
 }
