@@ -66,3 +66,21 @@ export function listUnlockEntries(runtime) {
     "SELECT reason, delta FROM ledger_entries WHERE reason <> 'answer' ORDER BY sequence",
   );
 }
+
+/**
+ * Makes iOS refuse the monitors whose name matches `namePattern`.
+ *
+ * @param {Runtime['deviceActivityLibrary']} library
+ * @param {RegExp} namePattern
+ * @returns {import('jest-mock').Mock}
+ */
+export function refuseMonitors(library, namePattern) {
+  const { startMonitoring } = library;
+  return jest
+    .spyOn(library, 'startMonitoring')
+    .mockImplementation((activityName, ...otherArguments) =>
+      namePattern.test(activityName)
+        ? Promise.reject(new Error(`Injected failure for ${activityName}`))
+        : startMonitoring(activityName, ...otherArguments),
+    );
+}

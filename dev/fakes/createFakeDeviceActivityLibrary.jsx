@@ -44,9 +44,9 @@ export function createFakeDeviceActivityLibrary({ deviceStorage, notifications }
   const shield = createFakeShield(store);
   const monitoring = createFakeMonitoring(store, shield);
 
-  function listShieldedEntries() {
+  function getCurrentState() {
     monitoring.fireDueCallbacks();
-    return store.getState().shieldedEntries;
+    return store.getState();
   }
 
   return {
@@ -54,7 +54,7 @@ export function createFakeDeviceActivityLibrary({ deviceStorage, notifications }
     ...shield,
     ...monitoring,
     isAvailable: () => store.getState().isAvailable,
-    isShieldActive: () => listShieldedEntries().length > 0,
+    isShieldActive: () => getCurrentState().blocklist.length > 0,
     userDefaultsClear: () => store.setState(EMPTY_USER_DEFAULTS),
     DeviceActivitySelectionSheetViewPersisted(props) {
       // Loaded on demand, so that tests which render nothing do not import the components.
@@ -63,7 +63,7 @@ export function createFakeDeviceActivityLibrary({ deviceStorage, notifications }
     },
 
     store,
-    listShieldedApps: () => listSelectedApps(listShieldedEntries()),
+    listShieldedApps: () => listSelectedApps(getCurrentState().shieldedEntries),
     pressShieldButton(buttonName) {
       for (const { payload } of store.getState().shieldActions[buttonName].actions) {
         const { userInfo, ...content } = payload;

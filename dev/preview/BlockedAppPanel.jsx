@@ -30,10 +30,14 @@ export function BlockedAppPanel({ services }) {
     return () => clearInterval(intervalId);
   }, [library, notifications]);
 
-  function toggleNotifications() {
+  function changeInSettingsApp(applyChange) {
     foregroundStore.setState({ isForeground: false });
-    notifications.store.setState({ permissionStatus: canNotify ? 'denied' : 'granted' });
+    applyChange();
     foregroundStore.setState({ isForeground: true });
+  }
+
+  function toggleNotifications() {
+    notifications.store.setState({ permissionStatus: canNotify ? 'denied' : 'granted' });
   }
 
   return (
@@ -59,7 +63,7 @@ export function BlockedAppPanel({ services }) {
           variant="tonal"
           label="Revoke Screen Time access"
           isCompact
-          onPress={library.revokeInSettings}
+          onPress={() => changeInSettingsApp(library.revokeInSettings)}
         />
       )}
       {permissionStatus !== 'undetermined' && (
@@ -67,7 +71,7 @@ export function BlockedAppPanel({ services }) {
           variant="tonal"
           label={canNotify ? 'Turn notifications off' : 'Turn notifications on'}
           isCompact
-          onPress={toggleNotifications}
+          onPress={() => changeInSettingsApp(toggleNotifications)}
         />
       )}
     </SurfaceCard>

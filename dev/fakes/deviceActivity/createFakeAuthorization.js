@@ -7,7 +7,7 @@ const MAX_POLL_COUNT = 10;
 
 /**
  * Fakes the FamilyControls authorization. `reportedStatus` overrides what the app reads, as iOS
- * does at launch and after a revocation.
+ * does at launch, and from a revocation until the app restarts.
  *
  * @param {import('../createFakeDeviceActivityLibrary').FakeDeviceActivityStore} store
  * @returns {object} The library's authorization functions, then the controls that act as iOS.
@@ -15,6 +15,8 @@ const MAX_POLL_COUNT = 10;
 export function createFakeAuthorization(store) {
   const selectStatus = (state) => state.reportedStatus ?? state.authorizationStatus;
   const getAuthorizationStatus = () => selectStatus(store.getState());
+  // Creating the fake on stored state is a restart of the app.
+  store.setState({ reportedStatus: null });
 
   return {
     AuthorizationStatus: AUTHORIZATION_STATUS,
@@ -46,11 +48,12 @@ export function createFakeAuthorization(store) {
     setReportedStatus(statusName) {
       store.setState({ reportedStatus: AUTHORIZATION_STATUS[statusName] ?? null });
     },
+    /** The app's own shield and monitors still read back, but iOS acts on neither. */
     revokeInSettings() {
       store.setState({
-        authorizationStatus: AUTHORIZATION_STATUS.denied,
+        authorizationStatus: AUTHORIZATION_STATUS.notDetermined,
+        reportedStatus: getAuthorizationStatus(),
         shieldedEntries: [],
-        activityNames: [],
         pendingCallbacks: [],
       });
     },

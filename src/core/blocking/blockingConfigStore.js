@@ -4,10 +4,9 @@ import { loadPersistedStore } from '../../platform/storage/loadPersistedStore';
  * @typedef {object} BlockingConfig
  * @property {boolean} hasRequestedAuthorization iOS can report `notDetermined` after a refusal.
  * @property {boolean} isEnabled Never true while `selectionToken` is null.
+ * @property {boolean} isSelectionInvalid True from a revocation or a restore until apps are chosen.
  * @property {string | null} selectionToken The opaque selection of Apple's picker; null if empty.
  */
-
-export const EMPTY_SELECTION_CONFIG = { isEnabled: false, selectionToken: null };
 
 /**
  * @param {Parameters<typeof loadPersistedStore>[0]} keyValueStorage
@@ -16,6 +15,8 @@ export const EMPTY_SELECTION_CONFIG = { isEnabled: false, selectionToken: null }
 export function loadBlockingConfigStore(keyValueStorage) {
   return loadPersistedStore(keyValueStorage, 'unlatch.blocking', {
     hasRequestedAuthorization: false,
-    ...EMPTY_SELECTION_CONFIG,
+    isEnabled: false,
+    isSelectionInvalid: false,
+    selectionToken: null,
   });
 }

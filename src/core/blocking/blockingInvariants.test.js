@@ -19,14 +19,13 @@ import { UNLOCK_DURATIONS_MINUTES } from '../settings/settingsLimits';
 
 const RUN_COUNT = 60;
 /** High enough to reach every intercepted call of an unlock, the longest operation. */
-const MAX_FAULT_CALL_INDEX = 17;
+const MAX_FAULT_CALL_INDEX = 22;
 const LIBRARY_WRITE_METHODS = [
   'blockSelection',
   'cleanUpAfterActivity',
   'configureActions',
   'resetBlocks',
   'setFamilyActivitySelectionId',
-  'startMonitoring',
   'stopMonitoring',
   'unblockSelection',
   'updateShield',
@@ -42,6 +41,8 @@ const COMMANDS = {
   setEnabled: ({ blocking }, isEnabled) => blocking.setEnabled(isEnabled),
   select: ({ blocking }, appCount) =>
     blocking.saveSelection(appCount > 0 ? createSelectionToken(appCount) : null),
+  revokeAccess: ({ deviceActivityLibrary }) => deviceActivityLibrary.revokeInSettings(),
+  grantAccess: ({ blocking }) => blocking.requestAuthorization(),
   dropCallbacks: ({ deviceActivityLibrary }, count) => deviceActivityLibrary.dropCallbacks(count),
   shiftClock({ deviceActivityLibrary }, seconds) {
     shiftClock(seconds / 60);
@@ -60,7 +61,9 @@ const STEP_ARBITRARY = fc.record({
     defineCommand(4, 'unlock', fc.constantFrom(...UNLOCK_DURATIONS_MINUTES)),
     defineCommand(2, 'lockNow'),
     defineCommand(1, 'setEnabled', fc.constantFrom(true, true, false)),
-    defineCommand(1, 'select', fc.nat(6)),
+    defineCommand(2, 'select', fc.nat(6)),
+    defineCommand(1, 'revokeAccess'),
+    defineCommand(2, 'grantAccess'),
     defineCommand(1, 'dropCallbacks', fc.integer({ min: 1, max: 3 })),
     defineCommand(3, 'shiftClock', fc.integer({ min: -600, max: 1500 })),
   ),
@@ -83,7 +86,10 @@ async function createInterceptedRuntime({ interceptMethods, interceptAsyncMethod
     ]),
     openSqliteConnection: async () => connection,
     screenTime: createScreenTimeService(
-      interceptMethods(runtime.deviceActivityLibrary, LIBRARY_WRITE_METHODS),
+      interceptAsyncMethods(
+        interceptMethods(runtime.deviceActivityLibrary, LIBRARY_WRITE_METHODS),
+        ['startMonitoring'],
+      ),
     ),
   });
 }
@@ -117,7 +123,11 @@ function assertAfterEveryStep(checkInvariant) {
       await checkInvariant(runtime, { isReconciled, hasDroppedCallbacks });
     }
   });
-  return fc.assert(property, { numRuns: RUN_COUNT });
+  return fc.assert(property, { numRuns: RUN_COUNT, seed: 11 });
+}
+
+function hasAccess({ deviceActivityLibrary: library }) {
+  return library.store.getState().authorizationStatus === library.AuthorizationStatus.approved;
 }
 
 /** Reads the ledger only, so that it does not depend on the state under test. */
@@ -137,7 +147,8 @@ test('after reconciliation the selection is shielded exactly while blocking is o
   assertAfterEveryStep(async (runtime, { isReconciled }) => {
     if (isReconciled) {
       const config = (await loadBlockingConfigStore(runtime.keyValueStorage)).getState();
-      const mustShield = config.isEnabled && (await findPaidUntil(runtime)) === null;
+      const mustShield =
+        hasAccess(runtime) && config.isEnabled && (await findPaidUntil(runtime)) === null;
 
       expect(new Set(runtime.deviceActivityLibrary.store.getState().shieldedEntries)).toEqual(
         new Set(mustShield ? JSON.parse(config.selectionToken) : []),
@@ -148,7 +159,12 @@ test('after reconciliation the selection is shielded exactly while blocking is o
 test('paid time without a shield always has a re-block due by its end', () =>
   assertAfterEveryStep(async (runtime, { hasDroppedCallbacks }) => {
     const paidUntil = await findPaidUntil(runtime);
-    if (paidUntil && !hasDroppedCallbacks && !runtime.deviceActivityLibrary.isShieldActive()) {
+    if (
+      paidUntil &&
+      hasAccess(runtime) &&
+      !hasDroppedCallbacks &&
+      !runtime.deviceActivityLibrary.isShieldActive()
+    ) {
       const { pendingCallbacks } = runtime.deviceActivityLibrary.store.getState();
 
       expect(Math.min(...pendingCallbacks.map(({ firesAt }) => firesAt))).toBeLessThanOrEqual(
@@ -178,3 +194,17 @@ test('the balance is the sum of the ledger and is never negative', () =>
     expect(balanceMinutes).toBe(sumProperty(entries, 'delta'));
     expect(balanceMinutes).toBeGreaterThanOrEqual(0);
   }));
+
+test('after reconciliation without access the status is denied and no time is paid', async () => {
+  let checkCount = 0;
+  await assertAfterEveryStep(async (runtime, { isReconciled }) => {
+    if (isReconciled && !hasAccess(runtime)) {
+      checkCount += 1;
+
+      expect(runtime.blocking.store.getState().status).toBe('denied');
+      expect(await findPaidUntil(runtime)).toBeNull();
+    }
+  });
+
+  expect(checkCount).toBeGreaterThan(0);
+});

@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import { UNLOCK_GATE_URL } from '../../platform/deepLinks';
 import { SHIELD_APP_NAME_PLACEHOLDER } from '../../platform/services/screenTime/shieldConfiguration';
 
-export const SHIELD_NOTIFICATION_ID = 'blocking.shield';
+const SHIELD_NOTIFICATION_ID = 'blocking.shield';
 export const UNLOCK_END_NOTIFICATION_ID = 'blocking.unlockEnd';
 
 /**
@@ -40,4 +40,15 @@ export function buildUnlockEndNotification(unlock) {
     deliverAt: unlock.unlockUntil,
     url: UNLOCK_GATE_URL,
   };
+}
+
+/**
+ * Removes "Study to unlock" and "Time's up" from the notification center.
+ *
+ * @param {import('../../platform/services/notificationService').NotificationService} notifications
+ * @returns {Promise<void>}
+ */
+export async function dismissBlockingNotifications(notifications) {
+  await notifications.dismissNotification(SHIELD_NOTIFICATION_ID);
+  await notifications.dismissNotification(UNLOCK_END_NOTIFICATION_ID);
 }

@@ -1,29 +1,10 @@
-import { EMPTY_SELECTION_CONFIG } from './blockingConfigStore';
-import { SHIELD_NOTIFICATION_ID, UNLOCK_END_NOTIFICATION_ID } from './blockingMessages';
+import { dismissBlockingNotifications } from './blockingMessages';
 import { endUnlock } from './endUnlock';
 
 /** Given more apps, categories or websites than this, iOS shields none of them. */
 export const MAX_SELECTION_COUNT = 50;
 
 /** @typedef {import('./createBlockingController').BlockingContext} BlockingContext */
-
-/**
- * Shows Apple's dialog. A selection from before a revocation is void, so it is discarded.
- *
- * @param {BlockingContext} context Its status is `notDetermined` or `denied`.
- * @returns {Promise<void>}
- */
-export async function requestScreenTimeAccess({ configStore, screenTime }) {
-  const isSelectionVoid = !screenTime.hasRestrictions();
-  const isGranted = await screenTime.requestAuthorization();
-  await configStore.saveState({
-    hasRequestedAuthorization: true,
-    ...(isGranted && isSelectionVoid && EMPTY_SELECTION_CONFIG),
-  });
-  if (isGranted) {
-    await screenTime.waitForAuthorizationStatus();
-  }
-}
 
 /**
  * @param {Pick<BlockingContext, 'screenTime'>} context
@@ -48,7 +29,7 @@ export async function saveSelection(context, selectionToken) {
   }
   const config = context.configStore.getState();
   const isEnabled = selectionToken !== null && (config.isEnabled || config.selectionToken === null);
-  await context.configStore.saveState({ selectionToken, isEnabled });
+  await context.configStore.saveState({ selectionToken, isEnabled, isSelectionInvalid: false });
 }
 
 /**
@@ -73,6 +54,5 @@ export async function resetBlocking(context, now) {
   await configStore.resetState();
   await endUnlock(context, now);
   screenTime.clearStoredData();
-  await notifications.dismissNotification(SHIELD_NOTIFICATION_ID);
-  await notifications.dismissNotification(UNLOCK_END_NOTIFICATION_ID);
+  await dismissBlockingNotifications(notifications);
 }

@@ -26,12 +26,12 @@ describe('requestAuthorization', () => {
     expect(getStatus()).toBe('denied');
   });
 
-  test('discards the selection that a revocation voided', async () => {
+  test('detects a revocation that no reconciliation has seen', async () => {
     library.revokeInSettings();
 
     await runtime.blocking.requestAuthorization();
 
-    expect(getStatus()).toBe('noSelection');
+    expect(getStatus()).toBe('selectionInvalid');
   });
 });
 
@@ -96,7 +96,7 @@ test('setEnabled does not turn blocking on with an empty selection', async () =>
   expect(getStatus()).toBe('noSelection');
 });
 
-describe('reset', () => {
+describe('resetBlocking', () => {
   test('removes the shield', async () => {
     await runtime.blocking.reset();
 

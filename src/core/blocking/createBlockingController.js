@@ -1,14 +1,10 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
+import { invalidateSelection, requestScreenTimeAccess, verifyAuthorization } from './authorization';
 import { loadBlockingConfigStore } from './blockingConfigStore';
-import { buildShieldContent } from './blockingMessages';
-import {
-  requestScreenTimeAccess,
-  resetBlocking,
-  saveBlockingEnabled,
-  saveSelection,
-} from './blockingSetup';
+import { buildShieldContent, UNLOCK_END_NOTIFICATION_ID } from './blockingMessages';
+import { resetBlocking, saveBlockingEnabled, saveSelection } from './blockingSetup';
 import { createReconciliationTimer } from './createReconciliationTimer';
 import { endUnlock } from './endUnlock';
 import { loadBlockingState } from './loadBlockingState';
@@ -29,15 +25,18 @@ import { subscribeToForeground } from '../../platform/services/subscribeToForegr
  *
  * @typedef {object} BlockingController
  * @property {import('zustand').StoreApi<BlockingState>} store
- * @property {() => () => void} start Reconciles now, on foreground, when the authorization changes,
- *   when an unlock runs out and after a failed reconciliation.
- * @property {() => Promise<void>} reconcile
+ * @property {() => () => void} startReconciliation Reconciles now, on foreground, when the
+ *   authorization changes, during an unlock and after a failed reconciliation.
+ * @property {() => Promise<void>} reconcileShield
  * @property {() => Promise<void>} requestAuthorization
  * @property {(selectionToken: string | null) => Promise<void>} saveSelection
  * @property {(isEnabled: boolean) => Promise<void>} setEnabled
  * @property {(minutes: number) => Promise<void>} startUnlock Does nothing unless `blocked`.
  * @property {() => Promise<void>} endUnlock
- * @property {() => Promise<void>} reset
+ * @property {() => Promise<void>} invalidateSelection
+ * @property {() => Promise<void>} resetBlocking
+ * @property {(replaceData: () => Promise<void>) => Promise<void>} runWhileSuspended Runs no other
+ *   operation during `replaceData`, on any phone, and then follows the stored data.
  */
 
 /**
@@ -45,22 +44,21 @@ import { subscribeToForeground } from '../../platform/services/subscribeToForegr
  * @returns {Promise<BlockingController>}
  */
 export async function createBlockingController(dependencies) {
-  const { foregroundStore, keyValueStorage, logError, screenTime } = dependencies;
+  const { foregroundStore, keyValueStorage, logError, notifications, screenTime } = dependencies;
   const context = { ...dependencies, configStore: await loadBlockingConfigStore(keyValueStorage) };
-  const initialState = await loadBlockingState(context, { now: Date.now(), isReconciled: false });
+  const initialState = await loadBlockingState(context, { now: Date.now(), isAuthorized: null });
   const store = createStore(() => initialState);
   const isSupported = initialState.status !== 'unsupported';
   const enqueue = pLimit(1);
   const reconciliationTimer = createReconciliationTimer(reconcileInBackground);
+  let isAuthorized = null;
 
   async function reconcileAndPublish() {
     try {
-      if (context.configStore.getState().selectionToken) {
-        await screenTime.waitForAuthorizationStatus();
-      }
+      isAuthorized = await verifyAuthorization(context);
       await reconcileShield(context);
     } finally {
-      store.setState(await loadBlockingState(context, { now: Date.now(), isReconciled: true }));
+      store.setState(await loadBlockingState(context, { now: Date.now(), isAuthorized }));
     }
     const canNotify = store.getState().notificationPermission === 'granted';
     screenTime.setShieldContent(buildShieldContent(canNotify));
@@ -102,12 +100,24 @@ export async function createBlockingController(dependencies) {
     }
   }
 
-  function start() {
+  async function lockApps() {
+    await verifyAuthorization(context);
+    await endUnlock(context, Date.now());
+  }
+
+  async function reconcileReplacedData() {
+    await runOperation();
+    if (store.getState().unlock === null) {
+      await notifications.cancelNotification(UNLOCK_END_NOTIFICATION_ID);
+    }
+  }
+
+  function startReconciliation() {
     if (!isSupported) {
       return () => {};
     }
     const stopFunctions = [
-      reconciliationTimer.start(),
+      reconciliationTimer.startTimer(),
       subscribeToForeground(foregroundStore, reconcileInBackground),
       screenTime.subscribeToAuthorization(reconcileInBackground),
     ];
@@ -117,13 +127,16 @@ export async function createBlockingController(dependencies) {
 
   return {
     store,
-    start,
+    start: startReconciliation,
     reconcile: () => runOperation(),
     requestAuthorization: () => runOperation(() => requestScreenTimeAccess(context)),
     saveSelection: (selectionToken) => runOperation(() => saveSelection(context, selectionToken)),
     setEnabled: (isEnabled) => runOperation(() => saveBlockingEnabled(context, isEnabled)),
     startUnlock: (minutes) => runOperation(() => startUnlockIfBlocked(minutes)),
-    endUnlock: () => runOperation(() => endUnlock(context, Date.now())),
+    endUnlock: () => runOperation(lockApps),
+    invalidateSelection: () => runOperation(() => invalidateSelection(context)),
     reset: () => runOperation(() => resetBlocking(context, Date.now())),
+    runWhileSuspended: (replaceData) =>
+      enqueue(replaceData).finally(() => reconcileReplacedData().catch(logError)),
   };
 }

@@ -1,15 +1,20 @@
-import { SECOND_MS } from '../../platform/time/timeUnits';
+import { MINUTE_MS, SECOND_MS } from '../../platform/time/timeUnits';
 
-/** The list is finite because reconciliation keeps failing while revoked access reads `approved`. */
 const RETRY_DELAYS_MS = [SECOND_MS, 5 * SECOND_MS, 30 * SECOND_MS];
 
+/** The refund falls by a minute 1 ms after each whole minute before `unlockUntil`. */
+function computeCheckpointDelayMs(unlock, now) {
+  const remainingMs = unlock.unlockUntil - now;
+  return Math.min(remainingMs, (remainingMs % MINUTE_MS) + 1);
+}
+
 /**
- * Times the next reconciliation: at the end of the active unlock, or as a retry. It sets no timeout
- * before `start`, which returns a function that stops it.
+ * Times the next reconciliation: once a minute during an unlock and at its end, or as a retry. It
+ * sets no timeout before `startTimer`, which returns a function that stops it.
  *
  * @param {() => void} onTimeout
  * @returns {{
- *   start: () => () => void,
+ *   startTimer: () => () => void,
  *   scheduleAfterSuccess: (unlock: import('./unlockRules').UnlockInterval | null) => void,
  *   scheduleAfterFailure: () => void,
  * }}
@@ -27,7 +32,7 @@ export function createReconciliationTimer(onTimeout) {
   }
 
   return {
-    start() {
+    startTimer() {
       isStarted = true;
       return () => {
         isStarted = false;
@@ -37,7 +42,7 @@ export function createReconciliationTimer(onTimeout) {
     scheduleAfterSuccess(unlock) {
       retryCount = 0;
       if (unlock) {
-        replaceTimeout(unlock.unlockUntil - Date.now());
+        replaceTimeout(computeCheckpointDelayMs(unlock, Date.now()));
       } else {
         clearTimeout(timeoutId);
       }

@@ -4,14 +4,38 @@ import { computeRefundMinutes } from './unlockRules';
 import { appendLedgerEntry } from '../ledger/ledgerRepository';
 import { incrementDailyActivity } from '../stats/dailyActivityRepository';
 
-function commitExpiry({ createId, database }, unlock, now) {
+/**
+ * Deletes the active unlock and refunds its unused minutes.
+ *
+ * @param {import('../../platform/database/openDatabase').Connection} connection
+ * @param {{ unlock: import('./unlockRepository').Unlock, now: number, id: string }} options `id` is
+ *   for the ledger entry.
+ * @returns {Promise<void>}
+ */
+export async function settleUnlock(connection, { unlock, now, id }) {
   const refundMinutes = computeRefundMinutes(unlock, now);
-  const refund = { id: createId(), delta: refundMinutes, reason: 'expiry', createdAt: now };
-  return database.runTransaction(async (connection) => {
-    await appendLedgerEntry(connection, refund);
-    await deleteActiveUnlock(connection);
-    await incrementDailyActivity(connection, unlock.localDate, { minutesSpent: -refundMinutes });
+  await appendLedgerEntry(connection, {
+    id,
+    delta: refundMinutes,
+    reason: 'expiry',
+    createdAt: now,
   });
+  await deleteActiveUnlock(connection);
+  await incrementDailyActivity(connection, unlock.localDate, { minutesSpent: -refundMinutes });
+}
+
+function restoreShield({ configStore, screenTime }) {
+  const { isEnabled, isSelectionInvalid, selectionToken } = configStore.getState();
+  if (!isEnabled) {
+    screenTime.removeShield();
+    return;
+  }
+  screenTime.applyShield(selectionToken);
+  // The library swallows native errors. Without access no shield is expected to result.
+  const expectsShield = !isSelectionInvalid && screenTime.getAuthorizationStatus() === 'approved';
+  if (expectsShield && !screenTime.isShieldActive()) {
+    throw new Error('isShieldActive must be true after applyShield, received false');
+  }
 }
 
 /**
@@ -24,17 +48,14 @@ function commitExpiry({ createId, database }, unlock, now) {
  * @returns {Promise<void>}
  */
 export async function endUnlock(context, now) {
-  const { configStore, database, notifications, screenTime } = context;
-  const { isEnabled, selectionToken } = configStore.getState();
-  if (isEnabled) {
-    screenTime.applyShield(selectionToken);
-  } else {
-    screenTime.removeShield();
-  }
+  const { createId, database, notifications, screenTime } = context;
+  restoreShield(context);
 
   const unlock = await database.runRead(findActiveUnlock);
   if (unlock) {
-    await commitExpiry(context, unlock, now);
+    await database.runTransaction((connection) =>
+      settleUnlock(connection, { unlock, now, id: createId() }),
+    );
   }
   screenTime.cancelReblock();
   if (unlock && now < unlock.unlockUntil) {

@@ -4,10 +4,15 @@ import { isWithinUnlock } from './unlockRules';
 const EMPTY_SELECTION_COUNTS = { applicationCount: 0, categoryCount: 0, webDomainCount: 0 };
 
 /**
+ * @typedef {'unsupported' | 'notDetermined' | 'denied' | 'noSelection' | 'selectionInvalid' | 'off'
+ *   | 'blocked' | 'unlocked'} BlockingStatus
+ */
+
+/**
  * @typedef {object} BlockingState
- * @property {'unsupported' | 'notDetermined' | 'denied' | 'noSelection' | 'off' | 'blocked' | 'unlocked'} status
+ * @property {BlockingStatus} status
  * @property {import('../../platform/services/screenTimeService').SelectionCounts} selectionCounts
- * @property {string | null} selectionToken
+ * @property {string | null} selectionToken Null also while the stored selection is invalid.
  * @property {import('./unlockRepository').Unlock | null} unlock Null unless `unlocked`.
  * @property {import('../../platform/services/notificationService').NotificationPermission} notificationPermission
  */
@@ -19,39 +24,43 @@ function deriveBlockingStatus(config, { authorizationStatus, isShieldActive }, h
   if (authorizationStatus !== 'approved') {
     return authorizationStatus;
   }
+  if (config.isSelectionInvalid) {
+    return 'selectionInvalid';
+  }
   if (!config.isEnabled) {
     return config.selectionToken ? 'off' : 'noSelection';
   }
   if (hasUnlock) {
     return 'unlocked';
   }
-  // Until the app restarts, a shield that does not hold is the only sign of revoked access.
   return isShieldActive ? 'blocked' : 'denied';
 }
 
-function readDeviceStatus(screenTime) {
-  const authorizationStatus = screenTime.getAuthorizationStatus();
+function readDeviceStatus(screenTime, isAuthorized) {
+  const reportedStatus = screenTime.getAuthorizationStatus();
+  const isStale = reportedStatus === 'approved' && isAuthorized === false;
   return {
-    authorizationStatus,
-    isShieldActive: authorizationStatus === 'approved' && screenTime.isShieldActive(),
+    authorizationStatus: isStale ? 'denied' : reportedStatus,
+    isShieldActive: reportedStatus === 'approved' && screenTime.isShieldActive(),
   };
 }
 
 /**
  * @param {import('./createBlockingController').BlockingContext} context
- * @param {{ now: number, isReconciled: boolean }} options Before the first reconciliation iOS may
- *   not report its authorization yet, so a stored selection is presumed to be in force.
+ * @param {{ now: number, isAuthorized: boolean | null }} options `isAuthorized` is the result of the
+ *   last probe. Before the first, iOS may not report its authorization yet, so a valid selection is
+ *   presumed to be in force.
  * @returns {Promise<BlockingState>}
  */
-export async function loadBlockingState(context, { now, isReconciled }) {
+export async function loadBlockingState(context, { now, isAuthorized }) {
   const { configStore, database, notifications, screenTime } = context;
   const config = configStore.getState();
-  const { selectionToken } = config;
+  const selectionToken = config.isSelectionInvalid ? null : config.selectionToken;
   const unlock = await database.runRead(findActiveUnlock);
   const deviceStatus =
-    selectionToken && !isReconciled
+    selectionToken && isAuthorized === null
       ? { authorizationStatus: 'approved', isShieldActive: true }
-      : readDeviceStatus(screenTime);
+      : readDeviceStatus(screenTime, isAuthorized);
   const status = deriveBlockingStatus(
     config,
     deviceStatus,

@@ -1,12 +1,13 @@
-import { EMPTY_SELECTION_CONFIG } from './blockingConfigStore';
 import { endUnlock } from './endUnlock';
-import { findActiveUnlock } from './unlockRepository';
+import { findActiveUnlock, updateUnlockLastSeenAt } from './unlockRepository';
 import { isWithinUnlock } from './unlockRules';
 
 function canContinueUnlock({ configStore, screenTime }, unlock, now) {
+  const { isEnabled, isSelectionInvalid } = configStore.getState();
   return (
     isWithinUnlock(unlock, now) &&
-    configStore.getState().isEnabled &&
+    isEnabled &&
+    !isSelectionInvalid &&
     screenTime.getAuthorizationStatus() === 'approved' &&
     screenTime.isReblockScheduled() &&
     // A shield that returned early is not removed again: its callbacks would not fire twice.
@@ -23,18 +24,12 @@ function canContinueUnlock({ configStore, screenTime }, unlock, now) {
  */
 export async function reconcileShield(context) {
   const { configStore, database, screenTime } = context;
-  const isRevoked =
-    screenTime.getAuthorizationStatus() === 'denied' && !screenTime.hasRestrictions();
-  // Revoking access voids every token that the picker has issued.
-  if (isRevoked && configStore.getState().selectionToken) {
-    await configStore.saveState(EMPTY_SELECTION_CONFIG);
-  }
-
   const unlock = await database.runRead(findActiveUnlock);
   // iOS can suspend the app at any await. An earlier time would refund minutes that were used.
   const now = Date.now();
   if (unlock && canContinueUnlock(context, unlock, now)) {
     screenTime.setReblockSelection(configStore.getState().selectionToken);
+    await database.runTransaction((connection) => updateUnlockLastSeenAt(connection, now));
   } else {
     await endUnlock(context, now);
   }

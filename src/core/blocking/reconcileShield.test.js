@@ -4,6 +4,7 @@ import {
   relaunchBlocking,
   shiftClock,
 } from '../../../test/blockingHelpers';
+import { buildProbeMonitor } from '../../platform/services/screenTime/monitors';
 import { MINUTE_MS, SECOND_MS } from '../../platform/time/timeUnits';
 
 const DEBIT = { reason: 'unlock', delta: -5 };
@@ -64,10 +65,11 @@ describe('when iOS drops every re-block callback', () => {
   });
 
   test('a retry re-blocks after the database is unreadable at the end of the countdown', async () => {
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS - SECOND_MS);
     const readSpy = jest
       .spyOn(runtime.database, 'runRead')
       .mockRejectedValue(new Error('I/O error'));
-    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(SECOND_MS);
     readSpy.mockRestore();
 
     await jest.advanceTimersByTimeAsync(SECOND_MS);
@@ -148,4 +150,59 @@ test('stops monitors that no unlock refers to', async () => {
   runtime = await relaunchBlocking(runtime);
 
   expect(library.getActivities()).toEqual([]);
+});
+
+describe('with a monitor of another type', () => {
+  beforeEach(() => library.startMonitoring('other-1', buildProbeMonitor(Date.now()).schedule, []));
+
+  test('leaves that monitor running', async () => {
+    await runtime.blocking.reconcile();
+
+    expect(library.getActivities()).toEqual(['other-1']);
+  });
+
+  test('does not take it for the re-block of an unlock', async () => {
+    await runtime.blocking.startUnlock(5);
+    library.store.setState({ activityNames: ['other-1'] });
+
+    await runtime.blocking.reconcile();
+
+    expect(getStatus()).toBe('blocked');
+  });
+});
+
+describe('when the clock is set back during an unlock', () => {
+  beforeEach(async () => {
+    runtime = await relaunchBlocking(runtime);
+    await runtime.blocking.startUnlock(5);
+  });
+
+  test('"Lock now" refunds from the last return to the foreground', async () => {
+    shiftClock(4);
+    await returnToForeground();
+    shiftClock(-3.5);
+
+    await runtime.blocking.endUnlock();
+
+    expect(await listUnlockEntries(runtime)).toEqual([DEBIT, { reason: 'expiry', delta: 1 }]);
+  });
+
+  test('"Lock now" refunds no minute that passed while the app was open', async () => {
+    await jest.advanceTimersByTimeAsync(3 * MINUTE_MS + SECOND_MS);
+    shiftClock(-3);
+
+    await runtime.blocking.endUnlock();
+
+    expect(await listUnlockEntries(runtime)).toEqual([DEBIT, { reason: 'expiry', delta: 1 }]);
+  });
+
+  test('a relaunch ends the unlock instead of extending it', async () => {
+    shiftClock(4);
+    await returnToForeground();
+    shiftClock(-3.5);
+
+    runtime = await relaunchBlocking(runtime);
+
+    expect(library.listShieldedApps()).toEqual(['Clips']);
+  });
 });

@@ -1,4 +1,4 @@
-import { buildUnlockEndNotification } from './blockingMessages';
+import { buildUnlockEndNotification, dismissBlockingNotifications } from './blockingMessages';
 import { endUnlock } from './endUnlock';
 import { insertActiveUnlock } from './unlockRepository';
 import { getLocalDate } from '../../platform/time/localDate';
@@ -21,6 +21,7 @@ export async function startUnlock(context, minutes, now) {
   const unlock = {
     startedAt: now,
     unlockUntil: now + minutes * MINUTE_MS,
+    lastSeenAt: now,
     localDate: getLocalDate(now),
   };
   const debit = { id: createId(), delta: -minutes, reason: 'unlock', createdAt: now };
@@ -42,6 +43,7 @@ export async function startUnlock(context, minutes, now) {
     await endUnlock(context, now);
     throw error;
   }
+  await dismissBlockingNotifications(notifications).catch(logError);
   await notifications.scheduleNotification(buildUnlockEndNotification(unlock)).catch(logError);
   return unlock;
 }

@@ -6,6 +6,7 @@ import { insertRows } from '../../platform/database/insertRows';
  * @typedef {object} Unlock
  * @property {number} startedAt Epoch milliseconds.
  * @property {number} unlockUntil Epoch milliseconds.
+ * @property {number} lastSeenAt The latest time at which the app found the unlock running.
  * @property {string} localDate The day that the debit counts toward.
  */
 
@@ -14,7 +15,9 @@ import { insertRows } from '../../platform/database/insertRows';
  * @returns {Promise<Unlock | null>} The unlock that has no `expiry` ledger entry yet.
  */
 export function findActiveUnlock(connection) {
-  return connection.getFirstAsync('SELECT startedAt, unlockUntil, localDate FROM active_unlock');
+  return connection.getFirstAsync(
+    'SELECT startedAt, unlockUntil, lastSeenAt, localDate FROM active_unlock',
+  );
 }
 
 /**
@@ -26,6 +29,15 @@ export function findActiveUnlock(connection) {
  */
 export function insertActiveUnlock(connection, unlock) {
   return insertRows(connection, 'active_unlock', [unlock]);
+}
+
+/**
+ * @param {Connection} connection
+ * @param {number} lastSeenAt Epoch milliseconds.
+ * @returns {Promise<void>}
+ */
+export async function updateUnlockLastSeenAt(connection, lastSeenAt) {
+  await connection.runAsync('UPDATE active_unlock SET lastSeenAt = ?', [lastSeenAt]);
 }
 
 /**

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../../platform/time/timeUnits';
 import { UNLOCK_DURATIONS_MINUTES } from '../settings/settingsLimits';
 
 describe('computeRefundMinutes', () => {
-  const unlock = { startedAt: 0, unlockUntil: 15 * MINUTE_MS };
+  const unlock = { startedAt: 0, lastSeenAt: 0, unlockUntil: 15 * MINUTE_MS };
 
   test.each([
     { scenario: 'every minute at startedAt', now: 0, expected: 15 },
@@ -14,6 +14,10 @@ describe('computeRefundMinutes', () => {
     { scenario: '0 when now precedes startedAt', now: -1, expected: 0 },
   ])('returns $scenario', ({ now, expected }) => {
     expect(computeRefundMinutes(unlock, now)).toBe(expected);
+  });
+
+  test('counts from lastSeenAt when now precedes it', () => {
+    expect(computeRefundMinutes({ ...unlock, lastSeenAt: 14 * MINUTE_MS }, MINUTE_MS)).toBe(1);
   });
 
   test('stays between 0 and the minutes spent for any now', () => {

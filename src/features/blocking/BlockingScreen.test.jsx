@@ -33,7 +33,7 @@ beforeEach(() => {
 test('granting access opens the picker, and a first selection blocks at once', async () => {
   const runtime = await renderBlockingTab(await createTestRuntime());
 
-  await pressButton('Allow Screen Time access');
+  await pressButton('Continue');
   await toggleInPicker('Chatter');
 
   expect(runtime.deviceActivityLibrary.listShieldedApps()).toEqual(['Chatter']);
@@ -43,7 +43,7 @@ test('a refusal offers the system settings', async () => {
   const runtime = await renderBlockingTab(await createTestRuntime());
   runtime.deviceActivityLibrary.store.setState({ grantsAuthorization: false });
 
-  await pressButton('Allow Screen Time access');
+  await pressButton('Continue');
   await pressButton('Open settings');
 
   expect(runtime.linking.store.getState().settingsOpenCount).toBe(1);

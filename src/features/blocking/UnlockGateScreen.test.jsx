@@ -1,9 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { createBlockedRuntime, listUnlockEntries } from '../../../test/blockingHelpers';
+import {
+  createBlockedRuntime,
+  listUnlockEntries,
+  refuseMonitors,
+} from '../../../test/blockingHelpers';
 import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
-import { MINUTE_MS } from '../../platform/time/timeUnits';
+import { MINUTE_MS, SECOND_MS } from '../../platform/time/timeUnits';
 
 const ITEM_PROMPT = 'Where is ATP made?';
 
@@ -70,11 +74,34 @@ describe('with a balance that covers an unlock', () => {
 
   test('says that no minutes were spent when iOS refuses the re-block', async () => {
     const runtime = await renderGate({}, { logError: jest.fn() });
-    jest.spyOn(runtime.deviceActivityLibrary, 'startMonitoring').mockRejectedValue(new Error());
+    refuseMonitors(runtime.deviceActivityLibrary, /^reblock/);
 
     await pressButton('Unlock for 15 min');
 
     expect(await screen.findByText(/No minutes were spent/)).toBeOnTheScreen();
+  });
+
+  test('removes that message when the next unlock starts', async () => {
+    const runtime = await renderGate({}, { logError: jest.fn() });
+    const monitorSpy = refuseMonitors(runtime.deviceActivityLibrary, /^reblock/);
+    await pressButton('Unlock for 15 min');
+    await screen.findByText(/No minutes were spent/);
+    monitorSpy.mockRestore();
+
+    await pressButton('Unlock for 15 min');
+
+    await screen.findByRole('timer');
+    expect(screen.queryByText(/No minutes were spent/)).not.toBeOnTheScreen();
+  });
+
+  test('updates the end time when the minute changes', async () => {
+    jest.setSystemTime(new Date(2027, 2, 10, 12, 0, 50));
+    await renderGate();
+    await screen.findByText(/Apps lock again at 12:15/);
+
+    await act(() => jest.advanceTimersByTimeAsync(11 * SECOND_MS));
+
+    expect(screen.getByText(/Apps lock again at 12:16/)).toBeOnTheScreen();
   });
 });
 
@@ -132,7 +159,7 @@ describe('with a balance under 5 minutes', () => {
 
     await act(() =>
       runtime.database.runTransaction((connection) =>
-        connection.runAsync("UPDATE courses SET status = 'processing'"),
+        connection.runAsync("UPDATE sources SET status = 'processing'"),
       ),
     );
 
@@ -145,7 +172,7 @@ test('offers the system settings while notifications are off', async () => {
   runtime.notifications.store.setState({ permissionStatus: 'denied' });
   await act(() => runtime.blocking.reconcile());
 
-  await pressButton('Allow notifications');
+  await pressButton('Notifications are off');
 
   expect(runtime.linking.store.getState().settingsOpenCount).toBe(1);
 });
@@ -153,17 +180,19 @@ test('offers the system settings while notifications are off', async () => {
 test('replaces the unlock offer with a notice when access is revoked', async () => {
   const runtime = await renderGate();
 
-  await act(async () => runtime.deviceActivityLibrary.revokeInSettings());
+  runtime.deviceActivityLibrary.revokeInSettings();
+  await act(() => runtime.blocking.reconcile());
 
   expect(await screen.findByText('Screen time access is off')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Unlock for/ })).not.toBeOnTheScreen();
 });
 
-test('shows the kept selection in the picker after access is granted again', async () => {
+test('opens an empty picker after revoked access is granted again', async () => {
   const runtime = await renderGate();
-  await act(async () => runtime.deviceActivityLibrary.setReportedStatus('denied'));
+  runtime.deviceActivityLibrary.revokeInSettings();
+  await act(() => runtime.blocking.reconcile());
 
-  await pressButton('Allow Screen Time access');
+  await pressButton('Continue');
 
-  expect(await screen.findByRole('checkbox', { name: 'Clips' })).toBeChecked();
+  expect(await screen.findByRole('checkbox', { name: 'Clips' })).not.toBeChecked();
 });

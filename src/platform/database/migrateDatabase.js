@@ -5,6 +5,7 @@ import { CREATE_HISTORY } from './migrations/003CreateHistory';
 import { CREATE_UNLOCKS } from './migrations/004CreateUnlocks';
 import { CREATE_POMODORO_RUNS } from './migrations/005CreatePomodoroRuns';
 import { CREATE_SOURCES } from './migrations/006CreateSources';
+import { ADD_UNLOCK_LAST_SEEN_AT } from './migrations/007AddUnlockLastSeenAt';
 
 /** Append only: `PRAGMA user_version` is the number of migrations applied. */
 export const MIGRATIONS = [
@@ -14,6 +15,7 @@ export const MIGRATIONS = [
   CREATE_UNLOCKS,
   CREATE_POMODORO_RUNS,
   CREATE_SOURCES,
+  ADD_UNLOCK_LAST_SEEN_AT,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -11,9 +11,10 @@ import { MINUTE_MS } from '../../../platform/time/timeUnits';
 import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { IconSquare } from '../../../shared/components/labels/IconSquare';
 import { StyledText } from '../../../shared/components/labels/StyledText';
+import { Callout } from '../../../shared/components/states/Callout';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useClockValue } from '../../../shared/hooks/useClockValue';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
-import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { useSettings } from '../../../shared/hooks/useSettings';
 
@@ -37,25 +38,34 @@ function BalanceFigure({ balanceMinutes }) {
  *
  * @param {{ summary: import('../../../core/blocking/loadGateSummary').GateSummary }} props
  */
-export function DurationGate({ summary: { balanceMinutes, studyStatus, loadedAt } }) {
+export function DurationGate({ summary: { balanceMinutes, studyStatus } }) {
   const { t } = useTranslation();
   const { blocking, haptics, logError } = useRuntime();
-  const { showSnackbar } = useOverlays();
   const isShortWindow = useIsShortWindow();
   const [preferredMinutes, setPreferredMinutes] = useState(useSettings().defaultUnlockMinutes);
   const minutes = selectUnlockMinutes(balanceMinutes, preferredMinutes);
+  const [hasFailed, setHasFailed] = useState(false);
+  const endTime = useClockValue((now) => formatClockTime(now + minutes * MINUTE_MS));
 
   const [unlockApps, isUnlocking] = useAsyncAction(async () => {
     await blocking.startUnlock(minutes).catch(logError);
     if (blocking.store.getState().status === 'unlocked') {
       haptics.playSuccess();
     } else {
-      showSnackbar({ tone: 'error', message: t('blocking.gate.unlockFailed') });
+      setHasFailed(true);
     }
   });
 
   const footer = (
     <>
+      {hasFailed && (
+        <Callout
+          role="alert"
+          tone="error"
+          icon="alert-circle"
+          title={t('blocking.gate.unlockFailed')}
+        />
+      )}
       <AppButton
         label={t('blocking.gate.unlock', { count: minutes })}
         isLoading={isUnlocking}
@@ -81,7 +91,7 @@ export function DurationGate({ summary: { balanceMinutes, studyStatus, loadedAt 
       />
       <StyledText variant="caption" color="onSurfaceVariant" isCentered>
         {t('blocking.gate.outcome', {
-          time: formatClockTime(loadedAt + minutes * MINUTE_MS),
+          time: endTime,
           count: balanceMinutes - minutes,
         })}
       </StyledText>

@@ -21,7 +21,7 @@ function GateHeader() {
         <AppButton
           variant="tonal"
           icon="notifications-off"
-          label={t('blocking.allowNotifications')}
+          label={t('blocking.notificationsOff.title')}
           isCompact
           onPress={enableNotifications}
           style={styles.headerButton}

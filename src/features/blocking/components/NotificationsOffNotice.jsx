@@ -22,7 +22,7 @@ export function NotificationsOffNotice({ permission }) {
       message={t('blocking.notificationsOff.message')}
     >
       <AppButton
-        label={canRequest ? t('blocking.allowNotifications') : t('common.openSettings')}
+        label={canRequest ? t('common.continue') : t('common.openSettings')}
         isCompact
         onPress={enableNotifications}
         style={styles.button}

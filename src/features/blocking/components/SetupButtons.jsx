@@ -9,7 +9,7 @@ import { useRuntime } from '../../../shared/hooks/useRuntime';
  * The next step for a status in which nothing is blocked.
  *
  * @param {{
- *   status: 'unsupported' | 'notDetermined' | 'denied' | 'noSelection' | 'off',
+ *   status: import('../../../core/blocking/loadBlockingState').BlockingStatus,
  *   onChooseApps: () => void,
  * }} props
  */
@@ -21,8 +21,8 @@ export function SetupButtons({ status, onChooseApps }) {
   const [openSettings] = useAsyncAction(() => linking.openSystemSettings());
   const [requestAccess, isRequestingAccess] = useAsyncAction(async () => {
     await blocking.requestAuthorization();
-    // A selection that was kept is shown too, because only the picker reveals void tokens.
-    if (blocking.store.getState().status !== 'denied') {
+    const blockingState = blocking.store.getState();
+    if (blockingState.status !== 'denied' && blockingState.selectionToken === null) {
       onChooseApps();
     }
   });
@@ -37,6 +37,7 @@ export function SetupButtons({ status, onChooseApps }) {
         />
       );
     case 'noSelection':
+    case 'selectionInvalid':
       return <AppButton icon="apps" label={t('blocking.chooseApps')} onPress={onChooseApps} />;
     case 'off':
       return <AppButton icon="lock-closed" label={t('blocking.turnOn')} onPress={enableBlocking} />;
@@ -44,7 +45,7 @@ export function SetupButtons({ status, onChooseApps }) {
       return (
         <>
           <AppButton
-            label={t('blocking.allowAccess')}
+            label={t('common.continue')}
             isLoading={isRequestingAccess}
             onPress={requestAccess}
           />

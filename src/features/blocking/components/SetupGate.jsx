@@ -16,10 +16,12 @@ export function SetupGate({ status, studyStatus, onChooseApps }) {
   const footer = (
     <>
       <SetupButtons status={status} onChooseApps={onChooseApps} />
-      <EarnMinutesButton
-        studyStatus={studyStatus}
-        variant={status === 'denied' ? 'text' : 'tonal'}
-      />
+      {status !== 'notDetermined' && (
+        <EarnMinutesButton
+          studyStatus={studyStatus}
+          variant={status === 'denied' ? 'text' : 'tonal'}
+        />
+      )}
     </>
   );
   return (

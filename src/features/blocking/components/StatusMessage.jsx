@@ -11,6 +11,7 @@ import { GAP } from '../../../shared/theme/dimensions';
 const STATUS_ICONS = {
   unsupported: { icon: 'phone-portrait-outline', tone: 'primary' },
   denied: { icon: 'alert-circle', tone: 'warning' },
+  selectionInvalid: { icon: 'apps', tone: 'warning' },
   off: { icon: 'lock-open', tone: 'primary' },
 };
 
@@ -18,7 +19,7 @@ const STATUS_ICONS = {
  * Says whether apps are blocked, and if not, why.
  *
  * @param {{
- *   status: 'unsupported' | 'notDetermined' | 'denied' | 'noSelection' | 'off' | 'blocked',
+ *   status: import('../../../core/blocking/loadBlockingState').BlockingStatus,
  *   isFullScreen?: boolean,
  * }} props
  */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildReblockMonitors } from './reblockMonitors';
+import { buildReblockMonitors } from './monitors';
 import { resolveSchedule } from '../../../../dev/fakes/deviceActivity/resolveSchedule';
 import { UNLOCK_DURATIONS_MINUTES } from '../../../core/settings/settingsLimits';
 import { MINUTE_MS, SECOND_MS } from '../../time/timeUnits';
