@@ -24,11 +24,7 @@ test('restores due dates, streak and balance after all data is deleted', async (
   await pressButton('Delete everything');
   await expect(app.getByText('All your data was deleted.')).toBeVisible();
   expect(await selectRows(DUE_DATES_QUERY)).toEqual([]);
-  await pressButton('Skip');
-  await pressButton('Not now');
-  await pressButton('Continue');
 
-  await pressButton('Settings');
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     pressButton('Restore a backup'),
@@ -36,7 +32,8 @@ test('restores due dates, streak and balance after all data is deleted', async (
   await fileChooser.setFiles(backupPath);
   await pressButton('Restore');
   await expect(app.getByText('Your backup is restored.')).toBeVisible();
-  await pressButton('Back');
+  await pressButton('Not now');
+  await pressButton('Continue');
 
   await expect(app.getByLabel('Streak: 12 days')).toBeVisible();
   await expect(app.getByLabel(balanceLabel)).toBeVisible();

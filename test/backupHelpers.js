@@ -52,7 +52,7 @@ export async function replaceChecksum({ computeSha256 }, text) {
 
 /**
  * @param {Runtime} runtime
- * @returns {Promise<{ indexes: object[], settings: object, tables: Record<string, object[]> }>}
+ * @returns {Promise<{ schema: object[], settings: object, tables: Record<string, object[]> }>}
  *   `tables` holds every row in storage order.
  */
 export async function readStoredData(runtime) {
@@ -60,12 +60,12 @@ export async function readStoredData(runtime) {
   for (const tableName of await runtime.database.runRead(listTableNames)) {
     tables[tableName] = await selectRows(runtime, `SELECT * FROM ${tableName} NOT INDEXED`);
   }
-  const indexes = await selectRows(
+  const schema = await selectRows(
     runtime,
-    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' ORDER BY name",
+    'SELECT name, sql, user_version FROM sqlite_schema, pragma_user_version ORDER BY name',
   );
   return {
-    indexes,
+    schema,
     settings: (await loadSettingsStore(runtime.keyValueStorage)).getState(),
     tables,
   };

@@ -1,3 +1,4 @@
+import { applyPendingRestore } from './backup/pendingRestore';
 import { createBlockingController } from './blocking/createBlockingController';
 import { createGenerationQueue } from './generation/createGenerationQueue';
 import { createPomodoroController } from './pomodoro/createPomodoroController';
@@ -35,13 +36,15 @@ export async function createRuntime(services) {
     database: await openDatabase(await services.openSqliteConnection()),
     settingsStore: await loadSettingsStore(services.keyValueStorage),
   };
-  return {
+  const runtime = {
     ...dependencies,
     blocking: await createBlockingController(dependencies),
     generationQueue: await createGenerationQueue(dependencies),
     microphone: await createMicrophoneController(dependencies),
     pomodoro: await createPomodoroController(dependencies),
   };
+  await applyPendingRestore(runtime).catch(services.logError);
+  return runtime;
 }
 
 /**

@@ -1,6 +1,6 @@
 const MESSAGES_BY_CODE = {
   foreign: 'The first line is not a backup header',
-  newer: 'The header version is greater than the supported version',
+  newer: 'The format, schema or store version is greater than the supported version',
   truncated: 'The file ends before its checksum line',
   altered: 'The content does not match its checksum or the backup format',
 };

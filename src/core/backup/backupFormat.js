@@ -1,24 +1,26 @@
 // A backup is JSON Lines in UTF-8: a header, one line per batch of rows, and a checksum.
 //
-//   {"format":"unlatch-backup","version":1,"createdAt":…,"settings":{…},"summary":{…}}
+//   {"format":"unlatch-backup","version":2,"schemaVersion":7,"createdAt":…,"stores":{…},…}
 //   {"table":"courses","columns":["id","title",…],"rows":[["…","Cell Biology",…],…]}
 //   {"checksum":"…"}
 import * as v from 'valibot';
 
-import { BACKUP_TABLES } from './backupTables';
 import { InvalidBackupError } from './InvalidBackupError';
-import { SETTINGS_SCHEMA } from '../settings/settingsSchema';
+import { SCHEMA_VERSION } from '../../platform/database/migrateDatabase';
 
-/** Increment with any change to `BACKUP_TABLES` or the header, and add a fixture of that version. */
-const FORMAT_VERSION = 1;
+/** Increment it, and add a fixture, when the kinds of line change. A migration does not change it. */
+const FORMAT_VERSION = 2;
 const FORMAT_NAME = 'unlatch-backup';
+/** Of every version 1 backup, whose header does not state it. */
+const FIRST_SCHEMA_VERSION = 5;
 const CHECKSUM_LINE_PATTERN = /^\{"checksum":"(\w+)"\}$/;
 
 const HEADER_SCHEMA = v.object({
   format: v.literal(FORMAT_NAME),
   version: v.number(),
+  schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(FIRST_SCHEMA_VERSION)),
   createdAt: v.number(),
-  settings: SETTINGS_SCHEMA,
+  stores: v.record(v.string(), v.object({ version: v.number(), state: v.looseObject({}) })),
   summary: v.object({
     courseCount: v.number(),
     itemCount: v.number(),
@@ -27,25 +29,28 @@ const HEADER_SCHEMA = v.object({
   }),
 });
 
-const BATCH_SCHEMA = v.variant(
-  'table',
-  Object.entries(BACKUP_TABLES).map(([tableName, { columns }]) =>
-    v.object({
-      table: v.literal(tableName),
-      columns: v.array(v.picklist(columns)),
-      rows: v.custom(Array.isArray),
-    }),
-  ),
-);
+const BATCH_SCHEMA = v.object({
+  table: v.string(),
+  columns: v.pipe(v.array(v.string()), v.nonEmpty()),
+  rows: v.custom(Array.isArray),
+});
 
 /** @typedef {import('valibot').InferOutput<typeof HEADER_SCHEMA>} BackupHeader */
 
 /**
  * @typedef {object} RowBatch
- * @property {keyof typeof BACKUP_TABLES} tableName
- * @property {string[]} columns
+ * @property {string} tableName
+ * @property {string[]} columnNames
  * @property {string} rowsJson An array that holds one array of values per row.
  */
+
+function upgradeHeader(header) {
+  if (header.version !== 1) {
+    return header;
+  }
+  const stores = { settings: { version: 1, state: header.settings } };
+  return { ...header, schemaVersion: FIRST_SCHEMA_VERSION, stores };
+}
 
 function parseLine(schema, line) {
   try {
@@ -56,11 +61,16 @@ function parseLine(schema, line) {
 }
 
 /**
- * @param {Omit<BackupHeader, 'format' | 'version'>} fields
+ * @param {Omit<BackupHeader, 'format' | 'version' | 'schemaVersion'>} fields
  * @returns {string}
  */
 export function formatHeaderLine(fields) {
-  const header = { format: FORMAT_NAME, version: FORMAT_VERSION, ...fields };
+  const header = {
+    format: FORMAT_NAME,
+    version: FORMAT_VERSION,
+    schemaVersion: SCHEMA_VERSION,
+    ...fields,
+  };
   return JSON.stringify(v.parse(HEADER_SCHEMA, header));
 }
 
@@ -73,28 +83,29 @@ export function parseHeaderLine(line) {
   if (!line.includes(`"${FORMAT_NAME}"`)) {
     throw new InvalidBackupError('foreign');
   }
-  if (parseLine(v.pick(HEADER_SCHEMA, ['version']), line).version > FORMAT_VERSION) {
+  const { version, schemaVersion } = parseLine(v.looseObject({}), line);
+  if (version > FORMAT_VERSION || schemaVersion > SCHEMA_VERSION) {
     throw new InvalidBackupError('newer');
   }
-  return parseLine(HEADER_SCHEMA, line);
+  return parseLine(v.pipe(v.looseObject({}), v.transform(upgradeHeader), HEADER_SCHEMA), line);
 }
 
 /**
  * @param {RowBatch} batch
  * @returns {string}
  */
-export function formatBatchLine({ tableName, columns, rowsJson }) {
-  return `{"table":"${tableName}","columns":${JSON.stringify(columns)},"rows":${rowsJson}}`;
+export function formatBatchLine({ tableName, columnNames, rowsJson }) {
+  return `{"table":"${tableName}","columns":${JSON.stringify(columnNames)},"rows":${rowsJson}}`;
 }
 
 /**
  * @param {string} line
- * @returns {RowBatch} Its table and columns are all listed in `BACKUP_TABLES`.
+ * @returns {RowBatch}
  * @throws {InvalidBackupError}
  */
 export function parseBatchLine(line) {
   const { table, columns, rows } = parseLine(BATCH_SCHEMA, line);
-  return { tableName: table, columns, rowsJson: JSON.stringify(rows) };
+  return { tableName: table, columnNames: columns, rowsJson: JSON.stringify(rows) };
 }
 
 /**

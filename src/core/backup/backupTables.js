@@ -1,93 +1,35 @@
+/** A timer depends on notifications that only its own phone has. */
+const OMITTED_TABLE_NAMES = ['pending_restore', 'pomodoro_runs'];
+
 /**
- * The tables and columns of a backup, parents first. They are part of the file format: a migration
- * that adds a column gives it a default, and one that renames or drops a column must also convert
- * the batches of earlier versions in `parseBatchLine`.
- *
- * @type {Record<string, { columns: string[], cursorColumn?: string }>} `cursorColumn` is the
- *   primary key of a table without a rowid.
+ * @typedef {object} BackupTable
+ * @property {string} tableName
+ * @property {string[]} columnNames
+ * @property {string[]} keyNames The columns that give its storage order.
  */
-export const BACKUP_TABLES = {
-  courses: {
-    columns: [
-      'id',
-      'title',
-      'language',
-      'languageOverride',
-      'sourceType',
-      'pageCount',
-      'status',
-      'isRegenerating',
-      'error',
-      'examDate',
-      'createdAt',
-    ],
-  },
-  source_pages: { columns: ['courseId', 'pageNumber', 'status', 'text'] },
-  source_chunks: {
-    columns: ['id', 'courseId', 'chunkIndex', 'status', 'needsRegeneration', 'pageStarts', 'text'],
-  },
-  items: {
-    columns: [
-      'id',
-      'courseId',
-      'chunkId',
-      'sortOrder',
-      'type',
-      'origin',
-      'difficulty',
-      'isEdited',
-      'ease',
-      'intervalDays',
-      'repetitions',
-      'lapses',
-      'dueDate',
-      'lastEarnedAt',
-      'lastFailedAt',
-      'prompt',
-      'answer',
-      'choices',
-      'correctIndex',
-      'explanation',
-      'sourceQuote',
-      'sourcePage',
-    ],
-  },
-  sessions: {
-    columns: [
-      'id',
-      'kind',
-      'startedAt',
-      'endedAt',
-      'itemsAnswered',
-      'correctCount',
-      'minutesEarned',
-      'studySeconds',
-    ],
-  },
-  attempts: {
-    columns: [
-      'id',
-      'itemId',
-      'sessionId',
-      'isCorrect',
-      'grade',
-      'oralScore',
-      'transcript',
-      'minutesEarned',
-      'answeredAt',
-    ],
-  },
-  ledger_entries: { columns: ['sequence', 'id', 'delta', 'reason', 'balanceAfter', 'createdAt'] },
-  daily_activity: {
-    cursorColumn: 'localDate',
-    columns: [
-      'localDate',
-      'attemptCount',
-      'correctCount',
-      'newItemCount',
-      'studySeconds',
-      'minutesEarned',
-      'minutesSpent',
-    ],
-  },
-};
+
+/**
+ * Reads the tables to back up from the schema, so that a migration needs no change here.
+ *
+ * @param {import('../../platform/database/openDatabase').Connection} connection
+ * @returns {Promise<BackupTable[]>}
+ */
+export async function listBackupTables(connection) {
+  const tables = await connection.getAllAsync(
+    `SELECT tables.name AS tableName,
+       (SELECT json_group_array(name ORDER BY cid) FROM pragma_table_info(tables.name)) AS columnNames,
+       IIF(tables.wr,
+         (SELECT json_group_array(name ORDER BY pk) FROM pragma_table_info(tables.name) WHERE pk),
+         '["rowid"]') AS keyNames
+     FROM pragma_table_list AS tables
+     WHERE tables.schema = 'main' AND tables.type = 'table' AND tables.name NOT LIKE 'sqlite%'
+     ORDER BY tables.name`,
+  );
+  return tables
+    .filter(({ tableName }) => !OMITTED_TABLE_NAMES.includes(tableName))
+    .map(({ tableName, columnNames, keyNames }) => ({
+      tableName,
+      columnNames: JSON.parse(columnNames),
+      keyNames: JSON.parse(keyNames),
+    }));
+}

@@ -65,22 +65,3 @@ export async function deleteAllRows(connection) {
 export async function hasForeignKeyViolation(connection) {
   return (await connection.getFirstAsync('PRAGMA foreign_key_check')) !== null;
 }
-
-/**
- * Drops the secondary indexes around `insertData`. Building an index from sorted keys writes each
- * page once, whereas inserting random keys rewrites a page for nearly every row.
- *
- * @template Result
- * @param {Connection} connection In a transaction, whose rollback restores the indexes.
- * @param {() => Promise<Result>} insertData
- * @returns {Promise<Result>}
- */
-export async function runWithoutIndexes(connection, insertData) {
-  const indexes = await connection.getAllAsync(
-    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL",
-  );
-  await connection.execAsync(indexes.map(({ name }) => `DROP INDEX ${name};`).join('\n'));
-  const result = await insertData();
-  await connection.execAsync(indexes.map(({ sql }) => `${sql};`).join('\n'));
-  return result;
-}

@@ -1,4 +1,5 @@
 import { parseChecksumLine, parseHeaderLine, updateChecksum } from './backupFormat';
+import { parseStoreValues } from './backupStores';
 import { InvalidBackupError } from './InvalidBackupError';
 import { splitLines } from './splitLines';
 
@@ -6,6 +7,7 @@ import { splitLines } from './splitLines';
 const MAX_LINE_LENGTH = 16_000_000;
 
 /** @typedef {import('../../platform/services/documentService').PickedDocument} PickedDocument */
+/** @typedef {import('./backupFormat').BackupHeader} BackupHeader */
 
 /**
  * Receives a ratio from 0 to 1. If it throws, the operation stops and rejects with that error.
@@ -22,43 +24,66 @@ async function* readChunksWithProgress(documents, { uri, byteCount }, onProgress
   }
 }
 
-/**
- * Reads a backup to its end and verifies its checksum. The lines passed to `onBatchLine` are
- * unverified until the promise resolves.
- *
- * @param {Pick<import('../createRuntime').Runtime, 'documents' | 'computeSha256'>} runtime
- * @param {Pick<PickedDocument, 'uri' | 'byteCount'>} document
- * @param {{ onBatchLine?: (line: string) => Promise<void>, onProgress?: ProgressListener }} [listeners]
- * @returns {Promise<import('./backupFormat').BackupHeader>}
- * @throws {InvalidBackupError}
- */
-export async function readBackup(runtime, document, { onBatchLine, onProgress } = {}) {
-  const byteChunks = readChunksWithProgress(runtime.documents, document, onProgress);
-  let header = null;
-  let computedChecksum = '';
+async function* verifyChecksum(lines, headerLine, computeSha256) {
+  let computedChecksum = await updateChecksum(computeSha256, '', headerLine);
   let storedChecksum = null;
-
-  for await (const line of splitLines(byteChunks, MAX_LINE_LENGTH)) {
+  for await (const line of lines) {
     if (storedChecksum) {
       throw new InvalidBackupError('altered');
     }
     storedChecksum = parseChecksumLine(line);
-    if (storedChecksum) {
-      continue;
+    if (!storedChecksum) {
+      yield line;
+      computedChecksum = await updateChecksum(computeSha256, computedChecksum, line);
     }
-    if (header) {
-      await onBatchLine?.(line);
-    } else {
-      header = parseHeaderLine(line);
-    }
-    computedChecksum = await updateChecksum(runtime.computeSha256, computedChecksum, line);
-  }
-
-  if (!header) {
-    throw new InvalidBackupError('foreign');
   }
   if (storedChecksum !== computedChecksum) {
     throw new InvalidBackupError(storedChecksum ? 'altered' : 'truncated');
   }
-  return header;
+}
+
+/**
+ * Parses a backup's header, and passes it and the remaining lines to `consumeBackup`. The lines are
+ * unverified until their iteration ends.
+ *
+ * @param {import('../createRuntime').Runtime} runtime
+ * @param {Pick<PickedDocument, 'uri' | 'byteCount'>} document
+ * @param {{
+ *   consumeBackup: (header: BackupHeader, lines: AsyncIterable<string>) => Promise<void>,
+ *   onProgress?: ProgressListener,
+ * }} callbacks
+ * @returns {Promise<BackupHeader>}
+ * @throws {InvalidBackupError}
+ */
+export async function readBackup(runtime, document, { consumeBackup, onProgress }) {
+  const byteChunks = readChunksWithProgress(runtime.documents, document, onProgress);
+  const lines = splitLines(byteChunks, MAX_LINE_LENGTH);
+  try {
+    const { value: headerLine = '' } = await lines.next();
+    const header = parseHeaderLine(headerLine);
+    parseStoreValues(runtime, header.stores);
+    await consumeBackup(header, verifyChecksum(lines, headerLine, runtime.computeSha256));
+    return header;
+  } finally {
+    await lines.return();
+  }
+}
+
+/**
+ * Reads a backup to its end and changes nothing.
+ *
+ * @param {import('../createRuntime').Runtime} runtime
+ * @param {Pick<PickedDocument, 'uri' | 'byteCount'>} document
+ * @param {{ onProgress?: ProgressListener }} [listeners]
+ * @returns {Promise<BackupHeader>}
+ * @throws {InvalidBackupError}
+ */
+export function verifyBackup(runtime, document, { onProgress } = {}) {
+  async function consumeBackup(_, lines) {
+    let isDone = false;
+    while (!isDone) {
+      isDone = (await lines.next()).done;
+    }
+  }
+  return readBackup(runtime, document, { consumeBackup, onProgress });
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { InvalidBackupError } from './InvalidBackupError';
-import { readBackup } from './readBackup';
+import { verifyBackup } from './readBackup';
 import { pickBackupDocument, replaceChecksum, writeBackupText } from '../../../test/backupHelpers';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 
@@ -11,7 +11,7 @@ let runtime;
 let backupText;
 
 async function readContent(content) {
-  return readBackup(runtime, await pickBackupDocument(runtime, content));
+  return verifyBackup(runtime, await pickBackupDocument(runtime, content));
 }
 
 function editLines(text, edit) {
@@ -39,6 +39,8 @@ test.each([
   ['another JSON file', 'foreign', () => '{"format":"notes","version":1}'],
   ['a binary file', 'foreign', () => Uint8Array.of(0x50, 0x4b, 0x03, 0x04, 0xff, 0x00)],
   ['a later version', 'newer', () => '{"format":"unlatch-backup","version":999}'],
+  ['a later schema', 'newer', (text) => text.replace('"schemaVersion":', '"schemaVersion":99')],
+  ['later settings', 'newer', (text) => text.replace('"settings":{"version":', '$&99')],
   ['an edited value', 'altered', (text) => text.replace('Cell Biology', 'Cell Chemistry')],
   ['a deleted line', 'altered', (text) => editLines(text, (lines) => lines.toSpliced(2, 1))],
   ['content after the checksum', 'altered', (text) => text + text],
@@ -81,7 +83,7 @@ test('stops reading a foreign file at its first line', async () => {
   const document = await pickBackupDocument(runtime, 'front,back\n'.repeat(10_000));
   const onProgress = jest.fn();
 
-  await Promise.allSettled([readBackup(runtime, document, { onProgress })]);
+  await Promise.allSettled([verifyBackup(runtime, document, { onProgress })]);
 
   expect(onProgress).not.toHaveBeenCalled();
 });

@@ -1,49 +1,57 @@
 import { parseBatchLine } from './backupFormat';
-import { deleteAllRows, hasForeignKeyViolation, runWithoutIndexes } from './collectionRepository';
+import { listBackupTables } from './backupTables';
+import { hasForeignKeyViolation } from './collectionRepository';
 import { InvalidBackupError } from './InvalidBackupError';
+import { insertPendingRestore } from './pendingRestore';
 import { readBackup } from './readBackup';
 import { insertRowBatch } from './rowBatchRepository';
+import { dropSchema, runBulkInsert } from './schemaRepository';
+import { applyMigrations, SCHEMA_VERSION } from '../../platform/database/migrateDatabase';
+import { settleUnlock } from '../blocking/endUnlock';
+import { findActiveUnlock } from '../blocking/unlockRepository';
 import { failSourcesWithUnreadPages } from '../generation/sourceRepository';
 
-async function replaceRows(connection, { runtime, document, onProgress }) {
-  await deleteAllRows(connection);
-  const header = await runWithoutIndexes(connection, () =>
-    readBackup(runtime, document, {
-      onBatchLine: (line) => insertRowBatch(connection, parseBatchLine(line)),
-      onProgress,
-    }),
-  );
+/** The rows go into the schema that they were saved from, and then upgrade as any database does. */
+async function rebuildDatabase(connection, schemaVersion, lines) {
+  await dropSchema(connection);
+  await applyMigrations(connection, 0, schemaVersion);
+  const tables = await listBackupTables(connection);
+  await runBulkInsert(connection, async () => {
+    for await (const line of lines) {
+      await insertRowBatch(connection, tables, parseBatchLine(line));
+    }
+  });
   if (await hasForeignKeyViolation(connection)) {
     throw new InvalidBackupError('altered');
   }
-  await failSourcesWithUnreadPages(connection);
-  return header;
+  if (schemaVersion < SCHEMA_VERSION) {
+    await applyMigrations(connection, schemaVersion, SCHEMA_VERSION);
+  }
 }
 
 /**
- * Replaces every row and the settings with those of a backup, or on any error keeps them all.
+ * Replaces the database with a backup's in one transaction. An unlock that was active in the backup
+ * ends at the time of the backup, with its refund.
  *
- * @param {import('../createRuntime').Dependencies} runtime
+ * @param {import('../createRuntime').Runtime} runtime
  * @param {Parameters<typeof readBackup>[1]} document
  * @param {import('./readBackup').ProgressListener} [onProgress]
  * @returns {Promise<void>}
  * @throws {InvalidBackupError}
  */
-export async function replaceStoredData(runtime, document, onProgress) {
-  const { database, settingsStore } = runtime;
-  const previousSettings = settingsStore.getState();
-
-  try {
-    await database.runBulkTransaction(async (connection) => {
-      const { settings } = await replaceRows(connection, { runtime, document, onProgress });
-      onProgress?.(1);
-      // Settings are outside SQLite. They are saved last, so that a failure rolls the rows back.
-      await settingsStore.saveState(settings);
+export function replaceStoredData(runtime, document, onProgress) {
+  return runtime.database.runBulkTransaction(async (connection) => {
+    const header = await readBackup(runtime, document, {
+      consumeBackup: ({ schemaVersion }, lines) =>
+        rebuildDatabase(connection, schemaVersion, lines),
+      onProgress,
     });
-  } catch (error) {
-    if (settingsStore.getState() !== previousSettings) {
-      await settingsStore.saveState(previousSettings);
+    const unlock = await findActiveUnlock(connection);
+    if (unlock) {
+      await settleUnlock(connection, { unlock, now: header.createdAt, id: runtime.createId() });
     }
-    throw error;
-  }
+    await failSourcesWithUnreadPages(connection);
+    await insertPendingRestore(connection, header.stores);
+    onProgress?.(1);
+  });
 }

@@ -1,18 +1,21 @@
+import { applyPendingRestore } from './pendingRestore';
 import { replaceStoredData } from './replaceStoredData';
 
 /**
- * Restores a backup while no controller writes. An unlock and a timer end first, so that their
- * refund and study time are not added to the restored history.
+ * Restores a backup while no controller writes. An unlock and a timer end only because the commit
+ * removes their rows, so a restore that fails or is cancelled leaves them running.
  *
  * @param {import('../createRuntime').Runtime} runtime
- * @param {import('./readBackup').PickedDocument} document Already accepted by `readBackup`.
+ * @param {import('./readBackup').PickedDocument} document Already accepted by `verifyBackup`.
  * @param {{ onProgress?: import('./readBackup').ProgressListener }} [listeners]
  * @returns {Promise<void>}
  */
 export async function restoreBackup(runtime, document, { onProgress } = {}) {
-  await runtime.blocking.endUnlock();
-  await runtime.pomodoro.stopRun();
-  await runtime.generationQueue.runWhileSuspended(() =>
-    replaceStoredData(runtime, document, onProgress),
+  const { blocking, generationQueue, pomodoro } = runtime;
+  await generationQueue.runWhileSuspended(() =>
+    pomodoro.runWhileSuspended(() =>
+      blocking.runWhileSuspended(() => replaceStoredData(runtime, document, onProgress)),
+    ),
   );
+  await applyPendingRestore(runtime);
 }

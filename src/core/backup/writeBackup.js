@@ -4,23 +4,35 @@ import {
   formatHeaderLine,
   updateChecksum,
 } from './backupFormat';
-import { BACKUP_TABLES } from './backupTables';
+import { getStoreValues } from './backupStores';
+import { listBackupTables } from './backupTables';
 import { countTableRows, loadCollectionSummary } from './collectionRepository';
 import { selectRowBatches } from './rowBatchRepository';
 import { getLocalDate } from '../../platform/time/localDate';
+import { findActiveUnlock } from '../blocking/unlockRepository';
+import { computeRefundMinutes } from '../blocking/unlockRules';
+
+/** A restore refunds the rest of an unlock, so those minutes are part of the backup's balance. */
+async function loadBackupSummary(connection, now) {
+  const summary = await loadCollectionSummary(connection);
+  const unlock = await findActiveUnlock(connection);
+  const refundMinutes = unlock ? computeRefundMinutes(unlock, now) : 0;
+  return { ...summary, balanceMinutes: summary.balanceMinutes + refundMinutes };
+}
 
 async function* generateContentLines(connection, headerFields, onProgress) {
-  const tableNames = Object.keys(BACKUP_TABLES);
+  const tables = await listBackupTables(connection);
   let totalRowCount = 0;
-  for (const tableName of tableNames) {
+  for (const { tableName } of tables) {
     totalRowCount += await countTableRows(connection, tableName);
   }
 
-  yield formatHeaderLine({ ...headerFields, summary: await loadCollectionSummary(connection) });
+  const summary = await loadBackupSummary(connection, headerFields.createdAt);
+  yield formatHeaderLine({ ...headerFields, summary });
 
   let writtenRowCount = 0;
-  for (const tableName of tableNames) {
-    for await (const batch of selectRowBatches(connection, tableName)) {
+  for (const table of tables) {
+    for await (const batch of selectRowBatches(connection, table)) {
       yield formatBatchLine(batch);
       writtenRowCount += batch.rowCount;
       onProgress?.(writtenRowCount / totalRowCount);
@@ -46,9 +58,9 @@ async function* appendChecksum(lines, computeSha256) {
  * @returns {Promise<{ uri: string, mimeType: string }>}
  */
 export async function writeBackup(runtime, { now, onProgress }) {
-  const { database, documents, settingsStore, computeSha256 } = runtime;
+  const { database, documents, computeSha256 } = runtime;
   const fileName = `unlatch-backup-${getLocalDate(now)}.jsonl`;
-  const headerFields = { createdAt: now, settings: settingsStore.getState() };
+  const headerFields = { createdAt: now, stores: getStoreValues(runtime) };
 
   const uri = await database.runRead((connection) => {
     const lines = generateContentLines(connection, headerFields, onProgress);

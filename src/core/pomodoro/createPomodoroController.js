@@ -31,6 +31,8 @@ const CHECKPOINT_INTERVAL_MS = MINUTE_MS;
  * @property {() => Promise<void>} skipRunPhase
  * @property {() => Promise<void>} stopRun Credits and deletes the run, if there is one.
  * @property {() => Promise<void>} resetPomodoro Also restores the default preferences.
+ * @property {(replaceData: () => Promise<void>) => Promise<void>} runWhileSuspended Writes nothing
+ *   during `replaceData`, and then follows the database.
  * @property {import('./createRunRecorder').RunRecorder['getWorkOverlapMs']} getWorkOverlapMs
  * @property {() => () => void} start
  */
@@ -44,7 +46,8 @@ export async function createPomodoroController(dependencies) {
     dependencies;
   const preferencesStore = await loadRunPreferencesStore(keyValueStorage);
   const { syncLiveActivity, subscribeToDismissal } = await createLiveActivitySync(dependencies);
-  const { getStoredRun, commitRun, getWorkOverlapMs } = await createRunRecorder(database);
+  const { getStoredRun, reloadRun, commitRun, getWorkOverlapMs } =
+    await createRunRecorder(database);
   const store = createStore(() => ({ currentRun: getCurrentRun(), areNotificationsDenied: false }));
   const enqueue = pLimit(1);
 
@@ -107,6 +110,14 @@ export async function createPomodoroController(dependencies) {
     await dismissPhaseNotifications(notifications).catch(logError);
   }
 
+  async function runWhileSuspended(replaceData) {
+    await enqueue(async () => {
+      await replaceData();
+      await reloadRun();
+    });
+    await saveCheckpoint({ shouldSyncNotifications: true });
+  }
+
   function start() {
     let timeoutId;
     const unsubscribeFromRun = store.subscribe(({ currentRun }) => {
@@ -148,6 +159,7 @@ export async function createPomodoroController(dependencies) {
       await stopRun();
       await preferencesStore.resetState();
     },
+    runWhileSuspended,
     getWorkOverlapMs,
     start,
   };

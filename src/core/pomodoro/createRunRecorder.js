@@ -11,6 +11,7 @@ const INTERVAL_RETENTION_MS = 24 * HOUR_MS;
 /**
  * @typedef {object} RunRecorder
  * @property {() => PomodoroRun | null} getStoredRun
+ * @property {() => Promise<void>} reloadRun Reads the stored run again, and credits nothing.
  * @property {(nextRun: PomodoroRun | null, now: number) => Promise<void>} commitRun Credits the
  *   stored run's work time up to `now` and replaces it, in one transaction. Calls must not overlap.
  * @property {(startedAt: number, endedAt: number) => number} getWorkOverlapMs The work time
@@ -32,6 +33,9 @@ export async function createRunRecorder(database) {
 
   return {
     getStoredRun: () => storedRun,
+    async reloadRun() {
+      storedRun = await database.runRead(findPomodoroRun);
+    },
     async commitRun(nextRun, now) {
       await database.runTransaction(async (connection) => {
         if (storedRun) {

@@ -6,11 +6,15 @@ import {
   UNLOCK_DURATIONS_MINUTES,
 } from './settingsLimits';
 
-function createIntegerSchema({ min, max }) {
+/**
+ * @param {{ min: number, max: number }} range
+ * @returns {import('valibot').GenericSchema<number>}
+ */
+export function createIntegerSchema({ min, max }) {
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
 
-/** The settings that the student chooses. Parsing drops every other key. */
+/** The valid values of the settings, for the form and for a backup. */
 export const SETTINGS_SCHEMA = v.object({
   defaultUnlockMinutes: v.picklist(UNLOCK_DURATIONS_MINUTES),
   newItemsPerDay: createIntegerSchema(NEW_ITEMS_PER_DAY_RANGE),

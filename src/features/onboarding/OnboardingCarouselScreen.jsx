@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IntroPanel } from './components/IntroPanel';
@@ -14,6 +14,8 @@ import { PadlockIllustration } from '../../shared/components/illustrations/Padlo
 import { TonePill } from '../../shared/components/labels/TonePill';
 import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { useBackupRestore } from '../../shared/hooks/useBackupRestore';
 import { useRuntime } from '../../shared/hooks/useRuntime';
 
 const PANELS = [
@@ -27,6 +29,7 @@ export function OnboardingCarouselScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canBlock = useStore(useRuntime().blocking.store, (state) => state.status !== 'unsupported');
+  const restoreBackup = useBackupRestore();
   const [panelIndex, setPanelIndex] = useState(0);
   const isLastPanel = panelIndex === PANELS.length - 1;
   useAnnouncement(t(`onboarding.panels.${PANELS[panelIndex].name}.title`));
@@ -35,14 +38,23 @@ export function OnboardingCarouselScreen() {
     navigation.navigate(canBlock ? 'ScreenTimePermission' : 'NotificationPermission');
   }
 
+  const [restoreAndContinue] = useAsyncAction(async () => {
+    if (await restoreBackup()) {
+      openPermissions();
+    }
+  });
+
   const header = (
-    <AppButton
-      variant="text"
-      label={t('onboarding.skip')}
-      isCompact
-      onPress={openPermissions}
-      style={styles.trailingButton}
-    />
+    <View style={styles.header}>
+      <AppButton
+        variant="text"
+        label={t('settings.restore.action')}
+        isCompact
+        onPress={restoreAndContinue}
+        style={styles.restoreButton}
+      />
+      <AppButton variant="text" label={t('onboarding.skip')} isCompact onPress={openPermissions} />
+    </View>
   );
   const footer = (
     <>
@@ -80,5 +92,6 @@ export function OnboardingCarouselScreen() {
 }
 
 const styles = StyleSheet.create({
-  trailingButton: { alignSelf: 'flex-end' },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  restoreButton: { flexShrink: 1 },
 });

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from './useOverlays';
@@ -5,17 +6,22 @@ import { useProgressModal } from './useProgressModal';
 import { useRuntime } from './useRuntime';
 import { loadCollectionSummary } from '../../core/backup/collectionRepository';
 import { InvalidBackupError } from '../../core/backup/InvalidBackupError';
-import { readBackup } from '../../core/backup/readBackup';
+import { verifyBackup } from '../../core/backup/readBackup';
 import { restoreBackup } from '../../core/backup/restoreBackup';
 import { InvalidBackupModal } from '../components/backup/InvalidBackupModal';
 import { RestorePreviewModal } from '../components/backup/RestorePreviewModal';
+import { ConfirmationModal } from '../components/overlays/ConfirmationModal';
 
-/** JSON Lines has no registered type, so a narrower filter could hide the backup in the picker. */
+/** A backup has no registered type, so a narrower filter could hide it in the picker. */
 const PICKER_MIME_TYPES = ['*/*'];
 
-/** @returns {() => Promise<void>} Picks a file, verifies it, previews it and restores it. */
+/**
+ * @returns {() => Promise<boolean>} Picks a file, verifies it, previews it and restores it, then
+ *   leads to the choice of apps. Resolves to whether a backup was restored.
+ */
 export function useBackupRestore() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const runtime = useRuntime();
   const { showModal, showSnackbar } = useOverlays();
   const runWithProgress = useProgressModal();
@@ -23,7 +29,7 @@ export function useBackupRestore() {
   async function confirmRestore(document) {
     const header = await runWithProgress(
       { icon: 'document-text', title: t('settings.restore.verifyingTitle') },
-      (onProgress) => readBackup(runtime, document, { onProgress }),
+      (onProgress) => verifyBackup(runtime, document, { onProgress }),
     );
     if (!header) {
       return false;
@@ -37,24 +43,39 @@ export function useBackupRestore() {
       { icon: 'arrow-undo', title: t('settings.restore.progressTitle') },
       async (onProgress) => {
         await restoreBackup(runtime, document, { onProgress });
-        runtime.haptics.playSuccess();
-        showSnackbar({ message: t('settings.restore.success') });
+        return true;
       },
     );
   }
 
-  /** Resolves to whether the student asked to choose another file. */
+  async function reportSuccess() {
+    const { status } = runtime.blocking.store.getState();
+    runtime.haptics.playSuccess();
+    if (status === 'unsupported') {
+      showSnackbar({ message: t('settings.restore.success') });
+      return;
+    }
+    // Onboarding's next step is the choice of apps.
+    if (!runtime.settingsStore.getState().hasCompletedOnboarding) {
+      showSnackbar({ message: t('settings.restore.onboardingSuccess') });
+      return;
+    }
+    const selectionState = ['blocked', 'off'].includes(status) ? 'kept' : 'missing';
+    const shouldOpenBlocking = await showModal(ConfirmationModal, {
+      icon: 'checkmark-done',
+      title: t('settings.restore.successTitle'),
+      message: t(`settings.restore.apps.${selectionState}.message`),
+      confirmLabel: t(`settings.restore.apps.${selectionState}.action`),
+      cancelLabel: t('common.close'),
+    });
+    if (shouldOpenBlocking) {
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Blocking' }));
+    }
+  }
+
   async function processDocument(document) {
     try {
-      if (await confirmRestore(document)) {
-        await restoreDocument(document);
-      }
-      return false;
-    } catch (error) {
-      if (error instanceof InvalidBackupError) {
-        return showModal(InvalidBackupModal, { code: error.code, fileName: document.name });
-      }
-      throw error;
+      return Boolean((await confirmRestore(document)) && (await restoreDocument(document)));
     } finally {
       await runtime.documents.deleteDocument(document.uri);
     }
@@ -62,9 +83,23 @@ export function useBackupRestore() {
 
   return async function pickAndRestoreBackup() {
     const document = await runtime.documents.pickDocument(PICKER_MIME_TYPES);
-    const shouldPickAgain = document && (await processDocument(document));
-    if (shouldPickAgain) {
-      await pickAndRestoreBackup();
+    if (!document) {
+      return false;
+    }
+    try {
+      if (await processDocument(document)) {
+        await reportSuccess();
+        return true;
+      }
+      showSnackbar({ tone: 'error', message: t('settings.restore.unchanged') });
+      return false;
+    } catch (error) {
+      if (!(error instanceof InvalidBackupError)) {
+        throw error;
+      }
+      const modalProps = { code: error.code, fileName: document.name };
+      const shouldPickAgain = await showModal(InvalidBackupModal, modalProps);
+      return shouldPickAgain ? pickAndRestoreBackup() : false;
     }
   };
 }

@@ -6,6 +6,8 @@ import { createContext, useContext } from 'react';
  *   Replaces the open modal. `Component` also receives `onClose(result)`, which resolves the
  *   promise; a dismissal resolves it to undefined.
  * @property {() => void} dismissModal
+ * @property {(props: object) => () => void} showProgress Shows a `TaskProgressModal` until the
+ *   returned function is called. Neither navigation nor another modal closes it.
  * @property {(snackbar: { message: string, tone?: 'success' | 'error' }) => void} showSnackbar
  */
 

@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
 import { useOverlays } from './useOverlays';
-import { TaskProgressModal } from '../components/overlays/TaskProgressModal';
 
 /** A task that ends sooner shows no modal. */
 const MODAL_DELAY_MS = 300;
@@ -9,8 +8,8 @@ const MODAL_DELAY_MS = 300;
 class TaskCancelledError extends Error {}
 
 /**
- * Returns a function that runs a task behind a progress modal. Closing the modal cancels the task
- * at its next progress report.
+ * Returns a function that runs a task behind a progress modal. Only the modal's Cancel button
+ * cancels the task, at its next progress report.
  *
  * @returns {<Result>(
  *   modalProps: { icon: string, title: string },
@@ -18,24 +17,27 @@ class TaskCancelledError extends Error {}
  * ) => Promise<Result | null>} It resolves to null if the task was cancelled.
  */
 export function useProgressModal() {
-  const { showModal, dismissModal } = useOverlays();
+  const { showProgress } = useOverlays();
 
   return async function runWithProgress(modalProps, runTask) {
     const progressStore = createStore(() => ({ percentage: 0 }));
-    let modalStatus = 'pending';
+    let isCancelled = false;
+    let hideProgress;
 
-    const timeoutId = setTimeout(async () => {
-      modalStatus = 'open';
-      await showModal(TaskProgressModal, { ...modalProps, progressStore });
-      modalStatus = 'closed';
-    }, MODAL_DELAY_MS);
+    function cancelTask() {
+      isCancelled = true;
+    }
 
     function reportProgress(ratio) {
-      if (modalStatus === 'closed') {
+      if (isCancelled) {
         throw new TaskCancelledError();
       }
       progressStore.setState({ percentage: Math.floor(ratio * 100) });
     }
+
+    const timeoutId = setTimeout(() => {
+      hideProgress = showProgress({ ...modalProps, progressStore, onCancel: cancelTask });
+    }, MODAL_DELAY_MS);
 
     try {
       return await runTask(reportProgress);
@@ -46,9 +48,7 @@ export function useProgressModal() {
       throw error;
     } finally {
       clearTimeout(timeoutId);
-      if (modalStatus === 'open') {
-        dismissModal();
-      }
+      hideProgress?.();
     }
   };
 }

@@ -6,11 +6,14 @@ import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { PadlockIllustration } from '../../../shared/components/illustrations/PadlockIllustration';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useBackupRestore } from '../../../shared/hooks/useBackupRestore';
 
 /** The empty state of Home. */
 export function FirstCourseCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [restoreBackup] = useAsyncAction(useBackupRestore());
   return (
     <SurfaceCard>
       <View style={styles.introduction}>
@@ -28,6 +31,12 @@ export function FirstCourseCard() {
         onPress={() => navigation.navigate('Import')}
       />
       <AppButton label={t('home.study')} isCompact disabled />
+      <AppButton
+        variant="text"
+        label={t('settings.restore.action')}
+        isCompact
+        onPress={restoreBackup}
+      />
     </SurfaceCard>
   );
 }

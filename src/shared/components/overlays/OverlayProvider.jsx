@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { ModalContainer } from './ModalContainer';
 import { createOverlayStore } from './overlayStore';
 import { Snackbar } from './Snackbar';
+import { TaskProgressModal } from './TaskProgressModal';
 import { OverlayContext } from '../../hooks/useOverlays';
 
 /**
@@ -15,7 +16,7 @@ import { OverlayContext } from '../../hooks/useOverlays';
  */
 export function OverlayProvider({ children }) {
   const [overlayStore] = useState(createOverlayStore);
-  const { modal, snackbar, actions } = useStore(overlayStore);
+  const { modal, progress, snackbar, actions } = useStore(overlayStore);
 
   // A store listener runs before the modal mounts, so a field with `autoFocus` keeps its keyboard.
   useEffect(
@@ -30,12 +31,17 @@ export function OverlayProvider({ children }) {
 
   return (
     <OverlayContext value={actions}>
-      <View aria-hidden={modal !== null} collapsable={false} style={styles.content}>
+      <View aria-hidden={Boolean(modal || progress)} collapsable={false} style={styles.content}>
         {children}
       </View>
       {modal && (
         <ModalContainer key={modal.key} onDismiss={actions.dismissModal}>
           <modal.Component {...modal.props} />
+        </ModalContainer>
+      )}
+      {progress && (
+        <ModalContainer onDismiss={() => {}}>
+          <TaskProgressModal {...progress.props} />
         </ModalContainer>
       )}
       {snackbar && <Snackbar key={snackbar.key} {...snackbar.props} />}

@@ -16,10 +16,10 @@ import { LinearProgress } from '../progress/LinearProgress';
  *   icon: import('../labels/Icon').IconName,
  *   title: string,
  *   progressStore: import('zustand').StoreApi<{ percentage: number }>,
- *   onClose: () => void,
+ *   onCancel: () => void,
  * }} props
  */
-export function TaskProgressModal({ icon, title, progressStore, onClose }) {
+export function TaskProgressModal({ icon, title, progressStore, onCancel }) {
   const { t } = useTranslation();
   const ratio = useStore(progressStore, (state) => state.percentage / 100);
   useAnnouncement(title);
@@ -41,7 +41,7 @@ export function TaskProgressModal({ icon, title, progressStore, onClose }) {
           {formatPercentage(ratio)}
         </StyledText>
       </View>
-      <AppButton label={t('common.cancel')} variant="tonal" onPress={() => onClose()} />
+      <AppButton label={t('common.cancel')} variant="tonal" onPress={onCancel} />
     </ModalSheet>
   );
 }

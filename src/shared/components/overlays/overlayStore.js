@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 /**
- * Holds the open modal and the visible snackbar. There is at most one of each.
+ * Holds the open modal, the progress of a task and the visible snackbar. There is at most one of each.
  *
  * @returns {import('zustand').StoreApi<{
  *   modal: { key: number, Component: import('react').ElementType, props: object } | null,
+ *   progress: { props: object } | null,
  *   snackbar: { key: number, props: object } | null,
  *   actions: import('../../hooks/useOverlays').Overlays,
  * }>}
@@ -31,11 +32,17 @@ export function createOverlayStore() {
       });
     }
 
+    function showProgress(props) {
+      setState({ progress: { props } });
+      return () => setState({ progress: null });
+    }
+
     function showSnackbar(props) {
       const hideSnackbar = () => setState({ snackbar: null });
       setState({ snackbar: { key: nextKey++, props: { ...props, onTimeout: hideSnackbar } } });
     }
 
-    return { modal: null, snackbar: null, actions: { showModal, dismissModal, showSnackbar } };
+    const actions = { showModal, dismissModal, showProgress, showSnackbar };
+    return { modal: null, progress: null, snackbar: null, actions };
   });
 }
