@@ -6,6 +6,7 @@ import { CREATE_UNLOCKS } from './migrations/004CreateUnlocks';
 import { CREATE_POMODORO_RUNS } from './migrations/005CreatePomodoroRuns';
 import { CREATE_SOURCES } from './migrations/006CreateSources';
 import { ADD_UNLOCK_LAST_SEEN_AT } from './migrations/007AddUnlockLastSeenAt';
+import { CREATE_PENDING_RESTORE } from './migrations/008CreatePendingRestore';
 
 /** Append only: `PRAGMA user_version` is the number of migrations applied. */
 export const MIGRATIONS = [
@@ -16,6 +17,7 @@ export const MIGRATIONS = [
   CREATE_POMODORO_RUNS,
   CREATE_SOURCES,
   ADD_UNLOCK_LAST_SEEN_AT,
+  CREATE_PENDING_RESTORE,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
