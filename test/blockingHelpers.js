@@ -33,7 +33,7 @@ export async function createAndroidRuntime(seed) {
  */
 export async function relaunchBlocking(previousRuntime) {
   const runtime = await createRuntime(previousRuntime);
-  runtime.blocking.start();
+  runtime.blocking.startReconciliation();
   await jest.advanceTimersByTimeAsync(0);
   return runtime;
 }

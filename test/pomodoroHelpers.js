@@ -17,7 +17,7 @@ export function advanceMinutes(minutes) {
 }
 
 async function startController(runtime) {
-  stopFunctionsByRuntime.set(runtime, runtime.pomodoro.start());
+  stopFunctionsByRuntime.set(runtime, runtime.pomodoro.startCheckpoints());
   await advanceMinutes(0);
   return runtime;
 }

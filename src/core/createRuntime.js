@@ -59,10 +59,10 @@ export function startRuntime(runtime) {
     subscribeToForeground(runtime.foregroundStore, () =>
       applyLocalePreferences(runtime.getLocalePreferences()),
     ),
-    runtime.blocking.start(),
+    runtime.blocking.startReconciliation(),
     runtime.generationQueue.startQueue(),
     runtime.microphone.start(),
-    runtime.pomodoro.start(),
+    runtime.pomodoro.startCheckpoints(),
   ];
   return () => stopFunctions.forEach((stopController) => stopController());
 }

@@ -10,7 +10,7 @@ import { deleteAllRows } from './collectionRepository';
 export async function deleteAllData(runtime) {
   const { database } = runtime;
 
-  await runtime.blocking.reset();
+  await runtime.blocking.resetBlocking();
   await runtime.pomodoro.resetPomodoro();
   await runtime.audioRecorder.deleteAllRecordings();
   await runtime.documents.deleteCachedFiles();

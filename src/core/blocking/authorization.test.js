@@ -97,13 +97,13 @@ describe.each([true, false])(
     });
 
     test('the status is denied although iOS reports approved', async () => {
-      await runtime.blocking.reconcile();
+      await runtime.blocking.reconcileShield();
 
       expect(runtime.screenTime.getAuthorizationStatus()).toBe('approved');
       expect(getStatus()).toBe('denied');
     });
 
-    test.each(['reconcile', 'endUnlock'])('%s refunds 12 minutes', async (methodName) => {
+    test.each(['reconcileShield', 'endUnlock'])('%s refunds 12 minutes', async (methodName) => {
       await runtime.blocking[methodName]();
 
       expect(await readBalanceMinutes(runtime)).toBe(17);
@@ -114,7 +114,7 @@ describe.each([true, false])(
 describe('once the app has run without access', () => {
   beforeEach(async () => {
     library.revokeInSettings();
-    await runtime.blocking.reconcile();
+    await runtime.blocking.reconcileShield();
   });
 
   test('the status is denied after a restart, when iOS reports notDetermined', async () => {
@@ -154,7 +154,7 @@ describe('once the app has run without access', () => {
 test('one refused probe does not invalidate the selection', async () => {
   jest.spyOn(library, 'startMonitoring').mockRejectedValueOnce(new Error('Injected failure'));
 
-  await runtime.blocking.reconcile();
+  await runtime.blocking.reconcileShield();
 
   expect(getStatus()).toBe('blocked');
 });

@@ -118,7 +118,7 @@ function assertAfterEveryStep(checkInvariant) {
         runtime = await createRuntime(runtime);
       }
       if (isReconciled) {
-        await runtime.blocking.reconcile();
+        await runtime.blocking.reconcileShield();
       }
       await checkInvariant(runtime, { isReconciled, hasDroppedCallbacks });
     }

@@ -98,7 +98,7 @@ test('setEnabled does not turn blocking on with an empty selection', async () =>
 
 describe('resetBlocking', () => {
   test('removes the shield', async () => {
-    await runtime.blocking.reset();
+    await runtime.blocking.resetBlocking();
 
     expect(library.listShieldedApps()).toEqual([]);
   });
@@ -106,7 +106,7 @@ describe('resetBlocking', () => {
   test('removes the monitors and the stored selections of an unlock', async () => {
     await runtime.blocking.startUnlock(5);
 
-    await runtime.blocking.reset();
+    await runtime.blocking.resetBlocking();
 
     const { activityNames, selectionTokens } = library.store.getState();
     expect({ activityNames, selectionTokens }).toEqual({ activityNames: [], selectionTokens: {} });
@@ -116,7 +116,7 @@ describe('resetBlocking', () => {
     library.pressShieldButton('primary');
     await runtime.blocking.startUnlock(5);
 
-    await runtime.blocking.reset();
+    await runtime.blocking.resetBlocking();
 
     expect(runtime.notifications.store.getState()).toMatchObject({ pending: [], delivered: [] });
   });
@@ -140,7 +140,7 @@ describe('the shield', () => {
   test('follows the interface language', async () => {
     applyLocalePreferences({ languageTags: ['fr-FR'], uses24HourClock: true });
 
-    await runtime.blocking.reconcile();
+    await runtime.blocking.reconcileShield();
 
     expect(getConfiguration().primaryButtonLabel).toBe('Réviser pour débloquer');
   });
@@ -148,7 +148,7 @@ describe('the shield', () => {
   test('says to open the app when notifications are off', async () => {
     runtime.notifications.store.setState({ permissionStatus: 'denied' });
 
-    await runtime.blocking.reconcile();
+    await runtime.blocking.reconcileShield();
 
     expect(getConfiguration().subtitle).toContain('open Unlatch yourself');
   });

@@ -127,15 +127,15 @@ export async function createBlockingController(dependencies) {
 
   return {
     store,
-    start: startReconciliation,
-    reconcile: () => runOperation(),
+    startReconciliation,
+    reconcileShield: () => runOperation(),
     requestAuthorization: () => runOperation(() => requestScreenTimeAccess(context)),
     saveSelection: (selectionToken) => runOperation(() => saveSelection(context, selectionToken)),
     setEnabled: (isEnabled) => runOperation(() => saveBlockingEnabled(context, isEnabled)),
     startUnlock: (minutes) => runOperation(() => startUnlockIfBlocked(minutes)),
     endUnlock: () => runOperation(lockApps),
     invalidateSelection: () => runOperation(() => invalidateSelection(context)),
-    reset: () => runOperation(() => resetBlocking(context, Date.now())),
+    resetBlocking: () => runOperation(() => resetBlocking(context, Date.now())),
     runWhileSuspended: (replaceData) =>
       enqueue(replaceData).finally(() => reconcileReplacedData().catch(logError)),
   };

@@ -22,7 +22,7 @@ describe.each([
     cause: 'revoked access',
     endEarly() {
       library.revokeInSettings();
-      return runtime.blocking.reconcile();
+      return runtime.blocking.reconcileShield();
     },
   },
 ])('$cause', ({ endEarly }) => {

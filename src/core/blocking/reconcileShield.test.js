@@ -130,7 +130,7 @@ test('refunds nothing when the app is suspended mid-reconciliation until the unl
     .spyOn(runtime.database, 'runRead')
     .mockImplementationOnce((read) => runRead(read).finally(() => shiftClock(6)));
 
-  await runtime.blocking.reconcile();
+  await runtime.blocking.reconcileShield();
 
   expect(await listUnlockEntries(runtime)).toEqual([DEBIT, { reason: 'expiry', delta: 0 }]);
 });
@@ -156,7 +156,7 @@ describe('with a monitor of another type', () => {
   beforeEach(() => library.startMonitoring('other-1', buildProbeMonitor(Date.now()).schedule, []));
 
   test('leaves that monitor running', async () => {
-    await runtime.blocking.reconcile();
+    await runtime.blocking.reconcileShield();
 
     expect(library.getActivities()).toEqual(['other-1']);
   });
@@ -165,7 +165,7 @@ describe('with a monitor of another type', () => {
     await runtime.blocking.startUnlock(5);
     library.store.setState({ activityNames: ['other-1'] });
 
-    await runtime.blocking.reconcile();
+    await runtime.blocking.reconcileShield();
 
     expect(getStatus()).toBe('blocked');
   });

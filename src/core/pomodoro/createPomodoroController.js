@@ -34,7 +34,7 @@ const CHECKPOINT_INTERVAL_MS = MINUTE_MS;
  * @property {(replaceData: () => Promise<void>) => Promise<void>} runWhileSuspended Writes nothing
  *   during `replaceData`, and then follows the database.
  * @property {import('./createRunRecorder').RunRecorder['getWorkOverlapMs']} getWorkOverlapMs
- * @property {() => () => void} start
+ * @property {() => () => void} startCheckpoints
  */
 
 /**
@@ -118,7 +118,7 @@ export async function createPomodoroController(dependencies) {
     await saveCheckpoint({ shouldSyncNotifications: true });
   }
 
-  function start() {
+  function startCheckpoints() {
     let timeoutId;
     const unsubscribeFromRun = store.subscribe(({ currentRun }) => {
       clearTimeout(timeoutId);
@@ -161,6 +161,6 @@ export async function createPomodoroController(dependencies) {
     },
     runWhileSuspended,
     getWorkOverlapMs,
-    start,
+    startCheckpoints,
   };
 }

@@ -126,7 +126,7 @@ describe('while apps are blocked', () => {
   test('a warning appears when notifications are turned off', async () => {
     runtime.notifications.store.setState({ permissionStatus: 'denied' });
 
-    await act(() => runtime.blocking.reconcile());
+    await act(() => runtime.blocking.reconcileShield());
 
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
   });

@@ -170,7 +170,7 @@ describe('with a balance under 5 minutes', () => {
 test('offers the system settings while notifications are off', async () => {
   const runtime = await renderGate();
   runtime.notifications.store.setState({ permissionStatus: 'denied' });
-  await act(() => runtime.blocking.reconcile());
+  await act(() => runtime.blocking.reconcileShield());
 
   await pressButton('Notifications are off');
 
@@ -181,7 +181,7 @@ test('replaces the unlock offer with a notice when access is revoked', async () 
   const runtime = await renderGate();
 
   runtime.deviceActivityLibrary.revokeInSettings();
-  await act(() => runtime.blocking.reconcile());
+  await act(() => runtime.blocking.reconcileShield());
 
   expect(await screen.findByText('Screen time access is off')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Unlock for/ })).not.toBeOnTheScreen();
@@ -190,7 +190,7 @@ test('replaces the unlock offer with a notice when access is revoked', async () 
 test('opens an empty picker after revoked access is granted again', async () => {
   const runtime = await renderGate();
   runtime.deviceActivityLibrary.revokeInSettings();
-  await act(() => runtime.blocking.reconcile());
+  await act(() => runtime.blocking.reconcileShield());
 
   await pressButton('Continue');
 

@@ -21,7 +21,7 @@ export function NotificationPermissionScreen() {
   const [requestPermission, isRequesting] = useAsyncAction(async () => {
     const permission = await notifications.requestPermission();
     // The shield's wording depends on this permission.
-    await blocking.reconcile();
+    await blocking.reconcileShield();
     if (permission === 'granted') {
       await completeOnboarding();
     } else {

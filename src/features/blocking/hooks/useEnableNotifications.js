@@ -10,7 +10,7 @@ export function useEnableNotifications() {
   const [enableNotifications] = useAsyncAction(async () => {
     if (blocking.store.getState().notificationPermission === 'undetermined') {
       await notifications.requestPermission();
-      await blocking.reconcile();
+      await blocking.reconcileShield();
     } else {
       await linking.openSystemSettings();
     }
