@@ -1,4 +1,4 @@
-/** A timer depends on notifications that only its own phone has. */
+/** A pomodoro run depends on notifications that only its own phone has. */
 const OMITTED_TABLE_NAMES = ['pending_restore', 'pomodoro_runs'];
 
 /**

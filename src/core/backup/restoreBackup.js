@@ -2,7 +2,7 @@ import { applyPendingRestore } from './pendingRestore';
 import { replaceStoredData } from './replaceStoredData';
 
 /**
- * Restores a backup while no controller writes. An unlock and a timer end only because the commit
+ * Restores a backup while no controller writes. An unlock and a pomodoro end only because the commit
  * removes their rows, so a restore that fails or is cancelled leaves them running.
  *
  * @param {import('../createRuntime').Runtime} runtime

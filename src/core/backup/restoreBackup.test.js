@@ -31,15 +31,15 @@ test('returns the same due dates, streak and balance after all data is deleted',
   expect(await runtime.database.runRead(readProgress)).toEqual(expectedProgress);
 });
 
-test('fails a course whose pages were unread', async () => {
+test('fails a source whose pages were unread', async () => {
   const runtime = await createTestRuntime({
     courses: [{ sourceType: 'pdf', status: 'processing' }],
   });
 
   await restoreBackupText(runtime, await writeBackupText(runtime));
 
-  expect(await selectRows(runtime, 'SELECT status, error FROM courses')).toEqual([
-    { status: 'failed', error: 'source_missing' },
+  expect(await selectRows(runtime, 'SELECT status, errorCode FROM sources')).toEqual([
+    { status: 'failed', errorCode: 'source_missing' },
   ]);
 });
 

@@ -23,7 +23,7 @@ export function RestorePreviewModal({ header, currentSummary, onClose }) {
   const { t } = useTranslation();
   const { blocking, pomodoro } = useRuntime();
   const hasUnlock = useStore(blocking.store, (state) => state.unlock !== null);
-  const hasTimer = useStore(
+  const hasPomodoroRun = useStore(
     pomodoro.store,
     ({ currentRun }) => currentRun !== null && currentRun.phase !== 'done',
   );
@@ -55,7 +55,7 @@ export function RestorePreviewModal({ header, currentSummary, onClose }) {
       {hasUnlock && (
         <Callout tone="warning" icon="lock-closed" title={t('settings.restore.unlockWarning')} />
       )}
-      {hasTimer && (
+      {hasPomodoroRun && (
         <Callout tone="warning" icon="timer" title={t('settings.restore.timerWarning')} />
       )}
     </ConfirmationModal>
