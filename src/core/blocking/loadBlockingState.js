@@ -11,7 +11,7 @@ const EMPTY_SELECTION_COUNTS = { applicationCount: 0, categoryCount: 0, webDomai
 /**
  * @typedef {object} BlockingState
  * @property {BlockingStatus} status
- * @property {import('../../platform/services/screenTimeService').SelectionCounts} selectionCounts
+ * @property {import('../../platform/services/screenTime/createSelectionOperations').SelectionCounts} selectionCounts
  * @property {string | null} selectionToken Null also while the stored selection is invalid.
  * @property {import('./unlockRepository').Unlock | null} unlock Null unless `unlocked`.
  * @property {import('../../platform/services/notificationService').NotificationPermission} notificationPermission

@@ -56,7 +56,7 @@ export function ScreenTimePermissionScreen() {
     },
   };
   const { primaryButton, secondaryButton, ...layoutProps } =
-    stepsByStatus[status] ?? stepsByStatus.blocked;
+    stepsByStatus[status === 'selectionInvalid' ? 'noSelection' : status] ?? stepsByStatus.blocked;
 
   const footer = (
     <>

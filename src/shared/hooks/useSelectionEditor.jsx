@@ -73,7 +73,7 @@ export function useSelectionEditor() {
     }
     await blocking.saveSelection(selectionToken);
     if (selectionToken !== editedToken) {
-      showSnackbar({ message: t('onboarding.categoryAdded') });
+      showSnackbar({ message: t('blocking.categoryAdded') });
     }
   });
 
