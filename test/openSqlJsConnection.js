@@ -3,11 +3,12 @@ import initSqlJs from 'sql.js';
 /**
  * Opens an in-memory SQLite database behind the methods of expo-sqlite that the app calls.
  *
+ * @param {Uint8Array} [fileBytes] A database file. Defaults to an empty database.
  * @returns {Promise<import('../src/platform/database/openDatabase').Connection>}
  */
-export async function openSqlJsConnection() {
+export async function openSqlJsConnection(fileBytes) {
   const { Database } = await initSqlJs();
-  const database = new Database();
+  const database = new Database(fileBytes);
 
   async function getAllAsync(sql, parameters = []) {
     const statement = database.prepare(sql, parameters);
