@@ -29,6 +29,8 @@ import { insertRows } from '../../platform/database/insertRows';
  * @property {number} repetitions
  * @property {number} lapses
  * @property {string | null} dueDate Local date; null until the first answer.
+ * @property {number | null} firstAnsweredAt Epoch milliseconds.
+ * @property {number | null} lastReviewedAt Epoch milliseconds.
  * @property {number | null} lastEarnedAt Epoch milliseconds.
  * @property {number | null} lastFailedAt Epoch milliseconds.
  */

@@ -1,3 +1,15 @@
+const COLUMN_NAMES = [
+  'ease',
+  'intervalDays',
+  'repetitions',
+  'lapses',
+  'dueDate',
+  'firstAnsweredAt',
+  'lastReviewedAt',
+  'lastEarnedAt',
+  'lastFailedAt',
+];
+
 /**
  * @param {import('../../platform/database/openDatabase').Connection} connection
  * @param {string} itemId
@@ -5,12 +17,8 @@
  * @returns {Promise<void>}
  */
 export async function updateReviewState(connection, itemId, reviewState) {
-  const { ease, intervalDays, repetitions, lapses, dueDate, lastEarnedAt, lastFailedAt } =
-    reviewState;
   await connection.runAsync(
-    `UPDATE items SET ease = ?, intervalDays = ?, repetitions = ?, lapses = ?, dueDate = ?,
-       lastEarnedAt = ?, lastFailedAt = ?
-     WHERE id = ?`,
-    [ease, intervalDays, repetitions, lapses, dueDate, lastEarnedAt, lastFailedAt, itemId],
+    `UPDATE items SET ${COLUMN_NAMES.map((name) => `${name} = ?`).join(', ')} WHERE id = ?`,
+    [...COLUMN_NAMES.map((name) => reviewState[name]), itemId],
   );
 }

@@ -88,6 +88,8 @@ export function submitAnswer({ database, settingsStore, createId }, answer, now)
     await appendHistory(connection, { answer, attempt, isNewItem: item.dueDate === null });
     await updateReviewState(connection, item.id, {
       ...(nextSchedule ?? item),
+      firstAnsweredAt: item.dueDate === null ? now : item.firstAnsweredAt,
+      lastReviewedAt: now,
       lastEarnedAt: minutesEarned > 0 ? now : item.lastEarnedAt,
       lastFailedAt: isCorrect ? item.lastFailedAt : now,
     });

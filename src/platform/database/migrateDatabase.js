@@ -7,6 +7,7 @@ import { CREATE_POMODORO_RUNS } from './migrations/005CreatePomodoroRuns';
 import { CREATE_SOURCES } from './migrations/006CreateSources';
 import { ADD_UNLOCK_LAST_SEEN_AT } from './migrations/007AddUnlockLastSeenAt';
 import { CREATE_PENDING_RESTORE } from './migrations/008CreatePendingRestore';
+import { ADD_STUDY_COLUMNS } from './migrations/009AddStudyColumns';
 
 /** Append only: `PRAGMA user_version` is the number of migrations applied. */
 export const MIGRATIONS = [
@@ -18,6 +19,7 @@ export const MIGRATIONS = [
   CREATE_SOURCES,
   ADD_UNLOCK_LAST_SEEN_AT,
   CREATE_PENDING_RESTORE,
+  ADD_STUDY_COLUMNS,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formatSelectionCounts } from '../../../core/blocking/formatSelectionCounts';
@@ -9,17 +9,16 @@ import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { PressableScale } from '../../../shared/components/buttons/PressableScale';
 import { Icon } from '../../../shared/components/labels/Icon';
 import { StyledText } from '../../../shared/components/labels/StyledText';
+import { HeroCard } from '../../../shared/components/layout/HeroCard';
 import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { CORNER_RADII, GAP } from '../../../shared/theme/dimensions';
-import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
+import { GAP, SPACING } from '../../../shared/theme/dimensions';
 
 const STATUS_ICONS = { blocked: 'lock-closed', unlocked: 'lock-open', denied: 'alert-circle' };
 
 function BlockingStatusLine({ status, selectionCounts, unlock }) {
   const { t } = useTranslation();
-  const styles = useStyleSheet(defineStyles);
   const remainingSeconds = useRemainingSeconds(unlock?.unlockUntil ?? null);
   return (
     <View style={styles.inlineRow}>
@@ -38,16 +37,11 @@ function BlockingStatusLine({ status, selectionCounts, unlock }) {
 export function BalanceCard({ balanceMinutes }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyleSheet(defineStyles);
   const isNarrowWindow = useIsNarrowWindow();
   const blockingState = useStore(useRuntime().blocking.store);
 
   return (
-    <View style={styles.card}>
-      <View style={styles.decoration}>
-        <View style={[styles.circle, styles.largeCircle]} />
-        <View style={[styles.circle, styles.smallCircle]} />
-      </View>
+    <HeroCard>
       <View style={styles.balanceRow}>
         <PressableScale
           aria-label={t('home.balance.label', { count: balanceMinutes })}
@@ -82,42 +76,21 @@ export function BalanceCard({ balanceMinutes }) {
         )}
       </View>
       <BlockingStatusLine {...blockingState} />
-    </View>
+    </HeroCard>
   );
 }
 
-const defineStyles = (palette) => ({
-  card: {
-    paddingHorizontal: 20,
-    paddingVertical: 18,
-    borderRadius: CORNER_RADII.card,
-    backgroundColor: palette.brand,
-    boxShadow: `0 8px 16px ${palette.brandShadow}`,
-  },
-  decoration: {
-    position: 'absolute',
-    inset: 0,
-    overflow: 'hidden',
-    borderRadius: CORNER_RADII.card,
-  },
-  circle: {
-    position: 'absolute',
-    aspectRatio: 1,
-    borderRadius: CORNER_RADII.pill,
-    backgroundColor: palette.brandHighlight,
-  },
-  largeCircle: { width: 200, top: -80, end: -50 },
-  smallCircle: { width: 140, bottom: -108, end: 70 },
+const styles = StyleSheet.create({
   balanceRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     columnGap: GAP,
-    rowGap: 6,
+    rowGap: SPACING.compact,
   },
-  figureRow: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
-  inlineRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  figureRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.tiny },
+  inlineRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.compact },
   shrinkable: { flexShrink: 1 },
-  unlockButton: { marginBottom: 10 },
+  unlockButton: { marginBottom: GAP },
 });
