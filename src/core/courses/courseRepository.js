@@ -1,3 +1,4 @@
+import { COURSE_COLOR_COUNT, getCourseColorIndex } from './courseIdentity';
 import { insertRows } from '../../platform/database/insertRows';
 
 /** @typedef {import('../../platform/database/openDatabase').Connection} Connection */
@@ -24,13 +25,23 @@ const SELECT_COURSES = `
   ) AS status
   FROM courses`;
 
+async function findLeastUsedColorIndex(connection) {
+  const courseCounts = Array(COURSE_COLOR_COUNT).fill(0);
+  for (const course of await connection.getAllAsync('SELECT id, colorIndex FROM courses')) {
+    courseCounts[getCourseColorIndex(course)] += 1;
+  }
+  return courseCounts.indexOf(Math.min(...courseCounts));
+}
+
 /**
  * @param {Connection} connection
- * @param {Pick<Course, 'id' | 'title' | 'createdAt'> & Partial<Course>} course
+ * @param {Pick<Course, 'id' | 'title' | 'createdAt'> & Partial<Course>} course `colorIndex` defaults
+ *   to the least used one.
  * @returns {Promise<void>}
  */
-export function insertCourse(connection, course) {
-  return insertRows(connection, 'courses', [course]);
+export async function insertCourse(connection, course) {
+  const colorIndex = await findLeastUsedColorIndex(connection);
+  await insertRows(connection, 'courses', [{ colorIndex, ...course }]);
 }
 
 /**

@@ -1,4 +1,6 @@
 import { DARK_PALETTE, LIGHT_PALETTE, TONE_ROLES } from './colorPalettes';
+import { getCourseColors } from './courseColors';
+import { COURSE_COLOR_COUNT } from '../../core/courses/courseIdentity';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_GRAPHIC_CONTRAST = 3;
@@ -56,6 +58,18 @@ describe.each([
       MIN_TEXT_CONTRAST,
     );
   });
+
+  test.each([...Array(COURSE_COLOR_COUNT).keys()])(
+    'course color %i meets WCAG AA',
+    (colorIndex) => {
+      const { fill, mastered } = getCourseColors(colorIndex, palette === DARK_PALETTE);
+
+      expect(computeContrastRatio(palette.onBrand, fill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+      expect(computeContrastRatio(mastered, palette.outline)).toBeGreaterThanOrEqual(
+        MIN_GRAPHIC_CONTRAST,
+      );
+    },
+  );
 
   test.each(GRAPHIC_PAIRS)('a %s graphic on %s meets WCAG AA', (foreground, background) => {
     expect(computeContrastRatio(palette[foreground], palette[background])).toBeGreaterThanOrEqual(
