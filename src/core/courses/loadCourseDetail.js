@@ -1,12 +1,10 @@
-import { findCourse, listCourses } from './courseRepository';
+import { findCourse } from './courseRepository';
 import { countCourseItems } from './itemRepository';
-import { sumProperty } from '../../platform/sumProperty';
-import { countDaysBetween, getLocalDate } from '../../platform/time/localDate';
+import { getLocalDate } from '../../platform/time/localDate';
 import { countChunks } from '../generation/chunkRepository';
 import { loadGenerationProgress } from '../generation/loadGenerationProgress';
 import { loadOmittedParts } from '../generation/loadOmittedParts';
 import { listCourseSources } from '../generation/sourceRepository';
-import { listDailyActivity } from '../stats/dailyActivityRepository';
 
 /**
  * @typedef {object} CourseDetail
@@ -17,33 +15,7 @@ import { listDailyActivity } from '../stats/dailyActivityRepository';
  * @property {import('../generation/loadGenerationProgress').GenerationProgress | null} progress
  * @property {import('../generation/loadOmittedParts').OmittedParts} omittedParts
  * @property {string} today Local date.
- * @property {import('../study/plan/computeExamPlan').ExamSchedule | null} examSchedule Null unless the exam
- *   is after today and the course is ready: a forecast for part of a course would mislead.
  */
-
-/** The order in which the study queue serves new items. */
-function compareExamPriority(first, second) {
-  return countDaysBetween(second.examDate, first.examDate) || first.createdAt - second.createdAt;
-}
-
-async function loadExamWorkload(connection, { id, examDate }, today) {
-  const { newCount } = await countCourseItems(connection, id);
-  return { daysUntilExam: countDaysBetween(today, examDate), newCount };
-}
-
-async function loadExamSchedule(connection, course, today) {
-  const precedingCourses = (await listCourses(connection))
-    .filter((other) => other.examDate >= today && compareExamPriority(other, course) < 0)
-    .sort(compareExamPriority);
-  const todayActivity = await listDailyActivity(connection, today, today);
-  return {
-    exam: await loadExamWorkload(connection, course, today),
-    precedingExams: await Promise.all(
-      precedingCourses.map((other) => loadExamWorkload(connection, other, today)),
-    ),
-    newItemsSeenToday: sumProperty(todayActivity, 'newItemCount'),
-  };
-}
 
 /**
  * @param {import('../../platform/database/openDatabase').Connection} connection
@@ -58,8 +30,6 @@ export async function loadCourseDetail(connection, courseId, now) {
   }
   const [source] = await listCourseSources(connection, courseId);
   const today = getLocalDate(now);
-  const canForecast =
-    course.status === 'ready' && course.examDate !== null && course.examDate > today;
   return {
     course,
     source,
@@ -68,6 +38,5 @@ export async function loadCourseDetail(connection, courseId, now) {
     progress: await loadGenerationProgress(connection, source),
     omittedParts: await loadOmittedParts(connection, source.id),
     today,
-    examSchedule: canForecast ? await loadExamSchedule(connection, course, today) : null,
   };
 }

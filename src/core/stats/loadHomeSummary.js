@@ -1,31 +1,36 @@
 import { getStreakDayCount, listDailyActivity } from './dailyActivityRepository';
 import { getLocalDate, shiftLocalDate } from '../../platform/time/localDate';
-import { countCourses } from '../courses/courseRepository';
+import { countCourses, findCourse } from '../courses/courseRepository';
 import { getBalanceMinutes } from '../ledger/ledgerRepository';
-import { loadStudyOverview } from '../study/plan/loadStudyOverview';
+import { loadDailyPlan } from '../study/plan/loadDailyPlan';
+import { hasAnyItem } from '../study/plan/studyQueueRepository';
 
 /**
- * @typedef {import('../study/plan/loadStudyOverview').StudyOverview & {
- *   courseCount: number,
- *   processingCount: number,
- *   failedCount: number,
- *   balanceMinutes: number,
- *   streakDayCount: number,
- *   today: string,
- *   studyDates: string[],
- * }} HomeSummary `studyDates` covers the last seven days.
+ * @typedef {object} HomeSummary
+ * @property {import('../study/plan/loadDailyPlan').DailyPlan} plan
+ * @property {import('../courses/courseRepository').Course | null} examCourse Of `plan.nextExam`.
+ * @property {boolean} hasItems Whether any item exists, due or not.
+ * @property {number} courseCount
+ * @property {number} failedCount Courses with a failed import.
+ * @property {number} balanceMinutes
+ * @property {number} streakDayCount
+ * @property {string} today
+ * @property {string[]} studyDates Those of the last seven days that had an attempt.
  */
 
 /**
  * @param {import('../../platform/database/openDatabase').Connection} connection
- * @param {Parameters<typeof loadStudyOverview>[1]} options
+ * @param {import('../study/plan/queueConditions').PlanOptions} options
  * @returns {Promise<HomeSummary>}
  */
 export async function loadHomeSummary(connection, options) {
   const today = getLocalDate(options.now);
   const recentDays = await listDailyActivity(connection, shiftLocalDate(today, -6), today);
+  const plan = await loadDailyPlan(connection, options);
   return {
-    ...(await loadStudyOverview(connection, options)),
+    plan,
+    examCourse: plan.nextExam && (await findCourse(connection, plan.nextExam.courseId)),
+    hasItems: await hasAnyItem(connection),
     ...(await countCourses(connection)),
     balanceMinutes: await getBalanceMinutes(connection),
     streakDayCount: await getStreakDayCount(connection, today),

@@ -5,7 +5,6 @@ import { CourseItemList } from './components/CourseItemList';
 import { CourseMenuButton } from './components/CourseMenuButton';
 import { CourseStatusPanel } from './components/CourseStatusPanel';
 import { CourseSummary } from './components/CourseSummary';
-import { ExamCard } from './components/ExamCard';
 import { OmittedPartsNotice } from './components/OmittedPartsNotice';
 import { useItemSearch } from './hooks/useItemSearch';
 import { loadCourseDetail } from '../../core/courses/loadCourseDetail';
@@ -45,7 +44,6 @@ export function CourseDetailScreen({ route }) {
         <CourseStatusPanel detail={detail} />
         <CourseSummary detail={detail} />
         <OmittedPartsNotice detail={detail} />
-        <ExamCard detail={detail} />
       </CourseItemList>
     </ScreenLayout>
   );

@@ -1,10 +1,13 @@
-import { loadStudyOverview } from './loadStudyOverview';
-import { loadStudyQueue } from './studyQueues';
 import { createTestRuntime } from '../../../../test/createTestRuntime';
 import { submitAnswer } from '../submitAnswer';
+import { listExtraNewEntries } from './listNewEntries';
+import { loadDailyPlan } from './loadDailyPlan';
+import { listDueEntries, listPracticeEntries } from './studyQueueRepository';
 
 const NOW = new Date(2027, 2, 10, 12).getTime();
-const SEED = { courses: [{ items: [{ id: 'due', dueDate: '2027-03-10' }, {}] }] };
+const SEED = {
+  courses: [{ examDate: '2027-03-20', items: [{ id: 'due', dueDate: '2027-03-10' }, {}] }],
+};
 
 /** Returns the query plan of every statement that `runAction` executes, one string each. */
 async function listQueryPlans(runAction) {
@@ -37,23 +40,29 @@ test('submitting an answer scans no table', async () => {
   expect(plans.join('\n')).not.toContain('SCAN');
 });
 
-test.each(['scheduled', 'practice', 'extraNew'])(
-  'the %s queue reads items in index order, without a sort',
-  async (kind) => {
-    const plans = await listQueryPlans(({ connection, options }) =>
-      loadStudyQueue(connection, kind, options),
-    );
-
-    const itemPlans = plans.filter((plan) => /^(SEARCH|SCAN) items USING INDEX/.test(plan));
-    expect(itemPlans).not.toHaveLength(0);
-    expect(itemPlans.join('\n')).not.toContain('TEMP B-TREE');
-  },
-);
-
-test('the overview counts due items without reading their rows', async () => {
+test.each([
+  ['due', listDueEntries],
+  ['practice', listPracticeEntries],
+  ['new', listExtraNewEntries],
+])('%s items are read in index order, without a sort', async (_, listEntries) => {
   const plans = await listQueryPlans(({ connection, options }) =>
-    loadStudyOverview(connection, options),
+    listEntries(connection, options, 20),
   );
 
-  expect(plans.join('\n')).toContain('SEARCH items USING COVERING INDEX items_due');
+  const itemPlans = plans.filter((plan) => /^(SEARCH|SCAN) items USING INDEX/.test(plan));
+  expect(itemPlans).not.toHaveLength(0);
+  expect(itemPlans.join('\n')).not.toContain('TEMP B-TREE');
 });
+
+test.each(['items_due', 'items_by_first_answer'])(
+  'the plan counts from %s alone',
+  async (indexName) => {
+    const plans = await listQueryPlans(({ connection, options }) =>
+      loadDailyPlan(connection, options),
+    );
+
+    expect(plans).toContainEqual(
+      expect.stringMatching(`^SEARCH items USING COVERING INDEX ${indexName}`),
+    );
+  },
+);

@@ -1,52 +1,61 @@
-import { getLocalDate } from '../../../platform/time/localDate';
-import { MINUTE_MS } from '../../../platform/time/timeUnits';
-import { EARNING_COOLDOWN_MS } from '../../ledger/earning';
+import {
+  buildCourseCondition,
+  buildItemCondition,
+  EARNING_START,
+  FAILURE_COOLDOWN_END,
+  IS_ACTIVE,
+  IS_DUE,
+  IS_PRACTICE,
+  IS_STALE,
+  REVIEW_START,
+  selectQueueRows,
+  WAS_LAST_CORRECT,
+} from './queueConditions';
 
 /** @typedef {import('../../../platform/database/openDatabase').Connection} Connection */
+/** @typedef {import('./queueConditions').QueueOptions} QueueOptions */
 
 /**
- * @typedef {object} QueueFilter
- * @property {number} now Epoch milliseconds.
- * @property {boolean} includesOral
- * @property {string | null} [courseId] Every course if omitted.
+ * @typedef {Pick<import('../../courses/itemRepository').Item,
+ *   'id' | 'courseId' | 'type' | 'difficulty' | 'lastEarnedAt'>} QueueEntry
  */
 
-/**
- * @typedef {Pick<import('../../courses/itemRepository').Item, 'id' | 'type' | 'difficulty' | 'lastEarnedAt'>}
- *   QueueEntry
- */
+const ENTRY_COLUMNS = 'id, courseId, type, difficulty, lastEarnedAt';
 
-/** An item stays out of every queue for this long after a wrong answer. */
-const FAILURE_COOLDOWN_MS = 10 * MINUTE_MS;
+/** A sibling was introduced today, or is new and precedes the item. */
+const FOLLOWS_SIBLING = `EXISTS (
+  SELECT 1 FROM items AS sibling INDEXED BY items_by_note
+  WHERE noteKey = items.noteKey AND courseId = items.courseId AND (
+    firstAnsweredAt >= $todayStart OR
+    (dueDate IS NULL AND ${IS_ACTIVE} AND (sortOrder, rowid) < (items.sortOrder, items.rowid))
+  )
+)`;
 
-const ENTRY_COLUMNS = 'id, type, difficulty, lastEarnedAt';
-const MATCHES_TYPE = `($includesOral OR type <> 'oral')`;
-const MATCHES_FILTER = `($courseId IS NULL OR courseId = $courseId) AND ${MATCHES_TYPE}`;
-const FAILURE_COOLDOWN_END = `IFNULL(lastFailedAt + ${FAILURE_COOLDOWN_MS}, 0)`;
-const EARNING_COOLDOWN_END = `IFNULL(lastEarnedAt + ${EARNING_COOLDOWN_MS}, 0)`;
-const IS_AVAILABLE = `${MATCHES_FILTER} AND ${FAILURE_COOLDOWN_END} <= $now`;
-const CAN_EARN = `(${EARNING_COOLDOWN_END} <= $now)`;
-const DUE_ITEMS = `items INDEXED BY items_due WHERE dueDate <= $today AND ${IS_AVAILABLE}`;
-
-function bindFilter({ now, includesOral, courseId = null }) {
-  return { $now: now, $today: getLocalDate(now), $includesOral: includesOral, $courseId: courseId };
+async function selectEntries(connection, clauses, values) {
+  if (values.maxCount <= 0) {
+    return [];
+  }
+  const sql = `SELECT ${ENTRY_COLUMNS} FROM items ${clauses} LIMIT $maxCount OFFSET $offset`;
+  return selectQueueRows(connection, sql, { offset: 0, ...values });
 }
 
 /**
  * Lists due items: those that can earn first, and within each group the most overdue first.
  *
  * @param {Connection} connection
- * @param {QueueFilter} filter
+ * @param {QueueOptions} options
  * @param {number} maxCount
  * @returns {Promise<QueueEntry[]>}
  */
-export async function listDueEntries(connection, filter, maxCount) {
+export async function listDueEntries(connection, options, maxCount) {
   // Two index-ordered reads stop at their limit, whereas one sort would read every due item.
-  const listGroup = (canEarn, limit) =>
-    connection.getAllAsync(
-      `SELECT ${ENTRY_COLUMNS} FROM ${DUE_ITEMS} AND ${CAN_EARN} = $canEarn
-       ORDER BY dueDate, courseId, sortOrder LIMIT $limit`,
-      { ...bindFilter(filter), $canEarn: canEarn, $limit: limit },
+  const listGroup = (canEarn, groupMaxCount) =>
+    selectEntries(
+      connection,
+      `INDEXED BY items_due
+       WHERE ${IS_DUE} AND ${buildItemCondition(options)} AND (${EARNING_START} <= $now) = $canEarn
+       ORDER BY dueDate, courseId, sortOrder`,
+      { ...options, canEarn, maxCount: groupMaxCount },
     );
   const earningEntries = await listGroup(true, maxCount);
   return [...earningEntries, ...(await listGroup(false, maxCount - earningEntries.length))];
@@ -54,88 +63,131 @@ export async function listDueEntries(connection, filter, maxCount) {
 
 /**
  * @param {Connection} connection
- * @param {QueueFilter} filter
- * @param {number[]} minutesByDifficulty
- * @returns {Promise<{ itemCount: number, earnableMinutes: number }>}
+ * @param {QueueOptions} options
+ * @returns {Promise<{ itemCount: number, oralCount: number, earnableMinutes: number }>}
  */
-export function summarizeDueItems(connection, filter, minutesByDifficulty) {
-  const [$easy, $medium, $hard] = minutesByDifficulty;
-  return connection.getFirstAsync(
-    `SELECT COUNT(*) AS itemCount,
+export async function summarizeDueItems(connection, options) {
+  const [easy, medium, hard] = options.settings.minutesByDifficulty;
+  const [summary] = await selectQueueRows(
+    connection,
+    `SELECT COUNT(*) AS itemCount, COUNT(*) FILTER (WHERE type = 'oral') AS oralCount,
        TOTAL(CASE difficulty WHEN 1 THEN $easy WHEN 2 THEN $medium ELSE $hard END)
-         FILTER (WHERE ${CAN_EARN}) AS earnableMinutes
-     FROM ${DUE_ITEMS}`,
-    { ...bindFilter(filter), $easy, $medium, $hard },
+         FILTER (WHERE ${EARNING_START} <= $now) AS earnableMinutes
+     FROM items INDEXED BY items_due WHERE ${IS_DUE} AND ${buildItemCondition(options)}`,
+    { ...options, easy, medium, hard },
+  );
+  return summary;
+}
+
+/**
+ * @param {Connection} connection
+ * @param {Pick<QueueOptions, 'now' | 'includesOral'>} options
+ * @returns {Promise<Map<string, number>>} The plan's reviews by course id. 0 has no entry.
+ */
+export async function countDueItemsByCourse(connection, options) {
+  // Grouping in index order avoids sorting every due item.
+  const rows = await selectQueueRows(
+    connection,
+    `SELECT courseId, SUM(itemCount) AS dueCount FROM (
+       SELECT courseId, COUNT(*) AS itemCount FROM items INDEXED BY items_due
+       WHERE ${IS_DUE} AND ${buildItemCondition(options)} GROUP BY dueDate, courseId
+     ) GROUP BY courseId`,
+    options,
+  );
+  return new Map(rows.map((row) => [row.courseId, row.dueCount]));
+}
+
+/**
+ * Lists the items of `options.courseId` that were never answered, in the course's order.
+ *
+ * @param {Connection} connection
+ * @param {QueueOptions} options
+ * @param {{ followsSibling: boolean, offset: number, maxCount: number }} page
+ * @returns {Promise<QueueEntry[]>}
+ */
+export function listCourseNewEntries(connection, options, page) {
+  return selectEntries(
+    connection,
+    `INDEXED BY items_new
+     WHERE dueDate IS NULL AND ${buildItemCondition(options)} AND ${FOLLOWS_SIBLING} = $followsSibling
+     ORDER BY sortOrder, rowid`,
+    { ...options, ...page },
   );
 }
 
 /**
- * Lists items that were never answered, in chunk order. Courses with an upcoming exam come first,
- * by exam date, and then the others in import order.
- *
  * @param {Connection} connection
- * @param {QueueFilter} filter
- * @param {number} maxCount
- * @returns {Promise<QueueEntry[]>}
+ * @param {QueueOptions} options
+ * @returns {Promise<string[]>} The ids of the courses with new items. The course that has waited
+ *   longest for a new item is first.
  */
-export async function listNewEntries(connection, filter, maxCount) {
-  const { $today, $courseId, $includesOral } = bindFilter(filter);
-  const courses = await connection.getAllAsync(
+export async function listCourseRotation(connection, options) {
+  const courses = await selectQueueRows(
+    connection,
     `SELECT id FROM courses
-     WHERE ($courseId IS NULL OR id = $courseId) AND EXISTS (
-       SELECT 1 FROM items INDEXED BY items_new WHERE courseId = courses.id AND dueDate IS NULL
+     WHERE ${buildCourseCondition(options)} AND EXISTS (
+       SELECT 1 FROM items INDEXED BY items_new
+       WHERE courseId = courses.id AND dueDate IS NULL AND ${buildItemCondition(options)}
      )
-     ORDER BY IIF(examDate >= $today, examDate, NULL) NULLS LAST, createdAt, rowid`,
-    { $today, $courseId },
+     ORDER BY (
+       SELECT MAX(firstAnsweredAt) FROM items INDEXED BY items_by_first_answer
+       WHERE courseId = courses.id AND ${IS_ACTIVE}
+     ) NULLS FIRST, createdAt, rowid`,
+    options,
   );
-
-  const entries = [];
-  for (const course of courses) {
-    if (entries.length >= maxCount) {
-      break;
-    }
-    const courseEntries = await connection.getAllAsync(
-      `SELECT ${ENTRY_COLUMNS} FROM items INDEXED BY items_new
-       WHERE courseId = $courseId AND dueDate IS NULL AND ${MATCHES_TYPE}
-       ORDER BY sortOrder, rowid LIMIT $limit`,
-      { $courseId: course.id, $includesOral, $limit: maxCount - entries.length },
-    );
-    entries.push(...courseEntries);
-  }
-  return entries;
+  return courses.map((course) => course.id);
 }
 
 /**
  * Lists answered items that are not due. The order by `lastEarnedAt` puts those that can earn first.
  *
  * @param {Connection} connection
- * @param {QueueFilter} filter
+ * @param {QueueOptions} options
  * @param {number} maxCount
  * @returns {Promise<QueueEntry[]>}
  */
-export function listPracticeEntries(connection, filter, maxCount) {
-  return connection.getAllAsync(
-    `SELECT ${ENTRY_COLUMNS} FROM items INDEXED BY items_answered
-     WHERE dueDate > $today AND ${IS_AVAILABLE}
-     ORDER BY lastEarnedAt, dueDate, courseId, sortOrder LIMIT $limit`,
-    { ...bindFilter(filter), $limit: maxCount },
+export function listPracticeEntries(connection, options, maxCount) {
+  return selectEntries(
+    connection,
+    `INDEXED BY items_answered WHERE ${IS_PRACTICE} AND ${buildItemCondition(options)}
+     ORDER BY lastEarnedAt, dueDate, courseId, sortOrder`,
+    { ...options, maxCount },
+  );
+}
+
+/**
+ * Lists the practice items of `options.courseId` without a recent answer, weakest first.
+ *
+ * @param {Connection} connection
+ * @param {QueueOptions} options
+ * @param {number} maxCount
+ * @returns {Promise<QueueEntry[]>}
+ */
+export function listFinalPassEntries(connection, options, maxCount) {
+  return selectEntries(
+    connection,
+    `INDEXED BY items_by_first_answer WHERE ${IS_STALE} AND ${buildItemCondition(options)}
+     ORDER BY (${WAS_LAST_CORRECT}), ease, lapses DESC, intervalDays, sortOrder, rowid`,
+    { ...options, maxCount },
   );
 }
 
 /**
  * @param {Connection} connection
- * @param {QueueFilter} filter
- * @returns {Promise<number | null>} The earliest time at which an answered item is past both of its
- *   cooldowns; null if no item was answered.
+ * @param {QueueOptions} options
+ * @param {number} maxCount
+ * @returns {Promise<{ difficulty: number, earnableAt: number }[]>} The items that can earn
+ *   soonest. `earnableAt` is in epoch milliseconds, and at least `options.now`.
  */
-export async function findNextEarningTime(connection, filter) {
-  const { $courseId, $includesOral } = bindFilter(filter);
-  const { nextEarningAt } = await connection.getFirstAsync(
-    `SELECT MIN(MAX(${EARNING_COOLDOWN_END}, ${FAILURE_COOLDOWN_END})) AS nextEarningAt
-     FROM items INDEXED BY items_answered WHERE dueDate IS NOT NULL AND ${MATCHES_FILTER}`,
-    { $courseId, $includesOral },
+export function listEarningTimes(connection, options, maxCount) {
+  return selectQueueRows(
+    connection,
+    `SELECT difficulty,
+       MAX($now, ${EARNING_START}, IIF(dueDate <= $today, ${REVIEW_START}, ${FAILURE_COOLDOWN_END}))
+         AS earnableAt
+     FROM items WHERE ${buildItemCondition(options)} ORDER BY earnableAt LIMIT $maxCount`,
+    { ...options, maxCount },
   );
-  return nextEarningAt;
 }
 
 /**

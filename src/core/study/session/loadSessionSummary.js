@@ -1,24 +1,24 @@
 import { getLocalDate } from '../../../platform/time/localDate';
 import { getBalanceMinutes } from '../../ledger/ledgerRepository';
 import { getStreakDayCount } from '../../stats/dailyActivityRepository';
-import { loadStudyOffers } from '../plan/loadStudyOffers';
+import { loadAvailableQueues } from '../plan/loadAvailableQueues';
 
 /**
  * @typedef {object} SessionSummaryData
  * @property {number} balanceMinutes
  * @property {number} streakDayCount
- * @property {import('../plan/loadStudyOffers').StudyOffers} offers
+ * @property {import('../plan/loadAvailableQueues').AvailableQueues} offers
  */
 
 /**
  * @param {import('../../../platform/database/openDatabase').Connection} connection
- * @param {import('../plan/studyQueues').QueueOptions} options
+ * @param {import('../plan/queueConditions').PlanOptions} options
  * @returns {Promise<SessionSummaryData>}
  */
 export async function loadSessionSummary(connection, options) {
   return {
     balanceMinutes: await getBalanceMinutes(connection),
     streakDayCount: await getStreakDayCount(connection, getLocalDate(options.now)),
-    offers: await loadStudyOffers(connection, options),
+    offers: await loadAvailableQueues(connection, options),
   };
 }

@@ -2,38 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { joinDetails } from '../../../platform/i18n/joinDetails';
+import { describePlan } from '../../../core/study/plan/planMessages';
 import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { TonePill } from '../../../shared/components/labels/TonePill';
 import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
 import { StudyDayRow } from '../../../shared/components/progress/StudyDayRow';
-
-function describeWorkload(t, { hasItems, reviewCount, newCount, processingCount }) {
-  if (reviewCount + newCount > 0) {
-    const details = [
-      reviewCount > 0 && t('home.due.reviews', { count: reviewCount }),
-      newCount > 0 && t('home.due.new', { count: newCount }),
-    ];
-    return {
-      title: t('home.due.title', { count: reviewCount + newCount }),
-      detail: joinDetails(details),
-    };
-  }
-  if (hasItems) {
-    return { title: t('home.caughtUp.title'), detail: t('home.caughtUp.detail') };
-  }
-  if (processingCount > 0) {
-    return { title: t('home.preparing.title'), detail: t('home.preparing.detail') };
-  }
-  return { title: t('home.noItems.title'), detail: t('home.noItems.detail') };
-}
+import { SPACING } from '../../../shared/theme/dimensions';
 
 /** @param {{ summary: import('../../../core/stats/loadHomeSummary').HomeSummary }} props */
 export function DueTodayCard({ summary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { title, detail } = describeWorkload(t, summary);
+  const { title, detail } = describePlan(summary.plan);
 
   return (
     <SurfaceCard>
@@ -46,11 +27,11 @@ export function DueTodayCard({ summary }) {
             {detail}
           </StyledText>
         </View>
-        {summary.earnableMinutes > 0 && (
+        {summary.plan.earnableMinutes > 0 && (
           <TonePill
             tone="success"
             icon="hourglass-outline"
-            label={t('home.due.earnable', { count: summary.earnableMinutes })}
+            label={t('plan.earnable', { count: summary.plan.earnableMinutes })}
           />
         )}
       </View>
@@ -71,7 +52,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: 8,
+    gap: SPACING.small,
   },
   titleColumn: { flexShrink: 1 },
 });

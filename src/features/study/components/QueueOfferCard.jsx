@@ -6,6 +6,7 @@ import { IconSquare } from '../../../shared/components/labels/IconSquare';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { TonePill } from '../../../shared/components/labels/TonePill';
 import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
+import { SPACING } from '../../../shared/theme/dimensions';
 
 const KIND_APPEARANCES = {
   scheduled: { icon: 'calendar', tone: 'streak' },
@@ -15,18 +16,16 @@ const KIND_APPEARANCES = {
 
 /**
  * @param {{
- *   queue: import('../../../core/study/plan/studyQueues').StudyQueue,
+ *   queue: import('../../../core/study/plan/loadAvailableQueues').StudyQueue,
  *   onPress: () => void,
  * }} props
  */
 export function QueueOfferCard({ queue: { kind, entries, earnableMinutes }, onPress }) {
   const { t } = useTranslation();
   const canEarn = earnableMinutes > 0;
-  const title = t(`study.offers.queue.${kind}.title`);
-  const detail = t(`study.offers.queue.${kind}.detail`, { count: entries.length });
-  const reward = canEarn
-    ? t('study.offers.earnable', { count: earnableMinutes })
-    : t('study.offers.noMinutes');
+  const title = t(`plan.queue.${kind}.title`);
+  const detail = t(`plan.queue.${kind}.detail`, { count: entries.length });
+  const reward = canEarn ? t('plan.earnable', { count: earnableMinutes }) : t('plan.noMinutes');
 
   return (
     <SurfaceCard
@@ -51,13 +50,13 @@ export function QueueOfferCard({ queue: { kind, entries, earnableMinutes }, onPr
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
-  textColumn: { flex: 1, gap: 4 },
+  textColumn: { flex: 1, gap: SPACING.tiny },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 8,
-    rowGap: 2,
+    columnGap: SPACING.small,
+    rowGap: SPACING.hairline,
   },
-  pill: { paddingHorizontal: 8, paddingVertical: 2 },
+  pill: { paddingHorizontal: SPACING.small, paddingVertical: SPACING.hairline },
 });

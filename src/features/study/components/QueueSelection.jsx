@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { OralSkipNotice } from './OralSkipNotice';
 import { QueueOfferCard } from './QueueOfferCard';
 import { StatusMessage } from './StatusMessage';
-import { loadStudyOffers } from '../../../core/study/plan/loadStudyOffers';
+import { loadAvailableQueues } from '../../../core/study/plan/loadAvailableQueues';
+import { describePlan } from '../../../core/study/plan/planMessages';
 import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { ScreenHeader } from '../../../shared/components/layout/ScreenHeader';
 import { ScreenLayout } from '../../../shared/components/layout/ScreenLayout';
@@ -16,39 +17,33 @@ import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { translateFutureTime } from '../translateFutureTime';
 
 const STATUS_APPEARANCES = {
-  waiting: { icon: 'hourglass', tone: 'streak' },
-  dueInCooldown: { icon: 'hourglass', tone: 'streak' },
+  due: { icon: 'hourglass', tone: 'streak' },
+  dueLater: { icon: 'moon', tone: 'primary' },
+  oralsWaiting: { icon: 'mic-off', tone: 'warning' },
+  notStarted: { icon: 'sparkles', tone: 'primary' },
+  preparing: { icon: 'sparkles', tone: 'primary' },
   caughtUp: { icon: 'checkmark-done', tone: 'success' },
+  paused: { icon: 'pause', tone: 'neutral' },
   empty: { icon: 'library', tone: 'primary' },
 };
 
-function getOffersStatus({ queues, nextEarningAt }) {
-  if (nextEarningAt !== null) {
-    return 'waiting';
-  }
-  if (queues.length === 0) {
-    return 'empty';
-  }
-  return queues[0].kind === 'scheduled' ? 'dueInCooldown' : 'caughtUp';
-}
-
-function OffersMessage({ offers }) {
+function OffersMessage({ offers: { plan, queues, nextEarningAt, omitsOral, loadedAt } }) {
   const { t } = useTranslation();
-  const status = getOffersStatus(offers);
-  const messageKey = `study.offers.${status}.message`;
-  const times = { timestamp: offers.nextEarningAt, now: offers.loadedAt };
+  const { title, detail } = describePlan(plan);
+  const times = { timestamp: nextEarningAt, now: loadedAt };
   return (
     <StatusMessage
-      {...STATUS_APPEARANCES[status]}
-      canShrink={offers.queues.length > 1 || offers.omitsOral}
-      title={t(`study.offers.${status}.title`)}
-      message={status === 'waiting' ? translateFutureTime(t, messageKey, times) : t(messageKey)}
+      {...STATUS_APPEARANCES[plan.status]}
+      canShrink={queues.length > 1 || omitsOral}
+      // Due items are offered instead of started only at the gate, when none of them can earn.
+      title={plan.status === 'due' ? t('plan.nothingToEarn') : title}
+      message={nextEarningAt === null ? detail : translateFutureTime(t, 'plan.nextEarning', times)}
     />
   );
 }
 
 /**
- * Starts the scheduled queue if it can earn, and otherwise offers the other ways to study.
+ * Starts the default queue if there is one, and otherwise offers the other ways to study.
  *
  * @param {{ flow: import('../hooks/useStudyFlow').StudyFlow }} props
  */
@@ -59,7 +54,7 @@ export function QueueSelection({ flow: { queueOptions, oralSkipReason, startQueu
   const [selectQueue] = useAsyncAction(startQueue);
   const query = useDatabaseQuery(
     useCallback(
-      (connection, now) => loadStudyOffers(connection, { ...queueOptions, now }),
+      (connection, now) => loadAvailableQueues(connection, { ...queueOptions, now }),
       [queueOptions],
     ),
   );

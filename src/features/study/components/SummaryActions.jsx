@@ -27,10 +27,7 @@ export function SummaryActions({ flow, summary: { balanceMinutes, offers } }) {
   const navigation = useNavigation();
   const [startQueue] = useAsyncAction(flow.startQueue);
   const { isFromGate, canUnlock, openGate } = useUnlockOffer(balanceMinutes);
-  // A student who came for minutes sees the offers first if the scheduled items cannot earn.
-  const nextQueue = isFromGate
-    ? offers.defaultQueue
-    : offers.queues.find((queue) => queue.kind === 'scheduled');
+  const nextQueue = offers.defaultQueue;
 
   const buttonProps = {
     done: { label: t('common.done'), onPress: navigation.goBack },

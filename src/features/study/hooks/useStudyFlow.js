@@ -10,11 +10,11 @@ import { useSettings } from '../../../shared/hooks/useSettings';
 /**
  * @typedef {object} StudyFlow
  * @property {ReturnType<typeof createSessionStore> | null} sessionStore Null until a queue starts.
- * @property {Omit<import('../../../core/study/plan/studyQueues').QueueOptions, 'now'>} queueOptions
+ * @property {Omit<import('../../../core/study/plan/queueConditions').PlanOptions, 'now'>} queueOptions
  * @property {OralSkipReason | null} oralSkipReason
  * @property {(
- *   queue: import('../../../core/study/plan/studyQueues').StudyQueue,
- *   offers: import('../../../core/study/plan/loadStudyOffers').StudyOffers,
+ *   queue: import('../../../core/study/plan/loadAvailableQueues').StudyQueue,
+ *   offers: import('../../../core/study/plan/loadAvailableQueues').AvailableQueues,
  * ) => Promise<void>} startQueue
  * @property {() => Promise<void>} showNextItem
  * @property {(reason: OralSkipReason) => Promise<void>} skipOralItems Lasts until the screen closes.

@@ -29,11 +29,13 @@ export const ADD_STUDY_COLUMNS = `
   CREATE INDEX items_new ON items (courseId, sortOrder)
     WHERE dueDate IS NULL AND isSuspended = 0 AND isSetAside = 0;
   CREATE INDEX items_due
-    ON items (dueDate, courseId, sortOrder, type, difficulty, lastFailedAt, lastEarnedAt, lastReviewedAt)
+    ON items (dueDate, courseId, sortOrder, type, difficulty, lastFailedAt, lastEarnedAt,
+      lastReviewedAt, isSuspended, isSetAside)
     WHERE dueDate IS NOT NULL AND isSuspended = 0 AND isSetAside = 0;
   CREATE INDEX items_answered ON items (lastEarnedAt, dueDate, courseId, sortOrder, type, lastFailedAt)
     WHERE dueDate IS NOT NULL AND isSuspended = 0 AND isSetAside = 0;
   CREATE INDEX items_by_first_answer
-    ON items (courseId, firstAnsweredAt, dueDate, intervalDays, type, lastFailedAt, lastReviewedAt)
+    ON items (courseId, firstAnsweredAt, dueDate, intervalDays, type, lastFailedAt,
+      lastReviewedAt, isSuspended, isSetAside)
     WHERE isSuspended = 0 AND isSetAside = 0;
 `;

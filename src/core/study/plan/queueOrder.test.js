@@ -1,4 +1,6 @@
-import { loadStudyQueue } from './studyQueues';
+import { listExtraNewEntries } from './listNewEntries';
+import { loadDailyPlan } from './loadDailyPlan';
+import { listPracticeEntries } from './studyQueueRepository';
 import { createTestRuntime } from '../../../../test/createTestRuntime';
 import { HOUR_MS, MINUTE_MS } from '../../../platform/time/timeUnits';
 
@@ -7,13 +9,19 @@ const YESTERDAY = '2027-03-09';
 const TODAY = '2027-03-10';
 const TOMORROW = '2027-03-11';
 
+const ENTRY_LOADERS = {
+  scheduled: async (connection, options) => (await loadDailyPlan(connection, options)).entries,
+  practice: listPracticeEntries,
+  extraNew: listExtraNewEntries,
+};
+
 async function listQueueIds(kind, seed, optionOverrides) {
   const { database, settingsStore } = await createTestRuntime(seed);
   const options = { now: NOW, settings: settingsStore.getState(), includesOral: true };
-  const queue = await database.runRead((connection) =>
-    loadStudyQueue(connection, kind, { ...options, ...optionOverrides }),
+  const entries = await database.runRead((connection) =>
+    ENTRY_LOADERS[kind](connection, { ...options, ...optionOverrides }, 20),
   );
-  return queue.entries.map((entry) => entry.id);
+  return entries.map((entry) => entry.id);
 }
 
 describe('the scheduled queue', () => {
@@ -74,6 +82,82 @@ describe('the scheduled queue', () => {
     expect(ids).toEqual(['examToday', 'laterExam', 'noExam', 'pastExam']);
   });
 
+  test('takes new items from each course in turn', async () => {
+    const courses = [
+      { items: [{ id: 'a1' }, { id: 'a2' }, { id: 'a3' }, { id: 'a4' }, { id: 'a5' }] },
+      { items: [{ id: 'b1' }] },
+      { items: [{ id: 'c1' }, { id: 'c2' }] },
+    ];
+
+    const ids = await listQueueIds('scheduled', { courses, settings: { newItemsPerDay: 7 } });
+
+    expect(ids).toEqual(['a1', 'b1', 'c1', 'a2', 'c2', 'a3', 'a4']);
+  });
+
+  test('starts with the course that has waited longest for a new item', async () => {
+    const courses = [24, 48].map((hours) => ({
+      items: [
+        { dueDate: TOMORROW, firstAnsweredAt: NOW - hours * HOUR_MS },
+        { id: `waited${hours}` },
+      ],
+    }));
+
+    const ids = await listQueueIds('scheduled', { courses, settings: { newItemsPerDay: 1 } });
+
+    expect(ids).toEqual(['waited48']);
+  });
+
+  test('lists a second sibling after every other new item', async () => {
+    const items = [
+      { id: 'front', noteKey: 'note' },
+      { id: 'back', noteKey: 'note' },
+      { id: 'other' },
+    ];
+
+    expect(await listQueueIds('scheduled', { courses: [{ items }] })).toEqual([
+      'front',
+      'other',
+      'back',
+    ]);
+  });
+
+  test.each([
+    [1, ['other', 'back']],
+    [13, ['back', 'other']],
+  ])('%i hours after a sibling was introduced, lists %j', async (hours, expectedIds) => {
+    const items = [
+      { noteKey: 'note', dueDate: TOMORROW, firstAnsweredAt: NOW - hours * HOUR_MS },
+      { id: 'back', noteKey: 'note' },
+      { id: 'other' },
+    ];
+
+    expect(await listQueueIds('scheduled', { courses: [{ items }] })).toEqual(expectedIds);
+  });
+
+  test('delays a review until four hours after the last answer', async () => {
+    const lastReviewedAt = new Date(2027, 2, 9, 23, 55).getTime();
+    const seed = { courses: [{ items: [{ id: 'due', dueDate: TODAY, lastReviewedAt }] }] };
+    const now = lastReviewedAt + 4 * HOUR_MS;
+
+    expect(await listQueueIds('scheduled', seed, { now: now - 1 })).toEqual([]);
+    expect(await listQueueIds('scheduled', seed, { now })).toEqual(['due']);
+  });
+
+  test('ends the day before an exam with its stale items, weakest first', async () => {
+    const lastReviewedAt = NOW - 8 * 24 * HOUR_MS;
+    const staleItem = { dueDate: '2027-04-01', lastReviewedAt };
+    const items = [
+      { ...staleItem, id: 'strong' },
+      { ...staleItem, id: 'recent', lastReviewedAt: NOW - 7 * 24 * HOUR_MS },
+      { ...staleItem, id: 'hard', ease: 1.5 },
+      { ...staleItem, id: 'wrong', lastFailedAt: lastReviewedAt },
+    ];
+
+    const ids = await listQueueIds('scheduled', { courses: [{ examDate: TOMORROW, items }] });
+
+    expect(ids).toEqual(['wrong', 'hard', 'strong']);
+  });
+
   test.each([
     [2, 1],
     [3, 0],
@@ -130,6 +214,22 @@ describe.each([
     const ids = await listQueueIds(kind, { courses: [{ items }] }, { includesOral: false });
 
     expect(ids).toEqual(['quiz']);
+  });
+
+  test.each(['isSuspended', 'isSetAside'])('omits an item with %s', async (columnName) => {
+    const items = [
+      { [columnName]: 1, dueDate },
+      { id: 'active', dueDate },
+    ];
+
+    expect(await listQueueIds(kind, { courses: [{ items }] })).toEqual(['active']);
+  });
+
+  test('includes a paused course only when it is named', async () => {
+    const courses = [{ id: 'paused', isPaused: 1, items: [{ id: 'item', dueDate }] }];
+
+    expect(await listQueueIds(kind, { courses })).toEqual([]);
+    expect(await listQueueIds(kind, { courses }, { courseId: 'paused' })).toEqual(['item']);
   });
 
   test('is restricted to courseId', async () => {

@@ -1,0 +1,61 @@
+import { computeFinalPassShare, computeNewItemShare } from './examShare';
+import { listNewEntries } from './listNewEntries';
+import { listCourseRotation, listFinalPassEntries } from './studyQueueRepository';
+import { sumProperty } from '../../../platform/sumProperty';
+import { getLocalDate } from '../../../platform/time/localDate';
+import { getEarnableMinutes } from '../../ledger/earning';
+import { listDailyActivity } from '../../stats/dailyActivityRepository';
+
+/** @typedef {import('../../../platform/database/openDatabase').Connection} Connection */
+/** @typedef {import('./queueConditions').QueueOptions} QueueOptions */
+/** @typedef {import('./studyQueueRepository').QueueEntry} QueueEntry */
+
+async function listDailyLimitEntries(connection, options, exams) {
+  const today = getLocalDate(options.now);
+  const todayActivity = await listDailyActivity(connection, today, today);
+  const usedCount =
+    sumProperty(todayActivity, 'newItemCount') - sumProperty(exams, 'introducedTodayCount');
+  const courseIds = await listCourseRotation(connection, options);
+  return listNewEntries(connection, options, {
+    courseIds: courseIds.filter((courseId) => exams.every((exam) => exam.courseId !== courseId)),
+    maxCount: options.settings.newItemsPerDay - Math.max(0, usedCount),
+  });
+}
+
+/**
+ * Lists what is left of today's work besides the due reviews.
+ *
+ * @param {Connection} connection
+ * @param {QueueOptions} options
+ * @param {import('./loadExams').Exam[]} exams Of every course: their items are outside the limit.
+ * @returns {Promise<{ newEntries: QueueEntry[], finalPassEntries: QueueEntry[] }>} `newEntries` has
+ *   each exam's share, and then the other courses' items within the daily limit.
+ */
+export async function listPlannedEntries(connection, options, exams) {
+  const examsInScope = exams.filter((exam) =>
+    options.courseId ? exam.courseId === options.courseId : exam.status !== 'paused',
+  );
+  const shares = [];
+  const finalPasses = [];
+  for (const exam of examsInScope) {
+    const { courseId } = exam;
+    const selection = { courseIds: [courseId], maxCount: computeNewItemShare(exam) };
+    shares.push(await listNewEntries(connection, options, selection));
+    finalPasses.push(
+      await listFinalPassEntries(connection, { ...options, courseId }, computeFinalPassShare(exam)),
+    );
+  }
+  return {
+    newEntries: [...shares.flat(), ...(await listDailyLimitEntries(connection, options, exams))],
+    finalPassEntries: finalPasses.flat(),
+  };
+}
+
+/**
+ * @param {QueueEntry[]} entries
+ * @param {QueueOptions} options
+ * @returns {number} The most that `entries` can earn.
+ */
+export function sumEarnableMinutes(entries, { now, settings }) {
+  return entries.reduce((total, entry) => total + getEarnableMinutes(entry, settings, now), 0);
+}
