@@ -8,7 +8,9 @@ import { createFakeDatePickerService } from '../dev/fakes/createFakeDatePickerSe
 import { createFakeDeviceServices } from '../dev/fakes/createFakeDeviceServices';
 import { createFakeDocumentService } from '../dev/fakes/createFakeDocumentService';
 import { createFakeKeyValueStorage } from '../dev/fakes/createFakeKeyValueStorage';
+import { createFakeMediaFileService } from '../dev/fakes/createFakeMediaFileService';
 import { createFakePhotoService } from '../dev/fakes/createFakePhotoService';
+import { createFakeSoundPlayerService } from '../dev/fakes/createFakeSoundPlayerService';
 import { createFakeSourceFileService } from '../dev/fakes/createFakeSourceFileService';
 import { applySeed } from '../dev/seeds/applySeed';
 import { createRuntime } from '../src/core/createRuntime';
@@ -42,8 +44,10 @@ export async function createTestServices(overrides) {
     keyValueStorage: createFakeKeyValueStorage(),
     loadFonts: async () => {},
     logError: console.error,
+    mediaFiles: createFakeMediaFileService(fileSystem),
     openSqliteConnection: async () => connection,
     photos: createFakePhotoService(fileSystem),
+    soundPlayer: createFakeSoundPlayerService(),
     sourceFiles: createFakeSourceFileService(fileSystem),
     ...overrides,
   };

@@ -7,12 +7,14 @@ import { loadFonts } from '../../src/platform/services/fontService';
 import { createForegroundStore } from '../../src/platform/services/foregroundService';
 import { getLocalePreferences } from '../../src/platform/services/localizationService';
 import { createPhotoService } from '../../src/platform/services/photoService';
+import { createSoundPlayerService } from '../../src/platform/services/soundPlayerService';
 import { openSqliteConnection } from '../../src/platform/services/sqliteService';
 import { createFakeDeviceServices } from '../fakes/createFakeDeviceServices';
 import { getApiBaseUrl } from '../getApiBaseUrl';
 import { createBrowserAudioRecorderService } from './createBrowserAudioRecorderService';
 import { createBrowserDatePickerService } from './createBrowserDatePickerService';
 import { createBrowserDocumentService } from './createBrowserDocumentService';
+import { createBrowserMediaFileService } from './createBrowserMediaFileService';
 import { createBrowserSourceFileService } from './createBrowserSourceFileService';
 
 /** React Native uploads a `{ uri, name, type }` part by itself; a browser needs a `File`. */
@@ -44,8 +46,10 @@ export function createBrowserServices() {
     keyValueStorage: AsyncStorage,
     loadFonts,
     logError: console.error,
+    mediaFiles: createBrowserMediaFileService(),
     openSqliteConnection,
     photos: createPhotoService(),
+    soundPlayer: createSoundPlayerService(),
     sourceFiles: createBrowserSourceFileService(),
   };
 }

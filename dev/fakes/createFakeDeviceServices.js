@@ -28,6 +28,11 @@ export function createFakeDeviceServices(deviceStorage) {
   const deviceActivityLibrary = createFakeDeviceActivityLibrary({ deviceStorage, notifications });
   const liveActivityLibrary = createFakeLiveActivityLibrary(deviceStorage);
   return {
+    cjkFontFamilies: {
+      japanese: 'Hiragino Sans, Noto Sans CJK JP, Yu Gothic',
+      simplifiedChinese: 'PingFang SC, Noto Sans CJK SC, Microsoft YaHei',
+      traditionalChinese: 'PingFang TC, Noto Sans CJK TC, Microsoft JhengHei',
+    },
     deviceActivityLibrary,
     haptics: createFakeHapticsService(),
     hideSplashScreen: () => {},

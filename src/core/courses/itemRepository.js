@@ -1,5 +1,6 @@
 import { MASTERED_INTERVAL_DAYS } from './mastery';
 import { insertRows } from '../../platform/database/insertRows';
+import { linkItemMedia } from '../content/media/mediaRepository';
 
 /** @typedef {import('../../platform/database/openDatabase').Connection} Connection */
 
@@ -13,6 +14,7 @@ import { insertRows } from '../../platform/database/insertRows';
  * @property {'quiz' | 'flashcard' | 'oral'} type
  * @property {'generated' | 'manual' | 'deck'} origin
  * @property {1 | 2 | 3} difficulty
+ * @property {import('../content/parseContent').ContentFormat} [contentFormat] Of every text but `sourceQuote`.
  * @property {string} prompt
  * @property {string} answer
  * @property {string[] | null} [choices]
@@ -20,6 +22,9 @@ import { insertRows } from '../../platform/database/insertRows';
  * @property {string} [explanation]
  * @property {string | null} [sourceQuote]
  * @property {number | null} [sourcePage]
+ * @property {string | null} [noteKey] Shared by the clozes or directions of one note.
+ * @property {boolean | 0 | 1} [isSuspended]
+ * @property {number | null} [authoredAt] When the student wrote, edited or imported it as a deck.
  */
 
 /**
@@ -37,7 +42,7 @@ import { insertRows } from '../../platform/database/insertRows';
 
 /** @typedef {NewItem & ReviewState & { courseTitle: string, language: string | null }} Item */
 
-/** @typedef {Pick<Item, 'id' | 'type' | 'difficulty' | 'prompt' | 'answer' | 'dueDate' | 'intervalDays'>} ItemSummary */
+/** @typedef {Pick<Item, 'id' | 'type' | 'difficulty' | 'contentFormat' | 'prompt' | 'answer' | 'dueDate' | 'intervalDays'>} ItemSummary */
 
 /**
  * @typedef {Record<
@@ -46,36 +51,53 @@ import { insertRows } from '../../platform/database/insertRows';
  * >} ItemCounts
  */
 
+const OPTIONAL_COLUMN_DEFAULTS = Object.entries({
+  sourceId: null,
+  chunkId: null,
+  sourceQuote: null,
+  sourcePage: null,
+  noteKey: null,
+  ease: 2.5,
+  intervalDays: 0,
+  repetitions: 0,
+  lapses: 0,
+  dueDate: null,
+  lastReviewedAt: null,
+  lastFailedAt: null,
+});
+
 function serializeContent(item) {
   return {
     type: item.type,
     difficulty: item.difficulty,
+    contentFormat: item.contentFormat ?? 'plain',
     prompt: item.prompt,
     answer: item.answer,
     choices: item.choices ? JSON.stringify(item.choices) : null,
     correctIndex: item.correctIndex ?? null,
     explanation: item.explanation ?? '',
+    authoredAt: item.authoredAt ?? null,
   };
+}
+
+function serializeItem(item) {
+  const { id, courseId, sortOrder, origin } = item;
+  const isSuspended = Number(item.isSuspended ?? false);
+  const row = { id, courseId, sortOrder, origin, isSuspended, ...serializeContent(item) };
+  for (const [columnName, defaultValue] of OPTIONAL_COLUMN_DEFAULTS) {
+    row[columnName] = item[columnName] ?? defaultValue;
+  }
+  return row;
 }
 
 /**
  * @param {Connection} connection
- * @param {NewItem[]} items
+ * @param {(NewItem & Partial<ReviewState>)[]} items
  * @returns {Promise<void>}
  */
-export function insertItems(connection, items) {
-  const rows = items.map((item) => ({
-    id: item.id,
-    courseId: item.courseId,
-    sourceId: item.sourceId ?? null,
-    chunkId: item.chunkId ?? null,
-    sortOrder: item.sortOrder,
-    origin: item.origin,
-    ...serializeContent(item),
-    sourceQuote: item.sourceQuote ?? null,
-    sourcePage: item.sourcePage ?? null,
-  }));
-  return insertRows(connection, 'items', rows);
+export async function insertItems(connection, items) {
+  await insertRows(connection, 'items', items.map(serializeItem));
+  await linkItemMedia(connection, items);
 }
 
 /**
@@ -98,7 +120,7 @@ export async function findItem(connection, itemId) {
  *
  * @param {Connection} connection
  * @param {string} itemId
- * @param {import('./itemValidation').ItemContent} content
+ * @param {import('./itemValidation').ItemContent & Pick<NewItem, 'authoredAt'>} content
  * @returns {Promise<boolean>} Whether the item exists.
  */
 export async function updateItemContent(connection, itemId, content) {
@@ -108,6 +130,9 @@ export async function updateItemContent(connection, itemId, content) {
     `UPDATE items SET ${assignments.join(', ')}, isEdited = 1 WHERE id = ?`,
     [...Object.values(columns), itemId],
   );
+  if (changes > 0) {
+    await linkItemMedia(connection, [{ ...content, id: itemId }]);
+  }
   return changes > 0;
 }
 
@@ -148,7 +173,7 @@ export function countCourseItems(connection, courseId) {
  */
 export function listCourseItems(connection, courseId, maxCount = -1) {
   return connection.getAllAsync(
-    `SELECT id, type, difficulty, prompt, answer, dueDate, intervalDays
+    `SELECT id, type, difficulty, contentFormat, prompt, answer, dueDate, intervalDays
      FROM items WHERE courseId = ? ORDER BY sortOrder, rowid LIMIT ?`,
     [courseId, maxCount],
   );

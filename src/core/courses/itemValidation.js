@@ -1,14 +1,20 @@
+import { getVisibleText } from '../content/getVisibleText';
+import { isContentEmpty } from '../content/parseContent';
+
 export const ITEM_TYPES = ['quiz', 'flashcard', 'oral'];
 export const DIFFICULTY_LEVELS = [1, 2, 3];
 export const CHOICE_COUNT = 4;
 
-/** `prompt` and `answer` are the limits of `/oral`. `/generate` returns shorter fields. */
+/** In visible characters. `prompt` and `answer` are the limits of `/oral`. */
 export const MAX_FIELD_LENGTHS = { prompt: 2000, answer: 5000, choices: 500, explanation: 2000 };
+/** A flashcard is never sent to the server, and real decks have whole pages on one side. */
+export const MAX_CARD_SIDE_LENGTH = 20_000;
 
 /**
  * @typedef {object} ItemContent
  * @property {'quiz' | 'flashcard' | 'oral'} type
  * @property {1 | 2 | 3} difficulty
+ * @property {import('../content/parseContent').ContentFormat} [contentFormat] Defaults to `plain`.
  * @property {string} prompt
  * @property {string} answer For a quiz, `choices[correctIndex]`.
  * @property {string[] | null} [choices]
@@ -16,48 +22,72 @@ export const MAX_FIELD_LENGTHS = { prompt: 2000, answer: 5000, choices: 500, exp
  * @property {string} [explanation]
  */
 
-function isBlank(text) {
-  return typeof text !== 'string' || text.trim() === '';
+function isBlank(text, contentFormat) {
+  return typeof text !== 'string' || isContentEmpty(text, contentFormat);
 }
 
-function findLengthError(text, fieldName) {
-  const isTooLong = !isBlank(text) && text.trim().length > MAX_FIELD_LENGTHS[fieldName];
-  return isTooLong ? 'tooLong' : null;
+/**
+ * @param {Pick<ItemContent, 'type'>} item
+ * @param {keyof typeof MAX_FIELD_LENGTHS} fieldName
+ * @returns {number} In visible characters.
+ */
+export function getMaxFieldLength({ type }, fieldName) {
+  const isCardSide = type === 'flashcard' && ['prompt', 'answer'].includes(fieldName);
+  return isCardSide ? MAX_CARD_SIDE_LENGTH : MAX_FIELD_LENGTHS[fieldName];
 }
 
-function findChoicesError(choices) {
-  if (!Array.isArray(choices) || choices.length !== CHOICE_COUNT || choices.some(isBlank)) {
+function isTooLong(text, contentFormat, maxLength) {
+  return text.length > maxLength && getVisibleText(text, contentFormat).trim().length > maxLength;
+}
+
+function findTextError(item, fieldName, blankErrorName) {
+  const { [fieldName]: text, contentFormat } = item;
+  if (isBlank(text, contentFormat)) {
+    return blankErrorName;
+  }
+  return isTooLong(text, contentFormat, getMaxFieldLength(item, fieldName)) ? 'tooLong' : null;
+}
+
+function findChoicesError({ choices, contentFormat }) {
+  const hasEveryChoice = Array.isArray(choices) && choices.length === CHOICE_COUNT;
+  if (!hasEveryChoice || choices.some((choice) => isBlank(choice, contentFormat))) {
     return 'choicesRequired';
   }
-  if (choices.some((choice) => findLengthError(choice, 'choices'))) {
+  if (choices.some((choice) => isTooLong(choice, contentFormat, MAX_FIELD_LENGTHS.choices))) {
     return 'tooLong';
   }
-  return listInvalidChoiceIndexes(choices).length > 0 ? 'choicesRepeated' : null;
+  return listInvalidChoiceIndexes(choices, contentFormat).length > 0 ? 'choicesRepeated' : null;
 }
 
-function findAnswerErrors({ type, answer, choices, correctIndex }) {
+function findAnswerErrors(item) {
+  const { type, correctIndex } = item;
   if (type !== 'quiz') {
-    return { answer: isBlank(answer) ? 'answerRequired' : findLengthError(answer, 'answer') };
+    return { answer: findTextError(item, 'answer', 'answerRequired') };
   }
   const hasCorrectIndex =
     Number.isInteger(correctIndex) && correctIndex >= 0 && correctIndex < CHOICE_COUNT;
   return {
-    choices: findChoicesError(choices),
+    choices: findChoicesError(item),
     correctIndex: hasCorrectIndex ? null : 'correctChoiceRequired',
   };
 }
 
 /**
  * @param {string[]} choices
+ * @param {ItemContent['contentFormat']} [contentFormat]
  * @returns {number[]} The indexes of the choices that are blank, too long or equal to another.
  */
-export function listInvalidChoiceIndexes(choices) {
+export function listInvalidChoiceIndexes(choices, contentFormat) {
   // NFC only: `r` and `R`, or `10⁶` and `106`, are different answers.
   const texts = choices.map((choice) => choice.trim().normalize('NFC'));
   return [...texts.keys()].filter((choiceIndex) => {
     const text = texts[choiceIndex];
     const isRepeated = texts.indexOf(text) !== texts.lastIndexOf(text);
-    return isBlank(text) || findLengthError(text, 'choices') || isRepeated;
+    return (
+      isRepeated ||
+      isBlank(text, contentFormat) ||
+      isTooLong(text, contentFormat, MAX_FIELD_LENGTHS.choices)
+    );
   });
 }
 
@@ -71,9 +101,9 @@ export function listInvalidChoiceIndexes(choices) {
 export function validateItem(item) {
   const errorNames = {
     type: ITEM_TYPES.includes(item.type) ? null : 'optionRequired',
-    prompt: isBlank(item.prompt) ? 'promptRequired' : findLengthError(item.prompt, 'prompt'),
+    prompt: findTextError(item, 'prompt', 'promptRequired'),
     ...findAnswerErrors(item),
-    explanation: findLengthError(item.explanation, 'explanation'),
+    explanation: findTextError(item, 'explanation', null),
     difficulty: DIFFICULTY_LEVELS.includes(item.difficulty) ? null : 'optionRequired',
   };
   return Object.fromEntries(

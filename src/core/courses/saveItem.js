@@ -6,13 +6,20 @@ const MANUAL_ITEM_SORT_ORDER = -1;
 function normalizeContent({
   type,
   difficulty,
+  contentFormat,
   prompt,
   answer,
   choices,
   correctIndex,
   explanation,
 }) {
-  const content = { type, difficulty, prompt: prompt.trim(), explanation: explanation.trim() };
+  const content = {
+    type,
+    difficulty,
+    contentFormat,
+    prompt: prompt.trim(),
+    explanation: explanation.trim(),
+  };
   if (type !== 'quiz') {
     return { ...content, answer: answer.trim() };
   }
@@ -35,7 +42,7 @@ function normalizeContent({
  * @returns {Promise<void>}
  */
 export function saveItem({ database, createId }, { courseId, itemId }, draft) {
-  const content = normalizeContent(draft);
+  const content = { ...normalizeContent(draft), authoredAt: Date.now() };
   return database.runTransaction(async (connection) => {
     if (itemId && (await updateItemContent(connection, itemId, content))) {
       return;

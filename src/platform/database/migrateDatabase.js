@@ -8,6 +8,7 @@ import { CREATE_SOURCES } from './migrations/006CreateSources';
 import { ADD_UNLOCK_LAST_SEEN_AT } from './migrations/007AddUnlockLastSeenAt';
 import { CREATE_PENDING_RESTORE } from './migrations/008CreatePendingRestore';
 import { ADD_STUDY_COLUMNS } from './migrations/009AddStudyColumns';
+import { CREATE_ITEM_MEDIA } from './migrations/010CreateItemMedia';
 
 /** Append only: `PRAGMA user_version` is the number of migrations applied. */
 export const MIGRATIONS = [
@@ -20,6 +21,7 @@ export const MIGRATIONS = [
   ADD_UNLOCK_LAST_SEEN_AT,
   CREATE_PENDING_RESTORE,
   ADD_STUDY_COLUMNS,
+  CREATE_ITEM_MEDIA,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -8,15 +8,17 @@ import { createConnectivityStore } from './connectivityService';
 import { computeSha256, createId } from './cryptoService';
 import { createDatePickerService } from './datePickerService';
 import { createDocumentService } from './documentService';
-import { loadFonts } from './fontService';
+import { CJK_FONT_FAMILIES, loadFonts } from './fontService';
 import { createForegroundStore } from './foregroundService';
 import { createHapticsService } from './hapticsService';
 import { createLinkingService } from './linkingService';
 import { createLiveActivityService } from './liveActivityService';
 import { getLocalePreferences } from './localizationService';
+import { createMediaFileService } from './mediaFileService';
 import { createNotificationService } from './notificationService';
 import { createPhotoService } from './photoService';
 import { createScreenTimeService } from './screenTimeService';
+import { createSoundPlayerService } from './soundPlayerService';
 import { createSourceFileService } from './sourceFileService';
 import { openSqliteConnection } from './sqliteService';
 import { createWakeLockService } from './wakeLockService';
@@ -35,6 +37,7 @@ export function createDeviceServices({ apiBaseUrl }) {
   return {
     apiClient: createApiClient({ baseUrl: apiBaseUrl }),
     audioRecorder: createAudioRecorderService(),
+    cjkFontFamilies: CJK_FONT_FAMILIES,
     computeSha256,
     connectivityStore: createConnectivityStore(),
     createId,
@@ -49,10 +52,12 @@ export function createDeviceServices({ apiBaseUrl }) {
     liveActivity: createLiveActivityService(LiveActivity),
     loadFonts,
     logError: console.error,
+    mediaFiles: createMediaFileService(),
     notifications: createNotificationService(),
     openSqliteConnection,
     photos: createPhotoService(),
     screenTime: createScreenTimeService(DeviceActivity),
+    soundPlayer: createSoundPlayerService(),
     sourceFiles: createSourceFileService(),
     wakeLock: createWakeLockService(),
   };

@@ -1,11 +1,15 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, digestStringAsync } from 'expo-crypto';
 
 export { randomUUID as createId } from 'expo-crypto';
 
 /**
- * @param {string} text
- * @returns {Promise<string>} The hexadecimal digest of the UTF-8 encoding of `text`.
+ * @param {string | Uint8Array} content A string is hashed as UTF-8.
+ * @returns {Promise<string>} The hexadecimal digest.
  */
-export function computeSha256(text) {
-  return digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
+export async function computeSha256(content) {
+  if (typeof content === 'string') {
+    return digestStringAsync(CryptoDigestAlgorithm.SHA256, content);
+  }
+  const bytes = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, content));
+  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }

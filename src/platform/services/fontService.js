@@ -6,6 +6,21 @@ import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
 import { Sora_700Bold } from '@expo-google-fonts/sora/700Bold';
 import { Sora_800ExtraBold } from '@expo-google-fonts/sora/800ExtraBold';
 import { loadAsync } from 'expo-font';
+import { Platform } from 'react-native';
+
+/** Android has no name for its own CJK fonts, so app.config.js embeds these in the Android app. */
+export const CJK_FONT_FAMILIES = Platform.select({
+  ios: {
+    japanese: 'Hiragino Sans',
+    simplifiedChinese: 'PingFang SC',
+    traditionalChinese: 'PingFang TC',
+  },
+  android: {
+    japanese: 'NotoSansJP_400Regular',
+    simplifiedChinese: 'NotoSansSC_400Regular',
+    traditionalChinese: 'NotoSansTC_400Regular',
+  },
+});
 
 /**
  * Registers the bundled fonts under the names that `getFontStyle` returns.

@@ -6,6 +6,8 @@ const FIXED_COLORS = {
   brandHighlight: '#5B53E7',
   accent: '#F59E0B',
   chartSpent: '#EA6C13',
+  imageBackground: '#FFFFFF',
+  inactiveMask: '#E2E8F0',
   transparent: 'transparent',
 };
 
@@ -31,6 +33,9 @@ export const LIGHT_PALETTE = {
   errorContainer: '#FEF2F2',
   warning: '#B45309',
   warningContainer: '#FFFBEB',
+  contentBlue: '#0369A1',
+  contentPurple: '#A21CAF',
+  contentHighlight: '#FEF08A',
   scrim: 'rgba(15, 23, 42, 0.5)',
   shadow: 'rgba(15, 23, 42, 0.05)',
   brandShadow: 'rgba(67, 56, 202, 0.25)',
@@ -62,6 +67,9 @@ export const DARK_PALETTE = {
   errorContainer: '#3A1218',
   warning: '#FBBF24',
   warningContainer: '#3A2A0B',
+  contentBlue: '#38BDF8',
+  contentPurple: '#E879F9',
+  contentHighlight: '#544308',
   scrim: 'rgba(0, 0, 0, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.2)',
   brandShadow: 'rgba(0, 0, 0, 0.3)',

@@ -5,8 +5,11 @@
 export const TEXT_VARIANTS = {
   figure: { family: 'Sora', weight: '800', size: 56, lineHeight: 66, maxScale: 1.15 },
   figureSmall: { family: 'Sora', weight: '800', size: 38, lineHeight: 46, maxScale: 1.15 },
+  character: { family: 'Sora', weight: '700', size: 48, lineHeight: 64, maxScale: 1.25 },
+  word: { family: 'Sora', weight: '700', size: 34, lineHeight: 46, maxScale: 1.4 },
   title: { family: 'Sora', weight: '700', size: 26, lineHeight: 34, maxScale: 1.5 },
   heading: { family: 'Sora', weight: '700', size: 20, lineHeight: 28, maxScale: 1.75 },
+  paragraph: { family: 'Manrope', weight: '500', size: 17, lineHeight: 26, maxScale: 2 },
   label: { family: 'Manrope', weight: '800', size: 16, lineHeight: 22, maxScale: 2 },
   labelSmall: { family: 'Manrope', weight: '800', size: 14, lineHeight: 20, maxScale: 2 },
   bodyStrong: { family: 'Manrope', weight: '700', size: 15, lineHeight: 22, maxScale: 2 },

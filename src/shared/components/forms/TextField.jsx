@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { FieldFrame } from './FieldFrame';
+import { preventLigatures } from '../../../core/content/preventLigatures';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { CORNER_RADII } from '../../theme/dimensions';
 import { TEXT_VARIANTS } from '../../theme/textVariants';
@@ -36,7 +37,10 @@ export function TextField({
   const palette = useColorPalette();
   const styles = useStyleSheet(defineStyles);
   // A line height shifts the text of a single-line input downwards on iOS.
-  const { lineHeight, ...textStyle } = useTextStyle('body', language);
+  const { lineHeight, ...textStyle } = useTextStyle('body', language, inputProps.value);
+  // Separators cannot be inserted into typed text, so such text is set in a font without ligatures.
+  const hasLigature =
+    Boolean(inputProps.value) && preventLigatures(inputProps.value) !== inputProps.value;
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -63,7 +67,13 @@ export function TextField({
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, textStyle, inputProps.multiline && { lineHeight }, inputStyle]}
+          style={[
+            styles.input,
+            textStyle,
+            hasLigature && styles.systemFont,
+            inputProps.multiline && { lineHeight },
+            inputStyle,
+          ]}
         />
       </View>
     </FieldFrame>
@@ -83,6 +93,7 @@ const defineStyles = (palette) => ({
   },
   focusedBox: { borderColor: palette.primary, boxShadow: `0 0 0 3px ${palette.primaryMuted}` },
   invalidBox: { borderColor: palette.error, backgroundColor: palette.errorContainer },
+  systemFont: { fontFamily: 'System' },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,0 +1,86 @@
+import { typesetFormula } from '../formulas/typesetFormula';
+import { getTextDirection } from '../getTextDirection';
+
+const CJK_RANGES = '\u3040-\u30FF\u3400-\u9FFF';
+/** Chinese and Japanese lines break between any characters, except inside their punctuation. */
+const TOKEN_PATTERN = new RegExp(
+  `(\\s+)|([「『（]?[${CJK_RANGES}][、。，！？：；）」』ー々]*)|[^\\s${CJK_RANGES}]+`,
+  'g',
+);
+
+/**
+ * @typedef {import('../parseContent').Span & {
+ *   formulaPart?: import('../formulas/splitFormulaParts').FormulaPart,
+ * }} Fragment
+ */
+
+/** @typedef {{ fragments: Fragment[], hasTrailingSpace: boolean }} Word No line breaks inside it. */
+
+/**
+ * Splits a paragraph at the positions where a line may break, and typesets its formulas. An invalid
+ * formula becomes its source, as code.
+ *
+ * @param {import('../parseContent').Span[]} spans
+ * @param {'ltr' | 'rtl'} direction A phrase in the other direction stays one word, so that laying
+ *   out the words in a row does not reverse it.
+ * @returns {Word[]}
+ */
+export function splitIntoWords(spans, direction) {
+  const words = [];
+  let canBreak = true;
+
+  function addFragment(fragment, { canBreakBefore = false, canBreakAfter = false } = {}) {
+    if (canBreak || canBreakBefore) {
+      words.push({ fragments: [], hasTrailingSpace: false });
+    }
+    words.at(-1).fragments.push(fragment);
+    canBreak = canBreakAfter;
+  }
+
+  function hasOtherDirection(text) {
+    return /\p{L}/u.test(text) && getTextDirection(text) !== direction;
+  }
+
+  function addText({ text, marks }) {
+    let phrase = null;
+    for (const [token, whitespace, cjkText] of text.matchAll(TOKEN_PATTERN)) {
+      if (whitespace) {
+        canBreak = true;
+      } else if (phrase && hasOtherDirection(token)) {
+        phrase.text += canBreak ? ` ${token}` : token;
+        canBreak = false;
+      } else {
+        const fragment = { text: token, marks };
+        addFragment(fragment, {
+          canBreakBefore: Boolean(cjkText),
+          canBreakAfter: Boolean(cjkText),
+        });
+        phrase = hasOtherDirection(token) ? fragment : null;
+      }
+      if (words.length > 0) {
+        words.at(-1).hasTrailingSpace = Boolean(whitespace);
+      }
+    }
+  }
+
+  function addFormula({ text, formula, marks }) {
+    const parts = typesetFormula(formula);
+    if (!parts) {
+      addText({ text, marks: { ...marks, isCode: true } });
+    }
+    parts?.forEach((formulaPart, partIndex) => {
+      addFragment({ text, formulaPart, marks }, { canBreakBefore: partIndex > 0 });
+    });
+  }
+
+  for (const span of spans) {
+    if (span.formula) {
+      addFormula(span);
+    } else if (span.reading || span.marks.script) {
+      addFragment(span, { canBreakBefore: Boolean(span.reading) });
+    } else {
+      addText(span);
+    }
+  }
+  return words;
+}
