@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   'htmlparser2',
   'dom(handler|utils|elementtype|-serializer)',
   'entities',
+  'eld/',
   'franc',
   'trigram-utils',
   'n-gram',
@@ -17,6 +18,8 @@ const ES_MODULE_PACKAGES = [
 module.exports = {
   preset: 'jest-expo/ios',
   resolver: 'react-native-worklets/jest/resolver',
+  // eld exports only to `import`, and Babel turns that into `require`.
+  moduleNameMapper: { '^eld/(.+)$': '<rootDir>/node_modules/eld/src/entries/static.$1.js' },
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
