@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { BalanceCard } from './components/BalanceCard';
 import { DueTodayCard } from './components/DueTodayCard';
+import { FailedImportCard } from './components/FailedImportCard';
 import { FirstCourseCard } from './components/FirstCourseCard';
+import { NextExamCard } from './components/NextExamCard';
 import { ShortcutRow } from './components/ShortcutRow';
 import { loadHomeSummary } from '../../core/stats/loadHomeSummary';
 import { SquareIconButton } from '../../shared/components/buttons/SquareIconButton';
@@ -24,6 +26,10 @@ function HomeCards({ summary }) {
         <BalanceCard balanceMinutes={summary.balanceMinutes} />
       )}
       {hasCourses ? <DueTodayCard summary={summary} /> : <FirstCourseCard />}
+      {summary.failedCount > 0 && <FailedImportCard failedCount={summary.failedCount} />}
+      {summary.examCourse && (
+        <NextExamCard exam={summary.plan.nextExam} course={summary.examCourse} />
+      )}
       <ShortcutRow />
     </>
   );

@@ -75,3 +75,28 @@ test('sums consecutive answers in the minute history', async () => {
   expect(await screen.findByText('Earned by 2 answers')).toBeOnTheScreen();
   expect(screen.getByText('+5 min')).toBeOnTheScreen();
 });
+
+test('shows the next exam with its status and readiness', async () => {
+  const course = { examDate: '2027-03-22', items: [{ dueDate: '2027-03-11' }, {}] };
+
+  await renderApp(await createTestRuntime({ courses: [course] }));
+
+  const name = 'Cell Biology, Exam in 12 days, On track · 50% ready';
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('says that an oral is waiting while offline', async () => {
+  const items = [{ type: 'oral', dueDate: '2027-03-10' }];
+  const runtime = await createTestRuntime({ courses: [{ items }] });
+  runtime.connectivityStore.setState({ isOnline: false });
+
+  await renderApp(runtime);
+
+  expect(screen.getByText('1 oral is waiting')).toBeOnTheScreen();
+});
+
+test('reports a failed import', async () => {
+  await renderApp(await createTestRuntime({ courses: [{ status: 'failed' }] }));
+
+  expect(screen.getByRole('button', { name: '1 import needs a look' })).toBeOnTheScreen();
+});

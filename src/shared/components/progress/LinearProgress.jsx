@@ -11,11 +11,13 @@ import { useStyleSheet } from '../../theme/useStyleSheet';
  *   ratio: number,
  *   label: string,
  *   color?: import('../../theme/colorPalettes').ColorRole,
+ *   fillColor?: string,
  *   height?: number,
  *   style?: import('react-native').ViewStyle,
- * }} props `ratio` is from 0 to 1; `label` is for screen readers.
+ * }} props `ratio` is from 0 to 1; `label` is for screen readers. `fillColor` is a course's color,
+ *   and replaces `color`.
  */
-export function LinearProgress({ ratio, label, color = 'primary', height = 6, style }) {
+export function LinearProgress({ ratio, label, color = 'primary', fillColor, height = 6, style }) {
   const palette = useColorPalette();
   const styles = useStyleSheet(defineStyles);
   const animatedRatio = useAnimatedRatio(ratio);
@@ -30,7 +32,9 @@ export function LinearProgress({ ratio, label, color = 'primary', height = 6, st
       aria-valuenow={Math.round(ratio * 100)}
       style={[styles.track, { height }, style]}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: palette[color] }, widthStyle]} />
+      <Animated.View
+        style={[styles.fill, { backgroundColor: fillColor ?? palette[color] }, widthStyle]}
+      />
     </View>
   );
 }
