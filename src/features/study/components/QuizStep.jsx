@@ -5,7 +5,7 @@ import { PromptCard } from './PromptCard';
 import { QuizChoice } from './QuizChoice';
 import { StepLayout } from './StepLayout';
 import { getQuizGrade } from '../../../core/study/grades';
-import { shuffleIndices } from '../../../core/study/session/shuffleIndices';
+import { shuffleIndices } from '../../../core/study/questions/shuffleIndices';
 
 function getChoiceState({ item, result }, choiceIndex) {
   if (!result) {

@@ -1,0 +1,70 @@
+import { formatBlocks, getSpokenText } from '../../content/getVisibleText';
+import { flattenBlocks, parseContent } from '../../content/parseContent';
+import { listAcceptedAnswers } from '../typedAnswers/acceptedAnswers';
+
+export const MAX_CHOICE_LENGTH = 160;
+const MAX_TYPED_LENGTH = 32;
+const MAX_TYPED_WORD_COUNT = 4;
+/** An ideograph stands for about a word. */
+const MAX_TYPED_IDEOGRAPH_COUNT = 6;
+
+const CLOZE_GAP_PATTERN = /\[(…|\.\.\.)\]|class="cloze"|data-masks=/;
+/** One line of the characters that a phone's keyboard has. */
+const KEYBOARD_TEXT_PATTERN = /^[ -~\u00A0\u3000\p{L}\p{M}\p{Nd}\p{P}\p{Sc}\p{Cf}°～₀-₉]+$/u;
+
+/** @typedef {Pick<import('./studyItemRepository').StudyItem, 'prompt' | 'answer' | 'contentFormat'>} Card */
+/** @typedef {{ text: string, contentFormat: 'plain' | 'tex', isTypable: boolean }} CardAnswer */
+
+/** Returns one paragraph for each run of cloze spans. */
+function listClozeBlocks(blocks) {
+  return flattenBlocks(blocks).flatMap(({ spans = [] }) => {
+    const clozeBlocks = [];
+    spans.forEach((span, index) => {
+      if (span.marks.isCloze && spans[index - 1]?.marks.isCloze) {
+        clozeBlocks.at(-1).spans.push(span);
+      } else if (span.marks.isCloze) {
+        clozeBlocks.push({ type: 'paragraph', spans: [span] });
+      }
+    });
+    return clozeBlocks;
+  });
+}
+
+function isShortTerm(text) {
+  return (
+    text.length <= MAX_TYPED_LENGTH &&
+    text.split(/\s+/).length <= MAX_TYPED_WORD_COUNT &&
+    (text.match(/\p{Script=Han}/gu) ?? []).length <= MAX_TYPED_IDEOGRAPH_COUNT
+  );
+}
+
+/**
+ * Returns what a checked answer is compared with: the back of a card, or the gaps of a cloze.
+ *
+ * @param {Card} card
+ * @returns {CardAnswer | null} Null if it is long, has no text, or repeats the front.
+ */
+export function getCardAnswer({ prompt, answer, contentFormat }) {
+  const backBlocks = parseContent(answer, contentFormat);
+  const isCloze = contentFormat === 'html' && CLOZE_GAP_PATTERN.test(prompt);
+  const blocks = isCloze ? listClozeBlocks(backBlocks) : backBlocks;
+  const hasFormula = flattenBlocks(blocks).some(({ spans }) => spans?.some((span) => span.formula));
+  const text = formatBlocks(blocks, { isSpoken: !hasFormula }).trim();
+  if (text === '' || text.length > MAX_CHOICE_LENGTH) {
+    return null;
+  }
+  if (
+    text.includes('\n') &&
+    text.split('\n').includes(getSpokenText(prompt, contentFormat) || null)
+  ) {
+    return null;
+  }
+  return {
+    text,
+    contentFormat: hasFormula ? 'tex' : 'plain',
+    isTypable:
+      !hasFormula &&
+      KEYBOARD_TEXT_PATTERN.test(text) &&
+      listAcceptedAnswers(text).some(isShortTerm),
+  };
+}

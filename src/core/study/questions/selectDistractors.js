@@ -1,0 +1,111 @@
+import { getCardAnswer } from './getCardAnswer';
+import { getTextForm } from './getTextForm';
+import { getSpokenText } from '../../content/getVisibleText';
+import { listAcceptedAnswers } from '../typedAnswers/acceptedAnswers';
+
+export const DISTRACTOR_COUNT = 3;
+/** Lengths are compared after adding this, so that all short answers count as similar. */
+const LENGTH_OFFSET = 12;
+const MAX_LENGTH_RATIO = 2.5;
+
+/**
+ * @typedef {object} Candidate
+ * @property {import('./studyItemRepository').CardRow} card
+ * @property {import('./getCardAnswer').CardAnswer} answer
+ * @property {string} form
+ */
+
+/**
+ * @param {import('./studyItemRepository').CardRow[]} cards
+ * @returns {Candidate[]} Those whose answer can be a choice.
+ */
+export function listCandidates(cards) {
+  return cards.flatMap((card) => {
+    const answer = getCardAnswer(card);
+    return answer ? [{ card, answer, form: getTextForm(answer.text) }] : [];
+  });
+}
+
+/** Returns each synonym in lower case, with single spaces around and between its words. */
+function listKeys(text) {
+  return listAcceptedAnswers(text).map((synonym) =>
+    ` ${synonym.normalize('NFKC').toLowerCase()} `.replace(/(?:[\s!?¿¡"“”。]|[.,;:](?!\d))+/g, ' '),
+  );
+}
+
+function describeMeaning({ card, answer }) {
+  // Pictures and sounds distinguish fronts that have the same text.
+  const hasMedia = card.contentFormat === 'html' && /<(img|audio) /.test(card.prompt);
+  return {
+    promptKeys: hasMedia ? [card.prompt] : listKeys(getSpokenText(card.prompt, card.contentFormat)),
+    answerKeys: listKeys(answer.text),
+  };
+}
+
+/** "The nucleus" overlaps "nucleus", and "a + b" overlaps "a+b". */
+function hasOverlap(leftKeys, rightKeys) {
+  const isOverlap = (left, right) =>
+    left.includes(right) ||
+    right.includes(left) ||
+    left.replaceAll(' ', '') === right.replaceAll(' ', '');
+  return leftKeys.some((left) => rightKeys.some((right) => isOverlap(left, right)));
+}
+
+function computeLengthRatio(left, right) {
+  const lengths = [left, right].map(({ answer }) => answer.text.length + LENGTH_OFFSET);
+  return Math.max(...lengths) / Math.min(...lengths);
+}
+
+/** A shared first word ("to", "la"), capital or full stop would otherwise give the answer away. */
+function computeDistance(target, candidate) {
+  const [targetTraits, candidateTraits] = [target, candidate].map(({ answer: { text } }) => [
+    /^\S{1,3} /.exec(text)?.[0],
+    /^\p{Lu}/u.test(text),
+    /[.。]$/.test(text),
+  ]);
+  const differences = targetTraits.filter((trait, index) => trait !== candidateTraits[index]);
+  return computeLengthRatio(target, candidate) + differences.length;
+}
+
+/**
+ * Selects wrong answers that resemble the right one. An answer that shares a synonym with it, or
+ * whose front shares one with its front, could also be right and is left out.
+ *
+ * @param {Candidate} target
+ * @param {Candidate[]} candidates
+ * @param {() => number} [getRandomRatio] Varies the selection among similar candidates.
+ * @returns {import('./getCardAnswer').CardAnswer[]} At most `DISTRACTOR_COUNT`.
+ */
+export function selectDistractors(target, candidates, getRandomRatio = Math.random) {
+  const { promptKeys, answerKeys } = describeMeaning(target);
+  const usedKeys = [
+    ...answerKeys,
+    ...candidates
+      .filter(({ card }) => card.prompt === target.card.prompt)
+      .flatMap(({ answer }) => listKeys(answer.text)),
+  ];
+  const rankedCandidates = candidates
+    .filter(({ form, card }) => form === target.form && card.isReversed === target.card.isReversed)
+    .filter((candidate) => computeLengthRatio(target, candidate) <= MAX_LENGTH_RATIO)
+    .map((candidate) => ({
+      candidate,
+      rank: computeDistance(target, candidate) + getRandomRatio() / 2,
+    }))
+    .sort((left, right) => left.rank - right.rank);
+
+  const distractors = [];
+  for (const { candidate } of rankedCandidates) {
+    const meaning = describeMeaning(candidate);
+    const sharesPrompt = [...meaning.promptKeys, ...meaning.answerKeys].some((key) =>
+      promptKeys.includes(key),
+    );
+    if (!sharesPrompt && !hasOverlap(meaning.answerKeys, usedKeys)) {
+      distractors.push(candidate.answer);
+      usedKeys.push(...meaning.answerKeys);
+    }
+    if (distractors.length === DISTRACTOR_COUNT) {
+      break;
+    }
+  }
+  return distractors;
+}

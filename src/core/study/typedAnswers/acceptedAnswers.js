@@ -1,0 +1,33 @@
+const MAX_SYNONYM_WORD_COUNT = 5;
+
+/** A remark such as "(season)" or "(v.t.)", but not "f(x)", "(aq)" or "iron (III) oxide". */
+const REMARK_PATTERN =
+  /(?<=^|[\s\p{Lo}])[(（[](?![IVX]+\)|aq\))[\p{L}\p{M}\s.,;'’-]{2,}[)）\]](?![\p{Ll}\p{Lu}\p{N}])/gu;
+/** A slash separates words, but not the units of km/h. */
+const SEPARATOR_PATTERN = /[,;，；、،؛]|(?<=\p{L}{3} ?|\p{Lo} ?)[/／](?= ?\p{L}{3}| ?\p{Lo})/u;
+const SYNONYM_PATTERN = /^(?![\p{Ll}\p{Lu}]$)[\p{L}\p{M}\s'’¡¿!?~～〜-]+$/u;
+
+/**
+ * @param {string} text
+ * @returns {string[]} The entries of a list of words or short phrases, and otherwise only `text`.
+ *   A sentence is no such list, and neither is text with a number or a symbol.
+ */
+export function splitSynonyms(text) {
+  const parts = text
+    .split(SEPARATOR_PATTERN)
+    .map((part) => part.trim())
+    .filter(Boolean);
+  const isSynonym = (part) =>
+    SYNONYM_PATTERN.test(part) && part.split(/\s+/).length <= MAX_SYNONYM_WORD_COUNT;
+  const isSentence = /[!?]$/.test(text) && !/[!?]$/.test(parts[0]);
+  return parts.length > 0 && !isSentence && parts.every(isSynonym) ? parts : [text];
+}
+
+/**
+ * @param {string} expected
+ * @returns {string[]} `expected`, the same without its remarks, and each of its synonyms.
+ */
+export function listAcceptedAnswers(expected) {
+  const answer = expected.normalize('NFC').replace(REMARK_PATTERN, '').trim() || expected;
+  return [...new Set([expected, answer, ...splitSynonyms(answer)])];
+}

@@ -1,0 +1,76 @@
+import { listAcceptedAnswers, splitSynonyms } from './acceptedAnswers';
+import { getMatchKind } from './compareCharacters';
+import { computeDifference } from './computeDifference';
+import { foldAnswer } from './foldAnswer';
+
+/** From best to worst. */
+const MATCH_KINDS = ['exact', 'accent', 'typo', 'none'];
+const GROUPED_NUMBER_PATTERN = /(?<![\d.,])[1-9]\d{0,2}([\s.,])\d{3}(?:\1\d{3})*(?!\d)/g;
+
+/**
+ * @typedef {object} TypedAnswerCheck
+ * @property {boolean} isCorrect
+ * @property {ReturnType<typeof getMatchKind>} matchKind
+ * @property {import('./computeDifference').DifferenceSegment[]} difference The expected answer, or
+ *   the synonym that was misspelled, with the differing characters marked.
+ */
+
+function removeDigitGrouping(text, language) {
+  return text.replace(GROUPED_NUMBER_PATTERN, (number, separator) => {
+    const isGrouping =
+      /\s/.test(separator) || (language && (1e6).toLocaleString(language).includes(separator));
+    return isGrouping ? number.replaceAll(separator, '') : number;
+  });
+}
+
+function compareMatches(left, right) {
+  return MATCH_KINDS.indexOf(left.matchKind) - MATCH_KINDS.indexOf(right.matchKind);
+}
+
+function findBestMatch(input, answers, language) {
+  const foldText = (text) => foldAnswer(removeDigitGrouping(text, language), language);
+  const typed = foldText(input);
+  const matches = answers.map((answer) => {
+    // An answer such as "?" consists only of what folding removes.
+    const literalKind = input.trim() !== '' && input.trim() === answer.trim() ? 'exact' : 'none';
+    const matchKind = typed.length > 0 ? getMatchKind(typed, foldText(answer)) : literalKind;
+    return { input, answer, matchKind };
+  });
+  return matches.sort(compareMatches)[0];
+}
+
+/**
+ * Forgives case, width, spacing, Unicode form, sentence punctuation, missing accents and one typo
+ * in a long word, and accepts any entries of a list of synonyms. It forgives no change to a number,
+ * a sign or a symbol.
+ *
+ * @param {{
+ *   input: string,
+ *   expected: string,
+ *   language?: string | null,
+ *   otherAnswers?: string[],
+ * }} options An `input` among `otherAnswers` is another term and no typo, as nitrite is to nitrate.
+ * @returns {TypedAnswerCheck}
+ */
+export function checkTypedAnswer({ input, expected, language, otherAnswers = [] }) {
+  const answers = listAcceptedAnswers(expected);
+  const worstEntryMatch = splitSynonyms(input)
+    .map((entry) => findBestMatch(entry, answers, language))
+    .sort(compareMatches)
+    .at(-1);
+  const [match] = [findBestMatch(input, answers, language), worstEntryMatch].sort(compareMatches);
+
+  const isOtherTerm =
+    match.matchKind === 'typo' &&
+    otherAnswers.some((answer) => answer.toLowerCase() === input.trim().toLowerCase());
+  const matchKind = isOtherTerm ? 'none' : match.matchKind;
+  const compared = matchKind === 'none' ? { input, answer: expected } : match;
+  return {
+    isCorrect: matchKind !== 'none',
+    matchKind,
+    difference:
+      matchKind === 'exact'
+        ? [{ text: expected, isMarked: false }]
+        : computeDifference(compared.input, compared.answer, language),
+  };
+}
