@@ -16,6 +16,10 @@ jest.mock('expo-audio', () => ({
   RecordingPresets: { HIGH_QUALITY: {} },
   getRecordingPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
 }));
+// jest-expo has no stub of this native module.
+jest.mock('expo-live-activity', () => ({
+  addActivityUpdatesListener: () => ({ remove: jest.fn() }),
+}));
 // jest-expo's stub of this native module returns no permission status.
 jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
