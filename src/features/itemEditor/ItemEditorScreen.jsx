@@ -2,12 +2,12 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { EditorFooter } from './components/EditorFooter';
 import { ItemFields } from './components/ItemFields';
 import { useItemForm } from './hooks/useItemForm';
 import { findCourse } from '../../core/courses/courseRepository';
 import { findItem } from '../../core/courses/itemRepository';
 import { listCourseSources } from '../../core/generation/sourceRepository';
-import { AppButton } from '../../shared/components/buttons/AppButton';
 import { SquareIconButton } from '../../shared/components/buttons/SquareIconButton';
 import { StyledText } from '../../shared/components/labels/StyledText';
 import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
@@ -79,12 +79,9 @@ function LoadedItemEditor({ target }) {
       )}
     </ScreenHeader>
   );
-  const footer = (
-    <AppButton label={t('common.save')} isLoading={form.isSaving} onPress={form.submitDraft} />
-  );
 
   return (
-    <ScreenLayout header={header} footer={footer} scrollRef={scrollRef}>
+    <ScreenLayout header={header} footer={<EditorFooter form={form} />} scrollRef={scrollRef}>
       <ItemFields
         form={form}
         language={course.language}

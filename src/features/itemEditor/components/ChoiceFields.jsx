@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ContentField } from './ContentField';
 import { listInvalidChoiceIndexes } from '../../../core/courses/itemValidation';
 import { PressableScale } from '../../../shared/components/buttons/PressableScale';
 import { FieldFrame } from '../../../shared/components/forms/FieldFrame';
-import { TextField } from '../../../shared/components/forms/TextField';
 import { Icon } from '../../../shared/components/labels/Icon';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { MIN_TOUCH_TARGET } from '../../../shared/theme/dimensions';
+import { GAP, MIN_TOUCH_TARGET, SPACING } from '../../../shared/theme/dimensions';
 
 /**
  * The four choices of a quiz, each with the radio button that marks it as correct.
@@ -18,19 +18,17 @@ import { MIN_TOUCH_TARGET } from '../../../shared/theme/dimensions';
  *   errorMessage?: string,
  * }} props
  */
-export function ChoiceFields({ form: { draft, changeDraft }, language, errorMessage }) {
+export function ChoiceFields({ form, language, errorMessage }) {
+  const { draft, content, changeDraft } = form;
   const { t } = useTranslation();
   const { haptics } = useRuntime();
-  const invalidIndexes = errorMessage ? listInvalidChoiceIndexes(draft.choices) : [];
+  const invalidIndexes = errorMessage
+    ? listInvalidChoiceIndexes(content.choices, content.contentFormat)
+    : [];
 
   function selectCorrectChoice(correctIndex) {
     haptics.playSelection();
     changeDraft({ correctIndex });
-  }
-
-  function changeChoice(changedIndex, text) {
-    const choices = draft.choices.map((choice, index) => (index === changedIndex ? text : choice));
-    changeDraft({ choices });
   }
 
   return (
@@ -40,7 +38,7 @@ export function ChoiceFields({ form: { draft, changeDraft }, language, errorMess
       errorMessage={errorMessage}
     >
       <View style={styles.rows}>
-        {draft.choices.map((choice, choiceIndex) => {
+        {draft.choices.map((_, choiceIndex) => {
           const isCorrect = choiceIndex === draft.correctIndex;
           return (
             <View key={choiceIndex} style={styles.row}>
@@ -57,17 +55,15 @@ export function ChoiceFields({ form: { draft, changeDraft }, language, errorMess
                   color={isCorrect ? 'success' : 'inputOutline'}
                 />
               </PressableScale>
-              <TextField
+              <ContentField
+                form={form}
+                fieldKey={choiceIndex}
                 label={t('itemEditor.choices.choice', { number: choiceIndex + 1 })}
                 isLabelHidden
                 isInvalid={invalidIndexes.includes(choiceIndex)}
                 language={language}
-                multiline
-                scrollEnabled={false}
                 submitBehavior="blurAndSubmit"
                 returnKeyType="done"
-                value={choice}
-                onChangeText={(text) => changeChoice(choiceIndex, text)}
                 style={styles.field}
               />
             </View>
@@ -79,14 +75,15 @@ export function ChoiceFields({ form: { draft, changeDraft }, language, errorMess
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: 10 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  rows: { gap: GAP },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.tiny },
   radioButton: {
     width: MIN_TOUCH_TARGET,
     height: MIN_TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    marginStart: -8,
+    marginTop: SPACING.tiny,
+    marginStart: -SPACING.small,
   },
   field: { flex: 1 },
 });

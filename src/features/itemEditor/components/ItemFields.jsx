@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChoiceFields } from './ChoiceFields';
+import { ContentField } from './ContentField';
 import {
   DIFFICULTY_LEVELS,
+  getMaxFieldLength,
   ITEM_TYPES,
-  MAX_FIELD_LENGTHS,
 } from '../../../core/courses/itemValidation';
 import { ITEM_TYPE_ICONS } from '../../../shared/components/course/itemTypeIcons';
 import { FieldFrame } from '../../../shared/components/forms/FieldFrame';
 import { SegmentedControl } from '../../../shared/components/forms/SegmentedControl';
-import { TextField } from '../../../shared/components/forms/TextField';
 import { useSettings } from '../../../shared/hooks/useSettings';
 
 const ANSWER_INPUT_STYLE = { minHeight: 92 };
@@ -29,22 +29,17 @@ export function ItemFields({ form, language, canChangeType, onFieldLayout }) {
   const { draft, errorKeys, changeDraft } = form;
 
   function getErrorMessage(fieldName) {
-    return errorKeys[fieldName] && t(errorKeys[fieldName], { max: MAX_FIELD_LENGTHS[fieldName] });
+    return (
+      errorKeys[fieldName] && t(errorKeys[fieldName], { max: getMaxFieldLength(draft, fieldName) })
+    );
   }
 
   function createLayoutHandler(fieldName) {
     return (event) => onFieldLayout(fieldName, event.nativeEvent.layout.y);
   }
 
-  function getTextFieldProps(fieldName) {
-    return {
-      language,
-      multiline: true,
-      scrollEnabled: false,
-      value: draft[fieldName],
-      errorMessage: getErrorMessage(fieldName),
-      onChangeText: (text) => changeDraft({ [fieldName]: text }),
-    };
+  function getFieldProps(fieldName) {
+    return { form, fieldKey: fieldName, language, errorMessage: getErrorMessage(fieldName) };
   }
 
   return (
@@ -61,7 +56,7 @@ export function ItemFields({ form, language, canChangeType, onFieldLayout }) {
           onChange={(type) => changeDraft({ type })}
         />
       )}
-      <TextField label={t(`itemEditor.prompt.${draft.type}`)} {...getTextFieldProps('prompt')} />
+      <ContentField label={t(`itemEditor.prompt.${draft.type}`)} {...getFieldProps('prompt')} />
       <View onLayout={createLayoutHandler('answer')}>
         {draft.type === 'quiz' ? (
           <ChoiceFields
@@ -70,19 +65,19 @@ export function ItemFields({ form, language, canChangeType, onFieldLayout }) {
             errorMessage={getErrorMessage('choices') ?? getErrorMessage('correctIndex')}
           />
         ) : (
-          <TextField
+          <ContentField
             label={t(`itemEditor.answer.${draft.type}`)}
             hint={draft.type === 'oral' ? t('itemEditor.answer.oralHint') : undefined}
             inputStyle={ANSWER_INPUT_STYLE}
-            {...getTextFieldProps('answer')}
+            {...getFieldProps('answer')}
           />
         )}
       </View>
       <View onLayout={createLayoutHandler('explanation')}>
-        <TextField
+        <ContentField
           label={t('itemEditor.explanation')}
           hint={t('itemEditor.optional')}
-          {...getTextFieldProps('explanation')}
+          {...getFieldProps('explanation')}
         />
       </View>
       <FieldFrame

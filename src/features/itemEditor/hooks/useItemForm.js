@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useItemDraft } from './useItemDraft';
 import { deleteItemRow } from '../../../core/courses/itemRepository';
 import { CHOICE_COUNT, validateItem } from '../../../core/courses/itemValidation';
 import { saveItem } from '../../../core/courses/saveItem';
@@ -11,22 +12,22 @@ import { useDiscardConfirmation } from '../../../shared/hooks/useDiscardConfirma
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
-/** @typedef {import('../../../core/courses/itemValidation').ItemContent} ItemContent */
-
 /**
- * @typedef {object} ItemForm
- * @property {ItemContent} draft Has the fields of every type, so that a change of type loses no text.
- * @property {ReturnType<typeof validateItem>} errorKeys Empty until the first attempt to save.
- * @property {(changes: Partial<ItemContent>) => void} changeDraft
- * @property {() => Promise<void>} submitDraft
- * @property {boolean} isSaving
- * @property {() => Promise<void>} confirmDeletion
+ * `errorKeys` is empty until the first attempt to save.
+ *
+ * @typedef {import('./useItemDraft').DraftEditor & {
+ *   errorKeys: ReturnType<typeof validateItem>,
+ *   submitDraft: () => Promise<void>,
+ *   isSaving: boolean,
+ *   confirmDeletion: () => Promise<void>,
+ * }} ItemForm
  */
 
-function createDraft({ sources, item }) {
+function getInitialContent({ sources, item }) {
   const isDeck = sources.every((source) => source.type === 'deck');
   return {
     type: item?.type ?? (isDeck ? 'flashcard' : 'quiz'),
+    contentFormat: item?.contentFormat ?? 'plain',
     prompt: item?.prompt ?? '',
     answer: item?.answer ?? '',
     choices: item?.choices ?? Array(CHOICE_COUNT).fill(''),
@@ -47,11 +48,11 @@ export function useItemForm(target, onInvalid) {
   const navigation = useNavigation();
   const runtime = useRuntime();
   const { showModal, showSnackbar } = useOverlays();
-  const [draft, setDraft] = useState(() => createDraft(target));
+  const draftEditor = useItemDraft(getInitialContent(target));
+  const { content, hasChanges } = draftEditor;
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const hasChanges = JSON.stringify(draft) !== JSON.stringify(createDraft(target));
   const markSaved = useDiscardConfirmation(hasChanges);
-  const errorKeys = validateItem(draft);
+  const errorKeys = validateItem(content);
 
   function closeEditor(messageKey) {
     markSaved();
@@ -71,7 +72,7 @@ export function useItemForm(target, onInvalid) {
     }
     // An unchanged item is not marked as edited, so Regenerate may still replace it.
     if (hasChanges) {
-      await saveItem(runtime, { courseId: course.id, itemId: item?.id }, draft);
+      await saveItem(runtime, { courseId: course.id, itemId: item?.id }, content);
     }
     closeEditor(item ? 'itemEditor.saved' : 'itemEditor.added');
   });
@@ -91,9 +92,8 @@ export function useItemForm(target, onInvalid) {
   });
 
   return {
-    draft,
+    ...draftEditor,
     errorKeys: hasSubmitted ? errorKeys : {},
-    changeDraft: (changes) => setDraft((previousDraft) => ({ ...previousDraft, ...changes })),
     submitDraft,
     isSaving,
     confirmDeletion,
