@@ -17,6 +17,7 @@ export function createItemRow({
   const isQuiz = type === 'quiz';
   return {
     sourceId: null,
+    chapterId: null,
     chunkId: null,
     type,
     origin: 'generated',

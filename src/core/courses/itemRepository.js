@@ -9,6 +9,7 @@ import { linkItemMedia } from '../content/media/mediaRepository';
  * @property {string} id
  * @property {string} courseId
  * @property {string | null} [sourceId] Null for an item that the student wrote.
+ * @property {string | null} [chapterId]
  * @property {string | null} [chunkId]
  * @property {number} sortOrder Items with equal values keep their insertion order.
  * @property {'quiz' | 'flashcard' | 'oral'} type
@@ -53,6 +54,7 @@ import { linkItemMedia } from '../content/media/mediaRepository';
 
 const OPTIONAL_COLUMN_DEFAULTS = Object.entries({
   sourceId: null,
+  chapterId: null,
   chunkId: null,
   sourceQuote: null,
   sourcePage: null,
@@ -115,6 +117,16 @@ export async function findItem(connection, itemId) {
   return row && { ...row, choices: JSON.parse(row.choices) };
 }
 
+/** Keeps the generated form of an item, so that no later generation brings it back. */
+function recordRejectedItem(connection, itemId) {
+  return connection.runAsync(
+    `INSERT OR IGNORE INTO rejected_items (itemId, chunkId, type, prompt, answer, sourceQuote)
+     SELECT id, chunkId, type, prompt, answer, sourceQuote FROM items
+     WHERE id = ? AND chunkId IS NOT NULL`,
+    [itemId],
+  );
+}
+
 /**
  * Replaces the content and marks the item as edited. Its review state is not written.
  *
@@ -124,6 +136,7 @@ export async function findItem(connection, itemId) {
  * @returns {Promise<boolean>} Whether the item exists.
  */
 export async function updateItemContent(connection, itemId, content) {
+  await recordRejectedItem(connection, itemId);
   const columns = serializeContent(content);
   const assignments = Object.keys(columns).map((columnName) => `${columnName} = ?`);
   const { changes } = await connection.runAsync(
@@ -144,6 +157,7 @@ export async function updateItemContent(connection, itemId, content) {
  * @returns {Promise<void>}
  */
 export async function deleteItemRow(connection, itemId) {
+  await recordRejectedItem(connection, itemId);
   await connection.runAsync('DELETE FROM items WHERE id = ?', [itemId]);
 }
 

@@ -9,6 +9,7 @@ import { ADD_UNLOCK_LAST_SEEN_AT } from './migrations/007AddUnlockLastSeenAt';
 import { CREATE_PENDING_RESTORE } from './migrations/008CreatePendingRestore';
 import { ADD_STUDY_COLUMNS } from './migrations/009AddStudyColumns';
 import { CREATE_ITEM_MEDIA } from './migrations/010CreateItemMedia';
+import { CREATE_CHAPTERS } from './migrations/011CreateChapters';
 
 /** Append only: `PRAGMA user_version` is the number of migrations applied. */
 export const MIGRATIONS = [
@@ -22,6 +23,7 @@ export const MIGRATIONS = [
   CREATE_PENDING_RESTORE,
   ADD_STUDY_COLUMNS,
   CREATE_ITEM_MEDIA,
+  CREATE_CHAPTERS,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -1,0 +1,33 @@
+const OFFICE_MIME_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument';
+
+/** The source types that the server extracts. Released imports hold a file named `source.pdf`. */
+export const UPLOADED_FILE_TYPES = {
+  pdf: { methodName: 'extractPdfPages', fileName: 'source.pdf', mimeType: 'application/pdf' },
+  pptx: {
+    methodName: 'extractDocumentPages',
+    fileName: 'source.pptx',
+    mimeType: `${OFFICE_MIME_TYPE_PREFIX}.presentationml.presentation`,
+  },
+  docx: {
+    methodName: 'extractDocumentPages',
+    fileName: 'source.docx',
+    mimeType: `${OFFICE_MIME_TYPE_PREFIX}.wordprocessingml.document`,
+  },
+};
+
+/**
+ * @param {{ type: string, title?: string | null }} source
+ * @returns {boolean} Whether it is a file of notes, which has chapters and can have sections left
+ *   out. False for photos, pasted text and decks.
+ */
+export function isDocument({ type, title }) {
+  return type in UPLOADED_FILE_TYPES || type === 'markdown' || (type === 'text' && Boolean(title));
+}
+
+/**
+ * @param {{ type: string }} source
+ * @returns {boolean} False where a "page" is only the text under one heading.
+ */
+export function hasPageNumbers({ type }) {
+  return type === 'pdf' || type === 'pptx' || type === 'photo';
+}
