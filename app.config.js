@@ -3,6 +3,15 @@ const { UNUSED_ANDROID_PERMISSIONS } = require('./config/unusedAndroidPermission
 const { version } = require('./package.json');
 
 const BRAND_COLOR = '#4F46E5';
+const JAPANESE_FONT = {
+  fontFamily: 'NotoSansJP',
+  fontDefinitions: [
+    {
+      path: require.resolve('@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf'),
+      weight: 400,
+    },
+  ],
+};
 const SPLASH_IMAGE = './assets/splash-icon.png';
 const RELEASE_URLS = {
   EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL,
@@ -81,6 +90,7 @@ module.exports = {
     './plugins/withoutPushEntitlement',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-audio', { enableBackgroundPlayback: false }],
+    ['expo-font', { android: { fonts: [JAPANESE_FONT] } }],
     'expo-image-picker',
     ['expo-localization', { supportsRTL: true, supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     [

@@ -8,18 +8,17 @@ import { Sora_800ExtraBold } from '@expo-google-fonts/sora/800ExtraBold';
 import { loadAsync } from 'expo-font';
 import { Platform } from 'react-native';
 
-/** Android has no name for its own CJK fonts, so app.config.js embeds these in the Android app. */
+/**
+ * Android has no names for its own CJK fonts. Unless the phone is set to Japanese or Korean it draws
+ * Chinese forms, so app.config.js embeds a Japanese font in the Android app.
+ */
 export const CJK_FONT_FAMILIES = Platform.select({
   ios: {
     japanese: 'Hiragino Sans',
     simplifiedChinese: 'PingFang SC',
     traditionalChinese: 'PingFang TC',
   },
-  android: {
-    japanese: 'NotoSansJP_400Regular',
-    simplifiedChinese: 'NotoSansSC_400Regular',
-    traditionalChinese: 'NotoSansTC_400Regular',
-  },
+  android: { japanese: 'NotoSansJP' },
 });
 
 /**
