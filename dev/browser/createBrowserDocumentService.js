@@ -14,10 +14,10 @@ export function createBrowserDocumentService() {
     return uri;
   }
 
-  async function writeDocument(name, textChunks) {
+  async function writeDocument(name, chunks) {
     const blobs = [];
-    for await (const text of textChunks) {
-      blobs.push(new Blob([text]));
+    for await (const chunk of chunks) {
+      blobs.push(new Blob([chunk]));
     }
     return registerFile(new File(blobs, name));
   }

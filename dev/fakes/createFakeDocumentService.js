@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 const CACHE_URI = 'file:///cache/';
 /** Small and odd, so that chunk boundaries fall inside lines and multi-byte characters. */
 const READ_CHUNK_BYTES = 257;
@@ -36,12 +38,12 @@ export function createFakeDocumentService(fileSystem) {
         yield bytes.subarray(offset, offset + READ_CHUNK_BYTES);
       }
     },
-    async writeDocument(name, textChunks) {
-      let text = '';
-      for await (const textChunk of textChunks) {
-        text += textChunk;
+    async writeDocument(name, chunks) {
+      const buffers = [];
+      for await (const chunk of chunks) {
+        buffers.push(Buffer.from(chunk));
       }
-      return writeCachedFile(name, text).uri;
+      return writeCachedFile(name, new Uint8Array(Buffer.concat(buffers))).uri;
     },
     async shareDocument({ uri, mimeType }) {
       const text = new TextDecoder().decode(fileSystem.get(uri));

@@ -24,7 +24,7 @@ const USER_CONTENT_DIRECTORY_NAMES = [
  *   picker is cancelled. The file is a copy in the purgeable cache.
  * @property {(uri: string) => Promise<Uint8Array>} readDocumentBytes
  * @property {(uri: string) => AsyncIterable<Uint8Array>} readDocumentChunks
- * @property {(name: string, textChunks: AsyncIterable<string> | string[]) => Promise<string>} writeDocument
+ * @property {(name: string, chunks: AsyncIterable<string | Uint8Array> | string[]) => Promise<string>} writeDocument
  *   Resolves to the URI of a cached file, which replaces the previously written one.
  * @property {(document: { uri: string, mimeType: string }) => Promise<void>} shareDocument
  * @property {(uri: string) => Promise<void>} deleteDocument
@@ -51,7 +51,7 @@ async function* readDocumentChunks(uri) {
   }
 }
 
-async function writeDocument(name, textChunks) {
+async function writeDocument(name, chunks) {
   // On Android the receiving app may read an export after `shareAsync` resolves, so the file is
   // kept until the next export.
   const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
@@ -62,8 +62,9 @@ async function writeDocument(name, textChunks) {
   const encoder = new TextEncoder();
   const handle = file.open(FileMode.WriteOnly);
   try {
-    for await (const text of textChunks) {
-      await detectFullStorage(() => handle.writeBytes(encoder.encode(text)));
+    for await (const chunk of chunks) {
+      const bytes = typeof chunk === 'string' ? encoder.encode(chunk) : chunk;
+      await detectFullStorage(() => handle.writeBytes(bytes));
     }
   } catch (error) {
     file.delete();
