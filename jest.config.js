@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'p-limit',
+  'pbf',
   'yocto-queue',
   'htmlparser2',
   'dom(handler|utils|elementtype|-serializer)',

@@ -9,6 +9,7 @@ import { createFakeDeviceServices } from '../dev/fakes/createFakeDeviceServices'
 import { createFakeDocumentService } from '../dev/fakes/createFakeDocumentService';
 import { createFakeKeyValueStorage } from '../dev/fakes/createFakeKeyValueStorage';
 import { createFakeMediaFileService } from '../dev/fakes/createFakeMediaFileService';
+import { createFakePackageFileService } from '../dev/fakes/createFakePackageFileService';
 import { createFakePhotoService } from '../dev/fakes/createFakePhotoService';
 import { createFakeSoundPlayerService } from '../dev/fakes/createFakeSoundPlayerService';
 import { createFakeSourceFileService } from '../dev/fakes/createFakeSourceFileService';
@@ -46,6 +47,7 @@ export async function createTestServices(overrides) {
     logError: console.error,
     mediaFiles: createFakeMediaFileService(fileSystem),
     openSqliteConnection: async () => connection,
+    packageFiles: createFakePackageFileService(fileSystem, openSqlJsConnection),
     photos: createFakePhotoService(fileSystem),
     soundPlayer: createFakeSoundPlayerService(),
     sourceFiles: createFakeSourceFileService(fileSystem),

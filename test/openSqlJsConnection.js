@@ -26,6 +26,7 @@ export async function openSqlJsConnection(fileBytes) {
   return {
     getAllAsync,
     serializeAsync: async () => database.export(),
+    closeAsync: async () => database.close(),
     getFirstAsync: async (sql, parameters) => (await getAllAsync(sql, parameters))[0] ?? null,
     async runAsync(sql, parameters = []) {
       database.run(sql, parameters);

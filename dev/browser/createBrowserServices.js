@@ -15,6 +15,7 @@ import { createBrowserAudioRecorderService } from './createBrowserAudioRecorderS
 import { createBrowserDatePickerService } from './createBrowserDatePickerService';
 import { createBrowserDocumentService } from './createBrowserDocumentService';
 import { createBrowserMediaFileService } from './createBrowserMediaFileService';
+import { createBrowserPackageFileService } from './createBrowserPackageFileService';
 import { createBrowserSourceFileService } from './createBrowserSourceFileService';
 
 /** React Native uploads a `{ uri, name, type }` part by itself; a browser needs a `File`. */
@@ -48,6 +49,7 @@ export function createBrowserServices() {
     logError: console.error,
     mediaFiles: createBrowserMediaFileService(),
     openSqliteConnection,
+    packageFiles: createBrowserPackageFileService(),
     photos: createPhotoService(),
     soundPlayer: createSoundPlayerService(),
     sourceFiles: createBrowserSourceFileService(),

@@ -10,6 +10,7 @@ import { CREATE_PENDING_RESTORE } from './migrations/008CreatePendingRestore';
 import { ADD_STUDY_COLUMNS } from './migrations/009AddStudyColumns';
 import { CREATE_ITEM_MEDIA } from './migrations/010CreateItemMedia';
 import { CREATE_CHAPTERS } from './migrations/011CreateChapters';
+import { CREATE_DECK_CARDS } from './migrations/012CreateDeckCards';
 
 /** Append only: `PRAGMA user_version` is the number of migrations applied. */
 export const MIGRATIONS = [
@@ -24,6 +25,7 @@ export const MIGRATIONS = [
   ADD_STUDY_COLUMNS,
   CREATE_ITEM_MEDIA,
   CREATE_CHAPTERS,
+  CREATE_DECK_CARDS,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

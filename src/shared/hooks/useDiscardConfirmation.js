@@ -7,7 +7,8 @@ import { ConfirmationModal } from '../components/overlays/ConfirmationModal';
 
 /**
  * Asks before a screen with unsaved input is closed by any means: its button, the iOS swipe or
- * Android's back button.
+ * Android's back button. A later screen that has saved the input sets `skipsDiscardConfirmation` on
+ * its navigation action.
  *
  * @param {boolean} hasUnsavedChanges
  * @returns {() => void} Skips the question; call it after saving and before navigating.
@@ -21,6 +22,7 @@ export function useDiscardConfirmation(hasUnsavedChanges) {
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const canClose =
       isSavedRef.current ||
+      data.action.skipsDiscardConfirmation ||
       (await showModal(ConfirmationModal, {
         icon: 'create-outline',
         title: t('common.discard.title'),
