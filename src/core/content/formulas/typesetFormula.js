@@ -21,8 +21,8 @@ function convertFormula(formula) {
   const { convertTexToSvg } = require('./convertTexToSvg');
   try {
     const parts = splitFormulaParts(convertTexToSvg(formula));
-    const isDrawable = ({ width, top, bottom }) => Math.max(width, bottom - top) <= MAX_PART_SIZE;
-    return parts.every(isDrawable) ? parts : null;
+    const isTooLarge = ({ width, top, bottom }) => Math.max(width, bottom - top) > MAX_PART_SIZE;
+    return parts.some(isTooLarge) ? null : parts;
   } catch {
     // Besides its syntax errors, MathJax throws plain errors for some malformed input.
     return null;
@@ -33,7 +33,7 @@ function convertFormula(formula) {
  * Typesets a formula, or returns its cached result. The first call loads MathJax.
  *
  * @param {Formula} formula
- * @returns {import('./splitFormulaParts').FormulaPart[] | null} Null if it is invalid or too large.
+ * @returns {ReturnType<typeof splitFormulaParts> | null} Null if it is invalid or too large.
  */
 export function typesetFormula(formula) {
   const cacheKey = getCacheKey(formula);

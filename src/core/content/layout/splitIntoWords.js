@@ -16,6 +16,23 @@ const TOKEN_PATTERN = new RegExp(
 
 /** @typedef {{ fragments: Fragment[], hasTrailingSpace: boolean }} Word No line breaks inside it. */
 
+/** A word with a script runs left to right, but its full stop belongs to the paragraph. */
+function detachPunctuation(word) {
+  const lastFragment = word.fragments.at(-1);
+  const hasScript = word.fragments.some(({ marks }) => marks.script);
+  if (!hasScript || lastFragment.formulaPart || !/[.,:!?،؛؟]$/.test(lastFragment.text)) {
+    return word;
+  }
+  const { text, marks } = lastFragment;
+  return [
+    {
+      fragments: [...word.fragments.slice(0, -1), { text: text.slice(0, -1), marks }],
+      hasTrailingSpace: false,
+    },
+    { ...word, fragments: [{ text: text.at(-1), marks }] },
+  ];
+}
+
 /**
  * Splits a paragraph at the positions where a line may break, and typesets its formulas. An invalid
  * formula becomes its source, as code.
@@ -66,21 +83,34 @@ export function splitIntoWords(spans, direction) {
   function addFormula({ text, formula, marks }) {
     const parts = typesetFormula(formula);
     if (!parts) {
-      addText({ text, marks: { ...marks, isCode: true } });
+      addFragment({ text, marks: { ...marks, isCode: true } });
     }
-    parts?.forEach((formulaPart, partIndex) => {
-      addFragment({ text, formulaPart, marks }, { canBreakBefore: partIndex > 0 });
+    // In a right-to-left row the parts would be reversed, so there they form a word of their own.
+    const isOneWord = direction === 'rtl';
+    canBreak ||= isOneWord;
+    parts?.forEach((part, partIndex) => {
+      if (typeof part !== 'string') {
+        addFragment(
+          { text, formulaPart: part, marks },
+          { canBreakBefore: partIndex > 0 && !isOneWord },
+        );
+      } else if (isOneWord) {
+        addFragment({ text: part, marks });
+      } else {
+        addText({ text: part, marks });
+      }
     });
+    canBreak ||= isOneWord;
   }
 
   for (const span of spans) {
     if (span.formula) {
       addFormula(span);
-    } else if (span.reading || span.marks.script) {
+    } else if (span.reading || span.marks.script || span.marks.isCode) {
       addFragment(span, { canBreakBefore: Boolean(span.reading) });
     } else {
       addText(span);
     }
   }
-  return words;
+  return direction === 'rtl' ? words.flatMap(detachPunctuation) : words;
 }

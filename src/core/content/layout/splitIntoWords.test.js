@@ -22,7 +22,17 @@ test.each([
     'هو neural network هنا',
     ['هو ', 'neural network ', 'هنا'],
   ],
-  ['the source of invalid TeX', '\\(\\frac{a b\\)', ['\\(\\frac{a ', 'b\\)']],
+  ['the source of invalid TeX', '\\(\\frac{a b\\)', ['\\(\\frac{a b\\)']],
 ])('keeps %s', (_, html, expectedWords) => {
   expect(listWords(html)).toEqual(expectedWords);
+});
+
+test('the parts of a formula in an Arabic paragraph form one word', () => {
+  const [{ spans }] = parseContent('هو \\(abcdef = ghijkl\\).', 'tex');
+
+  expect(splitIntoWords(spans, 'rtl').map((word) => word.fragments.length)).toEqual([1, 2, 1]);
+});
+
+test('prose inside a formula wraps as words', () => {
+  expect(listWords('\\(\\text{Rows become columns}\\)')).toEqual(['Rows ', 'become ', 'columns']);
 });

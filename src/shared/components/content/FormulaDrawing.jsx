@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
 import { HorizontalScroller } from './HorizontalScroller';
@@ -15,7 +15,7 @@ const PADDING = 150;
 /** A narrower part fits wherever content appears. */
 const MAX_FIXED_WIDTH = 150;
 /** A part that is wider than its container shrinks down to this ratio, and then scrolls. */
-const MIN_SHRINK_RATIO = 0.62;
+const MIN_SHRINK_RATIO = 0.66;
 
 function ShapeView({ shape, color }) {
   if (shape.kind === 'text') {
@@ -56,19 +56,22 @@ export function FormulaDrawing({ part, marks, style }) {
   const canShrink = width > MAX_FIXED_WIDTH;
 
   const drawing = (
-    <Svg
-      width="100%"
-      height={2 * halfHeight * scale}
-      viewBox={[part.left - PADDING, middle - halfHeight, viewWidth, 2 * halfHeight].join(' ')}
-    >
-      {part.shapes.map((shape, shapeIndex) => (
-        <ShapeView
-          key={shapeIndex}
-          shape={shape}
-          color={getSpanColor(contentStyle, shape.colorName ? shape : marks)}
-        />
-      ))}
-    </Svg>
+    <View style={{ width: '100%', aspectRatio: viewWidth / (2 * halfHeight) }}>
+      <Svg
+        style={StyleSheet.absoluteFill}
+        width="100%"
+        height="100%"
+        viewBox={[part.left - PADDING, middle - halfHeight, viewWidth, 2 * halfHeight].join(' ')}
+      >
+        {part.shapes.map((shape, shapeIndex) => (
+          <ShapeView
+            key={shapeIndex}
+            shape={shape}
+            color={getSpanColor(contentStyle, shape.colorName ? shape : marks)}
+          />
+        ))}
+      </Svg>
+    </View>
   );
 
   return (

@@ -1,15 +1,23 @@
 import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BlockList } from './BlockList';
 import { ContentExcerpt } from './ContentExcerpt';
 import { ContentStyleContext, useContentStyle } from './useContentStyle';
 import { useIsTypeset } from './useIsTypeset';
+import { hasFormula } from '../../../core/content/formulas/splitFormulas';
 import { createExcerpt } from '../../../core/content/layout/createExcerpt';
 import { parseContent } from '../../../core/content/parseContent';
 
-/** More than a line holds, so that the text component, which measures, does the cutting. */
-const EXCERPT_LENGTH_PER_LINE = 50;
+function parseExcerpt(text, contentFormat, numberOfLines, fontScale) {
+  // Text is cut where its last line ends. Words among formulas can only be cut by an estimate.
+  const lineLength = contentFormat !== 'plain' && hasFormula(text) ? 32 / fontScale : 100;
+  const excerpt = createExcerpt(
+    parseContent(text, contentFormat),
+    Math.round(numberOfLines * lineLength),
+  );
+  return [{ type: 'paragraph', ...excerpt }];
+}
 
 /**
  * Renders one field of an item. A picture opens a zoom view and a sound is a button, so a pressable
@@ -33,17 +41,14 @@ export const ItemContent = memo(function Content({
   style,
   ...styleOptions
 }) {
-  const blocks = useMemo(() => {
-    const allBlocks = parseContent(text, contentFormat);
-    return numberOfLines
-      ? [
-          {
-            type: 'paragraph',
-            ...createExcerpt(allBlocks, numberOfLines * EXCERPT_LENGTH_PER_LINE),
-          },
-        ]
-      : allBlocks;
-  }, [text, contentFormat, numberOfLines]);
+  const { fontScale } = useWindowDimensions();
+  const blocks = useMemo(
+    () =>
+      numberOfLines
+        ? parseExcerpt(text, contentFormat, numberOfLines, fontScale)
+        : parseContent(text, contentFormat),
+    [text, contentFormat, numberOfLines, fontScale],
+  );
   const contentStyle = useContentStyle(text, blocks, styleOptions);
   const isTypeset = useIsTypeset(blocks);
 

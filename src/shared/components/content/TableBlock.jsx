@@ -57,8 +57,8 @@ export function TableBlock({ rows, renderBlocks }) {
 
   return (
     <ContentStyleContext value={{ ...contentStyle, fontSize, lineHeight, isCentered: false }}>
-      <HorizontalScroller minWidth={sumColumns(columns).width}>
-        <View style={[styles.table, { direction }]}>
+      <HorizontalScroller minWidth={sumColumns(columns).width} direction={direction}>
+        <View style={styles.table}>
           {rows.map((cells, rowIndex) => (
             <View key={rowIndex} style={[styles.row, rowIndex > 0 && styles.laterRow]}>
               {cells.map(renderCell)}

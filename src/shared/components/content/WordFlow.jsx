@@ -35,17 +35,15 @@ function FragmentView({ fragment: { text, marks, reading, formulaPart }, directi
       </View>
     );
   }
+  const writingDirection = marks.isCode ? 'ltr' : direction;
   const scriptStyle = marks.script && {
     top: fontSize * SCRIPT_OFFSETS[marks.script],
     fontSize: fontSize * SCRIPT_SIZE,
   };
   return (
-    <ContentText
-      marks={marks}
-      style={[styles.text, { writingDirection: direction }, scriptStyle, style]}
-    >
+    <ContentText marks={marks} style={[styles.text, { writingDirection }, scriptStyle, style]}>
       {/* Without the mark, Android puts the punctuation of a Latin word on its right. */}
-      {direction === 'rtl' ? `\u200F${text}` : text}
+      {writingDirection === 'rtl' ? `\u200F${text}` : text}
     </ContentText>
   );
 }
@@ -58,9 +56,12 @@ function WordView({ word: { fragments, hasTrailingSpace }, direction, alignItems
   if (fragments.length === 1) {
     return <FragmentView fragment={fragments[0]} direction={direction} style={spacing} />;
   }
-  const wordDirection = fragments.some(({ marks }) => marks.script) ? 'ltr' : direction;
+  const wordDirection = fragments.some(({ marks, formulaPart }) => marks.script || formulaPart)
+    ? 'ltr'
+    : direction;
+  const flexWrap = wordDirection === direction ? 'nowrap' : 'wrap';
   return (
-    <View style={[styles.word, { direction: wordDirection, alignItems }, spacing]}>
+    <View style={[styles.word, { direction: wordDirection, alignItems, flexWrap }, spacing]}>
       {fragments.map((fragment, fragmentIndex) => (
         <FragmentView key={fragmentIndex} fragment={fragment} direction={wordDirection} />
       ))}
@@ -104,6 +105,6 @@ const styles = StyleSheet.create({
   paragraph: { flexDirection: 'row', flexWrap: 'wrap' },
   centered: { justifyContent: 'center' },
   word: { flexDirection: 'row', maxWidth: '100%' },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
   ruby: { alignItems: 'center' },
 });

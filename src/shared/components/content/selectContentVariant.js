@@ -13,6 +13,10 @@ const VARIANTS_BY_SIZING = {
 };
 const STRUCTURED_BLOCK_TYPES = ['code', 'list', 'quote', 'table'];
 const MAX_LARGE_PARAGRAPH_COUNT = 3;
+/** The space that formulas and pictures take beyond their text, in characters. */
+const FORMULA_LENGTH = 36;
+const PICTURE_LENGTH = 60;
+const SHORT_WINDOW_RATIO = 0.7;
 /** The mean advance of a bold letter, in ems. */
 const CHARACTER_WIDTH = 0.62;
 
@@ -32,15 +36,14 @@ export function selectContentVariant(blocks, sizing, { lineWidth, fontScale, isS
     return 'paragraph';
   }
   const { textLength, maxWordLength } = measureBlocks(blocks);
-  // Formulas and pictures take more space than their text suggests.
-  const hasFigure =
-    countBlocks('image') > 0 || blocks.some(({ spans }) => spans?.some((span) => span.formula));
+  const hasFormula = blocks.some(({ spans }) => spans?.some((span) => span.formula));
+  const figureLength = (hasFormula ? FORMULA_LENGTH : 0) + countBlocks('image') * PICTURE_LENGTH;
 
   function isSuitable({ variant, maxTextLength }) {
     const { size, maxScale } = TEXT_VARIANTS[variant];
     const wordWidth = maxWordLength * CHARACTER_WIDTH * size * Math.min(fontScale, maxScale);
-    const fitsWidth = hasFigure ? variant === 'heading' : wordWidth <= lineWidth;
-    return fitsWidth && textLength <= maxTextLength * (isShortWindow ? 0.6 : 1);
+    const maxLength = maxTextLength * (isShortWindow ? SHORT_WINDOW_RATIO : 1);
+    return (hasFormula || wordWidth <= lineWidth) && textLength + figureLength <= maxLength;
   }
   return VARIANTS_BY_SIZING[sizing].find(isSuitable)?.variant ?? 'paragraph';
 }
