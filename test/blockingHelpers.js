@@ -84,3 +84,27 @@ export function refuseMonitors(library, namePattern) {
         : startMonitoring(activityName, ...otherArguments),
     );
 }
+
+function parseDayMinute(time) {
+  const [hours, minutes] = time.split(':').map(Number);
+  return hours * 60 + minutes;
+}
+
+/**
+ * @param {string} startTime Such as "23:00".
+ * @param {string} endTime
+ * @param {Partial<import('../src/core/blocking/lockPeriods').LockPeriod>} [overrides]
+ * @returns {import('../src/core/blocking/lockPeriods').LockPeriod} By default a daily "Bedtime".
+ */
+export function createPeriod(startTime, endTime, overrides) {
+  return {
+    id: `${startTime}-${endTime}`,
+    name: 'Bedtime',
+    kind: 'bedtime',
+    weekdays: [0, 1, 2, 3, 4, 5, 6],
+    startMinute: parseDayMinute(startTime),
+    endMinute: parseDayMinute(endTime),
+    isEnabled: true,
+    ...overrides,
+  };
+}

@@ -10,6 +10,7 @@ import { listSelectedApps } from './deviceActivity/fakeSelections';
 /** What the library keeps in the app group's UserDefaults. */
 const EMPTY_USER_DEFAULTS = {
   blocklist: [],
+  lastBlockUpdate: null,
   monitorActions: {},
   selectionTokens: {},
   shieldActions: null,
@@ -55,6 +56,8 @@ export function createFakeDeviceActivityLibrary({ deviceStorage, notifications }
     ...monitoring,
     isAvailable: () => store.getState().isAvailable,
     isShieldActive: () => getCurrentState().blocklist.length > 0,
+    userDefaultsGet: (key) => getCurrentState()[key] ?? undefined,
+    userDefaultsRemove: (key) => store.setState({ [key]: EMPTY_USER_DEFAULTS[key] }),
     userDefaultsClear: () => store.setState(EMPTY_USER_DEFAULTS),
     DeviceActivitySelectionSheetViewPersisted(props) {
       // Loaded on demand, so that tests which render nothing do not import the components.
@@ -65,9 +68,13 @@ export function createFakeDeviceActivityLibrary({ deviceStorage, notifications }
     store,
     listShieldedApps: () => listSelectedApps(getCurrentState().shieldedEntries),
     pressShieldButton(buttonName) {
-      for (const { payload } of store.getState().shieldActions[buttonName].actions) {
-        const { userInfo, ...content } = payload;
-        notifications.deliverNotification({ ...content, url: userInfo.url });
+      for (const { type, payload } of store.getState().shieldActions[buttonName].actions) {
+        if (type === 'sendNotification') {
+          const { userInfo, ...content } = payload;
+          notifications.deliverNotification({ ...content, url: userInfo.url });
+        } else {
+          store.setState({ lastBlockUpdate: { triggeredBy: 'shieldAction' } });
+        }
       }
     },
   };

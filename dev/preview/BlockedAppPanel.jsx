@@ -30,9 +30,9 @@ export function BlockedAppPanel({ services }) {
     return () => clearInterval(intervalId);
   }, [library, notifications]);
 
-  function changeInSettingsApp(applyChange) {
+  function runOutsideApp(performAction) {
     foregroundStore.setState({ isForeground: false });
-    applyChange();
+    performAction?.();
     foregroundStore.setState({ isForeground: true });
   }
 
@@ -49,13 +49,19 @@ export function BlockedAppPanel({ services }) {
         Tap one to open it. Blocked apps are grey.
       </StyledText>
       <AppLauncher library={library} />
+      <AppButton
+        variant="tonal"
+        label="Switch to Unlatch"
+        isCompact
+        onPress={() => runOutsideApp()}
+      />
       {delivered.map(({ identifier, title, body }) => (
         <ListRow
           key={identifier}
           icon="notifications"
           title={title}
           subtitle={body}
-          onPress={() => notifications.tapNotification(identifier)}
+          onPress={() => runOutsideApp(() => notifications.tapNotification(identifier))}
         />
       ))}
       {authorizationStatus === library.AuthorizationStatus.approved && (
@@ -63,7 +69,7 @@ export function BlockedAppPanel({ services }) {
           variant="tonal"
           label="Revoke Screen Time access"
           isCompact
-          onPress={() => changeInSettingsApp(library.revokeInSettings)}
+          onPress={() => runOutsideApp(library.revokeInSettings)}
         />
       )}
       {permissionStatus !== 'undetermined' && (
@@ -71,7 +77,7 @@ export function BlockedAppPanel({ services }) {
           variant="tonal"
           label={canNotify ? 'Turn notifications off' : 'Turn notifications on'}
           isCompact
-          onPress={() => changeInSettingsApp(toggleNotifications)}
+          onPress={() => runOutsideApp(toggleNotifications)}
         />
       )}
     </SurfaceCard>

@@ -99,7 +99,7 @@ export function LiveActivityPanel({ services: { liveActivityLibrary } }) {
       ))}
       {activities.length === 0 && (
         <StyledText variant="caption" color="onSurfaceVariant" language="en">
-          A running timer appears here, as on the Lock Screen.
+          A running timer or unlock appears here, as on the Lock Screen.
         </StyledText>
       )}
     </SurfaceCard>

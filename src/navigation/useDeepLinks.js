@@ -29,15 +29,15 @@ const URL_HANDLERS = new Map([
 ]);
 
 /**
- * Follows links and notification taps, including the one that launched the app. Unknown URLs, and
- * any URL during onboarding, are ignored.
+ * Follows links, notification taps and taps on the shield, also from before the launch. Unknown URLs,
+ * and any URL during onboarding, are ignored.
  *
  * @param {import('@react-navigation/native').NavigationContainerRefWithCurrent<object>} navigationRef
  *   Of a container that the calling component renders, so that it is ready when this effect runs.
  * @returns {void}
  */
 export function useDeepLinks(navigationRef) {
-  const { linking, notifications, settingsStore } = useRuntime();
+  const { blocking, linking, notifications, settingsStore } = useRuntime();
 
   useEffect(() => {
     function followDeepLink(url) {
@@ -45,11 +45,11 @@ export function useDeepLinks(navigationRef) {
         URL_HANDLERS.get(url)?.(navigationRef);
       }
     }
-    const unsubscribeFromUrls = linking.subscribeToUrls(followDeepLink);
-    const unsubscribeFromTaps = notifications.subscribeToTaps(followDeepLink);
-    return () => {
-      unsubscribeFromUrls();
-      unsubscribeFromTaps();
-    };
-  }, [linking, navigationRef, notifications, settingsStore]);
+    const unsubscribeFunctions = [
+      linking.subscribeToUrls(followDeepLink),
+      notifications.subscribeToTaps(followDeepLink),
+      blocking.subscribeToShieldTaps(() => followDeepLink(UNLOCK_GATE_URL)),
+    ];
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }, [blocking, linking, navigationRef, notifications, settingsStore]);
 }

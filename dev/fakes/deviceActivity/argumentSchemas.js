@@ -79,12 +79,19 @@ const NOTIFICATION_ACTION_SCHEMA = v.strictObject({
   }),
 });
 
+const UPDATE_BLOCK_ACTION_SCHEMA = v.strictObject({
+  type: v.literal('clearWhitelistAndUpdateBlock'),
+});
+
 export const SHIELD_ACTIONS_SCHEMA = v.strictObject(
   v.entriesFromList(
     ['primary', 'secondary'],
     v.strictObject({
       behavior: v.literal('close'),
-      actions: v.optional(v.array(NOTIFICATION_ACTION_SCHEMA), []),
+      actions: v.optional(
+        v.array(v.union([NOTIFICATION_ACTION_SCHEMA, UPDATE_BLOCK_ACTION_SCHEMA])),
+        [],
+      ),
     }),
   ),
 );

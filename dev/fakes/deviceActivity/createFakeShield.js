@@ -31,7 +31,11 @@ export function createFakeShield(store) {
     const isEnforced =
       store.getState().authorizationStatus === AUTHORIZATION_STATUS.approved &&
       getSelectionMetadata(blocklist).applicationCount <= MAX_SHIELDED_APP_COUNT;
-    store.setState({ blocklist, shieldedEntries: isEnforced ? blocklist : [] });
+    store.setState({
+      blocklist,
+      lastBlockUpdate: { triggeredBy: 'app' },
+      shieldedEntries: isEnforced ? blocklist : [],
+    });
   }
 
   return {

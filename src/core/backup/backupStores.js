@@ -7,14 +7,15 @@ import { createIntegerSchema, SETTINGS_SCHEMA } from '../settings/settingsSchema
 
 /**
  * The AsyncStorage values of a backup. Every key is saved, whether or not `schemas` validates it,
- * except `deviceKeys`: each phone goes through onboarding for its own permissions.
+ * except `deviceKeys`: each phone goes through onboarding for its own permissions, and strict mode
+ * starts only after the student has read its terms.
  */
 const BACKUP_STORES = [
   {
     name: 'settings',
     getStore: (runtime) => runtime.settingsStore,
     schemas: SETTINGS_SCHEMA.entries,
-    deviceKeys: ['hasCompletedOnboarding'],
+    deviceKeys: ['hasCompletedOnboarding', 'isStrictModeEnabled', 'strictModeEndsAt'],
   },
   {
     name: 'pomodoro',

@@ -1,5 +1,6 @@
 import { applyPendingRestore } from './pendingRestore';
 import { replaceStoredData } from './replaceStoredData';
+import { assertStrictModeOff } from '../blocking/strictMode';
 
 /**
  * Restores a backup while no controller writes. An unlock and a pomodoro end only because the commit
@@ -11,6 +12,7 @@ import { replaceStoredData } from './replaceStoredData';
  * @returns {Promise<void>}
  */
 export async function restoreBackup(runtime, document, { onProgress } = {}) {
+  assertStrictModeOff(runtime.settingsStore.getState(), Date.now(), 'restoreBackup');
   const { blocking, generationQueue, pomodoro } = runtime;
   await generationQueue.runWhileSuspended(() =>
     pomodoro.runWhileSuspended(() =>

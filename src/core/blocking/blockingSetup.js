@@ -1,5 +1,6 @@
 import { dismissBlockingNotifications } from './blockingMessages';
 import { endUnlock } from './endUnlock';
+import { assertStrictModeOff } from './strictMode';
 
 /** Given more apps, categories or websites than this, iOS shields none of them. */
 export const MAX_SELECTION_COUNT = 50;
@@ -16,8 +17,21 @@ export function exceedsSelectionLimit({ screenTime }, selectionToken) {
   return counts.some((count) => count > MAX_SELECTION_COUNT);
 }
 
+function reducesSelection({ configStore, screenTime }, nextToken) {
+  const { isSelectionInvalid, selectionToken } = configStore.getState();
+  if (selectionToken === null) {
+    return false;
+  }
+  if (nextToken === null) {
+    return true;
+  }
+  const removedCounts = screenTime.countSelectionDifference(selectionToken, nextToken);
+  return !isSelectionInvalid && Object.values(removedCounts).some((count) => count > 0);
+}
+
 /**
- * Stores the selection. A first selection turns blocking on, and an empty one turns it off.
+ * Stores the selection. A first selection turns blocking on, and an empty one turns it off. In
+ * strict mode nothing can be removed from it, but an invalid one can be replaced.
  *
  * @param {BlockingContext} context
  * @param {string | null} selectionToken
@@ -26,6 +40,9 @@ export function exceedsSelectionLimit({ screenTime }, selectionToken) {
 export async function saveSelection(context, selectionToken) {
   if (exceedsSelectionLimit(context, selectionToken)) {
     throw new RangeError(`Each count of selectionToken must be at most ${MAX_SELECTION_COUNT}`);
+  }
+  if (reducesSelection(context, selectionToken)) {
+    assertStrictModeOff(context.settingsStore.getState(), Date.now(), 'Reducing the selection');
   }
   const config = context.configStore.getState();
   const isEnabled = selectionToken !== null && (config.isEnabled || config.selectionToken === null);
@@ -37,7 +54,10 @@ export async function saveSelection(context, selectionToken) {
  * @param {boolean} isEnabled Stored as false while the selection is empty.
  * @returns {Promise<void>}
  */
-export function saveBlockingEnabled({ configStore }, isEnabled) {
+export function saveBlockingEnabled({ configStore, settingsStore }, isEnabled) {
+  if (!isEnabled) {
+    assertStrictModeOff(settingsStore.getState(), Date.now(), 'Disabling blocking');
+  }
   const hasSelection = configStore.getState().selectionToken !== null;
   return configStore.saveState({ isEnabled: isEnabled && hasSelection });
 }
@@ -50,7 +70,8 @@ export function saveBlockingEnabled({ configStore }, isEnabled) {
  * @returns {Promise<void>}
  */
 export async function resetBlocking(context, now) {
-  const { configStore, notifications, screenTime } = context;
+  const { configStore, notifications, screenTime, settingsStore } = context;
+  assertStrictModeOff(settingsStore.getState(), Date.now(), 'resetBlocking');
   await configStore.resetState();
   await endUnlock(context, now);
   screenTime.clearStoredData();

@@ -3,13 +3,19 @@ import { createStore } from 'zustand/vanilla';
 
 import { invalidateSelection, requestScreenTimeAccess, verifyAuthorization } from './authorization';
 import { loadBlockingConfigStore } from './blockingConfigStore';
-import { buildShieldContent, UNLOCK_END_NOTIFICATION_ID } from './blockingMessages';
+import { buildUnlockActivityContent, UNLOCK_END_NOTIFICATION_ID } from './blockingMessages';
 import { resetBlocking, saveBlockingEnabled, saveSelection } from './blockingSetup';
 import { createReconciliationTimer } from './createReconciliationTimer';
+import { createShieldContentSync } from './createShieldContentSync';
+import { createShieldTapDetector } from './createShieldTapDetector';
 import { endUnlock } from './endUnlock';
 import { loadBlockingState } from './loadBlockingState';
 import { reconcileShield } from './reconcileShield';
 import { startUnlock } from './startUnlock';
+import { subscribeToLockRules } from './subscribeToLockRules';
+import { getMaxUnlockMinutes } from './unlockRules';
+import { UNLOCK_GATE_URL } from '../../platform/deepLinks';
+import { createLiveActivitySync } from '../../platform/services/createLiveActivitySync';
 import { subscribeToForeground } from '../../platform/services/subscribeToForeground';
 
 /** @typedef {import('./loadBlockingState').BlockingState} BlockingState */
@@ -26,15 +32,17 @@ import { subscribeToForeground } from '../../platform/services/subscribeToForegr
  * @typedef {object} BlockingController
  * @property {import('zustand').StoreApi<BlockingState>} store
  * @property {() => () => void} startReconciliation Reconciles now, on foreground, when the
- *   authorization changes, during an unlock and after a failed reconciliation.
+ *   authorization or a lock changes, during an unlock and after a failed reconciliation.
  * @property {() => Promise<void>} reconcileShield
  * @property {() => Promise<void>} requestAuthorization
  * @property {(selectionToken: string | null) => Promise<void>} saveSelection
  * @property {(isEnabled: boolean) => Promise<void>} setEnabled
- * @property {(minutes: number) => Promise<void>} startUnlock Does nothing unless `blocked`.
+ * @property {(minutes: number) => Promise<void>} startUnlock Shortens the unlock so that it ends
+ *   before the next lock. Does nothing unless `blocked` and at least a minute is available.
  * @property {() => Promise<void>} endUnlock
  * @property {() => Promise<void>} invalidateSelection
  * @property {() => Promise<void>} resetBlocking
+ * @property {(listener: () => void) => () => void} subscribeToShieldTaps
  * @property {(replaceData: () => Promise<void>) => Promise<void>} runWhileSuspended Runs no other
  *   operation during `replaceData`, on any phone, and then follows the stored data.
  */
@@ -51,6 +59,12 @@ export async function createBlockingController(dependencies) {
   const isSupported = initialState.status !== 'unsupported';
   const enqueue = pLimit(1);
   const reconciliationTimer = createReconciliationTimer(reconcileInBackground);
+  const { syncShieldContent, subscribeToBalance } = createShieldContentSync(context, store);
+  const { detectTap, subscribeToTaps } = createShieldTapDetector(context);
+  const { syncLiveActivity, subscribeToDismissal } = await createLiveActivitySync(context, {
+    storageKey: 'unlatch.unlockActivity',
+    url: UNLOCK_GATE_URL,
+  });
   let isAuthorized = null;
 
   async function reconcileAndPublish() {
@@ -60,14 +74,15 @@ export async function createBlockingController(dependencies) {
     } finally {
       store.setState(await loadBlockingState(context, { now: Date.now(), isAuthorized }));
     }
-    const canNotify = store.getState().notificationPermission === 'granted';
-    screenTime.setShieldContent(buildShieldContent(canNotify));
+    const { unlock } = store.getState();
+    await syncLiveActivity(unlock && buildUnlockActivityContent(unlock)).catch(logError);
+    await syncShieldContent();
   }
 
   async function reconcileAndScheduleNext() {
     try {
       await reconcileAndPublish();
-      reconciliationTimer.scheduleAfterSuccess(store.getState().unlock);
+      reconciliationTimer.scheduleAfterSuccess(store.getState());
     } catch (error) {
       reconciliationTimer.scheduleAfterFailure();
       throw error;
@@ -80,6 +95,7 @@ export async function createBlockingController(dependencies) {
     }
     await enqueue(async () => {
       try {
+        detectTap();
         await performOperation?.();
       } finally {
         await reconcileAndScheduleNext();
@@ -91,10 +107,12 @@ export async function createBlockingController(dependencies) {
     runOperation().catch(logError);
   }
 
-  async function startUnlockIfBlocked(minutes) {
+  async function startUnlockIfAllowed(requestedMinutes) {
     await reconcileAndPublish();
-    if (store.getState().status === 'blocked') {
-      const unlock = await startUnlock(context, minutes, Date.now());
+    const now = Date.now();
+    const minutes = Math.min(requestedMinutes, getMaxUnlockMinutes(store.getState(), now));
+    if (store.getState().status === 'blocked' && minutes > 0) {
+      const unlock = await startUnlock(context, minutes, now);
       // The minutes are spent, so screens must show it even if the next reconciliation fails.
       store.setState({ status: 'unlocked', unlock });
     }
@@ -120,6 +138,9 @@ export async function createBlockingController(dependencies) {
       reconciliationTimer.startTimer(),
       subscribeToForeground(foregroundStore, reconcileInBackground),
       screenTime.subscribeToAuthorization(reconcileInBackground),
+      subscribeToLockRules(context, reconcileInBackground),
+      subscribeToDismissal(reconcileInBackground),
+      subscribeToBalance(),
     ];
     reconcileInBackground();
     return () => stopFunctions.forEach((stop) => stop());
@@ -132,10 +153,11 @@ export async function createBlockingController(dependencies) {
     requestAuthorization: () => runOperation(() => requestScreenTimeAccess(context)),
     saveSelection: (selectionToken) => runOperation(() => saveSelection(context, selectionToken)),
     setEnabled: (isEnabled) => runOperation(() => saveBlockingEnabled(context, isEnabled)),
-    startUnlock: (minutes) => runOperation(() => startUnlockIfBlocked(minutes)),
+    startUnlock: (minutes) => runOperation(() => startUnlockIfAllowed(minutes)),
     endUnlock: () => runOperation(lockApps),
     invalidateSelection: () => runOperation(() => invalidateSelection(context)),
     resetBlocking: () => runOperation(() => resetBlocking(context, Date.now())),
+    subscribeToShieldTaps: subscribeToTaps,
     runWhileSuspended: (replaceData) =>
       enqueue(replaceData).finally(() => reconcileReplacedData().catch(logError)),
   };

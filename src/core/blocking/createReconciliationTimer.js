@@ -9,13 +9,13 @@ function computeCheckpointDelayMs(unlock, now) {
 }
 
 /**
- * Times the next reconciliation: once a minute during an unlock and at its end, or as a retry. It
- * sets no timeout before `startTimer`, which returns a function that stops it.
+ * Times the next reconciliation: once a minute during an unlock, when a lock starts or ends, or as a
+ * retry. It sets no timeout before `startTimer`, which returns a function that stops it.
  *
  * @param {() => void} onTimeout
  * @returns {{
  *   startTimer: () => () => void,
- *   scheduleAfterSuccess: (unlock: import('./unlockRules').UnlockInterval | null) => void,
+ *   scheduleAfterSuccess: (state: import('./loadBlockingState').BlockingState) => void,
  *   scheduleAfterFailure: () => void,
  * }}
  */
@@ -39,10 +39,13 @@ export function createReconciliationTimer(onTimeout) {
         clearTimeout(timeoutId);
       };
     },
-    scheduleAfterSuccess(unlock) {
+    scheduleAfterSuccess({ activeLock, nextLock, unlock }) {
+      const lockChangesAt = activeLock?.endsAt ?? nextLock?.startsAt;
       retryCount = 0;
       if (unlock) {
         replaceTimeout(computeCheckpointDelayMs(unlock, Date.now()));
+      } else if (lockChangesAt) {
+        replaceTimeout(lockChangesAt - Date.now());
       } else {
         clearTimeout(timeoutId);
       }

@@ -1,5 +1,7 @@
+import { getLocks } from './locks';
 import { findActiveUnlock } from './unlockRepository';
 import { isWithinUnlock } from './unlockRules';
+import { findPomodoroRun } from '../pomodoro/pomodoroRunRepository';
 
 const EMPTY_SELECTION_COUNTS = { applicationCount: 0, categoryCount: 0, webDomainCount: 0 };
 
@@ -14,6 +16,8 @@ const EMPTY_SELECTION_COUNTS = { applicationCount: 0, categoryCount: 0, webDomai
  * @property {import('../../platform/services/screenTime/createSelectionOperations').SelectionCounts} selectionCounts
  * @property {string | null} selectionToken Null also while the stored selection is invalid.
  * @property {import('./unlockRepository').Unlock | null} unlock Null unless `unlocked`.
+ * @property {import('./locks').ActiveLock | null} activeLock While it is set, no unlock can start.
+ * @property {import('./locks').NextLock | null} nextLock
  * @property {import('../../platform/services/notificationService').NotificationPermission} notificationPermission
  */
 
@@ -53,10 +57,11 @@ function readDeviceStatus(screenTime, isAuthorized) {
  * @returns {Promise<BlockingState>}
  */
 export async function loadBlockingState(context, { now, isAuthorized }) {
-  const { configStore, database, notifications, screenTime } = context;
+  const { configStore, database, notifications, screenTime, settingsStore } = context;
   const config = configStore.getState();
   const selectionToken = config.isSelectionInvalid ? null : config.selectionToken;
   const unlock = await database.runRead(findActiveUnlock);
+  const run = await database.runRead(findPomodoroRun);
   const deviceStatus =
     selectionToken && isAuthorized === null
       ? { authorizationStatus: 'approved', isShieldActive: true }
@@ -73,6 +78,7 @@ export async function loadBlockingState(context, { now, isAuthorized }) {
       : EMPTY_SELECTION_COUNTS,
     selectionToken,
     unlock: status === 'unlocked' ? unlock : null,
+    ...getLocks(settingsStore.getState(), run, now),
     notificationPermission: await notifications.getPermissionStatus(),
   };
 }

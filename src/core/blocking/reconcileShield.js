@@ -1,11 +1,14 @@
 import { endUnlock } from './endUnlock';
+import { getLocks, getUnlockDeadline } from './locks';
 import { findActiveUnlock, updateUnlockLastSeenAt } from './unlockRepository';
 import { isWithinUnlock } from './unlockRules';
+import { findPomodoroRun } from '../pomodoro/pomodoroRunRepository';
 
-function canContinueUnlock({ configStore, screenTime }, unlock, now) {
+function canContinueUnlock({ configStore, screenTime, settingsStore }, { unlock, run }, now) {
   const { isEnabled, isSelectionInvalid } = configStore.getState();
   return (
     isWithinUnlock(unlock, now) &&
+    unlock.unlockUntil <= getUnlockDeadline(getLocks(settingsStore.getState(), run, now), now) &&
     isEnabled &&
     !isSelectionInvalid &&
     screenTime.getAuthorizationStatus() === 'approved' &&
@@ -16,8 +19,9 @@ function canContinueUnlock({ configStore, screenTime }, unlock, now) {
 }
 
 /**
- * Makes iOS agree with the stored configuration and unlock. An unlock that iOS disagrees with is
- * ended and refunded, so this never removes the shield while blocking is on.
+ * Makes iOS agree with the stored configuration and unlock. An unlock that iOS disagrees with, or
+ * that would run into a lock, is ended and refunded, so
+ * this never removes the shield while blocking is on.
  *
  * @param {import('./createBlockingController').BlockingContext} context
  * @returns {Promise<void>}
@@ -25,9 +29,10 @@ function canContinueUnlock({ configStore, screenTime }, unlock, now) {
 export async function reconcileShield(context) {
   const { configStore, database, screenTime } = context;
   const unlock = await database.runRead(findActiveUnlock);
+  const run = await database.runRead(findPomodoroRun);
   // iOS can suspend the app at any await. An earlier time would refund minutes that were used.
   const now = Date.now();
-  if (unlock && canContinueUnlock(context, unlock, now)) {
+  if (unlock && canContinueUnlock(context, { unlock, run }, now)) {
     screenTime.setReblockSelection(configStore.getState().selectionToken);
     await database.runTransaction((connection) => updateUnlockLastSeenAt(connection, now));
   } else {

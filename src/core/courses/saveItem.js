@@ -1,4 +1,5 @@
-import { insertItems, updateItemContent } from './itemRepository';
+import { findItem, insertItems, updateItemContent } from './itemRepository';
+import { assertStrictModeOff } from '../blocking/strictMode';
 
 /** Precedes every chunk index, so that the student's own items are listed and studied first. */
 const MANUAL_ITEM_SORT_ORDER = -1;
@@ -34,17 +35,22 @@ function normalizeContent({
 
 /**
  * Updates the item `itemId`, or adds a manual item if there is none. Regenerate may have replaced
- * the item while it was being edited.
+ * the item while it was being edited. Strict mode refuses a higher difficulty.
  *
- * @param {Pick<import('../createRuntime').Runtime, 'database' | 'createId'>} runtime
+ * @param {Pick<import('../createRuntime').Runtime, 'database' | 'createId' | 'settingsStore'>} runtime
  * @param {{ courseId: string, itemId?: string }} target
  * @param {import('./itemValidation').ItemContent} draft Passes `validateItem`.
  * @returns {Promise<void>}
  */
-export function saveItem({ database, createId }, { courseId, itemId }, draft) {
+export function saveItem({ database, createId, settingsStore }, { courseId, itemId }, draft) {
   const content = { ...normalizeContent(draft), authoredAt: Date.now() };
   return database.runTransaction(async (connection) => {
-    if (itemId && (await updateItemContent(connection, itemId, content))) {
+    const storedItem = itemId && (await findItem(connection, itemId));
+    if (storedItem) {
+      if (content.difficulty > storedItem.difficulty) {
+        assertStrictModeOff(settingsStore.getState(), Date.now(), 'Raising difficulty');
+      }
+      await updateItemContent(connection, itemId, content);
       return;
     }
     await insertItems(connection, [

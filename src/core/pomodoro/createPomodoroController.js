@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { createLiveActivitySync } from './createLiveActivitySync';
 import { createRunRecorder } from './createRunRecorder';
+import { describeLiveActivity } from './describeLiveActivity';
 import { dismissPhaseNotifications, syncPhaseNotifications } from './phaseNotifications';
 import { loadRunPreferencesStore } from './runPreferences';
 import {
@@ -13,6 +13,8 @@ import {
   resumeRun,
   skipRunPhase,
 } from './runTransitions';
+import { POMODORO_URL } from '../../platform/deepLinks';
+import { createLiveActivitySync } from '../../platform/services/createLiveActivitySync';
 import { MINUTE_MS } from '../../platform/time/timeUnits';
 
 /** Keeps the statistics current, and bounds the time lost when the clock is set back. */
@@ -45,7 +47,10 @@ export async function createPomodoroController(dependencies) {
   const { createId, database, foregroundStore, keyValueStorage, logError, notifications } =
     dependencies;
   const preferencesStore = await loadRunPreferencesStore(keyValueStorage);
-  const { syncLiveActivity, subscribeToDismissal } = await createLiveActivitySync(dependencies);
+  const { syncLiveActivity, subscribeToDismissal } = await createLiveActivitySync(dependencies, {
+    storageKey: 'unlatch.liveActivity',
+    url: POMODORO_URL,
+  });
   const { getStoredRun, reloadRun, commitRun, getWorkOverlapMs } =
     await createRunRecorder(database);
   const store = createStore(() => ({ currentRun: getCurrentRun(), areNotificationsDenied: false }));
@@ -58,7 +63,7 @@ export async function createPomodoroController(dependencies) {
   async function publishRun() {
     const currentRun = getCurrentRun();
     store.setState({ currentRun });
-    await syncLiveActivity(currentRun).catch(logError);
+    await syncLiveActivity(describeLiveActivity(currentRun)).catch(logError);
   }
 
   async function syncNotifications() {

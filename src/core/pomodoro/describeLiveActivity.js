@@ -25,10 +25,14 @@ function describeFollowingPhase({ phase, updatedAt, phaseEndsAt }) {
  * A suspended app cannot update its Live Activity, so the text gives the clock times of this
  * phase and the following one, which stay true after the countdown ends.
  *
- * @param {import('./runTransitions').PomodoroRun} run In its work or break phase.
- * @returns {import('../../platform/services/liveActivityService').LiveActivityContent}
+ * @param {import('./runTransitions').PomodoroRun | null} run
+ * @returns {import('../../platform/services/liveActivityService').LiveActivityContent | null}
+ *   Null unless `run` is in its work or break phase.
  */
 export function describeLiveActivity(run) {
+  if (run === null || run.phase === 'done') {
+    return null;
+  }
   if (run.isPaused) {
     return describePausedRun(run);
   }

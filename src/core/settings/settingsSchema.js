@@ -5,6 +5,7 @@ import {
   NEW_ITEMS_PER_DAY_RANGE,
   UNLOCK_DURATIONS_MINUTES,
 } from './settingsLimits';
+import { LOCK_PERIODS_SCHEMA } from '../blocking/periodValidation';
 
 /**
  * @param {{ min: number, max: number }} range
@@ -18,6 +19,8 @@ export function createIntegerSchema({ min, max }) {
 export const SETTINGS_SCHEMA = v.object({
   defaultUnlockMinutes: v.picklist(UNLOCK_DURATIONS_MINUTES),
   newItemsPerDay: createIntegerSchema(NEW_ITEMS_PER_DAY_RANGE),
+  lockPeriods: LOCK_PERIODS_SCHEMA,
+  isFocusLockEnabled: v.boolean(),
   minutesByDifficulty: v.pipe(
     v.array(createIntegerSchema(MINUTES_PER_ANSWER_RANGE)),
     v.length(3),

@@ -6,6 +6,10 @@ import { loadPersistedStore } from '../../platform/storage/loadPersistedStore';
  * @property {5 | 15 | 30} defaultUnlockMinutes
  * @property {number} newItemsPerDay
  * @property {[number, number, number]} minutesByDifficulty
+ * @property {import('../blocking/lockPeriods').LockPeriod[]} lockPeriods
+ * @property {boolean} isFocusLockEnabled
+ * @property {boolean} isStrictModeEnabled Read it through `isStrictModeOn`.
+ * @property {number | null} strictModeEndsAt Epoch milliseconds.
  */
 
 /** @type {Settings} */
@@ -14,6 +18,10 @@ const DEFAULT_SETTINGS = {
   defaultUnlockMinutes: 15,
   newItemsPerDay: 20,
   minutesByDifficulty: [1, 2, 3],
+  lockPeriods: [],
+  isFocusLockEnabled: false,
+  isStrictModeEnabled: false,
+  strictModeEndsAt: null,
 };
 
 /**

@@ -50,18 +50,38 @@ export function formatCountdown(totalSeconds) {
 }
 
 /**
- * @param {number} timestamp Epoch milliseconds.
- * @returns {string} The local time of day, such as "9:56 AM".
+ * @param {number} dayMinute Minutes since midnight.
+ * @returns {string} Such as "9:56 AM".
  */
-export function formatClockTime(timestamp) {
+export function formatDayMinute(dayMinute) {
   // A cached formatter keeps the time zone that it was created in, so it is given UTC fields.
-  const localTime = new Date(timestamp);
   return getFormatter('DateTimeFormat', {
     hour: 'numeric',
     minute: '2-digit',
     hourCycle,
     timeZone: 'UTC',
-  }).format(Date.UTC(1970, 0, 1, localTime.getHours(), localTime.getMinutes()));
+  }).format(Date.UTC(1970, 0, 1, 0, dayMinute));
+}
+
+/**
+ * @param {number} timestamp Epoch milliseconds.
+ * @returns {string} The local time of day, such as "9:56 AM".
+ */
+export function formatClockTime(timestamp) {
+  const localTime = new Date(timestamp);
+  return formatDayMinute(localTime.getHours() * 60 + localTime.getMinutes());
+}
+
+/**
+ * @param {number} weekday From 0 for Sunday.
+ * @param {'narrow' | 'short' | 'long'} width
+ * @returns {string}
+ */
+export function formatWeekday(weekday, width) {
+  // 4 January 1970 was a Sunday.
+  return getFormatter('DateTimeFormat', { weekday: width, timeZone: 'UTC' }).format(
+    Date.UTC(1970, 0, 4 + weekday),
+  );
 }
 
 /**

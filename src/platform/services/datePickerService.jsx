@@ -13,7 +13,16 @@ import { getLocalDate, getLocalDateStart } from '../time/localDate';
  * @property {(openDialog: () => void) => import('react').ReactNode} renderDialogButton
  */
 
-/** @typedef {{ DateInput: import('react').ComponentType<DateInputProps> }} DatePickerService */
+/**
+ * @typedef {object} DatePickerService Times are minutes since midnight.
+ * @property {import('react').ComponentType<DateInputProps>} DateInput
+ * @property {import('react').ComponentType<{
+ *   label: string,
+ *   value: number,
+ *   onChange: (dayMinute: number) => void,
+ * }>} [TimeInput] Absent where the system has only a dialog.
+ * @property {(dayMinute: number) => Promise<number | undefined>} [openTimeDialog] Present there.
+ */
 
 function createPickerProps({ value, minDate, onChange }) {
   return {
@@ -31,7 +40,7 @@ function InlineDateInput(props) {
       accessibilityLabel={props.label}
       display="inline"
       accentColor={props.accentColor}
-      style={styles.calendar}
+      style={styles.picker}
     />
   );
 }
@@ -41,11 +50,42 @@ function DialogDateInput(props) {
   return props.renderDialogButton(() => DateTimePickerAndroid.open(createPickerProps(props)));
 }
 
+function createTimePickerProps(dayMinute, onChange) {
+  return {
+    mode: 'time',
+    // On a fixed date, because the day of a clock change lacks some times.
+    value: new Date(2027, 0, 15, 0, dayMinute),
+    onValueChange: (_, date) => onChange(date.getHours() * 60 + date.getMinutes()),
+  };
+}
+
+function InlineTimeInput({ label, value, onChange }) {
+  return (
+    <DateTimePicker
+      {...createTimePickerProps(value, onChange)}
+      accessibilityLabel={label}
+      display="spinner"
+      style={styles.picker}
+    />
+  );
+}
+
+function openTimeDialog(dayMinute) {
+  return new Promise((resolve) => {
+    DateTimePickerAndroid.open({
+      ...createTimePickerProps(dayMinute, resolve),
+      onDismiss: () => resolve(undefined),
+    });
+  });
+}
+
 /** @returns {DatePickerService} */
 export function createDatePickerService() {
-  return { DateInput: Platform.OS === 'android' ? DialogDateInput : InlineDateInput };
+  return Platform.OS === 'android'
+    ? { DateInput: DialogDateInput, openTimeDialog }
+    : { DateInput: InlineDateInput, TimeInput: InlineTimeInput };
 }
 
 const styles = StyleSheet.create({
-  calendar: { alignSelf: 'center' },
+  picker: { alignSelf: 'center' },
 });

@@ -16,8 +16,6 @@ const ACTIVITY_CONFIG = {
   subtitleColor: BRAND_COLORS.onBrandVariant,
   progressViewTint: BRAND_COLORS.onBrand,
   progressViewLabelColor: BRAND_COLORS.onBrand,
-  // The widget prepends the app's scheme and "://".
-  deepLinkUrl: 'timer',
   timerType: 'digital',
   padding: 18,
   imagePosition: 'right',
@@ -36,8 +34,8 @@ const ACTIVITY_CONFIG = {
 
 /**
  * @typedef {object} LiveActivityService
- * @property {(content: LiveActivityContent) => string | null} startActivity Returns the id, or
- *   null on Android and while Live Activities are turned off.
+ * @property {(content: LiveActivityContent, url: string) => string | null} startActivity A tap opens
+ *   `url`. Returns the id, or null on Android and while Live Activities are turned off.
  * @property {(activityId: string, content: LiveActivityContent) => boolean} updateActivity Returns
  *   false if the activity no longer exists.
  * @property {(activityId: string) => boolean} stopActivity Returns false likewise.
@@ -74,13 +72,18 @@ function tryActivityChange(changeActivity) {
  */
 export function createLiveActivityService(library) {
   return {
-    startActivity(content) {
+    startActivity(content, url) {
       // The library logs an error for every call on Android.
       if (Platform.OS === 'android') {
         return null;
       }
+      // The widget prepends the app's scheme and "://".
+      const [, deepLinkUrl] = url.split('://');
       try {
-        return library.startActivity(createActivityState(content), ACTIVITY_CONFIG);
+        return library.startActivity(createActivityState(content), {
+          ...ACTIVITY_CONFIG,
+          deepLinkUrl,
+        });
       } catch (error) {
         if (error.code === NOT_ENABLED_CODE) {
           return null;

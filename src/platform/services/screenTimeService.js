@@ -3,6 +3,9 @@ import { createSelectionOperations } from './screenTime/createSelectionOperation
 import { createSelectionPicker } from './screenTime/createSelectionPicker';
 import { buildShieldActions, buildShieldConfiguration } from './screenTime/shieldConfiguration';
 
+/** The library stores here what triggered the last change to the shield. */
+const LAST_BLOCK_UPDATE_KEY = 'lastBlockUpdate';
+
 /** @typedef {'unsupported' | 'notDetermined' | 'denied' | 'approved'} AuthorizationStatus */
 
 /**
@@ -19,6 +22,8 @@ import { buildShieldActions, buildShieldConfiguration } from './screenTime/shiel
  * @property {(selectionToken: string) => void} applyShield Shields exactly this selection. Throws if
  *   it is empty.
  * @property {() => void} removeShield Throws if a shield remains.
+ * @property {() => boolean} consumeShieldTap Returns true once after a tap on the shield's primary
+ *   button, unless the shield has changed since.
  * @property {() => void} clearStoredData Clears what the library keeps in the app group.
  */
 
@@ -77,6 +82,14 @@ export function createScreenTimeService(library) {
     }
   }
 
+  function consumeShieldTap() {
+    if (library.userDefaultsGet(LAST_BLOCK_UPDATE_KEY)?.triggeredBy !== 'shieldAction') {
+      return false;
+    }
+    library.userDefaultsRemove(LAST_BLOCK_UPDATE_KEY);
+    return true;
+  }
+
   return {
     ...createSelectionOperations(library),
     ...createMonitorScheduler(library),
@@ -90,6 +103,7 @@ export function createScreenTimeService(library) {
     isShieldActive: () => library.isShieldActive(),
     applyShield,
     removeShield,
+    consumeShieldTap,
     clearStoredData: () => library.userDefaultsClear(),
   };
 }

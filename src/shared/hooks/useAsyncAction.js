@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useOverlays } from './useOverlays';
 import { useRuntime } from './useRuntime';
+import { StrictModeError } from '../../core/blocking/strictMode';
 import { isStorageFullError } from '../../platform/errors';
 
 /**
  * Wraps a press handler. A call made while the previous one is pending is ignored, so a double tap
- * is one action. A rejection is logged and shown in a snackbar.
+ * is one action. A rejection is shown in a snackbar, and logged unless strict mode caused it.
  *
  * @template {unknown[]} Arguments
  * @param {(...actionArguments: Arguments) => Promise<unknown>} performAction
@@ -30,6 +31,10 @@ export function useAsyncAction(performAction) {
     try {
       await performAction(...actionArguments);
     } catch (error) {
+      if (error instanceof StrictModeError) {
+        showSnackbar({ tone: 'error', message: t('blocking.strictMode.refusal') });
+        return;
+      }
       logError(error);
       const message = isStorageFullError(error)
         ? t('common.errors.storageFull')

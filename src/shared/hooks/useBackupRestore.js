@@ -8,6 +8,7 @@ import { loadCollectionSummary } from '../../core/backup/collectionRepository';
 import { InvalidBackupError } from '../../core/backup/InvalidBackupError';
 import { verifyBackup } from '../../core/backup/readBackup';
 import { restoreBackup } from '../../core/backup/restoreBackup';
+import { assertStrictModeOff } from '../../core/blocking/strictMode';
 import { InvalidBackupModal } from '../components/backup/InvalidBackupModal';
 import { RestorePreviewModal } from '../components/backup/RestorePreviewModal';
 import { ConfirmationModal } from '../components/overlays/ConfirmationModal';
@@ -82,6 +83,7 @@ export function useBackupRestore() {
   }
 
   return async function pickAndRestoreBackup() {
+    assertStrictModeOff(runtime.settingsStore.getState(), Date.now(), 'restoreBackup');
     const document = await runtime.documents.pickDocument(PICKER_MIME_TYPES);
     if (!document) {
       return false;

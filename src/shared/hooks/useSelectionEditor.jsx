@@ -6,6 +6,7 @@ import { useOverlays } from './useOverlays';
 import { useRuntime } from './useRuntime';
 import { exceedsSelectionLimit, MAX_SELECTION_COUNT } from '../../core/blocking/blockingSetup';
 import { hasEnabledSelection, resolveSelectionChange } from '../../core/blocking/selectionChange';
+import { assertStrictModeOff } from '../../core/blocking/strictMode';
 import { ConfirmationModal } from '../components/overlays/ConfirmationModal';
 import { DelayedConfirmationModal } from '../components/overlays/DelayedConfirmationModal';
 
@@ -54,6 +55,7 @@ export function useSelectionEditor() {
   }
 
   function confirmRemoval() {
+    assertStrictModeOff(runtime.settingsStore.getState(), Date.now(), 'Reducing the selection');
     return showModal(DelayedConfirmationModal, {
       title: t('blocking.confirmation.removeTitle'),
       message: t('blocking.confirmation.removeMessage'),

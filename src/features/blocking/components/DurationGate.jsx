@@ -5,7 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { DurationPicker } from './DurationPicker';
 import { EarnMinutesButton } from './EarnMinutesButton';
 import { GateLayout } from './GateLayout';
-import { selectUnlockMinutes } from '../../../core/blocking/unlockRules';
+import {
+  listUnlockDurations,
+  MAX_UNLOCK_MINUTES,
+  selectUnlockMinutes,
+} from '../../../core/blocking/unlockRules';
 import { formatClockTime, formatDecimal } from '../../../platform/i18n/formatters';
 import { MINUTE_MS } from '../../../platform/time/timeUnits';
 import { AppButton } from '../../../shared/components/buttons/AppButton';
@@ -43,7 +47,11 @@ export function DurationGate({ summary: { balanceMinutes, studyStatus } }) {
   const { blocking, haptics, logError } = useRuntime();
   const isShortWindow = useIsShortWindow();
   const [preferredMinutes, setPreferredMinutes] = useState(useSettings().defaultUnlockMinutes);
-  const minutes = selectUnlockMinutes(balanceMinutes, preferredMinutes);
+  const minutes = selectUnlockMinutes(
+    listUnlockDurations(MAX_UNLOCK_MINUTES),
+    balanceMinutes,
+    preferredMinutes,
+  );
   const [hasFailed, setHasFailed] = useState(false);
   const endTime = useClockValue((now) => formatClockTime(now + minutes * MINUTE_MS));
 

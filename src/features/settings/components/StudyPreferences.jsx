@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NewItemLimitModal } from './NewItemLimitModal';
 import { SectionFootnote } from './SectionFootnote';
+import { saveSettings } from '../../../core/settings/saveSettings';
 import { setDifficultyMinutes } from '../../../core/settings/setDifficultyMinutes';
 import {
   MINUTES_PER_ANSWER_RANGE,
@@ -26,10 +27,11 @@ export function StudyPreferences() {
   const { t } = useTranslation();
   const { showModal } = useOverlays();
   const { defaultUnlockMinutes, minutesByDifficulty, newItemsPerDay } = useSettings();
-  const [saveSettings] = useAsyncAction(useRuntime().settingsStore.saveState);
+  const runtime = useRuntime();
+  const [saveChanges] = useAsyncAction((changes) => saveSettings(runtime, changes));
 
   function saveMinutes(difficulty, minutes) {
-    saveSettings({
+    saveChanges({
       minutesByDifficulty: setDifficultyMinutes(minutesByDifficulty, difficulty, minutes),
     });
   }
@@ -44,7 +46,7 @@ export function StudyPreferences() {
           label: t('common.minutes', { count }),
         }))}
         value={defaultUnlockMinutes}
-        onChange={(minutes) => saveSettings({ defaultUnlockMinutes: minutes })}
+        onChange={(minutes) => saveChanges({ defaultUnlockMinutes: minutes })}
       />
 
       <SectionHeading title={t('settings.minutes.heading')} />
@@ -76,7 +78,7 @@ export function StudyPreferences() {
               value={newItemsPerDay}
               {...NEW_ITEMS_PER_DAY_RANGE}
               step={NEW_ITEM_STEP}
-              onChange={(limit) => saveSettings({ newItemsPerDay: limit })}
+              onChange={(limit) => saveChanges({ newItemsPerDay: limit })}
               onValuePress={() => showModal(NewItemLimitModal)}
             />
           }

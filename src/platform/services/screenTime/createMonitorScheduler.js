@@ -1,10 +1,10 @@
 import { buildProbeMonitor, buildReblockMonitors, isReblockMonitorName } from './monitors';
-import { MINUTE_MS } from '../../time/timeUnits';
+import { SECOND_MS } from '../../time/timeUnits';
 
 /** The monitor extension looks this selection up when a callback fires. */
 const REBLOCK_SELECTION_ID = 'blockedSelection';
 /** Callbacks earlier than this before the deadline are spurious, and are ignored. */
-const EARLY_CALLBACK_TOLERANCE_MS = MINUTE_MS;
+const EARLY_CALLBACK_TOLERANCE_MS = 45 * SECOND_MS;
 
 /**
  * @typedef {object} MonitorScheduler

@@ -7,7 +7,7 @@ const PROBE_NAME = 'probe-authorization';
 
 /** iOS refuses an interval under 15 minutes, but accepts one that started in the past. */
 const PRIMARY_BACKDATE_MS = 16 * MINUTE_MS;
-const BACKUP_BACKDATE_MS = MINUTE_MS;
+const BACKUP_BACKDATE_MS = 5 * MINUTE_MS;
 const BACKUP_OVERRUN_MINUTES = 10;
 
 /** @typedef {{ startedAt: number, unlockUntil: number }} MonitoredUnlock Epoch milliseconds. */
@@ -34,7 +34,7 @@ function getDateTimeComponents(timestamp) {
  * a callback, so two callbacks are due at `unlockUntil` and a third 10 minutes later. Both ends of
  * an interval must have the same date components, or its callbacks do not fire.
  *
- * @param {MonitoredUnlock} unlock At least 5 minutes long.
+ * @param {MonitoredUnlock} unlock At least 1 minute long.
  * @returns {{
  *   activityName: string,
  *   callbackNames: import('react-native-device-activity').CallbackName[],

@@ -2,13 +2,12 @@ import fc from 'fast-check';
 
 import { buildReblockMonitors } from './monitors';
 import { resolveSchedule } from '../../../../dev/fakes/deviceActivity/resolveSchedule';
-import { UNLOCK_DURATIONS_MINUTES } from '../../../core/settings/settingsLimits';
 import { MINUTE_MS, SECOND_MS } from '../../time/timeUnits';
 
 const UNLOCK_ARBITRARY = fc
   .tuple(
     fc.date({ min: new Date(2027, 0, 1), max: new Date(2033, 0, 1), noInvalidDate: true }),
-    fc.constantFrom(...UNLOCK_DURATIONS_MINUTES),
+    fc.integer({ min: 1, max: 30 }),
   )
   .map(([start, minutes]) => ({
     startedAt: start.getTime(),

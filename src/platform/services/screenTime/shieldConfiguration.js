@@ -40,6 +40,7 @@ export function buildShieldConfiguration({ notification, ...labels }) {
 
 /**
  * A shield extension cannot open an app, so the primary button posts a notification that does.
+ * The app has no whitelist, so the button's other action only leaves a marker of the tap.
  *
  * @param {ShieldContent} content
  * @returns {import('react-native-device-activity').ShieldActions}
@@ -47,7 +48,10 @@ export function buildShieldConfiguration({ notification, ...labels }) {
 export function buildShieldActions({ notification: { identifier, title, body, url } }) {
   const payload = { identifier, title, body, userInfo: { url } };
   return {
-    primary: { behavior: 'close', actions: [{ type: 'sendNotification', payload }] },
+    primary: {
+      behavior: 'close',
+      actions: [{ type: 'clearWhitelistAndUpdateBlock' }, { type: 'sendNotification', payload }],
+    },
     secondary: { behavior: 'close' },
   };
 }

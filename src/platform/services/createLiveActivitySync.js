@@ -1,40 +1,47 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { describeLiveActivity } from './describeLiveActivity';
-import { loadPersistedStore } from '../../platform/storage/loadPersistedStore';
-import { HOUR_MS } from '../../platform/time/timeUnits';
+import { loadPersistedStore } from '../storage/loadPersistedStore';
+import { HOUR_MS } from '../time/timeUnits';
 
 /** iOS ends an activity at this age, and then ignores its updates. */
 const MAX_ACTIVITY_AGE_MS = 8 * HOUR_MS;
 
 /**
  * @typedef {object} LiveActivitySync
- * @property {(run: import('./runTransitions').PomodoroRun | null) => Promise<void>} syncLiveActivity
- *   Starts, updates or ends the Live Activity so that it shows `run`. Calls must not overlap.
+ * @property {(content: import('./liveActivityService').LiveActivityContent | null) => Promise<void>} syncLiveActivity
+ *   Starts, updates or ends the Live Activity so that it shows `content`. Calls must not overlap.
  * @property {(listener: () => void) => () => void} subscribeToDismissal After a dismissal on the
  *   Lock Screen, the next sync in the foreground starts a new activity.
  */
 
 /**
- * @param {import('../createRuntime').Dependencies} dependencies
+ * Manages one Live Activity.
+ *
+ * @param {import('./createDeviceServices').Services} services
+ * @param {{ storageKey: string, url: string }} options A tap on the activity opens `url`.
  * @returns {Promise<LiveActivitySync>}
  */
-export async function createLiveActivitySync({ foregroundStore, keyValueStorage, liveActivity }) {
-  // The library cannot list activities. The id is stored apart from the run, so that an activity
-  // can still be ended if the app is killed just after its run is deleted.
-  const activityStore = await loadPersistedStore(keyValueStorage, 'unlatch.liveActivity', {
+export async function createLiveActivitySync(
+  { foregroundStore, keyValueStorage, liveActivity },
+  { storageKey, url },
+) {
+  // The library cannot list activities. The id is stored apart from what the activity shows, so
+  // that it can still be ended if the app is killed just after that record is deleted.
+  const activityStore = await loadPersistedStore(keyValueStorage, storageKey, {
     activity: null,
   });
   let displayedContent = null;
   let dismissedActivityId = null;
 
-  async function startActivity(content, now) {
-    const id = liveActivity.startActivity(content);
+  async function startActivity(content) {
+    const id = liveActivity.startActivity(content, url);
     if (id === null) {
       return;
     }
     try {
-      await activityStore.saveState({ activity: { id, expiresAt: now + MAX_ACTIVITY_AGE_MS } });
+      await activityStore.saveState({
+        activity: { id, expiresAt: Date.now() + MAX_ACTIVITY_AGE_MS },
+      });
     } catch (error) {
       liveActivity.stopActivity(id);
       throw error;
@@ -60,14 +67,13 @@ export async function createLiveActivitySync({ foregroundStore, keyValueStorage,
     });
   }
 
-  async function syncLiveActivity(run) {
+  async function syncLiveActivity(content) {
     const { activity } = activityStore.getState();
-    const content = run && run.phase !== 'done' ? describeLiveActivity(run) : null;
     const isReusable =
       activity &&
       content &&
       activity.id !== dismissedActivityId &&
-      run.phaseEndsAt < activity.expiresAt;
+      (content.countdownEndsAt ?? Date.now()) < activity.expiresAt;
     const isCurrent = isReusable && updateActivity(activity, content);
 
     if (activity && !isCurrent) {
@@ -75,7 +81,7 @@ export async function createLiveActivitySync({ foregroundStore, keyValueStorage,
     }
     // iOS starts an activity only for an app in the foreground.
     if (content && !isCurrent && foregroundStore.getState().isForeground) {
-      await startActivity(content, run.updatedAt);
+      await startActivity(content);
     }
     displayedContent = content;
   }
