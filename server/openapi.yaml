@@ -12,10 +12,12 @@ security: []
 
 x-limits:
   maxJsonBodyBytes: 33554432 # 32 MB
+  maxItemCount: 12
   maxPdfBytes: 52428800 # 50 MB
   maxPdfPageCount: 1000
   maxImagePixelCount: 50000000
   maxAudioBytes: 10485760 # 10 MB
+  unsupportedSpeechLanguages: [ga, ig, ku, ky, om, or, rw, ug, xh, zu]
 
 paths:
   /health:
@@ -34,9 +36,12 @@ paths:
   /generate:
     post:
       operationId: generateItems
+      parameters:
+        - $ref: '#/components/parameters/QueueClient'
+        - $ref: '#/components/parameters/QueueTicket'
       summary: Generate quiz questions, flashcards and oral exercises from one chunk
       description: >-
-        The model is asked for at least 2 quiz questions, 2 flashcards and 1 oral exercise. Invalid
+        By default, at least 2 quiz questions, 2 flashcards and 1 oral exercise are asked for. Invalid
         items are requested once more and then dropped, so a response can hold fewer. The body is at
         most 32 MB.
       requestBody:
@@ -61,6 +66,9 @@ paths:
   /pdf:
     post:
       operationId: extractPdfPages
+      parameters:
+        - $ref: '#/components/parameters/QueueClient'
+        - $ref: '#/components/parameters/QueueTicket'
       summary: Extract the text of a PDF, page by page
       description: >-
         A response stops at 12 MB or after 20 seconds. Send the file again with `firstPage` set to
@@ -85,6 +93,9 @@ paths:
   /ocr:
     post:
       operationId: recognizeImages
+      parameters:
+        - $ref: '#/components/parameters/QueueClient'
+        - $ref: '#/components/parameters/QueueTicket'
       summary: Read the text of photos or scanned pages
       description: >-
         A blank or figure-only image gives empty text. Text that cannot be read gives
@@ -111,7 +122,10 @@ paths:
   /oral:
     post:
       operationId: evaluateOralAnswer
-      summary: Transcribe a spoken answer and grade it against a reference answer
+      parameters:
+        - $ref: '#/components/parameters/QueueClient'
+        - $ref: '#/components/parameters/QueueTicket'
+      summary: Grade a spoken or typed answer against a reference answer
       requestBody:
         required: true
         content:
@@ -131,13 +145,62 @@ paths:
         '502': { $ref: '#/components/responses/BadGateway' }
         '503': { $ref: '#/components/responses/ServiceUnavailable' }
 
+  /queue:
+    post:
+      operationId: waitForTurn
+      parameters:
+        - $ref: '#/components/parameters/QueueClient'
+      summary: Wait, without uploading anything, for the turn of a refused request
+      description: >-
+        A long poll of at most 55 seconds. Call it at once after a 429 that has a `ticket`, and again
+        until `isReady`. Then send the request with `Queue-Ticket`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/QueueRequest' }
+      responses:
+        '200':
+          description: Whether the turn has come.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/QueueResponse' }
+        '400': { $ref: '#/components/responses/BadRequest' }
+        '413': { $ref: '#/components/responses/PayloadTooLarge' }
+        '429': { $ref: '#/components/responses/TooManyRequests' }
+
 components:
+  parameters:
+    QueueClient:
+      name: Queue-Client
+      in: header
+      description: >-
+        A random value that one client repeats in its requests, so that slots are shared between
+        clients. Requests without it count as one client.
+      schema: { type: string, maxLength: 64 }
+    QueueTicket:
+      name: Queue-Ticket
+      in: header
+      description: The request's latest ticket. An invalid or expired one is ignored.
+      schema: { $ref: '#/components/schemas/Ticket' }
+
   schemas:
     LanguageTag:
       type: string
       description: A BCP 47 tag, such as `en`, `fr-CA` or `zh-Hant`.
       maxLength: 35
       pattern: '^[A-Za-z]{2,3}(-[A-Za-z0-9]{1,8})*$'
+
+    AllowTex:
+      type: boolean
+      description: >-
+        Lets the model write formulas as TeX between `\(` and `\)` or `\[` and `\]`. Without it they
+        are plain Unicode.
+
+    Ticket:
+      type: string
+      description: An opaque, signed position in a queue. It is valid on every instance for 15 minutes.
+      maxLength: 200
 
     Base64Images:
       type: array
@@ -172,6 +235,44 @@ components:
           maxLength: 8000
           pattern: '\S'
         images: { $ref: '#/components/schemas/Base64Images' }
+        courseTitle: { type: string, maxLength: 200 }
+        heading:
+          type: string
+          description: The title of the chapter that the text belongs to.
+          maxLength: 300
+        existingPrompts:
+          type: array
+          description: Questions that no returned item repeats.
+          maxItems: 100
+          items: { type: string, maxLength: 400 }
+        itemCounts:
+          type: object
+          description: >-
+            From 1 to 12 items in all; a missing type is 0. The default is 3, 3 and 1, or 2, 2 and 1
+            for a text under 1,500 characters.
+          additionalProperties: false
+          properties:
+            quiz: { type: integer, minimum: 0, maximum: 10 }
+            flashcard: { type: integer, minimum: 0, maximum: 10 }
+            oral: { type: integer, minimum: 0, maximum: 10 }
+        focusRanges:
+          type: array
+          description: >-
+            The parts of `text` that items may cite, such as its slides, as UTF-16 offsets with `end`
+            excluded. Each part is assigned one item before any is assigned a second.
+          minItems: 1
+          maxItems: 100
+          items:
+            type: object
+            additionalProperties: false
+            required: [start, end]
+            properties:
+              start: { type: integer, minimum: 0 }
+              end: { type: integer, minimum: 1 }
+        allowTex: { $ref: '#/components/schemas/AllowTex' }
+        allowNothingToLearn:
+          type: boolean
+          description: Allows a response with `isNothingToLearn`.
 
     GeneratedItem:
       type: object
@@ -201,7 +302,7 @@ components:
         explanation: { type: string, minLength: 1, maxLength: 600 }
         sourceQuote:
           type: string
-          description: The sentence that supports the answer, a verbatim substring of the text.
+          description: One to three sentences that support the answer, verbatim from the text.
           minLength: 1
 
     GenerateResponse:
@@ -212,6 +313,11 @@ components:
         items:
           type: array
           items: { $ref: '#/components/schemas/GeneratedItem' }
+        isNothingToLearn:
+          type: boolean
+          description: >-
+            Present, with no items, if the text or its `focusRanges` hold only a licence, contents,
+            references, an index or titles.
 
     PdfRequest:
       type: object
@@ -274,12 +380,19 @@ components:
     OralRequest:
       type: object
       additionalProperties: false
-      required: [audio, prompt, language, referenceAnswer]
+      description: Exactly one of `audio` and `answerText`.
+      required: [prompt, language, referenceAnswer]
       properties:
         audio:
           type: string
           format: binary
           description: An M4A, WebM, WAV, MP3, Ogg or FLAC recording of at most 10 MB.
+        answerText:
+          type: string
+          description: A typed answer, which is returned as `transcript`.
+          maxLength: 8000
+          pattern: '\S'
+        allowTex: { $ref: '#/components/schemas/AllowTex' }
         prompt: { type: string, maxLength: 2000, pattern: '\S' }
         language: { $ref: '#/components/schemas/LanguageTag' }
         referenceAnswer: { type: string, maxLength: 5000, pattern: '\S' }
@@ -303,6 +416,25 @@ components:
           description: The model explanation, an answer that would score 100.
           minLength: 1
 
+    QueueRequest:
+      type: object
+      additionalProperties: false
+      required: [ticket]
+      properties:
+        ticket: { $ref: '#/components/schemas/Ticket' }
+
+    QueueResponse:
+      type: object
+      description: >-
+        `ticket` replaces the one that was sent. With `isReady`, `nextTicket` puts the client's next
+        request at the back of the queue. An invalid or expired ticket gives only `isReady`, true.
+      additionalProperties: false
+      required: [isReady]
+      properties:
+        isReady: { type: boolean }
+        ticket: { $ref: '#/components/schemas/Ticket' }
+        nextTicket: { $ref: '#/components/schemas/Ticket' }
+
     Problem:
       type: object
       description: RFC 9457 problem details. Clients act on `code`; `detail` is for developers.
@@ -312,6 +444,10 @@ components:
         title: { type: string }
         status: { type: integer }
         detail: { type: string }
+        ticket: { $ref: '#/components/schemas/Ticket' }
+        isTimeout:
+          type: boolean
+          description: Present in a 5xx if the work did not finish within the response timeout.
         code:
           type: string
           enum:
@@ -324,6 +460,7 @@ components:
             - image_unreadable
             - ocr_language_unsupported
             - no_speech
+            - speech_language_unsupported
             - rate_limited
             - server_busy
             - internal_error
@@ -351,12 +488,14 @@ components:
     UnprocessableContent:
       description: >-
         `pdf_password_required` (missing or wrong password), `pdf_unreadable`, `image_unreadable`,
-        `ocr_language_unsupported` or `no_speech`.
+        `ocr_language_unsupported`, `no_speech` or `speech_language_unsupported`.
       content:
         application/problem+json:
           schema: { $ref: '#/components/schemas/Problem' }
     TooManyRequests:
-      description: '`rate_limited` or `server_busy`. Send the request again after `Retry-After`.'
+      description: >-
+        `rate_limited` or `server_busy`. Send the request again after `Retry-After`. If the problem
+        has a `ticket`, `/queue` keeps the request's turn.
       headers:
         Retry-After: { $ref: '#/components/headers/RetryAfter' }
       content:

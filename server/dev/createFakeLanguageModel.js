@@ -7,10 +7,13 @@ const SAMPLE_SCORE = 80;
 function writeFakeEvaluation({ data }) {
   return {
     isAnswerAttempt: true,
-    strengths: ['Sample feedback: you recorded an explanation, and it reached the server.'],
+    strengths: ['Sample feedback: your explanation reached the server.'],
     mistakes: ['Sample feedback: no model graded it. Compare it with the explanation below.'],
     score: SAMPLE_SCORE,
-    modelExplanation: data.referenceAnswer.trim().slice(0, 1000),
+    modelExplanation: data.referenceAnswer
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim()
+      .slice(0, 1000),
   };
 }
 

@@ -1,84 +1,92 @@
+import { createFakeItemTexts } from './fakeItemTexts.js';
 import { findClozes } from './findClozes.js';
+import { selectDistractors } from './selectDistractors.js';
 
 const CANDIDATES_PER_ITEM = 3;
-const DISTRACTOR_COUNT = 3;
 const DIFFICULTY_CYCLE = [3, 1, 2];
+// More lines than this without punctuation are slides rather than a title page.
+const MAX_TITLE_PAGE_SENTENCE_COUNT = 6;
 
-/** Fills `count` items from a text with too few distinct clozes, by numbering the prompts. */
-function repeatClozes(clozes, count) {
-  return Array.from({ length: count }, (_, index) => {
-    const cloze = clozes[index % clozes.length];
-    return { ...cloze, prompt: `${cloze.prompt} (${index + 1})` };
-  });
-}
-
-/** Selects one of the best clozes from each of `count` consecutive ranges of the text. */
-function selectClozes(clozes, count, getRandom) {
-  if (clozes.length < count) {
-    return repeatClozes(clozes, count);
-  }
-  const candidateCount = Math.min(count * CANDIDATES_PER_ITEM, Math.ceil(clozes.length / 3));
-  const candidates = clozes
-    .slice(0, Math.max(count, candidateCount))
-    .sort((first, second) => first.sentenceIndex - second.sentenceIndex);
-  const getRangeStart = (rangeIndex) => Math.floor((rangeIndex * candidates.length) / count);
-  return Array.from({ length: count }, (_, rangeIndex) => {
-    const rangeLength = getRangeStart(rangeIndex + 1) - getRangeStart(rangeIndex);
-    return candidates[getRangeStart(rangeIndex) + Math.floor(getRandom() * rangeLength)];
-  });
-}
-
-/** Selects other terms of similar length. Numbered variants are added if the text has too few. */
-function selectDistractors({ term, context }, clozes) {
-  const getLengthDifference = (otherTerm) => Math.abs(otherTerm.length - term.length);
-  const otherTerms = [...new Set(clozes.map((cloze) => cloze.term))].sort(
-    (first, second) =>
-      context.includes(first) - context.includes(second) ||
-      getLengthDifference(first) - getLengthDifference(second),
+function parseRequestedItems(ranges) {
+  return Object.entries(ranges).flatMap(([type, rangeTexts]) =>
+    rangeTexts.map((rangeText) => {
+      const [firstIndex, lastIndex] = rangeText.split(' to ').map(Number);
+      const isInRange = ({ sentenceIndex }) =>
+        sentenceIndex >= firstIndex && sentenceIndex <= lastIndex;
+      return { type, isInRange };
+    }),
   );
-  const variants = Array.from({ length: DISTRACTOR_COUNT }, (_, index) => `${term} ${index + 2}`);
-  const getKey = (text) => text.normalize('NFC').toLowerCase();
-  const termsByKey = new Map([...otherTerms, ...variants].map((text) => [getKey(text), text]));
-  termsByKey.delete(getKey(term));
-  return [...termsByKey.values()].slice(0, DISTRACTOR_COUNT);
 }
 
-const FIELD_WRITERS = {
-  quiz(cloze, { clozes, getRandom }) {
-    const correctIndex = Math.floor(getRandom() * (DISTRACTOR_COUNT + 1));
-    const choices = selectDistractors(cloze, clozes).toSpliced(correctIndex, 0, cloze.term);
-    return { prompt: cloze.prompt, choices, correctIndex };
-  },
-  flashcard: (cloze) => ({ prompt: cloze.prompt, answer: cloze.term }),
-  oral: (cloze) => ({
-    prompt: `Explain in your own words what your course says about “${cloze.term}”.`,
-    answer: cloze.context,
-  }),
-};
+/** Applies each filter in turn, unless it would leave nothing. */
+function applyPreferences(candidates, preferences) {
+  return preferences.reduce((remaining, isPreferred) => {
+    const preferred = remaining.filter(isPreferred);
+    return preferred.length > 0 ? preferred : remaining;
+  }, candidates);
+}
+
+/** Numbers a prompt if the text has too few distinct ones. */
+function makePromptUnique(prompt, usedPrompts) {
+  let uniquePrompt = prompt.trim();
+  for (let number = 2; usedPrompts.has(uniquePrompt.normalize('NFC')); number += 1) {
+    uniquePrompt = `${prompt.trim()} … ${number}`;
+  }
+  return uniquePrompt;
+}
+
+function classifyExcerpt(clozes) {
+  const sentenceCount = new Set(clozes.map((cloze) => cloze.sentenceIndex)).size;
+  const hasContent = clozes.some((cloze) => cloze.score > 0);
+  return hasContent || sentenceCount > MAX_TITLE_PAGE_SENTENCE_COUNT ? 'subject' : 'titles';
+}
 
 /**
  * Writes fill-in-the-blank and explain-this items from the sentences of a generation request.
  *
  * @param {object} request
- * @param {{ sentences: Record<number, string> }} request.data The parsed user message.
- * @param {object} request.jsonSchema Gives the item types and their counts.
+ * @param {object} request.data The parsed user message of `buildGenerationMessages`.
  * @param {() => number} request.getRandom
- * @returns {Record<string, object[]>} Output that conforms to `jsonSchema`.
+ * @returns {object} Output in the form that `createOutputJsonSchema` describes.
  */
-export function writeFakeItems({ data, jsonSchema, getRandom }) {
+export function writeFakeItems({ data, getRandom }) {
+  const requestedItems = parseRequestedItems(data.ranges);
   const clozes = findClozes(Object.values(data.sentences));
-  const types = Object.entries(jsonSchema.properties).flatMap(([type, { minItems }]) =>
-    Array(minItems).fill(type),
-  );
-  const output = {};
-  selectClozes(clozes, types.length, getRandom).forEach((cloze, index) => {
-    const type = types[index];
+  const citableClozes = clozes
+    .filter((cloze) => requestedItems.some(({ isInRange }) => isInRange(cloze)))
+    .map((cloze) => ({ ...cloze, ...createFakeItemTexts(cloze.term, data.itemLanguage) }));
+  const usedPrompts = new Set(data.existingPrompts);
+  const usedClozes = [];
+  const output = { excerptKind: classifyExcerpt(citableClozes) };
+  if (citableClozes.length === 0) {
+    return output;
+  }
+
+  requestedItems.forEach(({ type, isInRange }, itemIndex) => {
+    const getPrompt = (cloze) => (type === 'oral' ? cloze.oralPrompt : cloze.prompt);
+    const candidates = applyPreferences(citableClozes, [
+      (cloze) => cloze.score > 0,
+      (cloze) => !usedPrompts.has(getPrompt(cloze)),
+      isInRange,
+      ({ sentenceIndex }) => usedClozes.every((used) => used.sentenceIndex !== sentenceIndex),
+      ({ term }) => usedClozes.every((used) => used.term !== term),
+      // No distractor could match the letter case of a term such as "mRNA".
+      ({ term }) => type !== 'quiz' || !/\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}/u.test(term),
+    ]).slice(0, CANDIDATES_PER_ITEM);
+    const cloze = candidates[Math.floor(getRandom() * candidates.length)];
+    const prompt = makePromptUnique(getPrompt(cloze), usedPrompts);
+    usedPrompts.add(prompt.normalize('NFC'));
+    usedClozes.push(cloze);
+
     output[type] ??= [];
     output[type].push({
       sentenceIndex: cloze.sentenceIndex,
-      ...FIELD_WRITERS[type](cloze, { clozes, getRandom }),
-      explanation: `Your course uses “${cloze.term}” in this sentence.`,
-      difficulty: DIFFICULTY_CYCLE[index % DIFFICULTY_CYCLE.length],
+      sentenceCount: 1,
+      prompt,
+      answer: type === 'oral' ? cloze.context : cloze.term,
+      misconceptions: type === 'quiz' ? selectDistractors(cloze, clozes) : undefined,
+      explanation: cloze.explanation,
+      difficulty: DIFFICULTY_CYCLE[itemIndex % DIFFICULTY_CYCLE.length],
     });
   });
   return output;

@@ -12,6 +12,7 @@ import { readChunks } from './evaluation/readChunks.js';
 import { summarizeResults } from './evaluation/summarizeResults.js';
 
 const USAGE = 'npm run evaluate:model -- <directory> [--max-chunks <count>] [--output <file>]';
+const EXCERPT_LENGTH = 80;
 
 // npm runs scripts in server/, and keeps the caller's directory in INIT_CWD.
 const pathSchema = z.string().transform((path) => resolve(process.env.INIT_CWD ?? '', path));
@@ -39,6 +40,10 @@ function printReport(results) {
     summarizeResults(results.filter((result) => getRowName(result) === rowName)),
   ]);
   console.table({ ...Object.fromEntries(rows), all: summarizeResults(results) });
+  for (const { chunk } of results.filter((result) => result.isNothingToLearn)) {
+    const excerpt = chunk.text.replace(/\s+/g, ' ').slice(0, EXCERPT_LENGTH);
+    console.log(`Left out of ${chunk.fileName}: ${excerpt}…`);
+  }
 }
 
 await runEntryPoint(async () => {

@@ -6,12 +6,16 @@ import { attachCloseSignal, createResponseTimeout } from './middleware/cancellat
 import { sendProblem } from './middleware/problemResponse.js';
 import { createJsonBody, createMultipartBody } from './middleware/requestBody.js';
 import { createRequestCounter, createRequestLogger } from './middleware/requestReporting.js';
+import { attachTaskRunner } from './middleware/taskRunner.js';
 import { createUploadLimiter } from './middleware/uploadLimit.js';
 import { createGenerateHandler } from './routes/generate.js';
 import { createHealthHandler } from './routes/health.js';
 import { createOcrHandler } from './routes/ocr.js';
 import { createOralHandler } from './routes/oral.js';
 import { createPdfHandler } from './routes/pdf.js';
+import { createQueueHandler } from './routes/queue.js';
+
+const MAX_QUEUE_BODY_BYTES = 1024;
 
 function rejectMethodsExcept(allowedMethod) {
   return (request, response) => {
@@ -27,6 +31,11 @@ function rejectUnknownPath() {
 function disableCaching(request, response, next) {
   response.set('Cache-Control', 'no-store');
   next();
+}
+
+function queueAsDocument(handler) {
+  return (request, response) =>
+    response.locals.runQueued('document', () => handler(request, response));
 }
 
 /**
@@ -71,15 +80,17 @@ export function createApp({ config, logger, services, extraMiddleware }) {
         limitUpload(body.maxBytes),
         body.middleware,
         createResponseTimeout(config.RESPONSE_TIMEOUT_MS),
+        attachTaskRunner(services.taskScheduler),
         handler,
       )
       .all(rejectMethodsExcept('POST'));
   }
 
   addEndpoint('/generate', jsonBody, createGenerateHandler(services));
-  addEndpoint('/pdf', pdfBody, createPdfHandler(services));
+  addEndpoint('/pdf', pdfBody, queueAsDocument(createPdfHandler(services)));
   addEndpoint('/ocr', jsonBody, createOcrHandler(services));
   addEndpoint('/oral', audioBody, createOralHandler(services));
+  addEndpoint('/queue', createJsonBody(MAX_QUEUE_BODY_BYTES), createQueueHandler(services));
 
   app.use(rejectUnknownPath, sendProblem);
   return app;

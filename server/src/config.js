@@ -33,6 +33,7 @@ const configSchema = z.object({
   RATE_LIMIT_SECRET: z.string().min(16).optional(),
   RATE_LIMIT_PER_MINUTE: positiveInteger.default(5000),
   DAILY_TOKEN_BUDGET: positiveInteger.default(20_000_000),
+  ORAL_BUDGET_PERCENT: z.coerce.number().int().min(0).max(99).default(10),
   UPLOAD_MEMORY_MB: positiveInteger.min(64).default(256),
   // The app times out 60 s after its upload ends.
   RESPONSE_TIMEOUT_MS: positiveInteger.max(59_000).default(55_000),

@@ -8,6 +8,7 @@ const ERROR_CATALOGUE = {
   image_unreadable: { status: 422, title: 'Image unreadable' },
   ocr_language_unsupported: { status: 422, title: 'OCR language unsupported' },
   no_speech: { status: 422, title: 'No speech' },
+  speech_language_unsupported: { status: 422, title: 'Speech language unsupported' },
   rate_limited: { status: 429, title: 'Rate limit exceeded' },
   server_busy: { status: 429, title: 'Server busy', retryAfterSeconds: 2 },
   internal_error: { status: 500, title: 'Internal error' },
@@ -22,9 +23,13 @@ export class ApiError extends Error {
   /**
    * @param {keyof typeof ERROR_CATALOGUE} code Stable identifier that the app translates.
    * @param {string} detail Technical English for the response body. It is never logged.
-   * @param {{ cause?: unknown, retryAfterSeconds?: number }} [options]
+   * @param {object} [options]
+   * @param {unknown} [options.cause]
+   * @param {number} [options.retryAfterSeconds]
+   * @param {string} [options.ticket] Keeps a refused client's position in a queue.
+   * @param {string[]} [options.invalidOutputReasons] Logged, so they must hold no content.
    */
-  constructor(code, detail, { cause, retryAfterSeconds } = {}) {
+  constructor(code, detail, { cause, retryAfterSeconds, ticket, invalidOutputReasons } = {}) {
     super(detail, { cause });
     const definition = ERROR_CATALOGUE[code];
     this.name = 'ApiError';
@@ -32,6 +37,8 @@ export class ApiError extends Error {
     this.status = definition.status;
     this.title = definition.title;
     this.retryAfterSeconds = retryAfterSeconds ?? definition.retryAfterSeconds;
+    this.ticket = ticket;
+    this.invalidOutputReasons = invalidOutputReasons;
   }
 }
 

@@ -25,6 +25,7 @@ export async function startServer({ config, logger, modelClients, extraMiddlewar
     url: httpServer.url,
     async close() {
       logger.info('server draining');
+      services.taskScheduler.endPolls();
       await httpServer.drain();
       await services.close();
     },

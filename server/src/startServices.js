@@ -2,10 +2,13 @@ import { transcribeImage } from './clients/transcribeImage.js';
 import { connectDatabase } from './database/connectDatabase.js';
 import { createDailyTotals } from './database/createDailyTotals.js';
 import { assertMigrated } from './database/migrations.js';
-import { createExtractionService } from './extraction/createExtractionService.js';
-import { createModelQueue } from './limits/createModelQueue.js';
+import {
+  createExtractionService,
+  DEFAULT_WORKER_COUNT,
+} from './extraction/createExtractionService.js';
 import { createRateLimiter } from './limits/createRateLimiter.js';
 import { createTokenBudget } from './limits/createTokenBudget.js';
+import { createTaskScheduler } from './queue/createTaskScheduler.js';
 
 const DATABASE_TIMEOUT_MS = 5000;
 const MAINTENANCE_INTERVAL_MS = 1000;
@@ -26,13 +29,9 @@ function startPeriodicTask(task, intervalMs) {
   };
 }
 
-function createVisionReader({ visionModel, tokenBudget, languageModelQueue }) {
+function createVisionReader(visionModel, tokenBudget) {
   const meteredModel = tokenBudget.meterModel(visionModel, '/ocr');
-  return (image) =>
-    languageModelQueue.runTask(() => transcribeImage({ ...image, visionModel: meteredModel }), {
-      priority: 'high',
-      signal: image.signal,
-    });
+  return (image) => transcribeImage({ ...image, visionModel: meteredModel });
 }
 
 /**
@@ -54,8 +53,20 @@ export async function startServices({ config, logger, modelClients }) {
 
   const { languageModel, speechRecognizer, visionModel } = modelClients;
   const dailyTotals = createDailyTotals({ pool, logger });
-  const tokenBudget = createTokenBudget({ dailyTotals, tokenLimit: config.DAILY_TOKEN_BUDGET });
-  const languageModelQueue = createModelQueue(config.LLM_CONCURRENCY);
+  const tokenBudget = createTokenBudget({
+    dailyTotals,
+    tokenLimit: config.DAILY_TOKEN_BUDGET,
+    oralPercent: config.ORAL_BUDGET_PERCENT,
+  });
+  const taskScheduler = createTaskScheduler({
+    secret: config.RATE_LIMIT_SECRET,
+    slotCounts: {
+      languageModel: config.LLM_CONCURRENCY,
+      speech: config.SPEECH_CONCURRENCY,
+      ocr: DEFAULT_WORKER_COUNT,
+      document: DEFAULT_WORKER_COUNT,
+    },
+  });
   const rateLimiter = createRateLimiter({
     pool,
     secret: config.RATE_LIMIT_SECRET,
@@ -63,8 +74,7 @@ export async function startServices({ config, logger, modelClients }) {
   });
   const extraction = createExtractionService({
     ocrDataDirectory: config.OCR_DATA_DIRECTORY,
-    readImageWithVisionModel:
-      visionModel && createVisionReader({ visionModel, tokenBudget, languageModelQueue }),
+    readImageWithVisionModel: visionModel && createVisionReader(visionModel, tokenBudget),
   });
   const stopMaintenance = startPeriodicTask(
     () => Promise.all([dailyTotals.flushCounts(), rateLimiter.deleteExpiredCounters()]),
@@ -78,9 +88,8 @@ export async function startServices({ config, logger, modelClients }) {
     rateLimiter,
     extraction,
     languageModel,
-    languageModelQueue,
     speechRecognizer,
-    speechQueue: createModelQueue(config.SPEECH_CONCURRENCY),
+    taskScheduler,
     async close() {
       await Promise.all([stopMaintenance(), extraction.close()]);
       await dailyTotals.flushCounts();

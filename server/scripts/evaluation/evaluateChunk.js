@@ -1,19 +1,39 @@
 import { ApiError } from '../../src/errors.js';
 import { generateItems } from '../../src/generation/generateItems.js';
+import { checkQuizAnswer } from './checkQuizAnswer.js';
 import { computeSum } from './statistics.js';
 
 /**
  * @typedef {object} ChunkResult
  * @property {import('./readChunks.js').Chunk} chunk
- * @property {import('../../src/generation/itemSchemas.js').GeneratedItem[]} items
+ * @property {import('../../src/generation/parseItems.js').GeneratedItem[]} items
+ * @property {boolean} [isNothingToLearn]
+ * @property {string[]} invalidOutputReasons
+ * @property {NonNullable<Awaited<ReturnType<typeof checkQuizAnswer>>>[]} quizChecks
  * @property {number} requestedItemCount Over the model calls that were answered.
  * @property {number} tokenCount
  * @property {number} latencyMs
  * @property {string} [failure] `timeout` or the message of an error.
  */
 
+async function checkQuizzes({ chunk, items }, languageModel, timeoutMs) {
+  const quizChecks = [];
+  for (const quiz of items.filter((item) => item.type === 'quiz')) {
+    try {
+      const signal = AbortSignal.timeout(timeoutMs);
+      quizChecks.push(await checkQuizAnswer({ languageModel, text: chunk.text, quiz, signal }));
+    } catch (error) {
+      if (!(error instanceof ApiError)) {
+        throw error;
+      }
+    }
+  }
+  return quizChecks.filter(Boolean);
+}
+
 /**
- * Generates the items of one chunk as `/generate` does, and records latency and token count.
+ * Generates the items of one chunk as `/generate` does, and records latency and token count. The
+ * quiz checks that follow are not part of either.
  *
  * @param {import('./readChunks.js').Chunk} chunk
  * @param {import('../../src/clients/createLanguageModelClient.js').LanguageModel} languageModel
@@ -26,7 +46,7 @@ export async function evaluateChunk(chunk, languageModel, timeoutMs) {
   async function completeJson(completionRequest) {
     const completion = await languageModel.completeJson(completionRequest);
     const arraySchemas = Object.values(completionRequest.jsonSchema.properties);
-    result.requestedItemCount += computeSum(arraySchemas.map((schema) => schema.minItems));
+    result.requestedItemCount += computeSum(arraySchemas.map((schema) => schema.minItems ?? 0));
     result.tokenCount += completion.tokenCount;
     return completion;
   }
@@ -36,13 +56,17 @@ export async function evaluateChunk(chunk, languageModel, timeoutMs) {
   const startTime = performance.now();
   let errorMessage;
   try {
-    result.items = await generateItems({ languageModel: { completeJson }, text, language, signal });
+    const request = { text, language, signal, allowTex: true, allowNothingToLearn: true };
+    Object.assign(result, await generateItems({ ...request, languageModel: { completeJson } }));
   } catch (error) {
     if (!(error instanceof ApiError)) {
       throw error;
     }
+    result.invalidOutputReasons = error.invalidOutputReasons ?? [];
     errorMessage = (error.cause ?? error).message;
   }
   const latencyMs = performance.now() - startTime;
-  return { ...result, latencyMs, failure: signal.aborted ? 'timeout' : errorMessage };
+  const failure = signal.aborted ? 'timeout' : errorMessage;
+  const quizChecks = await checkQuizzes(result, languageModel, timeoutMs);
+  return { ...result, latencyMs, failure, quizChecks };
 }

@@ -36,17 +36,22 @@ export function summarizeResults(results) {
   const sumOverResults = (getValue) => computeSum(results.map(getValue));
   const items = results.flatMap((result) => result.items);
   const quizItems = items.filter((item) => item.type === 'quiz');
-  const requestedItemCount = sumOverResults((result) => result.requestedItemCount);
-  const characterCount = sumOverResults((result) => result.chunk.text.length);
+  const quizChecks = results.flatMap((result) => result.quizChecks);
+  const disputedCount = quizChecks.filter((check) => check.isDisputed).length;
+  const keptResults = results.filter((result) => !result.isNothingToLearn);
+  const requestedItemCount = computeSum(keptResults.map((result) => result.requestedItemCount));
+  const characterCount = computeSum(keptResults.map((result) => result.chunk.text.length));
   const latenciesSeconds = results.map((result) => Math.round(result.latencyMs / 100) / 10);
 
   return {
     chunks: results.length,
+    'left out': results.length - keptResults.length,
     'valid %': computePercentage(items.length, requestedItemCount),
-    'covered %': computePercentage(results.filter(isCovered).length, results.length),
+    'covered %': computePercentage(results.filter(isCovered).length, keptResults.length),
     'longest %': computePercentage(quizItems.filter(isAnswerLongest).length, quizItems.length),
+    'disputed %': computePercentage(disputedCount, quizChecks.length),
     'cited %': computePercentage(sumOverResults(countCitedCharacters), characterCount),
-    'spread %': computePercentage(sumOverResults(countCitedThirds), 3 * results.length),
+    'spread %': computePercentage(sumOverResults(countCitedThirds), 3 * keptResults.length),
     'median s': computePercentile(latenciesSeconds, 50),
     'max s': computePercentile(latenciesSeconds, 100),
     timeouts: results.filter((result) => result.failure === 'timeout').length,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseJsonOutput } from './modelOutput.js';
 import { createProtocolClient, readModelResponse } from './protocolClient.js';
 
 /**
@@ -12,23 +13,20 @@ import { createProtocolClient, readModelResponse } from './protocolClient.js';
  *
  * @typedef {object} Completion
  * @property {unknown} output The parsed JSON, not validated; `null` if truncated or malformed.
+ * @property {'truncated' | 'malformed_json'} [invalidReason] Present if `output` is `null`.
  * @property {number} tokenCount Prompt and completion tokens.
  *
  * @typedef {{ completeJson: (request: CompletionRequest) => Promise<Completion> }} LanguageModel
  */
 
+const choiceSchema = z.object({
+  message: z.object({ content: z.string().nullish() }),
+  finish_reason: z.string().nullish(),
+});
 const completionSchema = z.object({
-  choices: z.array(z.object({ message: z.object({ content: z.string().nullish() }) })).min(1),
+  choices: z.array(choiceSchema).min(1),
   usage: z.object({ total_tokens: z.int().nonnegative() }).nullish(),
 });
-
-function parseOutput(content) {
-  try {
-    return JSON.parse(content);
-  } catch {
-    return null;
-  }
-}
 
 /**
  * Creates a client for a chat-completions server with schema-constrained output.
@@ -62,8 +60,12 @@ export function createLanguageModelClient(settings) {
       completionSchema,
       'language model',
     );
+    const [{ message, finish_reason: finishReason }] = choices;
+    const output = parseJsonOutput(message.content ?? '');
+    const invalidReason = finishReason === 'length' ? 'truncated' : 'malformed_json';
     return {
-      output: parseOutput(choices[0].message.content),
+      output,
+      invalidReason: output === null ? invalidReason : undefined,
       // Without `usage`, the token budget is charged `maxTokens`.
       tokenCount: usage?.total_tokens ?? maxTokens,
     };

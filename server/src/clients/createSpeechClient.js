@@ -34,6 +34,8 @@ export function createSpeechClient(settings) {
       file: audioFile,
       language: getTwoLetterCode(language),
       response_format: 'json',
+      // With token timestamps, whisper.cpp 1.8.4 to 1.9.3 breaks lines inside words.
+      token_timestamps: false,
     };
     const { text } = await readModelResponse(
       client.audio.transcriptions.create(body, { signal }),

@@ -27,3 +27,13 @@ export function serializePromptData(data) {
 export function getLanguageName(languageTag) {
   return languageTag.startsWith('und') ? undefined : LANGUAGE_NAMES.of(languageTag);
 }
+
+/**
+ * @param {boolean} allowTex
+ * @returns {string} The instruction on markup and formulas.
+ */
+export function getFormattingRule(allowTex) {
+  return allowTex
+    ? String.raw`Use no Markdown. Write every formula in TeX between \( and \), never between dollar signs, and chemistry with \ce. In JSON, double each backslash: "\\(\\frac{a}{b}\\)", "\\(\\ce{H2O}\\)". Plain numbers, units, prices and code are not formulas.`
+    : 'Use plain text, with no Markdown or LaTeX. Write formulas in Unicode, such as x² or H₂O.';
+}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ApiError } from '../errors.js';
+import { describeSchemaError } from './modelOutput.js';
 import { getLanguageName } from './promptText.js';
 
 const MAX_OUTPUT_TOKENS = 4096;
@@ -47,7 +48,7 @@ function buildMessages(jpegBuffer, language) {
  * @throws {ApiError} `model_output_invalid` if the output is truncated or malformed.
  */
 export async function transcribeImage({ visionModel, jpegBuffer, language, signal }) {
-  const { output } = await visionModel.completeJson({
+  const { output, invalidReason } = await visionModel.completeJson({
     messages: buildMessages(jpegBuffer, language),
     schemaName: 'page_transcription',
     jsonSchema: z.toJSONSchema(transcriptionSchema),
@@ -55,9 +56,11 @@ export async function transcribeImage({ visionModel, jpegBuffer, language, signa
     temperature: 0,
     signal,
   });
-  const { data: transcription } = transcriptionSchema.safeParse(output);
+  const { data: transcription, error } = transcriptionSchema.safeParse(output);
   if (!transcription) {
-    throw new ApiError('model_output_invalid', 'the vision model returned no valid transcription');
+    throw new ApiError('model_output_invalid', 'the vision model returned no valid transcription', {
+      invalidOutputReasons: [invalidReason ?? describeSchemaError(error)],
+    });
   }
   return transcription.hasLegibleText ? transcription.text : '';
 }

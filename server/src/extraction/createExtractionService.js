@@ -4,7 +4,7 @@ import { recognizeImages } from './ocr/recognizeImages.js';
 import { extractPdfPages } from './pdf/extractPdfPages.js';
 import { createWorkerPool } from './workerPool.js';
 
-const MAX_DEFAULT_WORKER_COUNT = 4;
+export const DEFAULT_WORKER_COUNT = Math.min(availableParallelism(), 4);
 // An OCR task takes seconds, and the last one in the queue must finish within the app's timeout.
 const QUEUED_TASKS_PER_WORKER = 4;
 
@@ -12,7 +12,8 @@ const QUEUED_TASKS_PER_WORKER = 4;
  * @typedef {object} ExtractionService
  * @property {(request: import('./pdf/extractPdfPages.js').PdfRequest) =>
  *   Promise<import('./pdf/extractPdfPages.js').PdfReply>} extractPdfPages
- * @property {(request: import('./ocr/recognizeImages.js').OcrRequest) =>
+ * @property {(request: import('./ocr/recognizeImages.js').OcrRequest,
+ *   runQueued?: import('../queue/createTaskScheduler.js').QueuedTaskRunner) =>
  *   Promise<string>} recognizeImages
  * @property {() => Promise<void>} close Terminates the workers and rejects their tasks.
  */
@@ -31,7 +32,7 @@ const QUEUED_TASKS_PER_WORKER = 4;
 export function createExtractionService({
   ocrDataDirectory,
   readImageWithVisionModel,
-  workerCount = Math.min(availableParallelism(), MAX_DEFAULT_WORKER_COUNT),
+  workerCount = DEFAULT_WORKER_COUNT,
   maxQueueLength = workerCount * QUEUED_TASKS_PER_WORKER,
 } = {}) {
   const ocrModels = listOcrModels(ocrDataDirectory);
@@ -39,10 +40,21 @@ export function createExtractionService({
   const pdfPool = createWorkerPool(new URL('./pdf/pdfWorker.js', import.meta.url), poolOptions);
   const ocrPool = createWorkerPool(new URL('./ocr/ocrWorker.js', import.meta.url), poolOptions);
 
+  // The worker's slot is released before the vision model's is taken.
+  function createOcrDependencies(runQueued) {
+    return {
+      ocrModels,
+      pool: { runTask: (task, signal) => runQueued('ocr', () => ocrPool.runTask(task, signal)) },
+      readImageWithVisionModel:
+        readImageWithVisionModel &&
+        ((image) => runQueued('vision', () => readImageWithVisionModel(image))),
+    };
+  }
+
   return {
     extractPdfPages: (request) => extractPdfPages(request, pdfPool),
-    recognizeImages: (request) =>
-      recognizeImages(request, { pool: ocrPool, ocrModels, readImageWithVisionModel }),
+    recognizeImages: (request, runQueued = (taskType, task) => task()) =>
+      recognizeImages(request, createOcrDependencies(runQueued)),
     async close() {
       await Promise.all([pdfPool.close(), ocrPool.close()]);
     },

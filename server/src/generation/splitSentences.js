@@ -1,64 +1,83 @@
-const MIN_SENTENCE_LENGTH = 20;
-const MAX_SEGMENT_LENGTH = 400;
+import { splitParagraphs } from './splitParagraphs.js';
 
-// A line break that only wraps a paragraph, as in PDF text: it ends a long line, and the next line
-// is neither blank nor a list item.
-const LINE_WRAP_PATTERN = /(?<=[^\r\n]{30})\r?\n(?![ \t]*(?:[\r\n•◦▪●*–-]|\d+[.)]\s))/g;
+const MAX_SENTENCE_LENGTH = 600;
+const LONG_SENTENCE_SEPARATORS = ['; ', '\n', ', ', ' '];
+
+// An initial, an ordinal, an ellipsis or a common abbreviation. Joining two sentences in error
+// still gives a readable quote, so the pattern errs that way.
+const NON_FINAL_PERIOD_PATTERN =
+  /(?:^|[\s(.])(?:\p{L}?|\d{1,2}|Abb|al|approx|Bsp|bzgl|bzw|ca|cf|Def|Dr|Eqs?|Figs?|Kap|Mme|Mrs?|Ms|No|Nr|pp|Prof|Ref|Sec|sog|Sra?|St|Tab|vgl|[Vv]ol|vs|[Рр]ис|см)\.\s*$/u;
+const CONTINUATION_START_PATTERN = /^[\p{Ll}\p{Pe}\p{Sm},.;:/]/u;
+const OPENING_BRACKET_PATTERN = /[([{（「]/g;
+const CLOSING_BRACKET_PATTERN = /[)\]}）」]/g;
 
 const sentenceSegmenter = new Intl.Segmenter('en', { granularity: 'sentence' });
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
-function splitAtSentenceEnds(text) {
-  // The segmenter ends a sentence at every line break. Spaces of equal length keep its indexes valid.
-  const unwrappedText = text.replace(LINE_WRAP_PATTERN, (lineBreak) =>
-    ' '.repeat(lineBreak.length),
+/** @typedef {import('./splitParagraphs.js').TextRange & { text: string }} Sentence */
+
+function hasOpenBracket(text) {
+  const countMatches = (pattern) => text.match(pattern)?.length ?? 0;
+  return countMatches(OPENING_BRACKET_PATTERN) > countMatches(CLOSING_BRACKET_PATTERN);
+}
+
+function isFalseBoundary(before, after) {
+  return (
+    before.length + after.length <= MAX_SENTENCE_LENGTH &&
+    (NON_FINAL_PERIOD_PATTERN.test(before) ||
+      CONTINUATION_START_PATTERN.test(after) ||
+      hasOpenBracket(before))
   );
-  return Array.from(sentenceSegmenter.segment(unwrappedText), ({ index, segment }) =>
-    text.slice(index, index + segment.length),
-  );
+}
+
+function splitAtSentenceEnds(paragraph) {
+  const segments = [];
+  // The segmenter ends a sentence at every line break. Spaces keep its indexes valid.
+  for (const { index, segment } of sentenceSegmenter.segment(paragraph.replace(/[\r\n]/g, ' '))) {
+    const text = paragraph.slice(index, index + segment.length);
+    const isContinued = segments.length > 0 && isFalseBoundary(segments.at(-1), text);
+    segments.push(isContinued ? segments.pop() + text : text);
+  }
+  return segments;
 }
 
 function findSplitIndex(segment) {
-  for (const separator of ['\n', ' ']) {
-    const index = segment.lastIndexOf(separator, MAX_SEGMENT_LENGTH);
-    if (index > 0) {
-      return index;
+  for (const separator of LONG_SENTENCE_SEPARATORS) {
+    const index = segment.lastIndexOf(separator, MAX_SENTENCE_LENGTH - 1);
+    if (index > MAX_SENTENCE_LENGTH / 4) {
+      return index + separator.length;
     }
   }
-  const grapheme = graphemeSegmenter.segment(segment).containing(MAX_SEGMENT_LENGTH - 1);
+  const grapheme = graphemeSegmenter.segment(segment).containing(MAX_SENTENCE_LENGTH - 1);
   return grapheme.index + grapheme.segment.length;
 }
 
-// Tables, slides and scripts such as Thai have no sentence punctuation.
+// Tables and scripts such as Thai have no sentence punctuation.
 function splitLongSegment(segment) {
-  if (segment.length <= MAX_SEGMENT_LENGTH) {
+  if (segment.length <= MAX_SENTENCE_LENGTH) {
     return [segment];
   }
   const splitIndex = findSplitIndex(segment);
   return [segment.slice(0, splitIndex), ...splitLongSegment(segment.slice(splitIndex))];
 }
 
-// A fragment such as "Fig." or "2." is too short to cite, so it is merged with the next segment.
-function mergeShortSegments(segments) {
-  const mergedSegments = [''];
-  for (const segment of segments) {
-    if (mergedSegments.at(-1).trim().length < MIN_SENTENCE_LENGTH) {
-      mergedSegments[mergedSegments.length - 1] += segment;
-    } else {
-      mergedSegments.push(segment);
-    }
-  }
-  return mergedSegments;
-}
-
 /**
- * Splits text in any script into the units that an item can cite.
+ * Splits text in any script into the units that an item can cite: whole sentences, headings, list
+ * items and glossary entries.
  *
  * @param {string} text
- * @returns {string[]} Verbatim, non-blank substrings in order. Only whitespace is left out.
+ * @returns {Sentence[]} Verbatim, non-blank substrings in order. Only whitespace is left out.
  */
 export function splitSentences(text) {
-  return mergeShortSegments(splitAtSentenceEnds(text).flatMap(splitLongSegment))
+  let end = 0;
+  return splitParagraphs(text)
+    .flatMap((paragraph) => splitAtSentenceEnds(text.slice(paragraph.start, paragraph.end)))
+    .flatMap(splitLongSegment)
     .map((segment) => segment.trim())
-    .filter((sentence) => sentence !== '');
+    .filter((sentence) => sentence !== '')
+    .map((sentence) => {
+      const start = text.indexOf(sentence, end);
+      end = start + sentence.length;
+      return { text: sentence, start, end };
+    });
 }

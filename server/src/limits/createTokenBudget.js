@@ -10,20 +10,23 @@ import { createDatabaseOutageError } from './createDatabaseOutageError.js';
  * @param {object} options
  * @param {import('../database/createDailyTotals.js').DailyTotals} options.dailyTotals
  * @param {number} options.tokenLimit
+ * @param {number} options.oralPercent The last part of `tokenLimit`, which only `/oral` may spend.
  * @returns {{
- *   assertAvailable: () => Promise<void>,
+ *   assertAvailable: (endpoint: string) => Promise<void>,
  *   meterModel: (model: LanguageModel, endpoint: string) => LanguageModel,
  * }} `meterModel` wraps `model` so that each call is checked, then counted under `endpoint`.
  */
-export function createTokenBudget({ dailyTotals, tokenLimit }) {
-  async function assertAvailable() {
+export function createTokenBudget({ dailyTotals, tokenLimit, oralPercent }) {
+  const importTokenLimit = (tokenLimit * (100 - oralPercent)) / 100;
+
+  async function assertAvailable(endpoint) {
     const tokenCount = await dailyTotals.getTodayTokenCount().catch((error) => {
       throw createDatabaseOutageError(error);
     });
-    if (tokenCount >= tokenLimit) {
+    if (tokenCount >= (endpoint === '/oral' ? tokenLimit : importTokenLimit)) {
       throw new ApiError(
         'token_budget_exhausted',
-        `DAILY_TOKEN_BUDGET of ${tokenLimit} is exhausted until 00:00 UTC`,
+        `the share of DAILY_TOKEN_BUDGET for ${endpoint} is exhausted until 00:00 UTC`,
       );
     }
   }
@@ -31,7 +34,7 @@ export function createTokenBudget({ dailyTotals, tokenLimit }) {
   function meterModel(model, endpoint) {
     return {
       async completeJson(completionRequest) {
-        await assertAvailable();
+        await assertAvailable(endpoint);
         const completion = await model.completeJson(completionRequest);
         dailyTotals.addCounts(endpoint, { tokenCount: completion.tokenCount });
         await dailyTotals.flushCounts();

@@ -4,11 +4,11 @@ import multer from 'multer';
 import { CONTRACT, LIMITS } from '../contract.js';
 import { ApiError } from '../errors.js';
 
-const MAX_FIELD_COUNT = 4;
+const MAX_FIELD_COUNT = 8;
 const MAX_FIELD_BYTES = 32 * 1024;
 const MAX_MULTIPART_OVERHEAD_BYTES = (MAX_FIELD_COUNT + 1) * MAX_FIELD_BYTES;
 // Base64 has no delimiters, so a valid body has little more of them than its text has characters.
-const MAX_JSON_DELIMITER_COUNT = 2 * LIMITS.maxChunkLength;
+const MAX_JSON_DELIMITER_COUNT = 8 * LIMITS.maxChunkLength;
 const MULTER_SIZE_ERROR_CODES = ['LIMIT_FILE_SIZE', 'LIMIT_FIELD_VALUE'];
 const SCHEMA_SIZE_ERROR_CODES = ['maxLength.openapi.validation', 'maxItems.openapi.validation'];
 
@@ -85,7 +85,8 @@ export function createJsonBody(maxBytes) {
 }
 
 /**
- * @param {string} fileFieldName The one file field, which becomes `request.file`.
+ * @param {string} fileFieldName The one file field, which becomes `request.file`. The contract says
+ *   whether it is required.
  * @param {number} maxFileBytes
  * @returns {RequestBody}
  */
@@ -100,12 +101,14 @@ export function createMultipartBody(fileFieldName, maxFileBytes) {
     },
   }).single(fileFieldName);
 
-  function requireFile(request, response, next) {
-    if (!request.file) {
+  function declareFile(request, response, next) {
+    if (request.body?.[fileFieldName] !== undefined) {
       throw new ApiError('invalid_request', `${fileFieldName} must be a multipart file`);
     }
     // The validator looks for required properties in `request.body` only.
-    request.body[fileFieldName] = '';
+    if (request.file) {
+      request.body[fileFieldName] = '';
+    }
     next();
   }
 
@@ -113,7 +116,7 @@ export function createMultipartBody(fileFieldName, maxFileBytes) {
     maxBytes: maxFileBytes + MAX_MULTIPART_OVERHEAD_BYTES,
     middleware: [
       parseMultipart,
-      requireFile,
+      declareFile,
       ...createValidator({ coerceTypes: true }),
       convertBodyError,
     ],

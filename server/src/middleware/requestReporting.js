@@ -18,7 +18,7 @@ export function createRequestLogger(logger) {
   return (request, response, next) => {
     const startTime = performance.now();
     addCloseListener(response, () => {
-      const { apiError } = response.locals;
+      const { apiError, isTimeout, invalidOutputReasons } = response.locals;
       const status = getFinalStatus(response);
       const entry = {
         method: request.method,
@@ -26,6 +26,8 @@ export function createRequestLogger(logger) {
         status,
         durationMs: Math.round(performance.now() - startTime),
         code: apiError?.code,
+        isTimeout,
+        invalidOutputReasons: apiError?.invalidOutputReasons ?? invalidOutputReasons,
         error: apiError?.cause,
       };
       logger[status >= 500 ? 'error' : 'info'](entry, 'request ended');

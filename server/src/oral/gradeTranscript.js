@@ -1,10 +1,12 @@
 import { z } from 'zod';
+import { describeSchemaError, hasControlCharacter } from '../clients/modelOutput.js';
 import { ApiError } from '../errors.js';
 import { buildGradingMessages } from './gradingPrompt.js';
 
 const MAX_OUTPUT_TOKENS = 2048;
 
-const feedbackListSchema = z.array(z.string().max(400).trim()).max(4);
+const feedbackSchema = z.string().refine((text) => !hasControlCharacter(text), 'control_character');
+const feedbackListSchema = z.array(feedbackSchema.max(400).trim()).max(4);
 
 // The model writes properties in this order, so the score follows `strengths` and `mistakes`.
 const evaluationSchema = z.object({
@@ -12,7 +14,7 @@ const evaluationSchema = z.object({
   strengths: feedbackListSchema,
   mistakes: feedbackListSchema,
   score: z.int().min(0).max(100),
-  modelExplanation: z.string().max(1500).trim().min(1),
+  modelExplanation: feedbackSchema.max(1500).trim().min(1),
 });
 
 function removeBlanksAndDuplicates(texts) {
@@ -22,19 +24,16 @@ function removeBlanksAndDuplicates(texts) {
 /**
  * Grades a transcript against a reference answer.
  *
- * @param {object} request
- * @param {import('../clients/createLanguageModelClient.js').LanguageModel} request.languageModel
- * @param {string} request.prompt
- * @param {string} request.referenceAnswer
- * @param {string} request.transcript
- * @param {string} request.language A BCP 47 tag.
- * @param {AbortSignal} request.signal
+ * @param {import('./gradingPrompt.js').Exercise & {
+ *   languageModel: import('../clients/createLanguageModelClient.js').LanguageModel,
+ *   signal: AbortSignal,
+ * }} request
  * @returns {Promise<{ score: number, strengths: string[], mistakes: string[], model: string }>}
  *   `score` is 0 if the transcript is no attempt at an answer.
  * @throws {ApiError} `model_output_invalid`. A score out of range is never clamped.
  */
 export async function gradeTranscript({ languageModel, signal, ...exercise }) {
-  const { output } = await languageModel.completeJson({
+  const { output, invalidReason } = await languageModel.completeJson({
     messages: buildGradingMessages(exercise),
     schemaName: 'oral_evaluation',
     jsonSchema: z.toJSONSchema(evaluationSchema),
@@ -43,9 +42,11 @@ export async function gradeTranscript({ languageModel, signal, ...exercise }) {
     temperature: 0.2,
     signal,
   });
-  const { data: evaluation } = evaluationSchema.safeParse(output);
+  const { data: evaluation, error } = evaluationSchema.safeParse(output);
   if (!evaluation) {
-    throw new ApiError('model_output_invalid', 'the language model returned no valid evaluation');
+    throw new ApiError('model_output_invalid', 'the language model returned no valid evaluation', {
+      invalidOutputReasons: [invalidReason ?? describeSchemaError(error)],
+    });
   }
   return {
     score: evaluation.isAnswerAttempt ? evaluation.score : 0,

@@ -1,4 +1,4 @@
-import { getLanguageName, serializePromptData } from '../clients/promptText.js';
+import { getFormattingRule, getLanguageName, serializePromptData } from '../clients/promptText.js';
 
 // The bands at 40, 60 and 80 are those that the app converts to SM-2 grades.
 const INSTRUCTIONS = `You are a fair, encouraging examiner. A student has explained a concept aloud, and you grade the explanation and correct it.
@@ -33,19 +33,38 @@ Reply with one JSON object:
 - "mistakes": up to four sentences, the most important first. Each names one error and gives the correct fact, or states in full one key point that was left out. Empty only if nothing is wrong or missing.
 - "score": an integer from 0 to 100 that agrees with the strengths and mistakes.
 - "modelExplanation": an answer that would score 100, in at most 120 words that are natural to say aloud.
-Keep each strength and mistake under 35 words, and address the student directly. Never mention the reference answer, the transcript or the rubric. Use plain text, with no Markdown or LaTeX.`;
+Keep each strength and mistake under 35 words, and address the student directly. Never mention the reference answer, the transcript or the rubric.`;
+
+const TYPED_ANSWER_RULE =
+  'This student typed the "transcript" instead of speaking. Ignore spelling and typing slips, but not a wrong number, sign or symbol.';
+
+/**
+ * @typedef {object} Exercise
+ * @property {string} prompt
+ * @property {string} referenceAnswer
+ * @property {string} transcript What the student said or typed.
+ * @property {string} language A BCP 47 tag.
+ * @property {boolean} [isTyped]
+ * @property {boolean} [allowTex]
+ */
 
 /**
  * Builds the messages that ask for an evaluation. Client text appears only in the user message.
  *
- * @param {{ prompt: string, referenceAnswer: string, transcript: string, language: string }} request
+ * @param {Exercise} exercise
  * @returns {import('openai/resources').ChatCompletionMessageParam[]}
  */
-export function buildGradingMessages({ prompt, referenceAnswer, transcript, language }) {
+export function buildGradingMessages(exercise) {
+  const { prompt, referenceAnswer, transcript, language, isTyped, allowTex } = exercise;
   const languageName = getLanguageName(language) ?? 'the language of the question';
-  const languageRule = `Write the strengths, the mistakes and the model explanation in ${languageName}. Keep technical and foreign terms as the reference answer writes them.`;
+  const rules = [
+    INSTRUCTIONS,
+    getFormattingRule(allowTex),
+    `Write the strengths, the mistakes and the model explanation in ${languageName}. Keep technical and foreign terms as the reference answer writes them.`,
+    ...(isTyped ? [TYPED_ANSWER_RULE] : []),
+  ];
   return [
-    { role: 'system', content: `${INSTRUCTIONS}\n${languageRule}` },
+    { role: 'system', content: rules.join('\n') },
     {
       role: 'user',
       content: serializePromptData({ question: prompt, referenceAnswer, transcript }),

@@ -9,6 +9,20 @@ const SOUND_ANNOTATION_PATTERN = /\[[^[\]]*\]|\([^()]*\)|\*[^*]*\*/g;
 const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{N}]/u;
 
 /**
+ * Whisper transcribes a language that it lacks as another one, with no error.
+ *
+ * @param {string} languageTag A canonical BCP 47 tag.
+ * @throws {ApiError} `speech_language_unsupported`.
+ */
+export function assertSpeechLanguage(languageTag) {
+  const { language } = new Intl.Locale(languageTag);
+  if (LIMITS.unsupportedSpeechLanguages.includes(language)) {
+    const detail = `audio in ${language} cannot be transcribed; send answerText`;
+    throw new ApiError('speech_language_unsupported', detail);
+  }
+}
+
+/**
  * Wraps a recording in an in-memory file named after its real format. Recognizers pass uploads to
  * FFmpeg, so neither other formats nor the client's file name may reach them.
  *

@@ -3,9 +3,28 @@ import { ApiError } from '../errors.js';
 import { generateItems } from '../generation/generateItems.js';
 import { decodeImages, parseLanguageTag } from './requestFields.js';
 
-async function recognizeChunk({ extraction, images, language, signal }) {
+function assertConsistentFields({ text, images, itemCounts, focusRanges }) {
+  if (Boolean(images) === Boolean(text)) {
+    throw new ApiError('invalid_request', 'body must have exactly one of text and images');
+  }
+  const itemCount = itemCounts && Object.values(itemCounts).reduce((sum, count) => sum + count, 0);
+  if (itemCount < 1 || itemCount > LIMITS.maxItemCount) {
+    throw new ApiError(
+      'invalid_request',
+      `itemCounts must total from 1 to ${LIMITS.maxItemCount}, received ${itemCount}`,
+    );
+  }
+  if (focusRanges?.some(({ start, end }) => !text || start >= end || end > text.length)) {
+    throw new ApiError(
+      'invalid_request',
+      'each of focusRanges must have start < end <= text length',
+    );
+  }
+}
+
+async function recognizeChunk({ extraction, images, language, signal, runQueued }) {
   const imageBuffers = decodeImages(images);
-  const text = await extraction.recognizeImages({ imageBuffers, language, signal });
+  const text = await extraction.recognizeImages({ imageBuffers, language, signal }, runQueued);
   if (text.trim() === '') {
     throw new ApiError('image_unreadable', 'images contain no text');
   }
@@ -23,24 +42,26 @@ async function recognizeChunk({ extraction, images, language, signal }) {
  * @returns {import('express').RequestHandler} The handler of `POST /generate`.
  */
 export function createGenerateHandler(services) {
-  const { extraction, languageModelQueue, tokenBudget } = services;
+  const { extraction, tokenBudget } = services;
   const languageModel = tokenBudget.meterModel(services.languageModel, '/generate');
 
   return async (request, response) => {
     const { images } = request.body;
-    const { signal } = response.locals;
-    if (Boolean(images) === Boolean(request.body.text)) {
-      throw new ApiError('invalid_request', 'body must have exactly one of text and images');
-    }
+    const { runQueued, signal } = response.locals;
+    assertConsistentFields(request.body);
     const language = parseLanguageTag(request.body.language);
     const text = images
-      ? await recognizeChunk({ extraction, images, language, signal })
+      ? await recognizeChunk({ extraction, images, language, signal, runQueued })
       : request.body.text;
 
-    const items = await languageModelQueue.runTask(
-      () => generateItems({ languageModel, text, language, signal }),
-      { priority: images ? 'high' : 'low', signal },
+    // A request with images is costly to send again, like a page for the vision model.
+    const { items, isNothingToLearn, invalidOutputReasons } = await runQueued(
+      images ? 'vision' : 'generation',
+      () => generateItems({ ...request.body, languageModel, text, language, signal }),
     );
-    response.json({ items });
+    if (invalidOutputReasons.length > 0) {
+      response.locals.invalidOutputReasons = invalidOutputReasons;
+    }
+    response.json({ items, isNothingToLearn });
   };
 }

@@ -7,11 +7,14 @@ import { decodeImages, parseLanguageTag } from './requestFields.js';
 export function createOcrHandler({ extraction }) {
   return async (request, response) => {
     const { images, language } = request.body;
-    const text = await extraction.recognizeImages({
-      imageBuffers: decodeImages(images),
-      language: language && parseLanguageTag(language),
-      signal: response.locals.signal,
-    });
+    const text = await extraction.recognizeImages(
+      {
+        imageBuffers: decodeImages(images),
+        language: language && parseLanguageTag(language),
+        signal: response.locals.signal,
+      },
+      response.locals.runQueued,
+    );
     response.json({ text });
   };
 }

@@ -1,5 +1,6 @@
+import { ApiError } from '../errors.js';
 import { gradeTranscript } from '../oral/gradeTranscript.js';
-import { createAudioFile, transcribeAnswer } from '../oral/transcription.js';
+import { assertSpeechLanguage, createAudioFile, transcribeAnswer } from '../oral/transcription.js';
 import { parseLanguageTag } from './requestFields.js';
 
 /**
@@ -8,24 +9,34 @@ import { parseLanguageTag } from './requestFields.js';
  *   grading share one response timeout.
  */
 export function createOralHandler(services) {
-  const { languageModelQueue, speechQueue, speechRecognizer, tokenBudget } = services;
+  const { speechRecognizer, tokenBudget } = services;
   const languageModel = tokenBudget.meterModel(services.languageModel, '/oral');
 
-  return async (request, response) => {
-    const { prompt, referenceAnswer } = request.body;
-    const { signal } = response.locals;
-    const language = parseLanguageTag(request.body.language);
-    const audioFile = await createAudioFile(request.file.buffer);
-    await tokenBudget.assertAvailable();
-
-    const transcript = await speechQueue.runTask(
-      () => transcribeAnswer({ speechRecognizer, audioFile, language, signal }),
-      { priority: 'high', signal },
+  async function transcribeRecording(audioBuffer, language, { runQueued, signal }) {
+    assertSpeechLanguage(language);
+    const audioFile = await createAudioFile(audioBuffer);
+    await tokenBudget.assertAvailable('/oral');
+    return runQueued('transcription', () =>
+      transcribeAnswer({ speechRecognizer, audioFile, language, signal }),
     );
-    const evaluation = await languageModelQueue.runTask(
-      () =>
-        gradeTranscript({ languageModel, prompt, referenceAnswer, transcript, language, signal }),
-      { priority: 'high', signal },
+  }
+
+  return async (request, response) => {
+    const { prompt, referenceAnswer, answerText, allowTex } = request.body;
+    const { runQueued, signal } = response.locals;
+    const isTyped = answerText !== undefined;
+    if (isTyped === Boolean(request.file)) {
+      throw new ApiError('invalid_request', 'body must have exactly one of audio and answerText');
+    }
+    const language = parseLanguageTag(request.body.language);
+    // Multipart encoders write every line break as CRLF.
+    const transcript = isTyped
+      ? answerText.replaceAll('\r\n', '\n').trim()
+      : await transcribeRecording(request.file.buffer, language, response.locals);
+
+    const exercise = { prompt, referenceAnswer, transcript, language, isTyped, allowTex };
+    const evaluation = await runQueued('grading', () =>
+      gradeTranscript({ ...exercise, languageModel, signal }),
     );
     response.json({ transcript, ...evaluation });
   };

@@ -9,9 +9,9 @@ import { COURSE_TEXT } from '../support/samples.js';
 
 const MINIMUM_TYPES = ['quiz', 'quiz', 'flashcard', 'flashcard', 'oral'];
 
-function generateFakeItems(text, randomValue = 0) {
+async function generateFakeItems(text, randomValue = 0, options = {}) {
   const languageModel = createFakeLanguageModel({ getRandom: () => randomValue });
-  return generateItems({ languageModel, text, language: 'en' });
+  return (await generateItems({ languageModel, text, language: 'en', ...options })).items;
 }
 
 async function generateTypes(text, randomValue) {
@@ -50,6 +50,30 @@ test('fills a blank with the answer to give the source sentence', async () => {
   const [{ prompt, answer, sourceQuote }] = await generateFakeItems(COURSE_TEXT);
 
   expect(prompt.replace('_____', answer)).toBe(sourceQuote);
+});
+
+test('puts no blank in a heading or a credit', async () => {
+  const text = `Compartmentalization Fundamentals\n\n${COURSE_TEXT}\n\n© Microphotography International.`;
+
+  const items = await generateFakeItems(text);
+
+  expect(items.filter((item) => COURSE_TEXT.includes(item.sourceQuote))).toHaveLength(5);
+});
+
+test.each([0, 0.4, 0.9])('gives all choices one letter case at random value %d', async (value) => {
+  const [{ choices }] = await generateFakeItems(COURSE_TEXT, value, { itemCounts: { quiz: 1 } });
+
+  expect(new Set(choices.map((choice) => /^\p{Lu}/u.test(choice))).size).toBe(1);
+});
+
+test.each(['fr', 'el'])('writes items that pass as %s from English text', async (language) => {
+  expect(await generateFakeItems(COURSE_TEXT, 0, { language })).toHaveLength(5);
+});
+
+test('writes new items beside existingPrompts', async () => {
+  const existingPrompts = (await generateFakeItems(COURSE_TEXT)).map((item) => item.prompt);
+
+  expect(await generateFakeItems(COURSE_TEXT, 0, { existingPrompts })).toHaveLength(5);
 });
 
 test('uses all three difficulties', async () => {

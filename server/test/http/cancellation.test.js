@@ -31,7 +31,10 @@ describe('RESPONSE_TIMEOUT_MS', () => {
     const servers = await startServersWithFakeTimers();
     servers[endpoint].enqueueReplies(delayReply(RESPONSE_TIMEOUT_MS, leaveUnanswered));
 
-    expectProblem(await postRequest(servers.server), 502, 'model_unavailable');
+    const response = await postRequest(servers.server);
+
+    expectProblem(response, 502, 'model_unavailable');
+    expect(response.body.isTimeout).toBe(true);
   });
 
   test('ends a completion that hangs in the middle of its body', async () => {

@@ -5,7 +5,7 @@ import { createGenerationOutput, createModelQuiz, SENTENCES } from '../support/s
 import { replyWithJson, replyWithOutput } from '../support/startModelServer.js';
 import { startServers } from '../support/startServers.js';
 
-const INVALID_QUIZ = createModelQuiz({ prompt: 'Invalid?', choices: ['A', 'B', 'C'] });
+const INVALID_QUIZ = createModelQuiz({ prompt: 'Invalid?', misconceptions: ['A', 'B'] });
 const ONE_INVALID_QUIZ = createGenerationOutput({ quiz: [createModelQuiz(), INVALID_QUIZ] });
 const TRUNCATED_JSON = JSON.stringify(createGenerationOutput()).slice(0, 400);
 
@@ -114,8 +114,23 @@ describe('invalid model output', () => {
 });
 
 describe('a failing model server', () => {
+  test.each([429, 503])('is server_busy after status %i', async (status) => {
+    const { server, chat } = await startServers();
+    chat.enqueueReplies(replyWithJson({ error: { message: 'Loading model' } }, status));
+
+    expectProblem(await postGenerate(server), 429, 'server_busy');
+  });
+
+  test('is payload_too_large if the section exceeds the context', async () => {
+    const { server, chat } = await startServers();
+    const message = 'request (9000 tokens) exceeds the available context size (4096 tokens)';
+    chat.enqueueReplies(replyWithJson({ error: { message } }, 400));
+
+    expectProblem(await postGenerate(server), 413, 'payload_too_large');
+  });
+
   test.each([
-    ['status 503', replyWithJson({ error: { message: 'Loading model' } }, 503)],
+    ['status 500', replyWithJson({ error: { message: 'Failed' } }, 500)],
     ['an error body with status 200', replyWithJson({ error: 'failed' })],
     ['an HTML page', (response) => response.send('<html></html>')],
     ['a closed connection', (response) => response.destroy()],

@@ -47,6 +47,21 @@ describe('transcription', () => {
     expect(speech.requests[0].body.language).toBe(expectedCode);
   });
 
+  test('turns token timestamps off', async () => {
+    const { server, speech } = await startServers();
+
+    await postOral(server);
+
+    expect(speech.requests[0].body.token_timestamps).toBe('false');
+  });
+
+  test('is server_busy while the recognizer loads', async () => {
+    const { server, speech } = await startServers();
+    speech.enqueueReplies(replyWithJson({ status: 'loading model' }, 503));
+
+    expectProblem(await postOral(server), 429, 'server_busy');
+  });
+
   test('does not forward a file that is not audio', async () => {
     const { server, speech } = await startServers();
 
@@ -82,7 +97,7 @@ describe('transcription', () => {
 
   test.each([
     ['an error body with status 200', replyWithJson({ error: 'failed to read audio data' })],
-    ['status 503', replyWithJson({ status: 'loading model' }, 503)],
+    ['status 500', replyWithJson({ error: 'failed to process audio' }, 500)],
     ['truncated JSON', (response) => response.type('json').send('{"text": "Mito')],
   ])('is model_unavailable after %s', async (description, reply) => {
     const { server, speech } = await startServers();
@@ -117,6 +132,17 @@ describe('grading', () => {
     expect(chat.requests[0].body.messages[0].content).toContain('model explanation in Arabic.');
   });
 
+  test.each([
+    [true, 'Write every formula in TeX'],
+    [false, 'no Markdown or LaTeX'],
+  ])('with allowTex %s, instructs "%s"', async (allowTex, expectedRule) => {
+    const { server, chat } = await startServers();
+
+    await postOral(server, { allowTex });
+
+    expect(chat.requests[0].body.messages[0].content).toContain(expectedRule);
+  });
+
   test('scores 0, with no strengths, when the transcript is no attempt at an answer', async () => {
     const { server, chat } = await startServers();
     chat.enqueueReplies(
@@ -138,6 +164,7 @@ describe('grading', () => {
     ['a score of -1', createEvaluationOutput({ score: -1 })],
     ['a score of 0.8', createEvaluationOutput({ score: 0.8 })],
     ['a blank model explanation', createEvaluationOutput({ modelExplanation: ' ' })],
+    ['a control character', createEvaluationOutput({ mistakes: ['It is \frac{1}{2}.'] })],
     ['truncated JSON', '{"isAnswerAttempt": true, "strengths": ["You'],
   ])('is model_output_invalid after %s', async (description, output) => {
     const { server, chat } = await startServers();

@@ -90,3 +90,14 @@ test('charges a completion that reports no usage', async () => {
 
   expectProblem(await postGenerate(server), 503, 'token_budget_exhausted');
 });
+
+test('keeps ORAL_BUDGET_PERCENT for grading', async () => {
+  const { server } = await startServers({
+    DAILY_TOKEN_BUDGET: 2 * TOKENS_PER_COMPLETION,
+    ORAL_BUDGET_PERCENT: 50,
+  });
+  await postGenerate(server).expect(200);
+
+  expectProblem(await postGenerate(server), 503, 'token_budget_exhausted');
+  expect((await postOral(server)).status).toBe(200);
+});

@@ -33,7 +33,7 @@ describe('the report', () => {
   });
 
   test('reports the percentage of answers that are the longest choice', async () => {
-    const quiz = [createModelQuiz(), createModelQuiz({ prompt: 'Shortest?', correctIndex: 0 })];
+    const quiz = [createModelQuiz(), createModelQuiz({ prompt: 'Shortest?', answer: 'Cell' })];
 
     const summary = await summarizeReplies([replyWithOutput(createGenerationOutput({ quiz }))]);
 
@@ -42,6 +42,28 @@ describe('the report', () => {
 
   test('counts each of two cited sentences out of three once', async () => {
     expect(await summarizeReplies([])).toMatchObject({ 'cited %': 66, 'spread %': 67 });
+  });
+
+  test('counts a chunk with nothing to learn as left out, not as uncovered', async () => {
+    const summary = await summarizeReplies([replyWithOutput({ excerptKind: 'references' })]);
+
+    expect(summary).toMatchObject({ 'left out': 1, 'covered %': null });
+  });
+
+  test('gives the share of quizzes that the model answers differently without the key', async () => {
+    const replyWithChoice = (choice) => (response) => {
+      const { choices } = JSON.parse(response.req.body.messages[1].content);
+      const choiceIndex = Object.values(choices).indexOf(choice);
+      replyWithOutput({ reason: 'It says so.', choiceIndex })(response);
+    };
+
+    const summary = await summarizeReplies([
+      replyWithOutput(createGenerationOutput()),
+      replyWithChoice('Mitochondrion'),
+      replyWithChoice('Nucleus'),
+    ]);
+
+    expect(summary['disputed %']).toBe(50);
   });
 
   test('counts a model that hangs as a timeout', async () => {

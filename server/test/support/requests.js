@@ -45,15 +45,15 @@ export function postOcr(server, imageBuffers, fields) {
  * @returns {import('supertest').Test}
  */
 export function postOral(server, { audio = M4A_HEADER, fileName = 'answer.m4a', ...fields } = {}) {
-  return request(server.url)
+  const pendingRequest = request(server.url)
     .post('/oral')
     .field({
       prompt: 'Explain mitochondria.',
       language: 'en',
       referenceAnswer: SENTENCES[1],
       ...fields,
-    })
-    .attach('audio', audio, fileName);
+    });
+  return audio ? pendingRequest.attach('audio', audio, fileName) : pendingRequest;
 }
 
 /**

@@ -18,9 +18,10 @@ export const M4A_HEADER = Buffer.from('\0\0\0\x18ftypM4A \0\0\0\0M4A isom', 'lat
 export function createModelQuiz(overrides) {
   return {
     sentenceIndex: 1,
+    sentenceCount: 1,
     prompt: 'Which organelle releases energy from glucose?',
-    choices: ['Nucleus', 'Ribosome', 'Mitochondrion', 'Lysosome'],
-    correctIndex: 2,
+    answer: 'Mitochondrion',
+    misconceptions: ['Nucleus', 'Ribosome', 'Lysosome'],
     explanation: 'Cellular respiration takes place in mitochondria.',
     difficulty: 1,
     ...overrides,
@@ -34,6 +35,7 @@ export function createModelQuiz(overrides) {
 export function createModelCard(overrides) {
   return {
     sentenceIndex: 0,
+    sentenceCount: 1,
     prompt: 'What does the nucleus store?',
     answer: 'The genetic material',
     explanation: 'The nuclear envelope keeps DNA apart from the cytoplasm.',
