@@ -2,7 +2,7 @@ import { extractFakePdfPages, recognizeFakeImage } from './fakeSourceFiles';
 import { ApiRequestError } from '../../src/platform/api/ApiRequestError';
 import { waitForDelay } from '../../src/platform/api/cancellation';
 
-const ITEM_TYPES = ['quiz', 'quiz', 'flashcard', 'flashcard', 'oral'];
+const DEFAULT_ITEM_COUNTS = { quiz: 2, flashcard: 2, oral: 1 };
 const CHOICES = ['Wrong answer A', 'Right answer', 'Wrong answer B', 'Wrong answer C'];
 const CORRECT_INDEX = 1;
 const QUOTE_LENGTH = 60;
@@ -15,18 +15,34 @@ const ORAL_EVALUATION = {
   model: 'This is a sample model explanation.',
 };
 
+function selectQuote(text, focusRanges, itemIndex, itemCount) {
+  const { start, end } = focusRanges[itemIndex % focusRanges.length];
+  const quoteIndex = Math.floor(itemIndex / focusRanges.length);
+  const quoteCount = Math.ceil(itemCount / focusRanges.length);
+  const quoteOffset = start + Math.floor(((end - start) * quoteIndex) / quoteCount);
+  return text.slice(quoteOffset, Math.min(end, quoteOffset + QUOTE_LENGTH)).trim();
+}
+
 /**
- * @param {string} text The items quote evenly spaced parts of it.
- * @returns {import('../../src/platform/api/createApiClient').Schemas['GeneratedItem'][]} Two quizzes,
- *   two flashcards and one oral item, the same for the same `text`.
+ * @param {string} text The items quote evenly spaced parts of it, or of `focusRanges`.
+ * @param {Partial<import('../../src/platform/api/createApiClient').Schemas['GenerateRequest']>} [options]
+ * @returns {import('../../src/platform/api/createApiClient').Schemas['GeneratedItem'][]} By default
+ *   two quizzes, two flashcards and one oral item, the same for the same arguments.
  */
-export function createFakeItems(text) {
-  return ITEM_TYPES.map((type, itemIndex) => {
-    const quoteOffset = Math.floor((text.length * itemIndex) / ITEM_TYPES.length);
-    const sourceQuote = text.slice(quoteOffset, quoteOffset + QUOTE_LENGTH).trim();
+export function createFakeItems(text, options = {}) {
+  const {
+    existingPrompts = [],
+    focusRanges = [{ start: 0, end: text.length }],
+    itemCounts = DEFAULT_ITEM_COUNTS,
+  } = options;
+  const types = Object.entries(itemCounts).flatMap(([type, count]) => Array(count).fill(type));
+  const usedNumbers = existingPrompts.map((prompt) => prompt.match(/^Question (\d+)/)?.[1] ?? 0);
+  const firstNumber = Math.max(0, ...usedNumbers) + 1;
+  return types.map((type, itemIndex) => {
+    const sourceQuote = selectQuote(text, focusRanges, itemIndex, types.length);
     return {
       type,
-      prompt: `Question ${itemIndex + 1} about “${sourceQuote}”`,
+      prompt: `Question ${firstNumber + itemIndex} about “${sourceQuote}”`,
       answer: CHOICES[CORRECT_INDEX],
       ...(type === 'quiz' && { choices: CHOICES, correctIndex: CORRECT_INDEX }),
       difficulty: (itemIndex % 3) + 1,
@@ -51,10 +67,15 @@ export function createFakeApiClient(fileSystem) {
   const mode = { delayMs: 0, isOffline: false };
 
   const cannedResponders = {
-    generateItems: ({ text }) => ({ items: createFakeItems(text) }),
+    generateItems: (request) => ({ items: createFakeItems(request.text, request) }),
     extractPdfPages: (request) => extractFakePdfPages(fileSystem.get(request.file.uri), request),
+    extractDocumentPages: (request) => cannedResponders.extractPdfPages(request),
     recognizeImages: ({ images }) => ({ text: images.map(recognizeFakeImage).join('\n\n') }),
-    evaluateOralAnswer: () => ORAL_EVALUATION,
+    evaluateOralAnswer: ({ answerText }) => ({
+      ...ORAL_EVALUATION,
+      transcript: answerText ?? ORAL_EVALUATION.transcript,
+    }),
+    waitForTurn: ({ ticket }) => ({ isReady: true, ticket, nextTicket: ticket }),
   };
 
   async function handleRequest(methodName, request, signal) {

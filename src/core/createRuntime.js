@@ -1,6 +1,7 @@
 import { applyPendingRestore } from './backup/pendingRestore';
 import { createBlockingController } from './blocking/createBlockingController';
 import { createGenerationQueue } from './generation/createGenerationQueue';
+import { createRequestScheduler } from './generation/requests/createRequestScheduler';
 import { createPomodoroController } from './pomodoro/createPomodoroController';
 import { loadSettingsStore } from './settings/settingsStore';
 import { openDatabase } from '../platform/database/openDatabase';
@@ -11,6 +12,7 @@ import { subscribeToForeground } from '../platform/services/subscribeToForegroun
 /**
  * @typedef {import('../platform/services/createDeviceServices').Services & {
  *   database: import('../platform/database/openDatabase').Database,
+ *   requestScheduler: ReturnType<typeof createRequestScheduler>,
  *   settingsStore: Awaited<ReturnType<typeof loadSettingsStore>>,
  * }} Dependencies
  */
@@ -34,6 +36,7 @@ export async function createRuntime(services) {
   const dependencies = {
     ...services,
     database: await openDatabase(await services.openSqliteConnection()),
+    requestScheduler: createRequestScheduler(services),
     settingsStore: await loadSettingsStore(services.keyValueStorage),
   };
   const runtime = {

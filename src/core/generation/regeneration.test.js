@@ -87,6 +87,7 @@ test('leaves the course ready if it fails', async () => {
   enqueueFailureOfSecondChunk();
 
   await regenerateCourse();
+  await advanceQueue(5000);
 
   expect(await getSourceRow(runtime)).toMatchObject({
     status: 'ready',

@@ -7,12 +7,14 @@
 export class ApiRequestError extends Error {
   /**
    * @param {ApiErrorCode} code
-   * @param {{ retryAfterMs?: number }} [details]
+   * @param {{ retryAfterMs?: number, ticket?: string }} [details] `ticket` keeps the turn of a
+   *   refused request.
    */
-  constructor(code, { retryAfterMs } = {}) {
+  constructor(code, { retryAfterMs, ticket } = {}) {
     super(`API request failed with code ${code}`);
     this.name = 'ApiRequestError';
     this.code = code;
     this.retryAfterMs = retryAfterMs;
+    this.ticket = ticket;
   }
 }

@@ -22,14 +22,26 @@ export function rejectOnAbort(promise, signal) {
 }
 
 /**
+ * @param {(listener: () => void) => () => void} subscribe Returns the function that unsubscribes.
+ * @param {AbortSignal} signal Ends the wait with a `cancelled` rejection.
+ * @returns {Promise<void>} Resolves at the first call of `listener`.
+ */
+export function waitForEvent(subscribe, signal) {
+  let unsubscribe;
+  const event = new Promise((resolve) => {
+    unsubscribe = subscribe(resolve);
+  });
+  return rejectOnAbort(event, signal).finally(unsubscribe);
+}
+
+/**
  * @param {number} delayMs
  * @param {AbortSignal} signal Ends the wait with a `cancelled` rejection.
  * @returns {Promise<void>}
  */
 export function waitForDelay(delayMs, signal) {
-  let timeoutId;
-  const delay = new Promise((resolve) => {
-    timeoutId = setTimeout(resolve, delayMs);
-  });
-  return rejectOnAbort(delay, signal).finally(() => clearTimeout(timeoutId));
+  return waitForEvent((listener) => {
+    const timeoutId = setTimeout(listener, delayMs);
+    return () => clearTimeout(timeoutId);
+  }, signal);
 }

@@ -54,7 +54,11 @@ test.each([
   ['the page of a captive portal', 200, '<html>Sign in</html>', 'malformed_response'],
   ['a problem document', 502, { status: 502, code: 'model_unavailable' }, 'model_unavailable'],
   ['a 413 from a proxy', 413, '<html></html>', 'payload_too_large'],
-  ['a 504 from a proxy', 504, '<html></html>', 'internal_error'],
+  ['a 500 from a proxy', 500, '<html></html>', 'internal_error'],
+  ['a 502 from a proxy', 502, '', 'offline'],
+  ['a 503 from a proxy', 503, { message: 'no healthy upstream' }, 'offline'],
+  ['a 504 from a proxy', 504, '<html></html>', 'offline'],
+  ['a server timeout', 502, { status: 502, code: 'model_unavailable', isTimeout: true }, 'timeout'],
 ])('rejects %s', async (_, status, body, code) => {
   expect(
     await completeRequest(apiClient.generateItems(GENERATE_REQUEST), status, body),
@@ -83,6 +87,46 @@ test.each([
   });
 
   expect(error).toMatchObject({ code: 'malformed_response' });
+});
+
+test('accepts a response that ends at lastPage', async () => {
+  const body = { pageCount: 9, pages: [{ pageNumber: 1, text: 'Text' }], nextPage: null };
+  const request = apiClient.extractDocumentPages({ file: PDF_FILE, lastPage: 1 });
+
+  expect(await completeRequest(request, 200, body)).toMatchObject(body);
+});
+
+test('reads the ticket of a refusal', async () => {
+  const problem = { status: 429, code: 'server_busy', ticket: 'signed' };
+
+  const error = await completeRequest(apiClient.generateItems(GENERATE_REQUEST), 429, problem);
+
+  expect(error.ticket).toBe('signed');
+});
+
+test('sends clientId and ticket as headers', async () => {
+  await trackOutcome(apiClient.generateItems(GENERATE_REQUEST, { clientId: 'a', ticket: 'b' }));
+
+  expect(exchange.config.headers).toMatchObject({ 'Queue-Client': 'a', 'Queue-Ticket': 'b' });
+});
+
+test('fits the context of /generate to the contract', async () => {
+  const existingPrompts = Array(150).fill('𠀀'.repeat(500));
+
+  await trackOutcome(
+    apiClient.generateItems({ ...GENERATE_REQUEST, heading: null, existingPrompts }),
+  );
+
+  expect(JSON.parse(exchange.config.data)).toEqual({
+    ...GENERATE_REQUEST,
+    existingPrompts: Array(100).fill('𠀀'.repeat(400)),
+  });
+});
+
+test('sends a typed answer without an audio part', async () => {
+  await trackOutcome(apiClient.evaluateOralAnswer({ answerText: 'Cells.' }));
+
+  expect([...exchange.config.data.keys()]).toEqual(['answerText']);
 });
 
 test('rejects an oral score above 100', async () => {

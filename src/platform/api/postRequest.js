@@ -8,15 +8,23 @@ import { SECOND_MS } from '../time/timeUnits';
 const TIMEOUT_MS = 60 * SECOND_MS;
 
 /** For errors from a proxy in front of the server, which carry no problem document. */
-const ERROR_CODES_BY_STATUS = { 413: 'payload_too_large', 429: 'rate_limited' };
+const ERROR_CODES_BY_STATUS = {
+  413: 'payload_too_large',
+  429: 'rate_limited',
+  502: 'offline',
+  503: 'offline',
+  504: 'offline',
+};
 
 function createResponseError({ status, data, headers }) {
-  const fallbackCode =
-    ERROR_CODES_BY_STATUS[status] ?? (status >= 500 ? 'internal_error' : 'malformed_response');
   const retryAfterSeconds = Number(headers['retry-after']);
-  return new ApiRequestError(v.is(PROBLEM_RESPONSE, data) ? data.code : fallbackCode, {
-    retryAfterMs: retryAfterSeconds > 0 ? retryAfterSeconds * SECOND_MS : undefined,
-  });
+  const retryAfterMs = retryAfterSeconds > 0 ? retryAfterSeconds * SECOND_MS : undefined;
+  if (v.is(PROBLEM_RESPONSE, data)) {
+    const { code, isTimeout, ticket } = data;
+    return new ApiRequestError(isTimeout ? 'timeout' : code, { retryAfterMs, ticket });
+  }
+  const fallbackCode = status >= 500 ? 'internal_error' : 'malformed_response';
+  return new ApiRequestError(ERROR_CODES_BY_STATUS[status] ?? fallbackCode, { retryAfterMs });
 }
 
 // The axios error is not kept as `cause`: it holds the request body, with any PDF password.
@@ -39,13 +47,14 @@ function convertAxiosError(error, signal) {
  *   baseUrl: string,
  *   path: string,
  *   body: object | FormData,
+ *   headers: Record<string, string | undefined>,
  *   responseSchema: import('valibot').GenericSchema,
  *   signal?: AbortSignal,
  * }} request
  * @returns {Promise<object>}
  * @throws {ApiRequestError}
  */
-export async function postRequest({ baseUrl, path, body, responseSchema, signal }) {
+export async function postRequest({ baseUrl, path, body, headers, responseSchema, signal }) {
   if (signal?.aborted) {
     throw new ApiRequestError('cancelled');
   }
@@ -67,6 +76,7 @@ export async function postRequest({ baseUrl, path, body, responseSchema, signal 
   try {
     const { data } = await axios.post(path, body, {
       baseURL: baseUrl,
+      headers,
       signal: abortController.signal,
       onUploadProgress: restartTimeout,
       onDownloadProgress: restartTimeout,

@@ -19,9 +19,13 @@ export const GENERATE_RESPONSE = v.object({
     v.array(v.unknown()),
     v.filterItems((item) => v.is(GENERATED_ITEM, item)),
   ),
+  isNothingToLearn: v.optional(v.boolean()),
 });
 
-export const OCR_RESPONSE = v.object({ text: v.string() });
+export const OCR_RESPONSE = v.object({
+  text: v.string(),
+  partialCause: v.optional(v.picklist(['dark', 'blurred', 'illegible'])),
+});
 
 export const ORAL_RESPONSE = v.object({
   transcript: v.string(),
@@ -31,35 +35,59 @@ export const ORAL_RESPONSE = v.object({
   model: v.string(),
 });
 
-export const PROBLEM_RESPONSE = v.object({ code: v.string(), status: v.number() });
+export const QUEUE_RESPONSE = v.variant('isReady', [
+  v.object({ isReady: v.literal(false), ticket: v.string() }),
+  v.object({
+    isReady: v.literal(true),
+    ticket: v.optional(v.string()),
+    nextTicket: v.optional(v.string()),
+  }),
+]);
 
-function hasConsecutivePages({ pageCount, pages, nextPage }, firstPage) {
-  const lastPage = firstPage + pages.length - 1;
+export const PROBLEM_RESPONSE = v.object({
+  code: v.string(),
+  status: v.number(),
+  isTimeout: v.optional(v.boolean()),
+  ticket: v.optional(v.string()),
+});
+
+const PAGES_RESPONSE = v.object({
+  pageCount: PAGE_NUMBER,
+  pages: v.array(
+    v.object({
+      pageNumber: PAGE_NUMBER,
+      text: v.string(),
+      imageBase64: v.optional(v.string()),
+      figureImageBase64: v.optional(v.string()),
+      isRepeated: v.optional(v.boolean()),
+    }),
+  ),
+  nextPage: v.nullable(PAGE_NUMBER),
+  outline: v.optional(
+    v.array(v.object({ title: v.string(), pageNumber: PAGE_NUMBER, level: v.number() })),
+    [],
+  ),
+  isSlideDeck: v.optional(v.boolean(), false),
+});
+
+function hasConsecutivePages({ pageCount, pages, nextPage }, { firstPage, lastPage }) {
+  const lastRequestedPage = Math.min(lastPage ?? pageCount, pageCount);
+  const lastReceivedPage = firstPage + pages.length - 1;
   return (
     pages.length > 0 &&
-    lastPage <= pageCount &&
+    lastReceivedPage <= lastRequestedPage &&
     pages.every((page, pageIndex) => page.pageNumber === firstPage + pageIndex) &&
-    nextPage === (lastPage === pageCount ? null : lastPage + 1)
+    nextPage === (lastReceivedPage === lastRequestedPage ? null : lastReceivedPage + 1)
   );
 }
 
 /**
- * @param {number} firstPage
+ * @param {{ firstPage: number, lastPage?: number }} pageRange Of a `/pdf` or `/document` request.
  * @returns {import('valibot').GenericSchema} Refuses a response that skips or repeats a page.
  */
-export function createPdfResponseSchema(firstPage) {
+export function createPagesResponseSchema(pageRange) {
   return v.pipe(
-    v.object({
-      pageCount: PAGE_NUMBER,
-      pages: v.array(
-        v.object({
-          pageNumber: PAGE_NUMBER,
-          text: v.string(),
-          imageBase64: v.optional(v.string()),
-        }),
-      ),
-      nextPage: v.nullable(PAGE_NUMBER),
-    }),
-    v.check((response) => hasConsecutivePages(response, firstPage)),
+    PAGES_RESPONSE,
+    v.check((response) => hasConsecutivePages(response, pageRange)),
   );
 }

@@ -20,15 +20,6 @@ const SOURCE_WIDE_FAILURE_CODES = new Set([
   'token_budget_exhausted',
 ]);
 
-const RETRIED_FAILURE_CODES = new Set([
-  'internal_error',
-  'malformed_response',
-  'model_output_invalid',
-  'model_unavailable',
-  'timeout',
-  'token_budget_exhausted',
-]);
-
 /** Ends a job. `code` is stored with the source, and the interface translates it. */
 export class GenerationError extends Error {
   /**
@@ -67,22 +58,4 @@ export function classifyFailure(error, logError) {
  */
 export function isContentFailure(code) {
   return CONTENT_FAILURE_CODES.has(code);
-}
-
-/**
- * Calls `sendRequests` a second time after a timeout, a server error or a malformed response.
- *
- * @template Result
- * @param {() => Promise<Result>} sendRequests
- * @returns {Promise<Result>}
- */
-export async function retryOnce(sendRequests) {
-  try {
-    return await sendRequests();
-  } catch (error) {
-    if (!RETRIED_FAILURE_CODES.has(error.code)) {
-      throw error;
-    }
-    return sendRequests();
-  }
 }

@@ -3,7 +3,7 @@ import { insertItems } from '../../courses/itemRepository';
 import { deleteReplaceableItems, listChunkItems } from '../chunkItemRepository';
 import { getChunk, updateChunkStatus } from '../chunkRepository';
 import { hasFullCoverage, selectNewItems } from './coverage';
-import { GenerationError, retryOnce } from './failures';
+import { GenerationError } from './failures';
 import { getItemSortOrder } from '../sourceRepository';
 import { findQuotePage } from '../text/pagedChunks';
 
@@ -27,18 +27,16 @@ async function requestItems(job, chunk, storedItems) {
     );
   }
 
-  await retryOnce(async () => {
-    while (!hasEnoughItems() && requestCount < MAX_REQUESTS_PER_CHUNK) {
-      requestCount++;
-      const { items } = await job.sendRequest('generateItems', {
-        courseId: job.source.courseId,
-        chunkId,
-        language,
-        text,
-      });
-      receivedItems.push(...items);
-    }
-  });
+  while (!hasEnoughItems() && requestCount < MAX_REQUESTS_PER_CHUNK) {
+    requestCount++;
+    const { items } = await job.sendRequest('generateItems', {
+      courseId: job.source.courseId,
+      chunkId,
+      language,
+      text,
+    });
+    receivedItems.push(...items);
+  }
   if (!hasEnoughItems()) {
     throw new GenerationError('too_few_items');
   }

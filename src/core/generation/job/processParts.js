@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import { classifyFailure, isContentFailure } from './failures';
-import { MAX_REQUESTS_IN_FLIGHT } from '../requests/createRequestScheduler';
+import { MAX_REQUESTS_IN_FLIGHT } from '../requests/createEndpointQueue';
 
 /**
  * Processes the pages or chunks of a job in order, four at a time, so that sources share the slots and

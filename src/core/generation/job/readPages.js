@@ -2,7 +2,7 @@ import { detectLanguage } from '../../content/language/detectLanguage';
 import { findCourse, updateCourse } from '../../courses/courseRepository';
 import { countPages, insertPages, listPageNumbers, updatePage } from '../pageRepository';
 import { getPageImageName, PDF_FILE_NAME } from '../sourceFileNames';
-import { GenerationError, retryOnce } from './failures';
+import { GenerationError } from './failures';
 import { processParts } from './processParts';
 import { updateSource } from '../sourceRepository';
 import { normalizeSourceText } from '../text/normalizeSourceText';
@@ -37,7 +37,7 @@ async function requestPdfPages(job, firstPage) {
   const uri = await getSourceFileUri(job, PDF_FILE_NAME);
   const file = { uri, name: PDF_FILE_NAME, type: 'application/pdf' };
   try {
-    return await retryOnce(() => job.sendRequest('extractPdfPages', { file, password, firstPage }));
+    return await job.sendRequest('extractPdfPages', { file, password, firstPage });
   } catch (error) {
     if (error.code === 'pdf_password_required' && password) {
       throw new GenerationError('pdf_password_incorrect');
@@ -80,7 +80,7 @@ async function recognizePage(job, pageNumber) {
     images: [await sourceFiles.readBase64File(uri)],
     language: languageOverride ?? undefined,
   };
-  const { text } = await retryOnce(() => job.sendRequest('recognizeImages', request));
+  const { text } = await job.sendRequest('recognizeImages', request);
   const page = createPage(source.id, { pageNumber, text });
   await database.runTransaction(async (connection) => {
     await updatePage(connection, page);

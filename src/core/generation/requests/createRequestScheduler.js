@@ -1,64 +1,121 @@
-import pLimit from 'p-limit';
-
-import { resendAfterBackground } from './resendAfterBackground';
+import { createEndpointQueue } from './createEndpointQueue';
+import { createWaitTracker } from './createWaitTracker';
+import { computeRetryDelayMs, getRetryRule } from './requestPolicy';
 import { ApiRequestError } from '../../../platform/api/ApiRequestError';
-import { rejectOnAbort, waitForDelay } from '../../../platform/api/cancellation';
-import { MINUTE_MS, SECOND_MS } from '../../../platform/time/timeUnits';
+import { waitForDelay, waitForEvent } from '../../../platform/api/cancellation';
+import { subscribeToForeground } from '../../../platform/services/subscribeToForeground';
+import { SECOND_MS } from '../../../platform/time/timeUnits';
 
-export const MAX_REQUESTS_IN_FLIGHT = 4;
-
-const THROTTLING_CODES = ['rate_limited', 'server_busy'];
-const DEFAULT_RETRY_AFTER_MS = 5 * SECOND_MS;
-const MAX_WAIT_WITHOUT_PROGRESS_MS = 5 * MINUTE_MS;
+/** iOS closes the sockets of a suspended app, and fires its overdue timers when it resumes. */
+const SUSPENSION_ERROR_CODES = ['offline', 'timeout'];
+/** A retry keeps its wait reason this long, so that one that fails again does not flicker. */
+const WAIT_REASON_GRACE_MS = 5 * SECOND_MS;
 
 /**
- * Creates the function through which all jobs send their requests, four at a time. It waits out a
- * 429 in its slot, until no request has succeeded for five minutes of waiting.
- *
- * @param {import('../../createRuntime').Dependencies} dependencies
- * @returns {(methodName: string, request: object, signal: AbortSignal) => Promise<object>}
+ * @typedef {object} RequestScheduler
+ * @property {(
+ *   methodName: keyof import('../../../platform/api/createApiClient').ApiClient,
+ *   body: object,
+ *   options: { signal: AbortSignal, ownerId: string },
+ * ) => Promise<object>} sendRequest Waits and retries as `requestPolicy.js` says, and rejects only
+ *   with a final error.
+ * @property {import('./createWaitTracker').WaitTracker['waitReasonStore']} waitReasonStore
  */
-export function createRequestScheduler({ apiClient, connectivityStore, foregroundStore }) {
-  const runInSlot = pLimit(MAX_REQUESTS_IN_FLIGHT);
-  let successCount = 0;
 
-  async function sendOnce(methodName, request, signal) {
-    if (signal.aborted) {
+/**
+ * Creates the scheduler through which import jobs and oral grading send every request.
+ *
+ * @param {import('../../../platform/services/createDeviceServices').Services} services
+ * @returns {RequestScheduler}
+ */
+export function createRequestScheduler(services) {
+  const { apiClient, connectivityStore, createId, foregroundStore } = services;
+  const { waitReasonStore, trackRequest } = createWaitTracker();
+  // New at each launch. The server shares its slots by it.
+  const clientId = createId();
+  const endpointQueues = {};
+
+  async function callApi(methodName, body, options) {
+    if (options.signal.aborted) {
       throw new ApiRequestError('cancelled');
     }
     if (!connectivityStore.getState().isOnline) {
       throw new ApiRequestError('offline');
     }
-    const response = await apiClient[methodName](request, { signal });
-    successCount++;
-    return response;
+    return apiClient[methodName](body, { ...options, clientId });
   }
 
-  async function sendUntilAccepted(sendRequest, signal) {
-    // Delays are summed instead of reading the clock, so that time in the background is not counted.
-    let remainingWaitMs = MAX_WAIT_WITHOUT_PROGRESS_MS;
-    let observedSuccessCount = successCount;
-    while (true) {
-      try {
-        return await resendAfterBackground(sendRequest, foregroundStore, signal);
-      } catch (error) {
-        if (successCount > observedSuccessCount) {
-          observedSuccessCount = successCount;
-          remainingWaitMs = MAX_WAIT_WITHOUT_PROGRESS_MS;
-        }
-        if (!THROTTLING_CODES.includes(error.code) || remainingWaitMs === 0) {
-          throw error;
-        }
-        const delayMs = Math.min(error.retryAfterMs ?? DEFAULT_RETRY_AFTER_MS, remainingWaitMs);
-        remainingWaitMs -= delayMs;
-        await waitForDelay(delayMs, signal);
-      }
+  async function attemptRequest(methodName, request) {
+    endpointQueues[methodName] ??= createEndpointQueue(methodName, callApi);
+    let wasInBackground = !foregroundStore.getState().isForeground;
+    const unsubscribe = foregroundStore.subscribe(({ isForeground }) => {
+      wasInBackground ||= !isForeground;
+    });
+    const graceTimeoutId = setTimeout(request.setRetryReason, WAIT_REASON_GRACE_MS, undefined);
+    try {
+      return { response: await endpointQueues[methodName](request) };
+    } catch (error) {
+      return {
+        error,
+        isSuspension: wasInBackground && SUSPENSION_ERROR_CODES.includes(error.code),
+      };
+    } finally {
+      unsubscribe();
+      clearTimeout(graceTimeoutId);
     }
   }
 
-  return function scheduleRequest(methodName, request, signal) {
-    const sendRequest = () => sendOnce(methodName, request, signal);
-    // An aborted job must not wait for a slot that another course holds.
-    return rejectOnAbort(runInSlot(sendUntilAccepted, sendRequest, signal), signal);
-  };
+  async function waitForForeground(signal) {
+    if (!foregroundStore.getState().isForeground) {
+      await waitForEvent((listener) => subscribeToForeground(foregroundStore, listener), signal);
+    }
+  }
+
+  function waitForReconnection(maxDelayMs, signal) {
+    return waitForEvent((listener) => {
+      const timeoutId = setTimeout(listener, maxDelayMs);
+      const unsubscribeFunctions = [
+        () => clearTimeout(timeoutId),
+        connectivityStore.subscribe(({ isOnline }) => isOnline && listener()),
+        subscribeToForeground(foregroundStore, listener),
+      ];
+      return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    }, signal);
+  }
+
+  async function sendWithRetries(methodName, request) {
+    const retryCounts = new Map();
+    while (true) {
+      const { response, error, isSuspension } = await attemptRequest(methodName, request);
+      if (!error) {
+        return response;
+      }
+      if (isSuspension) {
+        await waitForForeground(request.signal);
+        continue;
+      }
+      const rule = getRetryRule(methodName, error.code);
+      const retryCount = retryCounts.get(rule) ?? 0;
+      if (!rule || retryCount === rule.maxRetryCount) {
+        throw error;
+      }
+      retryCounts.set(rule, retryCount + 1);
+      request.setRetryReason(rule.waitReason);
+      const waitBeforeRetry = error.code === 'offline' ? waitForReconnection : waitForDelay;
+      const delayMs = computeRetryDelayMs(rule, retryCount, error.retryAfterMs);
+      await waitBeforeRetry(delayMs, request.signal);
+    }
+  }
+
+  function sendRequest(methodName, body, { signal, ownerId }) {
+    const { setWaitState, stopTracking } = trackRequest(methodName, ownerId);
+    return sendWithRetries(methodName, {
+      body,
+      signal,
+      setIsInLine: (isInLine) => setWaitState({ isInLine }),
+      setRetryReason: (retryReason) => setWaitState({ retryReason }),
+    }).finally(stopTracking);
+  }
+
+  return { sendRequest, waitReasonStore };
 }

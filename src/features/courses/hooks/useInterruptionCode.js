@@ -12,10 +12,12 @@ import { useRuntime } from '../../../shared/hooks/useRuntime';
 export function useInterruptionCode(source) {
   const { pauseReasonStore } = useRuntime().generationQueue;
   const pauseReason = useStore(pauseReasonStore, (pauseReasons) => pauseReasons[source.id]);
+  const { waitReasonStore } = useRuntime().requestScheduler;
+  const isUnreachable = useStore(waitReasonStore, (reasons) => reasons[source.id] === 'offline');
   const isOnline = useIsOnline();
 
   if (isSourceQueued(source)) {
-    return pauseReason ?? (isOnline ? null : 'offline');
+    return pauseReason ?? (isOnline && !isUnreachable ? null : 'offline');
   }
   return source.errorCode;
 }
