@@ -1,5 +1,6 @@
 import { findItem, insertItems, updateItemContent } from './itemRepository';
 import { assertStrictModeOff } from '../blocking/strictMode';
+import { syncReversedCards } from '../study/options/reversedCardRepository';
 
 /** Precedes every chunk index, so that the student's own items are listed and studied first. */
 const MANUAL_ITEM_SORT_ORDER = -1;
@@ -51,10 +52,17 @@ export function saveItem({ database, createId, settingsStore }, { courseId, item
         assertStrictModeOff(settingsStore.getState(), Date.now(), 'Raising difficulty');
       }
       await updateItemContent(connection, itemId, content);
-      return;
+    } else {
+      await insertItems(connection, [
+        {
+          ...content,
+          id: createId(),
+          courseId,
+          origin: 'manual',
+          sortOrder: MANUAL_ITEM_SORT_ORDER,
+        },
+      ]);
     }
-    await insertItems(connection, [
-      { ...content, id: createId(), courseId, origin: 'manual', sortOrder: MANUAL_ITEM_SORT_ORDER },
-    ]);
+    await syncReversedCards(connection, courseId, content.authoredAt);
   });
 }

@@ -11,6 +11,7 @@ import { ADD_STUDY_COLUMNS } from './migrations/009AddStudyColumns';
 import { CREATE_ITEM_MEDIA } from './migrations/010CreateItemMedia';
 import { CREATE_CHAPTERS } from './migrations/011CreateChapters';
 import { CREATE_DECK_CARDS } from './migrations/012CreateDeckCards';
+import { ADD_STUDY_OPTIONS } from './migrations/013AddStudyOptions';
 
 /** Append only: `PRAGMA user_version` is the number of migrations applied. */
 export const MIGRATIONS = [
@@ -26,6 +27,7 @@ export const MIGRATIONS = [
   CREATE_ITEM_MEDIA,
   CREATE_CHAPTERS,
   CREATE_DECK_CARDS,
+  ADD_STUDY_OPTIONS,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

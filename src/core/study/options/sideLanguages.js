@@ -24,9 +24,16 @@ async function loadSides(connection, courseId) {
   function describeSide(columnName, chosenLanguage) {
     const sample = cards.map((card) => getSpokenText(card[columnName], card.contentFormat));
     const detectedLanguage = detectLanguage(sample.join('\n')) ?? course.language;
-    return { detectedLanguage, language: chosenLanguage ?? detectedLanguage, forms: sample.map(getTextForm) };
+    return {
+      detectedLanguage,
+      language: chosenLanguage ?? detectedLanguage,
+      forms: sample.map(getTextForm),
+    };
   }
-  return [describeSide('prompt', course.frontLanguage), describeSide('answer', course.backLanguage)];
+  return [
+    describeSide('prompt', course.frontLanguage),
+    describeSide('answer', course.backLanguage),
+  ];
 }
 
 /**

@@ -27,7 +27,10 @@ const OPTION_NAMES = ['answerMode', 'hasBothDirections', 'frontLanguage', 'backL
  * }>}
  */
 export async function loadStudyOptions(connection, courseId) {
-  const options = await connection.getFirstAsync(`SELECT ${OPTION_NAMES.join(', ')} FROM courses WHERE id = ?`, [courseId]);
+  const options = await connection.getFirstAsync(
+    `SELECT ${OPTION_NAMES.join(', ')} FROM courses WHERE id = ?`,
+    [courseId],
+  );
   const hasBothDirections = Boolean(options.hasBothDirections);
   return {
     ...options,

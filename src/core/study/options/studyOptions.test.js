@@ -50,7 +50,9 @@ describe('both directions', () => {
   test('adds a new sibling with the sides swapped', async () => {
     const { runtime } = await createReversedDeck([{ ...CARD, id: 'card', dueDate: '2027-03-10' }]);
 
-    expect(await selectRows(runtime, 'SELECT prompt, noteKey, dueDate FROM items ORDER BY rowid')).toEqual([
+    expect(
+      await selectRows(runtime, 'SELECT prompt, noteKey, dueDate FROM items ORDER BY rowid'),
+    ).toEqual([
       { prompt: 'el perro', noteKey: 'card', dueDate: '2027-03-10' },
       { prompt: 'the dog', noteKey: 'card', dueDate: null },
     ]);
@@ -106,7 +108,10 @@ describe('the spoken language', () => {
   test('is detected for each side', async () => {
     const deck = await createReversedDeck(PHRASES);
 
-    expect((await deck.loadOptions()).detectedLanguages).toEqual({ frontLanguage: 'es', backLanguage: 'en' });
+    expect((await deck.loadOptions()).detectedLanguages).toEqual({
+      frontLanguage: 'es',
+      backLanguage: 'en',
+    });
   });
 
   test('is swapped on a reversed card', async () => {
