@@ -1,3 +1,8 @@
+const {
+  DOCUMENT_INFO_PLIST,
+  DOCUMENT_INTENT_FILTER,
+  DOCUMENT_MIME_TYPES,
+} = require('./config/documentTypes');
 const PERMISSION_TEXTS = require('./config/permissionTexts.json');
 const { UNUSED_ANDROID_PERMISSIONS } = require('./config/unusedAndroidPermissions');
 const { version } = require('./package.json');
@@ -55,7 +60,11 @@ module.exports = {
     deploymentTarget: '18.0',
     config: { usesNonExemptEncryption: false },
     // By default, a restored phone would have the courses but not the settings.
-    infoPlist: { ...PERMISSION_TEXTS.en, RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: {
+      ...PERMISSION_TEXTS.en,
+      ...DOCUMENT_INFO_PLIST,
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyAccessedAPITypes: [
@@ -78,6 +87,7 @@ module.exports = {
     // Without this, Android 12 and later may delay the timer's notifications.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+    intentFilters: [DOCUMENT_INTENT_FILTER],
   },
   plugins: [
     // Built with the iOS 27 SDK, an app without the scene life cycle stops at launch.
@@ -92,6 +102,8 @@ module.exports = {
     ['expo-audio', { enableBackgroundPlayback: false }],
     ['expo-font', { android: { fonts: [JAPANESE_FONT] } }],
     'expo-image-picker',
+    // On iOS the document types put Unlatch in the share sheet, so no share extension is needed.
+    ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: DOCUMENT_MIME_TYPES } }],
     ['expo-localization', { supportsRTL: true, supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     [
       'expo-splash-screen',

@@ -7,6 +7,7 @@ const { tmpdir } = require('node:os');
 const path = require('node:path');
 
 const { checkAndroidProject } = require('./nativeChecks/checkAndroidProject');
+const { checkDocumentTypes } = require('./nativeChecks/checkDocumentTypes');
 const { checkIosProject } = require('./nativeChecks/checkIosProject');
 
 const REPOSITORY_ROOT = path.join(__dirname, '..');
@@ -65,6 +66,7 @@ async function checkNativeProjects() {
     assert.equal(prebuild.status, 0, `expo prebuild failed:\n${prebuild.stderr}`);
     checkIosProject(projectRoot, BUILD_ENVIRONMENT);
     await checkAndroidProject(projectRoot, BUILD_ENVIRONMENT);
+    await checkDocumentTypes(projectRoot);
     checkPrivacyPolicyUrl(projectRoot);
     checkReleaseRequiresUrl(projectRoot, 'EXPO_PUBLIC_API_URL');
     checkReleaseRequiresUrl(projectRoot, 'PRIVACY_POLICY_URL');

@@ -1,4 +1,5 @@
 import { createFakeDeviceActivityLibrary } from './createFakeDeviceActivityLibrary';
+import { createFakeIncomingShareService } from './createFakeIncomingShareService';
 import { createFakeLinkingService } from './createFakeLinkingService';
 import { createFakeLiveActivityLibrary } from './createFakeLiveActivityLibrary';
 import { createFakeNotificationService } from './createFakeNotificationService';
@@ -36,6 +37,7 @@ export function createFakeDeviceServices(deviceStorage) {
     deviceActivityLibrary,
     haptics: createFakeHapticsService(),
     hideSplashScreen: () => {},
+    incomingShares: createFakeIncomingShareService(),
     linking: createFakeLinkingService(deviceStorage),
     liveActivity: createLiveActivityService(liveActivityLibrary),
     liveActivityLibrary,

@@ -1,5 +1,6 @@
 /**
- * A URL emitted while nothing listens launches the app: the next subscriber receives it.
+ * A URL emitted while nothing listens launches the app: every listener that
+ * subscribes in the same task receives it.
  *
  * @returns {{
  *   emitUrl: (url: string) => void,
@@ -18,7 +19,8 @@ export function createUrlEmitter() {
   function subscribe(listener) {
     listeners.add(listener);
     if (launchUrl) {
-      emitUrl(launchUrl);
+      listener(launchUrl);
+      Promise.resolve().then(() => (launchUrl = null));
     }
     return () => listeners.delete(listener);
   }

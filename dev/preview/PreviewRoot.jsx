@@ -8,6 +8,7 @@ import { LiveActivityPanel } from './LiveActivityPanel';
 import { applyPendingSeed } from './pendingSeed';
 import { PermissionPanel } from './PermissionPanel';
 import { SampleDataPanel } from './SampleDataPanel';
+import { ShareSheetPanel } from './ShareSheetPanel';
 import { suppressBrowserOnlyWarnings } from './suppressBrowserOnlyWarnings';
 import { App } from '../../src/App';
 import { applyLocalePreferences } from '../../src/platform/i18n/applyLocalePreferences';
@@ -53,6 +54,7 @@ export function PreviewRoot() {
           <BlockedAppPanel services={services} />
           <LiveActivityPanel services={services} />
           <PermissionPanel services={services} />
+          <ShareSheetPanel services={services} />
           <SampleDataPanel services={services} />
         </ScrollView>
       )}

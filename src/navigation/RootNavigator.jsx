@@ -11,6 +11,7 @@ import { createScreenStackNavigator } from './createScreenStackNavigator';
 import { ONBOARDING_ROUTES, STACK_ROUTES, BOTTOM_TAB_ROUTES } from './routes';
 import { TabBar } from './TabBar';
 import { useDeepLinks } from './useDeepLinks';
+import { useIncomingShares } from './useIncomingShares';
 import { useLayoutDirection } from '../shared/hooks/useLayoutDirection';
 import { useOverlays } from '../shared/hooks/useOverlays';
 import { useRuntime } from '../shared/hooks/useRuntime';
@@ -41,6 +42,7 @@ export function RootNavigator() {
     [background],
   );
   useDeepLinks(navigationRef);
+  useIncomingShares(navigationRef, hasCompletedOnboarding);
 
   const routes = hasCompletedOnboarding
     ? [{ name: 'Tabs', component: TabNavigator }, ...STACK_ROUTES]

@@ -11,6 +11,7 @@ import { createDocumentService } from './documentService';
 import { CJK_FONT_FAMILIES, loadFonts } from './fontService';
 import { createForegroundStore } from './foregroundService';
 import { createHapticsService } from './hapticsService';
+import { createIncomingShareService } from './incomingShareService';
 import { createLinkingService } from './linkingService';
 import { createLiveActivityService } from './liveActivityService';
 import { getLocalePreferences } from './localizationService';
@@ -47,6 +48,7 @@ export function createDeviceServices({ apiBaseUrl }) {
     getLocalePreferences,
     haptics: createHapticsService(),
     hideSplashScreen: SplashScreen.hide,
+    incomingShares: createIncomingShareService(),
     keyValueStorage: AsyncStorage,
     linking: createLinkingService(),
     liveActivity: createLiveActivityService(LiveActivity),

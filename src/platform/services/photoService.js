@@ -5,10 +5,9 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
+import { computePhotoScale } from './computePhotoScale';
 import { detectFullStorage } from './detectFullStorage';
 
-/** An area, because a limit on the long side would make a tall screenshot illegible. */
-const MAX_PIXEL_COUNT = 2400 * 1800;
 const JPEG_QUALITY = 0.8;
 
 /** @typedef {{ uri: string, mimeType?: string }} PickedPhoto */
@@ -29,7 +28,7 @@ async function convertPhoto({ uri, mimeType }) {
   try {
     // The picker's dimensions can be 0 or precede the EXIF rotation, so the image is measured.
     image = await context.renderAsync();
-    const scale = Math.sqrt(MAX_PIXEL_COUNT / (image.width * image.height));
+    const scale = computePhotoScale(image);
     if (scale < 1) {
       const fullSizeImage = image;
       image = await context.resize({ width: Math.round(image.width * scale) }).renderAsync();

@@ -13,6 +13,7 @@ import { StyledText } from '../labels/StyledText';
  * @param {import('react-native').PressableProps & {
  *   icon: import('../labels/Icon').IconName,
  *   title: string,
+ *   titleVariant?: import('../../theme/textVariants').TextVariant,
  *   subtitle?: string,
  *   isLoading?: boolean,
  * }} props
@@ -20,8 +21,10 @@ import { StyledText } from '../labels/StyledText';
 export function DocumentPickerCard({
   icon,
   title,
+  titleVariant = 'label',
   subtitle,
   isLoading = false,
+  children,
   style,
   ...pressableProps
 }) {
@@ -42,7 +45,7 @@ export function DocumentPickerCard({
           <Icon name={icon} size={26} color="onPrimaryContainer" />
         )}
       </View>
-      <StyledText variant="label" color="onPrimaryContainer" isCentered>
+      <StyledText variant={titleVariant} color="onPrimaryContainer" isCentered>
         {title}
       </StyledText>
       {subtitle ? (
@@ -50,6 +53,7 @@ export function DocumentPickerCard({
           {subtitle}
         </StyledText>
       ) : null}
+      {children}
     </PressableScale>
   );
 }
