@@ -72,7 +72,7 @@ paths:
       summary: Extract the text of a PDF, page by page
       description: >-
         A response stops at 12 MB or after 20 seconds. Send the file again with `firstPage` set to
-        `nextPage` to continue.
+        `nextPage` to continue. Hidden text, running headers, footers and page numbers are left out.
       requestBody:
         required: true
         content:
@@ -99,7 +99,8 @@ paths:
       summary: Read the text of photos or scanned pages
       description: >-
         A blank or figure-only image gives empty text. Text that cannot be read gives
-        `image_unreadable` or `ocr_language_unsupported`. The body is at most 32 MB.
+        `ocr_language_unsupported`, `partialCause` with `allowPartial`, or else `image_unreadable`
+        if it is over a third of an image's text. The body is at most 32 MB.
       requestBody:
         required: true
         content:
@@ -334,6 +335,23 @@ components:
           description: Pages count from 1, which is the default.
           minimum: 1
           maximum: 1000
+        lastPage:
+          type: integer
+          description: At least `firstPage`. If it is absent or past the end, the last page is used.
+          minimum: 1
+          maximum: 1000
+
+    OutlineEntry:
+      type: object
+      additionalProperties: false
+      required: [title, pageNumber, level]
+      properties:
+        title: { type: string, minLength: 1, maxLength: 200 }
+        pageNumber: { type: integer, minimum: 1 }
+        level:
+          type: integer
+          description: The depth in the outline, where 1 is the top.
+          minimum: 1
 
     PdfPage:
       type: object
@@ -343,15 +361,25 @@ components:
         pageNumber: { type: integer, minimum: 1 }
         text:
           type: string
-          description: Empty if the page has no usable text layer.
+          description: >-
+            The page's text, annotations and form values. With `imageBase64`, only the comments that
+            the image does not show.
         imageBase64:
           type: string
           description: A JPEG for `/ocr`, present if the page has no usable text and is not blank.
+        figureImageBase64:
+          type: string
+          description: >-
+            A JPEG of the page's large pictures for `/ocr`, whose text adds to `text`. It may have
+            no legible text. Never present with `imageBase64`.
+        isRepeated:
+          type: boolean
+          description: Present and true if later pages show all of this one. `text` is then empty.
 
     PdfResponse:
       type: object
       additionalProperties: false
-      required: [pageCount, pages, nextPage]
+      required: [pageCount, pages, nextPage, outline, isSlideDeck]
       properties:
         pageCount: { type: integer, minimum: 1, maximum: 1000 }
         pages:
@@ -359,7 +387,17 @@ components:
           items: { $ref: '#/components/schemas/PdfPage' }
         nextPage:
           type: [integer, 'null']
-          description: The first page that is not in `pages`, or `null` after the last page.
+          description: The first requested page that is not in `pages`, or `null` if there is none.
+        outline:
+          type: array
+          description: >-
+            The bookmarks of the whole file, or else its headings or slide titles, sorted by
+            `pageNumber`. It does not depend on `firstPage` or `lastPage`.
+          maxItems: 2000
+          items: { $ref: '#/components/schemas/OutlineEntry' }
+        isSlideDeck:
+          type: boolean
+          description: Whether the file's pages are slides.
 
     OcrRequest:
       type: object
@@ -369,6 +407,9 @@ components:
       properties:
         images: { $ref: '#/components/schemas/Base64Images' }
         language: { $ref: '#/components/schemas/LanguageTag' }
+        allowPartial:
+          type: boolean
+          description: If true, illegible text gives `partialCause` instead of `image_unreadable`.
 
     OcrResponse:
       type: object
@@ -376,6 +417,13 @@ components:
       required: [text]
       properties:
         text: { type: string }
+        partialCause:
+          type: string
+          description: >-
+            Present only with `allowPartial`, if an image has text that `text` lacks. `text` is
+            empty if nothing was read. `illegible` includes handwriting. With several images, it is
+            the cause for the first such image.
+          enum: [dark, blurred, illegible]
 
     OralRequest:
       type: object

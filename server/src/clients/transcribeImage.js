@@ -16,9 +16,16 @@ const INSTRUCTIONS = `You transcribe one photographed or scanned page of a stude
 
 Reply with one JSON object:
 - "hasLegibleText": false if the page is blank, shows only pictures, or is too blurred to read.
-- "text": the transcription, or "" if there is no legible text.`;
+- "text": the transcription, or "" if there is no legible text.
+- "hasOmissions": true if the page has a line or more of text that you could not read.`;
 
-const transcriptionSchema = z.object({ hasLegibleText: z.boolean(), text: z.string().trim() });
+const transcriptionSchema = z.object({
+  hasLegibleText: z.boolean(),
+  text: z.string().trim(),
+  hasOmissions: z.boolean().default(false),
+});
+
+/** @typedef {{ text: string, hasOmissions: boolean }} Transcription */
 
 function buildMessages(jpegBuffer, language) {
   const languageName = language && getLanguageName(language);
@@ -44,7 +51,7 @@ function buildMessages(jpegBuffer, language) {
  * @param {Buffer} request.jpegBuffer
  * @param {string} [request.language] A BCP 47 tag.
  * @param {AbortSignal} request.signal
- * @returns {Promise<string>} Empty if the model finds no legible text.
+ * @returns {Promise<Transcription>} `text` is empty if the model finds no legible text.
  * @throws {ApiError} `model_output_invalid` if the output is truncated or malformed.
  */
 export async function transcribeImage({ visionModel, jpegBuffer, language, signal }) {
@@ -62,5 +69,6 @@ export async function transcribeImage({ visionModel, jpegBuffer, language, signa
       invalidOutputReasons: [invalidReason ?? describeSchemaError(error)],
     });
   }
-  return transcription.hasLegibleText ? transcription.text : '';
+  const { hasLegibleText, text, hasOmissions } = transcription;
+  return { text: hasLegibleText ? text : '', hasOmissions };
 }

@@ -14,7 +14,7 @@ const QUEUED_TASKS_PER_WORKER = 4;
  *   Promise<import('./pdf/extractPdfPages.js').PdfReply>} extractPdfPages
  * @property {(request: import('./ocr/recognizeImages.js').OcrRequest,
  *   runQueued?: import('../queue/createTaskScheduler.js').QueuedTaskRunner) =>
- *   Promise<string>} recognizeImages
+ *   Promise<import('./ocr/recognizeImages.js').OcrReply>} recognizeImages
  * @property {() => Promise<void>} close Terminates the workers and rejects their tasks.
  */
 

@@ -13,9 +13,10 @@ const HYPHENATION_BREAKS = /-\n(?<=(\p{Ll}+)-\n)(?=(\p{Ll}+))/gu;
  * Only presentation forms are decomposed, since NFKC on all of the text would turn 10⁶ into 106.
  *
  * @param {string} text
+ * @param {string} [contextText] The page that `text` is part of, which is searched for compounds.
  * @returns {string}
  */
-export function normalizeText(text) {
+export function normalizeText(text, contextText) {
   const cleanText = text
     .replace(LINE_BREAKS, '\n')
     .replace(NON_TEXT_CHARACTERS, '')
@@ -26,12 +27,12 @@ export function normalizeText(text) {
     .replace(/\n{3,}/g, '\n\n')
     .trim()
     .normalize('NFC');
-  return joinHyphenatedWords(cleanText);
+  return joinHyphenatedWords(cleanText, contextText ?? cleanText);
 }
 
-// A hyphen stays if the text has the same compound within a line, as in "one-half".
-function joinHyphenatedWords(text) {
+// A hyphen stays if `contextText` has the same compound within a line, as in "one-half".
+function joinHyphenatedWords(text, contextText) {
   return text.replace(HYPHENATION_BREAKS, (_, wordStart, wordEnd) =>
-    text.includes(`${wordStart}-${wordEnd}`) ? '-' : '',
+    contextText.includes(`${wordStart}-${wordEnd}`) ? '-' : '',
   );
 }

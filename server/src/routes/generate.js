@@ -24,7 +24,7 @@ function assertConsistentFields({ text, images, itemCounts, focusRanges }) {
 
 async function recognizeChunk({ extraction, images, language, signal, runQueued }) {
   const imageBuffers = decodeImages(images);
-  const text = await extraction.recognizeImages({ imageBuffers, language, signal }, runQueued);
+  const { text } = await extraction.recognizeImages({ imageBuffers, language, signal }, runQueued);
   if (text.trim() === '') {
     throw new ApiError('image_unreadable', 'images contain no text');
   }

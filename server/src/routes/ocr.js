@@ -6,15 +6,16 @@ import { decodeImages, parseLanguageTag } from './requestFields.js';
  */
 export function createOcrHandler({ extraction }) {
   return async (request, response) => {
-    const { images, language } = request.body;
-    const text = await extraction.recognizeImages(
+    const { images, language, allowPartial } = request.body;
+    const reply = await extraction.recognizeImages(
       {
         imageBuffers: decodeImages(images),
         language: language && parseLanguageTag(language),
+        allowPartial,
         signal: response.locals.signal,
       },
       response.locals.runQueued,
     );
-    response.json({ text });
+    response.json(reply);
   };
 }

@@ -4,13 +4,14 @@
  */
 export function createPdfHandler({ extraction }) {
   return async (request, response) => {
-    const { password, firstPage = 1 } = request.body;
-    const { pageCount, pages, nextPage } = await extraction.extractPdfPages({
+    const { password, firstPage, lastPage } = request.body;
+    const reply = await extraction.extractPdfPages({
       pdfBuffer: request.file.buffer,
       password,
       firstPage,
+      lastPage,
       signal: response.locals.signal,
     });
-    response.json({ pageCount, pages, nextPage });
+    response.json(reply);
   };
 }

@@ -9,8 +9,12 @@ async function transcribeWithOutput(output) {
   const { chat, settings, close } = await startModelServer(() => replyWithOutput(output));
   onTestFinished(close);
   const { visionModel } = createModelClients({ ...settings, VISION_MODEL: 'vision-model' });
-  const text = await transcribeImage({ visionModel, jpegBuffer: JPEG_BUFFER, language: 'fr' });
-  return { text, requestBody: chat.requests[0].body };
+  const transcription = await transcribeImage({
+    visionModel,
+    jpegBuffer: JPEG_BUFFER,
+    language: 'fr',
+  });
+  return { ...transcription, requestBody: chat.requests[0].body };
 }
 
 test('sends the image and its language to VISION_MODEL', async () => {

@@ -6,7 +6,9 @@ import { ENGLISH_TEXT } from './fixtures/sampleTexts.js';
 const NOISE_LINE = 'Joax olymyiqucs dc lere modeanc orjanisos pan';
 
 function createParagraph(text, confidence, bbox = { x0: 0, x1: 900, y0: 0, y1: 40 }) {
-  const lines = text.split('\n').map((line) => ({ text: `${line}\n`, confidence, bbox }));
+  const lines = text
+    .split('\n')
+    .map((line) => ({ text: `${line}\n`, confidence, bbox, words: [] }));
   return { confidence, lines };
 }
 
@@ -62,6 +64,16 @@ describe('illegible text', () => {
       isIllegible: false,
       hasOmissions: true,
     });
+  });
+});
+
+test('reports low-confidence vertical lines as illegible text', () => {
+  const paragraph = createParagraph(NOISE_LINE, 20, { x0: 0, x1: 40, y0: 0, y1: 900 });
+
+  expect(assessParagraphs([paragraph])).toMatchObject({
+    isVertical: true,
+    isIllegible: true,
+    lineThickness: 40,
   });
 });
 

@@ -1,4 +1,5 @@
 import { degrees, rgb } from 'pdf-lib';
+import sharp from 'sharp';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createExtractionService } from '../../src/extraction/createExtractionService.js';
 import { createEncryptedPdf } from './fixtures/createEncryptedPdf.js';
@@ -27,6 +28,8 @@ describe('text layer', () => {
       pageCount: 40,
       pages: texts.map((text, index) => ({ pageNumber: index + 1, text })),
       nextPage: null,
+      outline: [],
+      isSlideDeck: false,
     });
   });
 
@@ -36,6 +39,17 @@ describe('text layer', () => {
     const { pages } = await service.extractPdfPages({ pdfBuffer, firstPage: 3 });
 
     expect(pages).toEqual([{ pageNumber: 3, text: 'Three' }]);
+  });
+
+  test.each([
+    [2, ['One', 'Two']],
+    [9, ['One', 'Two', 'Three']],
+  ])('ends at lastPage %i or at the end', async (lastPage, expectedTexts) => {
+    const pdfBuffer = await createPdf(['One', 'Two', 'Three']);
+
+    const reply = await service.extractPdfPages({ pdfBuffer, lastPage });
+
+    expect(reply).toMatchObject({ pages: expectedTexts.map((text) => ({ text })), nextPage: null });
   });
 
   test('sets nextPage at the deadline', async () => {
@@ -98,7 +112,7 @@ describe('OCR decision', () => {
     const { imageBase64 } = await extractSinglePage((page) => drawScan(page, scanBuffer));
 
     const imageBuffers = [Buffer.from(imageBase64, 'base64')];
-    const text = await service.recognizeImages({ imageBuffers });
+    const { text } = await service.recognizeImages({ imageBuffers });
 
     expect(text.split(/\n+/)).toEqual(ENGLISH_TEXT.split('\n'));
   });
@@ -118,6 +132,16 @@ describe('OCR decision', () => {
     });
 
     expect(extractedPage).toEqual(OCR_PAGE);
+  });
+
+  test('renders a page of three sheets at the width of one', async () => {
+    const { imageBase64 } = await extractSinglePage((page) => {
+      page.setSize(612, 3 * 792);
+      return drawScan(page, scanBuffer);
+    });
+
+    const metadata = await sharp(Buffer.from(imageBase64, 'base64')).metadata();
+    expect(metadata).toMatchObject({ width: 1700, height: 6600 });
   });
 
   test('renders a page whose text layer is garbled', async () => {

@@ -18,7 +18,7 @@ describe('decodeImage', () => {
   test.each([
     ['doubles a screenshot', [400, 300], [800, 600]],
     ['reduces a photo', [4000, 3000], [2400, 1800]],
-    ['keeps the width of a scrolling screenshot', [700, 6000], [700, 6000]],
+    ['keeps the width of a scrolling screenshot', [1200, 9000], [1200, 9000]],
   ])('%s', async (_, size, expectedSize) => {
     const pngBuffer = await createPipeline(createWhiteImage(...size))
       .png()

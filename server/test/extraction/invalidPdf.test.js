@@ -6,10 +6,10 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { createExtractionService } from '../../src/extraction/createExtractionService.js';
 import { MAX_HEAP_MEGABYTES } from '../../src/extraction/pdf/pdfium.js';
 import { createPdf } from './fixtures/pdfFixtures.js';
-import { ENGLISH_TEXT } from './fixtures/sampleTexts.js';
+import { ENGLISH_TEXT, FRENCH_TEXT } from './fixtures/sampleTexts.js';
 
 const service = createExtractionService({ workerCount: 1 });
-const validPdfBuffer = await createPdf([ENGLISH_TEXT, ENGLISH_TEXT]);
+const validPdfBuffer = await createPdf([ENGLISH_TEXT, FRENCH_TEXT]);
 afterAll(() => service.close());
 
 function expectRejection(request, code) {
@@ -45,6 +45,13 @@ describe('unreadable files', () => {
 describe('limits', () => {
   test('rejects a firstPage past the last page', async () => {
     await expectRejection({ pdfBuffer: validPdfBuffer, firstPage: 3 }, 'invalid_request');
+  });
+
+  test('rejects a lastPage before firstPage', async () => {
+    await expectRejection(
+      { pdfBuffer: validPdfBuffer, firstPage: 2, lastPage: 1 },
+      'invalid_request',
+    );
   });
 
   test('accepts 1,000 pages', async () => {

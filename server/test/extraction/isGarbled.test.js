@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isGarbled } from '../../src/extraction/pdf/isGarbled.js';
+import { isGarbled } from '../../src/extraction/pdf/content/isGarbled.js';
 import { createGlyphs } from './fixtures/glyphFixtures.js';
 
 test.each([

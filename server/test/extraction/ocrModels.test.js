@@ -52,6 +52,15 @@ describe('model selection', () => {
 
     expect(models.map((model) => model.code)).toEqual(expectedCodes);
   });
+
+  test.each([
+    ['ja', 'jpn_vert'],
+    ['ko', undefined],
+  ])('gives %s the vertical model %s', (languageTag, expectedCode) => {
+    const models = listOcrModels(createDataDirectory(['jpn', 'jpn_vert', 'kor']));
+
+    expect(findModelByLanguage(models, languageTag).verticalModel?.code).toBe(expectedCode);
+  });
 });
 
 describe('ocrDataDirectory', () => {
@@ -60,7 +69,7 @@ describe('ocrDataDirectory', () => {
     const service = createService(createDataDirectory(['cat'], content));
     const imageBuffers = [await createTextImage('La força de la ciència')];
 
-    const text = await service.recognizeImages({ imageBuffers, language: 'ca' });
+    const { text } = await service.recognizeImages({ imageBuffers, language: 'ca' });
 
     expect(text).toBe('La força de la ciència');
   });
@@ -71,6 +80,6 @@ describe('ocrDataDirectory', () => {
 
     await expect(service.recognizeImages({ imageBuffers, language: 'de' })).rejects.toThrow();
 
-    expect(await service.recognizeImages({ imageBuffers })).toBe('The cell membrane');
+    expect(await service.recognizeImages({ imageBuffers })).toEqual({ text: 'The cell membrane' });
   });
 });

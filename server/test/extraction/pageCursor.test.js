@@ -1,36 +1,38 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
-  claimPageNumber,
+  claimPageIndex,
   closeCursor,
   createPageCursor,
-  recordPage,
+  recordBytes,
   selectReplyPages,
 } from '../../src/extraction/pdf/pageCursor.js';
 
 const DEADLINE = 1000;
 
-function createCursor(options) {
-  return createPageCursor({ firstPage: 1, maxBytes: 500, deadline: DEADLINE, ...options });
+function createCursor() {
+  return createPageCursor({ maxBytes: 500, deadline: DEADLINE });
 }
 
 function claimThreePages(cursor, now = 0) {
-  return [1, 2, 3].map(() => claimPageNumber(cursor, { pageCount: 5, now }));
+  return [1, 2, 3].map(() => claimPageIndex(cursor, { pageCount: 5, now }));
 }
 
-test('allocates each page from firstPage to pageCount once', () => {
-  expect(claimThreePages(createCursor({ firstPage: 4 }))).toEqual([4, 5, null]);
+test('allocates each index below pageCount once', () => {
+  const cursor = createCursor();
+
+  expect([...claimThreePages(cursor), ...claimThreePages(cursor)]).toEqual([0, 1, 2, 3, 4, null]);
 });
 
-test('allocates only firstPage at the deadline', () => {
-  expect(claimThreePages(createCursor(), DEADLINE)).toEqual([1, null, null]);
+test('allocates only index 0 at the deadline', () => {
+  expect(claimThreePages(createCursor(), DEADLINE)).toEqual([0, null, null]);
 });
 
 test('stops once maxBytes are recorded', () => {
   const cursor = createCursor();
   claimThreePages(cursor);
 
-  recordPage(cursor, { pageNumber: 1, text: 'é'.repeat(250) });
+  recordBytes(cursor, 500);
 
   expect(claimThreePages(cursor)).toEqual([null, null, null]);
 });
@@ -45,9 +47,9 @@ test('stops once it is closed', () => {
 });
 
 test('selects a first page that alone exceeds maxBytes', () => {
-  const pages = [2, 1].map((pageNumber) => ({ pageNumber, text: 'a'.repeat(100) }));
+  const pages = [1, 2].map((pageNumber) => ({ pageNumber, text: 'a'.repeat(100) }));
 
-  expect(selectReplyPages(pages, 10)).toEqual([pages[1]]);
+  expect(selectReplyPages(pages, 10)).toEqual([pages[0]]);
 });
 
 test('selects consecutive pages within maxBytes', () => {
@@ -60,7 +62,7 @@ test('selects consecutive pages within maxBytes', () => {
         text: 'a'.repeat(length),
       }));
 
-      const replyPages = selectReplyPages(pages.toReversed(), maxBytes);
+      const replyPages = selectReplyPages(pages, maxBytes);
 
       expect(replyPages).toEqual(pages.slice(0, Math.max(1, replyPages.length)));
       const json = replyPages.map((page) => JSON.stringify(page)).join('');

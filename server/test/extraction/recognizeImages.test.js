@@ -19,7 +19,7 @@ const englishImage = await renderText(ENGLISH_TEXT);
 afterAll(() => service.close());
 
 async function recognizeLines(imageBuffer, language) {
-  const text = await service.recognizeImages({ imageBuffers: [imageBuffer], language });
+  const { text } = await service.recognizeImages({ imageBuffers: [imageBuffer], language });
   return text.replaceAll('\n\n', '\n');
 }
 
@@ -64,7 +64,9 @@ describe('legible pages', () => {
   test('joins the text of several images in order', async () => {
     const imageBuffers = await Promise.all(['First page', '', 'Last page'].map(createTextImage));
 
-    expect(await service.recognizeImages({ imageBuffers })).toBe('First page\n\nLast page');
+    expect(await service.recognizeImages({ imageBuffers })).toEqual({
+      text: 'First page\n\nLast page',
+    });
   });
 
   test('returns no text for a figure', async () => {

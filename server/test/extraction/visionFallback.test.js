@@ -14,15 +14,25 @@ beforeEach(() => {
 afterAll(() => service.close());
 
 test('returns the normalized transcription of handwriting', async () => {
-  readImageWithVisionModel.mockResolvedValue(' Mitosis\r\nhas four phases. ');
+  readImageWithVisionModel.mockResolvedValue({ text: ' Mitosis\r\nhas four phases. ' });
 
-  const text = await service.recognizeImages({ imageBuffers: [await createHandwritingImage()] });
+  const { text } = await service.recognizeImages({
+    imageBuffers: [await createHandwritingImage()],
+  });
 
   expect(text).toBe('Mitosis\nhas four phases.');
 });
 
+test('reports text that the model left out', async () => {
+  readImageWithVisionModel.mockResolvedValue({ text: 'Die Zelle', hasOmissions: true });
+
+  const reply = await service.recognizeImages({ ...germanRequest, allowPartial: true });
+
+  expect(reply).toEqual({ text: 'Die Zelle', partialCause: 'illegible' });
+});
+
 test('passes the language and the signal for a language without data', async () => {
-  readImageWithVisionModel.mockResolvedValue('Die Zelle');
+  readImageWithVisionModel.mockResolvedValue({ text: 'Die Zelle' });
   const { signal } = new AbortController();
 
   await service.recognizeImages({ ...germanRequest, signal });
@@ -35,7 +45,7 @@ test('passes the language and the signal for a language without data', async () 
 });
 
 test("sends a JPEG without the photo's metadata", async () => {
-  readImageWithVisionModel.mockResolvedValue('Die Zelle');
+  readImageWithVisionModel.mockResolvedValue({ text: 'Die Zelle' });
   const photo = sharp(germanRequest.imageBuffers[0]).withExif({ IFD0: { Artist: 'Student' } });
 
   await service.recognizeImages({ imageBuffers: [await photo.webp().toBuffer()], language: 'de' });
@@ -55,7 +65,7 @@ test.each([
 });
 
 test('rejects text that the model cannot read either', async () => {
-  readImageWithVisionModel.mockResolvedValue('');
+  readImageWithVisionModel.mockResolvedValue({ text: '' });
 
   await expect(service.recognizeImages(germanRequest)).rejects.toMatchObject({
     code: 'ocr_language_unsupported',

@@ -20,15 +20,20 @@ describe('/pdf', () => {
     expect(body.pages.map((page) => page.text)).toEqual(SENTENCES);
   });
 
-  test('starts at firstPage', async () => {
+  test('returns the pages from firstPage to lastPage', async () => {
     const { server } = await startServers();
 
-    const { body } = await postPdf(server, await createPdf(SENTENCES), { firstPage: 3 });
+    const { body } = await postPdf(server, await createPdf(SENTENCES), {
+      firstPage: 2,
+      lastPage: 2,
+    });
 
     expect(body).toEqual({
       pageCount: 3,
-      pages: [{ pageNumber: 3, text: SENTENCES[2] }],
+      pages: [{ pageNumber: 2, text: SENTENCES[1] }],
       nextPage: null,
+      outline: [],
+      isSlideDeck: false,
     });
   });
 
@@ -60,6 +65,17 @@ describe('/ocr', () => {
 
     expectToMatchContract(body, 'OcrResponse');
     expect(body.text).toContain('The nucleus stores the genetic material');
+  });
+
+  test('returns partialCause for handwriting with allowPartial', async () => {
+    const { server } = await startServers();
+
+    const { body } = await postOcr(server, [await createHandwritingImage()], {
+      allowPartial: true,
+    });
+
+    expectToMatchContract(body, 'OcrResponse');
+    expect(body).toEqual({ text: '', partialCause: 'illegible' });
   });
 
   test('returns empty text for a blank image', async () => {

@@ -1,13 +1,25 @@
 import sharp from 'sharp';
 import { LIMITS } from '../../contract.js';
 import { ApiError } from '../../errors.js';
-import { toGrayImage } from '../grayImage.js';
+import {
+  isLongImage,
+  MAX_LONG_IMAGE_PIXEL_COUNT,
+  MAX_SIDE_PIXELS,
+  toGrayImage,
+  WHITE,
+} from '../grayImage.js';
 
-// 2400 × 1800. The limit is an area, so that a long screenshot keeps a legible width.
+// 2400 × 1800.
 const TARGET_PIXEL_COUNT = 4_320_000;
-const MAX_SIDE_PIXELS = 12_000;
+const TARGET_SHORT_SIDE_PIXELS = 1800;
 // Tesseract misreads text at screen resolution.
 const SMALL_IMAGE_SCALE = 2;
+
+// For a transparent image, in order of preference. Gray shows both light and dark text.
+const BACKGROUND_LEVELS = [WHITE, 0, 128];
+const MIN_BACKGROUND_CONTRAST = 64;
+const MAX_LOST_PIXEL_FRACTION = 0.02;
+const ALPHA_SAMPLE_SIDE_PIXELS = 800;
 
 // Uploads are untrusted, so no other decoder of libvips (SVG, TIFF, HEIF) may parse them.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -21,7 +33,8 @@ sharp.cache(false);
  * Checks an image's format and size from its header, without decoding the pixels.
  *
  * @param {Uint8Array} imageBuffer
- * @returns {Promise<{ width: number, height: number }>} The size after EXIF orientation.
+ * @returns {Promise<{ width: number, height: number, hasAlpha: boolean }>} The size is that after
+ *   EXIF orientation.
  */
 export async function validateImage(imageBuffer) {
   const metadata = await mapDecodeError(() =>
@@ -34,7 +47,7 @@ export async function validateImage(imageBuffer) {
       `The image has ${width} × ${height} pixels; the limit is ${LIMITS.maxImagePixelCount}.`,
     );
   }
-  return { width, height };
+  return { width, height, hasAlpha: metadata.hasAlpha };
 }
 
 /**
@@ -54,19 +67,44 @@ export function convertToJpeg(imageBuffer) {
 }
 
 async function convertImage(imageBuffer, writeOutput) {
-  const { width, height } = await validateImage(imageBuffer);
+  const { width, height, hasAlpha } = await validateImage(imageBuffer);
+  const level = hasAlpha ? await mapDecodeError(() => selectBackgroundLevel(imageBuffer)) : WHITE;
   const scale = computeScale(width, height);
   const pipeline = sharp(imageBuffer, { autoOrient: true, failOn: 'truncated' })
     .resize(Math.ceil(width * scale), Math.ceil(height * scale), { fit: 'fill' })
-    .flatten({ background: 'white' });
+    .flatten({ background: { r: level, g: level, b: level } });
   return mapDecodeError(() => writeOutput(pipeline));
 }
 
-function computeScale(width, height) {
-  const maxScale = Math.min(
-    Math.sqrt(TARGET_PIXEL_COUNT / (width * height)),
-    MAX_SIDE_PIXELS / Math.max(width, height),
+// Selects the background that contrasts with the opaque pixels that border on transparent ones.
+async function selectBackgroundLevel(imageBuffer) {
+  const rgba = await sharp(imageBuffer, { failOn: 'truncated' })
+    .resize(ALPHA_SAMPLE_SIDE_PIXELS, ALPHA_SAMPLE_SIDE_PIXELS, { fit: 'fill', kernel: 'nearest' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer();
+  const edgeLevels = [];
+  for (let index = 4; index < rgba.length; index += 4) {
+    if (rgba[index + 3] >= 128 && rgba[index - 1] < 128) {
+      edgeLevels.push(0.21 * rgba[index] + 0.72 * rgba[index + 1] + 0.07 * rgba[index + 2]);
+    }
+  }
+  const lostCounts = BACKGROUND_LEVELS.map(
+    (background) =>
+      edgeLevels.filter((level) => Math.abs(level - background) < MIN_BACKGROUND_CONTRAST).length,
   );
+  const maxLostCount = Math.min(...lostCounts) + MAX_LOST_PIXEL_FRACTION * edgeLevels.length;
+  return BACKGROUND_LEVELS[lostCounts.findIndex((count) => count <= maxLostCount)];
+}
+
+function computeScale(width, height) {
+  const maxScale = isLongImage({ width, height })
+    ? Math.min(
+        TARGET_SHORT_SIDE_PIXELS / Math.min(width, height),
+        MAX_SIDE_PIXELS / Math.max(width, height),
+        Math.sqrt(MAX_LONG_IMAGE_PIXEL_COUNT / (width * height)),
+      )
+    : Math.sqrt(TARGET_PIXEL_COUNT / (width * height));
   return maxScale >= SMALL_IMAGE_SCALE ? SMALL_IMAGE_SCALE : Math.min(1, maxScale);
 }
 

@@ -40,6 +40,7 @@ const FIRST_PASS_LANGUAGES_BY_SCRIPT_NAME = {
  * @property {boolean} gzip
  * @property {string} language BCP 47 language subtag, such as `zh`.
  * @property {string} script ISO 15924 code, such as `Hans`.
+ * @property {OcrModel} [verticalModel] The language's model for vertical lines, if it is installed.
  */
 
 /**
@@ -49,7 +50,8 @@ const FIRST_PASS_LANGUAGES_BY_SCRIPT_NAME = {
  * @returns {OcrModel[]}
  */
 export function listOcrModels(dataDirectory) {
-  const installedCodes = (dataDirectory ? readdirSync(dataDirectory) : [])
+  const fileNames = dataDirectory ? readdirSync(dataDirectory) : [];
+  const installedCodes = fileNames
     .map((fileName) => MODEL_FILE_NAME.exec(fileName)?.[1])
     .filter(Boolean);
 
@@ -57,8 +59,11 @@ export function listOcrModels(dataDirectory) {
     const locale = parseModelCode(code);
     // Notes in other scripts contain Latin terms. Models combine only within one directory.
     const addsEnglish = locale.script !== 'Latn' && installedCodes.includes('eng');
-    const langPath = path.resolve(dataDirectory);
-    return { code: addsEnglish ? `${code}+eng` : code, langPath, gzip: false, ...locale };
+    const model = { langPath: path.resolve(dataDirectory), gzip: false, ...locale };
+    const verticalModel = fileNames.includes(`${code}_vert.traineddata`)
+      ? { ...model, code: `${code}_vert` }
+      : undefined;
+    return { ...model, code: addsEnglish ? `${code}+eng` : code, verticalModel };
   });
   const bundledModels = [englishData, frenchData].map((data) => ({
     ...data,

@@ -4,10 +4,10 @@ import { recognizeImage } from './recognizeImage.js';
 
 // The vision model's JPEG is made here, so that the pool bounds the memory of every image decode.
 async function processImage({ hasVisionModel, ...task }) {
-  const { text, isComplete, error } = await recognizeImage(task);
+  const { isComplete, ...recognition } = await recognizeImage(task);
   const needsVisionModel = hasVisionModel && !isComplete;
   const jpegBytes = needsVisionModel ? await convertToJpeg(task.imageBuffer) : undefined;
-  return { text, error, jpegBytes };
+  return { ...recognition, jpegBytes };
 }
 
 export default createTaskHandler(processImage);

@@ -2,15 +2,26 @@ import { ApiError } from '../../errors.js';
 import { normalizeText } from '../normalizeText.js';
 import { validateImage } from './decodeImage.js';
 
+const DETAIL_BY_CAUSE = {
+  dark: 'The image is too dark to read.',
+  blurred: 'The image is too blurred to read.',
+  illegible: 'The text cannot be read with confidence. It may be handwritten or too small.',
+};
+
 /**
  * @typedef {object} OcrRequest
  * @property {Buffer[]} imageBuffers JPEG, PNG or WebP.
  * @property {string} [language] BCP 47; detected if absent.
+ * @property {boolean} [allowPartial] Illegible text gives `partialCause` instead of an error.
  * @property {AbortSignal} [signal]
+ *
+ * @typedef {object} OcrReply
+ * @property {string} text
+ * @property {import('./recognizeImage.js').Omission['cause']} [partialCause]
  *
  * @callback VisionReader
  * @param {{ jpegBuffer: Buffer, language?: string, signal?: AbortSignal }} request
- * @returns {Promise<string>} Empty if the image has no legible text.
+ * @returns {Promise<import('../../clients/transcribeImage.js').Transcription>}
  */
 
 /**
@@ -22,30 +33,45 @@ import { validateImage } from './decodeImage.js';
  * @param {import('../workerPool.js').WorkerPool} dependencies.pool
  * @param {import('./ocrModels.js').OcrModel[]} dependencies.ocrModels
  * @param {VisionReader} [dependencies.readImageWithVisionModel]
- * @returns {Promise<string>}
+ * @returns {Promise<OcrReply>}
  */
-export async function recognizeImages({ imageBuffers, language, signal }, dependencies) {
+export async function recognizeImages({ imageBuffers, ...options }, dependencies) {
   await mapImages(imageBuffers, validateImage);
-  const texts = await mapImages(imageBuffers, (imageBuffer) =>
-    readImage({ imageBuffer, language, signal }, dependencies),
+  const results = await mapImages(imageBuffers, (imageBuffer) =>
+    readImage({ imageBuffer, ...options }, dependencies),
   );
-  return texts.filter(Boolean).join('\n\n');
+  const texts = results.map((result) => result.text).filter(Boolean);
+  const partialCause = results.map((result) => result.partialCause).find(Boolean);
+  return { text: texts.join('\n\n'), partialCause };
 }
 
-async function readImage({ imageBuffer, language, signal }, dependencies) {
+async function readImage({ imageBuffer, language, allowPartial, signal }, dependencies) {
   const { pool, ocrModels, readImageWithVisionModel } = dependencies;
   const hasVisionModel = Boolean(readImageWithVisionModel);
   const task = { imageBuffer, language, ocrModels, hasVisionModel };
-  const { text: recognizedText, error, jpegBytes } = await pool.runTask(task, signal);
+  const { text, omission, missingOcrData, jpegBytes } = await pool.runTask(task, signal);
 
-  const transcription = jpegBytes
-    ? await readImageWithVisionModel({ jpegBuffer: Buffer.from(jpegBytes), language, signal })
-    : '';
-  const text = normalizeText(transcription) || recognizedText;
-  if (error && text === '') {
-    throw new ApiError(error.code, error.detail);
+  if (jpegBytes) {
+    const jpegBuffer = Buffer.from(jpegBytes);
+    const transcription = await readImageWithVisionModel({ jpegBuffer, language, signal });
+    const transcribedText = normalizeText(transcription.text);
+    if (transcribedText !== '') {
+      const isPartial = allowPartial && transcription.hasOmissions;
+      const cause = omission?.cause ?? 'illegible';
+      return { text: transcribedText, partialCause: isPartial ? cause : undefined };
+    }
   }
-  return text;
+  if (missingOcrData) {
+    const detail = `The server has no OCR data for ${missingOcrData}.`;
+    throw new ApiError('ocr_language_unsupported', detail);
+  }
+  if (allowPartial) {
+    return { text, partialCause: omission?.cause };
+  }
+  if (omission?.isMajor) {
+    throw new ApiError('image_unreadable', DETAIL_BY_CAUSE[omission.cause]);
+  }
+  return { text };
 }
 
 // Runs `processImage` on each image in turn, and names the image in an ApiError.

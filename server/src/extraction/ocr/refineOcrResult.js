@@ -24,6 +24,10 @@ const MIN_RETAINED_TEXT_FRACTION = 0.8;
  *   `unsupportedLanguage` is set if the text needs a model that is not installed.
  */
 export async function refineOcrResult(firstPassResult, ocrModels) {
+  // Dewarping assumes horizontal lines, and the first pass has compared the vertical models.
+  if (firstPassResult.isVertical) {
+    return { ocrResult: firstPassResult };
+  }
   const ocrResult = await recognizeDewarpedImage(firstPassResult);
   const detection = detectLanguage(ocrResult.text);
   if (!detection || detection.language === ocrResult.model.language) {

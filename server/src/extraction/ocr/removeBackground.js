@@ -3,8 +3,10 @@ import { createPipeline, toGrayImage, WHITE } from '../grayImage.js';
 // The median's window is 152 pixels wide: larger than a heading's letters, smaller than a shadow.
 const SAMPLE_STEP_PIXELS = 8;
 const MEDIAN_WINDOW_SAMPLES = 19;
-// Keeps sensor noise from being amplified where the background is near black or white.
-const MIN_CONTRAST_RANGE = 96;
+// These limit the amplification of sensor noise where the background is near white or black. The
+// range for dark ink is lower, so that print in a deep shadow is read.
+const MIN_LIGHT_INK_RANGE = 96;
+const MIN_DARK_INK_RANGE = 24;
 
 /**
  * Returns dark text on white, whatever the lighting and the colours. Ink is each pixel's distance
@@ -20,7 +22,10 @@ export async function removeBackground(image) {
   for (let index = 0; index < pixels.length; index += 1) {
     const level = background.pixels[index];
     const difference = image.pixels[index] - level;
-    const range = Math.max(MIN_CONTRAST_RANGE, difference < 0 ? level : WHITE - level);
+    const range =
+      difference < 0
+        ? Math.max(MIN_DARK_INK_RANGE, level)
+        : Math.max(MIN_LIGHT_INK_RANGE, WHITE - level);
     pixels[index] = WHITE - (WHITE * Math.abs(difference)) / range;
   }
   return { ...image, pixels };

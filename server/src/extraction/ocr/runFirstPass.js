@@ -2,6 +2,7 @@ import { createPipeline, toGrayImage } from '../grayImage.js';
 import { MIN_TEXT_CONFIDENCE } from './assessParagraphs.js';
 import { estimateSkew } from './estimateSkew.js';
 import { findModelByLanguage, findModelsByScript } from './ocrModels.js';
+import { recognizeVerticalText } from './recognizeVerticalText.js';
 import { detectOrientation, recognizeText } from './tesseract.js';
 
 const MIN_PRINT_ORIENTATION_CONFIDENCE = 4;
@@ -61,16 +62,25 @@ function listRotations(orientation, deskewDegrees) {
 }
 
 async function findBestResult(image, attempts) {
+  const models = new Set(attempts.map((attempt) => attempt.model));
+  const verticalModels = [...models].flatMap((model) => model.verticalModel ?? []);
   let bestResult;
-  // Line segmentation is independent of the model, so a rotation without lines is tried once.
-  const emptyRotations = new Set();
+  // Line segmentation is independent of the model, so a rotation without horizontal lines is
+  // tried once.
+  const rejectedRotations = new Set();
   for (const { degrees, model } of attempts) {
-    if (emptyRotations.has(degrees)) {
+    if (rejectedRotations.has(degrees)) {
       continue;
     }
     const ocrResult = await recognizeText(await rotateImage(image, degrees), model);
-    if (ocrResult.characterCount === 0) {
-      emptyRotations.add(degrees);
+    if (ocrResult.isVertical && verticalModels.length > 0) {
+      const verticalResult = await recognizeVerticalText(ocrResult, verticalModels);
+      if (verticalResult.text !== '') {
+        return verticalResult;
+      }
+    }
+    if (ocrResult.characterCount === 0 || ocrResult.isVertical) {
+      rejectedRotations.add(degrees);
     }
     if (!bestResult || isBetterResult(ocrResult, bestResult)) {
       bestResult = ocrResult;

@@ -8,8 +8,6 @@ const MAX_ENGINE_COUNT = 3;
 // Tesseract's default sample, then one small enough for a title slide.
 const ORIENTATION_SAMPLE_SIZES = ['50', '10'];
 const RECOGNITION_OPTIONS = {
-  // The default mode reads across columns.
-  tessedit_pageseg_mode: PSM.AUTO,
   // Otherwise a space follows every Thai character.
   preserve_interword_spaces: '1',
   rotateAuto: true,
@@ -56,15 +54,16 @@ export async function detectOrientation(image) {
 /**
  * @param {import('../grayImage.js').GrayImage} image
  * @param {import('./ocrModels.js').OcrModel} model
+ * @param {{ isVerticalBlock?: boolean }} [layout] `isVerticalBlock` skips layout analysis.
  * @returns {Promise<OcrResult>} Its text is in reading order, column by column.
  */
-export async function recognizeText(image, model) {
+export async function recognizeText(image, model, { isVerticalBlock = false } = {}) {
   const pngBuffer = await encodePng(image);
   const engine = await getEngine(model, OEM.LSTM_ONLY);
-  const { data } = await engine.recognize(pngBuffer, RECOGNITION_OPTIONS, {
-    text: false,
-    blocks: true,
-  });
+  // The default mode reads across columns.
+  const mode = isVerticalBlock ? PSM.SINGLE_BLOCK_VERT_TEXT : PSM.AUTO;
+  const options = { ...RECOGNITION_OPTIONS, tessedit_pageseg_mode: mode };
+  const { data } = await engine.recognize(pngBuffer, options, { text: false, blocks: true });
   const paragraphs = data.blocks.flatMap((block) => block.paragraphs);
   return { ...assessParagraphs(paragraphs), image, model };
 }

@@ -7,6 +7,7 @@
  * @property {string} text
  * @property {boolean} isGenerated A space or line break that PDFium inferred. It has no position.
  * @property {boolean} [isUnmapped] The font has no Unicode value for it; `text` is its raw code.
+ * @property {boolean} [isSymbol] It is set in a SymbolFont, and `text` is decoded.
  * @property {number} [objectId] Shared by the characters of one text object.
  * @property {number} [spanId] Shared by the characters of one ActualText span; otherwise 0.
  * @property {number} [left]

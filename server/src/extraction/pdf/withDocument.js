@@ -2,11 +2,13 @@ import { ApiError } from '../../errors.js';
 
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ERR_SECURITY = 5;
+const FORMTYPE_NONE = 0;
 
 /**
  * @typedef {object} PdfDocument
  * @property {import('@embedpdf/pdfium').WrappedPdfiumModule} api
  * @property {number} documentHandle
+ * @property {number} formHandle The form environment; 0 if the PDF has no form.
  * @property {number} pageCount
  */
 
@@ -23,12 +25,19 @@ export async function withDocument({ api, pdfBytes, password = '' }, readDocumen
   api.pdfium.HEAPU8.set(pdfBytes, filePointer);
   const documentHandle = api.FPDF_LoadMemDocument(filePointer, pdfBytes.length, password);
 
+  const formInfoPointer = api.PDFiumExt_OpenFormFillInfo();
+  const hasForm = api.FPDF_GetFormType(documentHandle) !== FORMTYPE_NONE;
+  const formHandle = hasForm
+    ? api.PDFiumExt_InitFormFillEnvironment(documentHandle, formInfoPointer)
+    : 0;
+
   let isInstanceUsable = true;
   try {
     if (!documentHandle) {
       throw createLoadError(api.FPDF_GetLastError(), password);
     }
-    const document = { api, documentHandle, pageCount: api.FPDF_GetPageCount(documentHandle) };
+    const pageCount = api.FPDF_GetPageCount(documentHandle);
+    const document = { api, documentHandle, formHandle, pageCount };
     validateDocument(document, pdfBytes);
     return await readDocument(document);
   } catch (error) {
@@ -37,6 +46,8 @@ export async function withDocument({ api, pdfBytes, password = '' }, readDocumen
     throw error;
   } finally {
     if (isInstanceUsable) {
+      api.PDFiumExt_ExitFormFillEnvironment(formHandle);
+      api.PDFiumExt_CloseFormFillInfo(formInfoPointer);
       api.FPDF_CloseDocument(documentHandle);
       api.pdfium.wasmExports.free(filePointer);
     }

@@ -1,3 +1,5 @@
+import { VECTOR_ACCENT } from '../fonts/symbolEncodings.js';
+
 const COMBINING_MARK_BY_ACCENT = new Map([
   ['`', '\u0300'],
   ['´', '\u0301'],
@@ -6,6 +8,7 @@ const COMBINING_MARK_BY_ACCENT = new Map([
   ['¨', '\u0308'],
   ['ˇ', '\u030C'],
   ['¸', '\u0327'],
+  [VECTOR_ACCENT, VECTOR_ACCENT],
 ]);
 const FIRST_LETTER = /^\p{L}/u;
 const LAST_LETTER = /\p{L}$/u;

@@ -3,12 +3,16 @@ import { appendGlyph, createRun, hasWordGap, measureGap } from './glyphRun.js';
 
 const MAX_BASELINE_OFFSET_EM = 0.2;
 const MAX_FRAGMENT_GAP_EM = 1;
+const MAX_SCRIPT_OFFSET_EM = 0.6;
+// The numerator of an inline fraction is further from the preceding glyph.
+const MAX_SCRIPT_GAP_EM = 0.1;
+const MAX_FONT_SIZE_RATIO = 1.5;
 
 /** @typedef {import('../glyph.js').Glyph} Glyph */
 
 /**
- * Splits glyphs into printed lines. PDFium also breaks a line after a superscript, a subscript or
- * a vowel mark, so adjacent fragments on one baseline are joined again.
+ * Splits glyphs into printed lines. PDFium also breaks a line around a superscript, a subscript or
+ * a vowel mark, so adjacent fragments are joined again.
  *
  * @param {Glyph[]} glyphs
  * @returns {Glyph[][]} Without the line breaks.
@@ -17,7 +21,7 @@ export function splitLines(glyphs) {
   const lines = [];
   for (const fragment of splitFragments(glyphs)) {
     const line = lines.at(-1);
-    if (line && isSameLine(line, fragment)) {
+    if (line && (isSameLine(line, fragment) || isScript(line, fragment))) {
       if (hasWordGap(line, fragment)) {
         appendGlyph(line, GENERATED_SPACE);
       }
@@ -34,11 +38,35 @@ function splitFragments(glyphs) {
   for (const glyph of glyphs) {
     if (glyph === GENERATED_LINE_BREAK) {
       fragments.push(createRun());
-    } else {
-      appendGlyph(fragments.at(-1), glyph);
+      continue;
     }
+    if (startsOtherText(glyph, fragments.at(-1))) {
+      fragments.push(createRun());
+    }
+    appendGlyph(fragments.at(-1), glyph);
   }
-  return fragments.filter((fragment) => fragment.glyphs.length > 0);
+  return fragments.filter((fragment) => fragment.glyphs.some((glyph) => !glyph.isGenerated));
+}
+
+// PDFium puts a page number and a much larger label at the same height into one line.
+function startsOtherText(glyph, fragment) {
+  return (
+    fragment.fontSize > 0 &&
+    glyph.fontSize > MAX_FONT_SIZE_RATIO * fragment.fontSize &&
+    measureGap(fragment, glyph) > MAX_FRAGMENT_GAP_EM * fragment.fontSize &&
+    fragment.glyphs.every(({ text }) => /[\d\s]/.test(text))
+  );
+}
+
+function isScript(line, fragment) {
+  const gapEm = (fragment.left - line.right) / line.fontSize;
+  return (
+    fragment.fontSize < line.fontSize &&
+    !fragment.glyphs.includes(GENERATED_SPACE) &&
+    Math.abs(line.baseline - fragment.baseline) < MAX_SCRIPT_OFFSET_EM * line.fontSize &&
+    gapEm < MAX_SCRIPT_GAP_EM &&
+    gapEm > -MAX_FRAGMENT_GAP_EM
+  );
 }
 
 function isSameLine(line, fragment) {

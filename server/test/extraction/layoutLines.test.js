@@ -1,11 +1,17 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { normalizeText } from '../../src/extraction/normalizeText.js';
 import { GENERATED_LINE_BREAK, GENERATED_SPACE } from '../../src/extraction/pdf/glyph.js';
-import { layoutText } from '../../src/extraction/pdf/layout/layoutText.js';
+import { layoutLines } from '../../src/extraction/pdf/layout/layoutLines.js';
 import { createBidirectionalGlyphs, createGlyphs } from './fixtures/glyphFixtures.js';
 
 const SUPERSCRIPT = { fontSize: 7, baseline: 104 };
 const SUBSCRIPT = { fontSize: 7, baseline: 98 };
+
+function layoutText(glyphs) {
+  const lineTexts = layoutLines(glyphs).map((line) => line.text);
+  return normalizeText(lineTexts.join('\n'));
+}
 
 describe('lines', () => {
   test('keeps the break between two baselines', () => {
@@ -26,6 +32,16 @@ describe('lines', () => {
     ];
 
     expect(layoutText(glyphs)).toBe('one\ntwo');
+  });
+
+  test('removes the break before a superscript', () => {
+    const glyphs = [
+      ...createGlyphs('r'),
+      GENERATED_LINE_BREAK,
+      ...createGlyphs('2', { column: 1, ...SUPERSCRIPT }),
+    ];
+
+    expect(layoutText(glyphs)).toBe('r²');
   });
 
   test('removes the break after a subscript', () => {

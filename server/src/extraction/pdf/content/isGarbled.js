@@ -1,4 +1,4 @@
-import { countMatchedCharacters } from '../countMatchedCharacters.js';
+import { countMatchedCharacters } from '../../countMatchedCharacters.js';
 
 const MAX_INVALID_FRACTION = 0.3;
 const MAX_UNMAPPED_FRACTION = 0.5;
@@ -17,7 +17,7 @@ const INVALID_SEQUENCES = [
  * Decides whether a text layer holds something other than the text that the page shows.
  * The thresholds tolerate formulas, whose large delimiters have no Unicode values.
  *
- * @param {import('./glyph.js').Glyph[]} glyphs
+ * @param {import('../glyph.js').Glyph[]} glyphs
  * @returns {boolean}
  */
 export function isGarbled(glyphs) {

@@ -1,22 +1,20 @@
-import { GENERATED_LINE_BREAK, GENERATED_SPACE } from './glyph.js';
+import { decodeSymbols, findSymbolFont } from '../fonts/decodeSymbols.js';
+import { GENERATED_LINE_BREAK, GENERATED_SPACE } from '../glyph.js';
+import { readOutputBuffer, readScratchFloats } from '../wasmMemory.js';
 
 // PDFium replaces a hyphen at the end of a line, and the line break after it, with this code.
 const LINE_END_HYPHEN_CODE = 0x02;
 const FPDF_OBJECT_STRING = 3;
-// Holds the largest output parameter, a matrix of six floats.
-const SCRATCH_BYTES = 24;
 
 /**
  * Reads a page's text layer in PDFium's reading order.
  *
- * @param {import('./loadPage.js').PdfPage} page
- * @returns {import('./glyph.js').Glyph[]}
+ * @param {import('../loadPage.js').PdfPage} page
+ * @returns {import('../glyph.js').Glyph[]}
  */
-export function readGlyphs({ api, textHandle }) {
-  // The wrappers on `api` convert their arguments, which is too slow for a call per character.
-  const { wasmExports } = api.pdfium;
-  const scratchPointer = wasmExports.malloc(SCRATCH_BYTES);
-  const context = { api, wasmExports, textHandle, scratchPointer };
+export function readGlyphs({ api, wasmExports, pageHandle, scratchPointer }) {
+  const textHandle = wasmExports.FPDFText_LoadPage(pageHandle);
+  const context = { api, wasmExports, textHandle, scratchPointer, symbolFontByHandle: new Map() };
   const glyphs = [];
   let textObject;
 
@@ -41,19 +39,19 @@ export function readGlyphs({ api, textHandle }) {
     const glyph = readGlyph(context, textObject, index, pageText.slice(index, endIndex));
     if (codes[index] === LINE_END_HYPHEN_CODE && wasmExports.FPDFText_IsHyphen(textHandle, index)) {
       glyphs.push({ ...glyph, text: '-' }, GENERATED_LINE_BREAK);
-    } else {
+    } else if (glyph.text !== '') {
       glyphs.push(glyph);
     }
     index = endIndex;
   }
-  wasmExports.free(scratchPointer);
+  wasmExports.FPDFText_ClosePage(textHandle);
   return glyphs;
 }
 
 function readTextObject(context, objectHandle, index) {
-  const { api, wasmExports, textHandle, scratchPointer } = context;
+  const { wasmExports, textHandle, scratchPointer } = context;
   wasmExports.FPDFText_GetMatrix(textHandle, index, scratchPointer);
-  const [a, b, c, d] = api.pdfium.HEAPF32.subarray(scratchPointer / 4, scratchPointer / 4 + 4);
+  const [a, b, c, d] = readScratchFloats(context, 4);
   const angle = Math.atan2(b, a);
   return {
     objectHandle,
@@ -61,7 +59,20 @@ function readTextObject(context, objectHandle, index) {
     sine: Math.sin(angle),
     fontSize: Math.abs(wasmExports.FPDFText_GetFontSize(textHandle, index)) * Math.hypot(c, d),
     spanId: findActualTextMark(context, objectHandle),
+    symbolFont: getSymbolFont(context, wasmExports.FPDFTextObj_GetFont(objectHandle)),
   };
+}
+
+function getSymbolFont({ api, wasmExports, symbolFontByHandle }, fontHandle) {
+  if (!symbolFontByHandle.has(fontHandle)) {
+    const fontName = readOutputBuffer(
+      api,
+      (pointer, byteCount) => wasmExports.FPDFFont_GetBaseFontName(fontHandle, pointer, byteCount),
+      (buffer) => buffer.toString('latin1').slice(0, -1),
+    );
+    symbolFontByHandle.set(fontHandle, findSymbolFont(fontName));
+  }
+  return symbolFontByHandle.get(fontHandle);
 }
 
 function findActualTextMark({ api, wasmExports }, objectHandle) {
@@ -98,17 +109,20 @@ function isEuropeanLetter(code) {
 
 function readGlyph(context, textObject, index, text) {
   const { api, wasmExports, textHandle, scratchPointer } = context;
-  const { objectHandle, cosine, sine, fontSize, spanId } = textObject;
+  const { objectHandle, cosine, sine, fontSize, spanId, symbolFont } = textObject;
   const firstExtent = readExtent(context, textObject, index);
-  const lastExtent = readExtent(context, textObject, index + text.length - 1);
+  const lastExtent =
+    text.length > 1 ? readExtent(context, textObject, index + text.length - 1) : firstExtent;
+  const hasMapError = wasmExports.FPDFText_HasUnicodeMapError(textHandle, index) === 1;
 
   wasmExports.FPDFText_GetCharOrigin(textHandle, index, scratchPointer, scratchPointer + 8);
   const originX = api.pdfium.HEAPF64[scratchPointer / 8];
   const originY = api.pdfium.HEAPF64[scratchPointer / 8 + 1];
   return {
-    text,
+    text: symbolFont ? decodeSymbols(text, symbolFont, hasMapError) : text,
     isGenerated: false,
-    isUnmapped: wasmExports.FPDFText_HasUnicodeMapError(textHandle, index) === 1,
+    isUnmapped: hasMapError && !symbolFont,
+    isSymbol: symbolFont !== undefined,
     objectId: objectHandle,
     spanId,
     left: Math.min(firstExtent.left, lastExtent.left),

@@ -1,0 +1,63 @@
+import { joinBlocks } from '../content/groupBlocks.js';
+import { buildOutline } from './buildOutline.js';
+import { findRunningBlocks } from './findRunningBlocks.js';
+import { measureTypography } from './measureTypography.js';
+import { groupOverlays, removeRepeatedPassages } from './overlays.js';
+import { selectPictures } from './selectPictures.js';
+
+const PAGE_NUMBER_ONLY = /^[\s\p{P}]*\d{1,4}[\s\p{P}]*$/u;
+
+/**
+ * @typedef {import('../render/renderPageImages.js').RenderJob & {
+ *   text: string,
+ *   commentText: string,
+ *   isRepeated: boolean,
+ *   needsRendering: boolean,
+ * }} AnalyzedPage
+ */
+
+/**
+ * Applies the rules that compare pages: running headers, overlays, recurring pictures and headings.
+ *
+ * @param {import('../content/readPageContent.js').PageContent[]} contents Sorted by page number.
+ * @param {import('../../normalizeOutline.js').OutlineEntry[]} bookmarks
+ * @returns {{
+ *   pages: AnalyzedPage[],
+ *   outline: import('../../normalizeOutline.js').OutlineEntry[],
+ *   isSlideDeck: boolean,
+ * }}
+ */
+export function analyzeDocument(contents, bookmarks) {
+  const typography = measureTypography(contents);
+  const slides = removeRunningBlocks(groupOverlays(contents, typography), typography);
+  const selectedPictures = selectPictures(slides);
+  return {
+    pages: slides.flatMap((pages) => analyzeSlide(pages, selectedPictures)),
+    outline: buildOutline({ bookmarks, slides, typography }),
+    isSlideDeck: typography.isSlideDeck,
+  };
+}
+
+function removeRunningBlocks(slides, typography) {
+  const runningBlocks = findRunningBlocks(slides, typography);
+  return slides.map((pages) =>
+    pages.map((page) => ({
+      ...page,
+      blocks: page.blocks.filter((block) => !runningBlocks.has(block)),
+    })),
+  );
+}
+
+function analyzeSlide(pages, selectedPictures) {
+  const texts = pages.map((page) => joinBlocks(page.blocks).replace(PAGE_NUMBER_ONLY, ''));
+  return removeRepeatedPassages(texts).map((text, index) => {
+    const { pageNumber, label, textLayer, commentText, hasDrawing } = pages[index];
+    const pictures = pages[index].pictures.filter((picture) => selectedPictures.has(picture));
+    const isRepeated = text === '' && texts[index] !== '';
+    // Pages with the same printed text can still differ in their handwriting.
+    const isLabelledOverlay = label !== '' && label === pages[index + 1]?.label;
+    const mayNeedOcr = textLayer !== 'dense' && (!isRepeated || (hasDrawing && !isLabelledOverlay));
+    const needsRendering = mayNeedOcr || pictures.length > 0;
+    return { pageNumber, text, commentText, isRepeated, textLayer, pictures, needsRendering };
+  });
+}
