@@ -6,7 +6,7 @@ const MIN_PROSE_LETTER_RATIO = 0.7;
 // Matches pieces of a word, so that text without any word boundary still has several terms.
 const TERM_PATTERN = /\S{1,24}/gu;
 const LETTER_PATTERN = /[\p{L}\p{M}]/gu;
-const LIST_MARKER_PATTERN = /^(?:[•◦▪●○■‣]\s*|[*–-]\s+)(?=\S)/;
+const LIST_MARKER_PATTERN = /^(?:[•‣\u25a0-\u25ff\u2713-\u27be]\s*|[*–-]\s+)(?=\S)/;
 const STATEMENT_PATTERN = /\p{Sentence_Terminal}\P{L}{0,6}$|\t| [-–—=] /u;
 const CREDIT_PATTERN =
   /©|https?:|www\.|\w@\w|\bdoi\b|\bet al\b|\bISBN\b|\bCC[ -]BY\b|creative commons|copyright \d|all rights reserved|^(?:source|photo|image|credits?)\b.{0,10}(?::|\bby\b)/i;

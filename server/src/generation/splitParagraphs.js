@@ -1,10 +1,12 @@
 const LINE_PATTERN = /[^\r\n]+/g;
-const LIST_MARKER_PATTERN = /^(?:[•◦▪●○■□‣▶►➢✓]|[*–—-]\s|(?:\d{1,2}[.)]|\(?(?:[a-z]|[ivx]+)\))\s)/;
+// The ranges are Unicode's geometric shapes and dingbats.
+const LIST_MARKER_PATTERN =
+  /^(?:[•‣\u25a0-\u25ff\u2713-\u27be]|[*–—-]\s|(?:\d{1,2}[.)]|\(?(?:[a-z]|[ivx]+)\))\s)/;
 const MARKDOWN_LINE_PATTERN = /^(?:#{1,6} |\|.*\|$)/;
 // A line of a word list or glossary: a short term, a separator and its meaning.
 const ENTRY_PATTERN = /^\p{L}[\p{L}\p{M}'’, -]{1,40}(?:\t| [-–—=] |: |：)\S/u;
 const WORD_PATTERN = /[\p{L}\p{M}]{4}|[\p{sc=Han}\p{sc=Hangul}\p{sc=Hiragana}\p{sc=Katakana}]/u;
-const OPEN_END_PATTERN = /(?:[,;:、，：\p{Ps}\p{Sm}]|\p{L}-)$/u;
+const OPEN_END_PATTERN = /(?:[,;:、，：\p{Ps}\p{Sm}]|\p{L}-|\\\\|^\$\$)$/u;
 const CONTINUATION_START_PATTERN = /^[\p{Ll}\p{Pe}\p{Sm},.;:]/u;
 const WIDE_CHARACTER_PATTERN = /[\u3000-\u9fff\uac00-\ud7af\uff00-\uff60]/g;
 const MIN_WRAP_WIDTH = 40;

@@ -49,6 +49,7 @@ test.each([
     'a wrap before a capital',
     'Ein Raum heißt kompakt, wenn jede seiner offenen\nÜberdeckungen endlich ist.',
   ],
+  ['a displayed TeX formula', 'The current is\n$$\nI = \\frac{V}{R} \\\\\nP = \\frac{V^2}{R}\n$$'],
   ['the colon of a definition', 'Osmosis:\nWater crosses a membrane.'],
 ])('does not split at %s', (description, sentence) => {
   expect(splitTexts(sentence)).toEqual([sentence]);
