@@ -31,7 +31,13 @@ export async function launchQueue(killedRuntime) {
   return { ...runtime, stopQueue };
 }
 
-async function importSource(runtime, source, languageOverride = null) {
+/**
+ * @param {QueueRuntime} runtime
+ * @param {import('../src/core/generation/saveImport').ImportSource} source
+ * @param {string | null} [languageOverride]
+ * @returns {Promise<{ courseId: string, sourceId: string }>}
+ */
+export async function importSource(runtime, source, languageOverride = null) {
   const courseImport = { title: 'Cell Biology', languageOverride, source };
   const courseId = await runtime.generationQueue.importCourse(courseImport, Date.now());
   await advanceQueue();
@@ -52,15 +58,39 @@ export function importText(runtime, options = {}) {
 }
 
 /**
+ * @typedef {object} FileOptions
+ * @property {'pdf' | 'pptx' | 'docx'} [type]
+ * @property {string} [requiredPassword]
+ * @property {string} [password]
+ * @property {string} [fingerprint]
+ * @property {import('../src/core/generation/chapters/buildChapters').OutlineEntry[]} [outline]
+ * @property {boolean} [isSlideDeck]
+ */
+
+/**
  * @param {QueueRuntime} runtime
- * @param {{ text: string, isScan?: boolean }[]} pages
- * @param {{ requiredPassword?: string, password?: string }} [options]
+ * @param {import('../dev/fakes/fakeSourceFiles').FakePage[]} pages
+ * @param {FileOptions} [options]
+ * @returns {Promise<import('../src/core/generation/saveImport').ImportSource>}
+ */
+export async function pickFile(runtime, pages, options = {}) {
+  const { type = 'pdf', requiredPassword, password, fingerprint, ...structure } = options;
+  runtime.documents.setNextDocument(
+    `notes.${type}`,
+    createFakePdf(pages, requiredPassword, structure),
+  );
+  const { uri } = await runtime.documents.pickDocument();
+  return { type, title: 'notes', uris: [uri], password, fingerprint };
+}
+
+/**
+ * @param {QueueRuntime} runtime
+ * @param {import('../dev/fakes/fakeSourceFiles').FakePage[]} pages
+ * @param {FileOptions} [options]
  * @returns {Promise<{ courseId: string, sourceId: string }>}
  */
-export async function importPdf(runtime, pages, { requiredPassword, password } = {}) {
-  runtime.documents.setNextDocument('notes.pdf', createFakePdf(pages, requiredPassword));
-  const { uri } = await runtime.documents.pickDocument();
-  return importSource(runtime, { type: 'pdf', uris: [uri], password });
+export async function importPdf(runtime, pages, options) {
+  return importSource(runtime, await pickFile(runtime, pages, options));
 }
 
 /**
@@ -83,6 +113,25 @@ export function createTextPages(pageCount) {
   return Array.from({ length: pageCount }, (_, pageIndex) => ({
     text: createLectureNotes(1000, (pageIndex + 1) * 100),
   }));
+}
+
+/**
+ * Makes every call of `generateItems` fail whose text `isAffected` accepts.
+ *
+ * @param {Pick<QueueRuntime, 'apiClient'>} runtime
+ * @param {string} code
+ * @param {(text: string) => boolean} isAffected
+ * @returns {jest.SpyInstance} Its `mockRestore` ends the failures.
+ */
+export function failGeneration({ apiClient }, code, isAffected) {
+  const { generateItems } = apiClient;
+  return jest.spyOn(apiClient, 'generateItems').mockImplementation(async (request, options) => {
+    const response = await generateItems(request, options);
+    if (isAffected(request.text)) {
+      throw new ApiRequestError(code);
+    }
+    return response;
+  });
 }
 
 /**

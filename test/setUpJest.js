@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
+import { setMaxListeners } from 'node:events';
 import { format } from 'node:util';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -24,3 +25,6 @@ afterEach(() => {
     throw new Error(`Expected no console errors or warnings, received:\n${messages.join('\n')}`);
   }
 });
+
+// A job's nine requests each listen twice to its abort signal, and Node warns above ten listeners.
+setMaxListeners(30);

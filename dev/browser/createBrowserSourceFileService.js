@@ -42,6 +42,10 @@ export function createBrowserSourceFileService() {
         .filter((cacheName) => cacheName.startsWith(CACHE_NAME_PREFIX))
         .map((cacheName) => cacheName.slice(CACHE_NAME_PREFIX.length));
     },
+    async deleteFile(sourceId, fileName) {
+      const cache = await openSourceCache(sourceId);
+      await cache.delete(`/${fileName}`);
+    },
     async deleteSourceFiles(sourceId) {
       await caches.delete(CACHE_NAME_PREFIX + sourceId);
     },

@@ -70,7 +70,7 @@ export function createFakeApiClient(fileSystem) {
     generateItems: (request) => ({ items: createFakeItems(request.text, request) }),
     extractPdfPages: (request) => extractFakePdfPages(fileSystem.get(request.file.uri), request),
     extractDocumentPages: (request) => cannedResponders.extractPdfPages(request),
-    recognizeImages: ({ images }) => ({ text: images.map(recognizeFakeImage).join('\n\n') }),
+    recognizeImages: ({ images }) => recognizeFakeImage(images[0]),
     evaluateOralAnswer: ({ answerText }) => ({
       ...ORAL_EVALUATION,
       transcript: answerText ?? ORAL_EVALUATION.transcript,

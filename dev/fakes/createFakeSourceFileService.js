@@ -26,6 +26,9 @@ export function createFakeSourceFileService(fileSystem) {
       const sourceIds = listUris(ROOT_URI).map((uri) => uri.slice(ROOT_URI.length).split('/')[0]);
       return [...new Set(sourceIds)];
     },
+    async deleteFile(sourceId, fileName) {
+      fileSystem.delete(getUri(sourceId, fileName));
+    },
     async deleteSourceFiles(sourceId) {
       listUris(getUri(sourceId, '')).forEach((uri) => fileSystem.delete(uri));
     },

@@ -22,7 +22,7 @@ const MIGRATED_TABLE_QUERIES = {
   courses: `SELECT courses.*, type AS sourceType, pageCount, status, isUpdating AS isRegenerating,
       errorCode AS error
     FROM courses JOIN sources ON sources.courseId = courses.id`,
-  source_pages: 'SELECT *, sourceId AS courseId FROM source_pages',
+  source_pages: "SELECT *, sourceId AS courseId FROM source_pages WHERE status <> 'unextracted'",
   source_chunks: `SELECT *, sourceId AS courseId, pendingUpdate IS NOT NULL AS needsRegeneration
     FROM source_chunks`,
 };

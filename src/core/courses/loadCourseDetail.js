@@ -1,8 +1,7 @@
 import { findCourse } from './courseRepository';
 import { countCourseItems } from './itemRepository';
 import { getLocalDate } from '../../platform/time/localDate';
-import { countChunks } from '../generation/chunkRepository';
-import { loadGenerationProgress } from '../generation/loadGenerationProgress';
+import { countChunks, loadGenerationProgress } from '../generation/loadGenerationProgress';
 import { loadOmittedParts } from '../generation/loadOmittedParts';
 import { listCourseSources } from '../generation/sourceRepository';
 

@@ -1,18 +1,21 @@
 import { createStore } from 'zustand/vanilla';
 
+import { deleteUnusedFiles } from './deleteUnusedFiles';
 import { classifyFailure } from './job/failures';
 import { runSourceJob } from './job/runSourceJob';
-import { findSource } from './sourceRepository';
+import { findSource, listSources } from './sourceRepository';
 import { isSourceQueued } from './sourceTransitions';
 
 /**
  * @typedef {object} JobRunner
- * @property {import('zustand').StoreApi<Record<string, string | undefined>>} pauseReasonStore Why a
- *   queued source is waiting, by ID: the code of a failure that could not be stored.
- * @property {(sourceId: string, password?: string) => void} startJob
+ * @property {import('zustand').StoreApi<Record<string, string | undefined>>} unsavedFailureStore
+ *   By source ID, the code of a failure that could not be stored, such as `storage_full`.
+ * @property {(isEnabled: boolean) => void} setEnabled No job starts while this is false.
+ * @property {(sourceId: string, password?: string) => void} setPassword For the next job.
+ * @property {(sourceId: string) => void} startJob
+ * @property {() => Promise<void>} startQueuedJobs
  * @property {(sourceId: string) => Promise<void>} stopJob Resolves after the job's last write.
  * @property {() => Promise<void>} stopAllJobs
- * @property {() => void} resumeNow Resumes the paused jobs.
  */
 
 /**
@@ -22,78 +25,68 @@ import { isSourceQueued } from './sourceTransitions';
  * @returns {JobRunner}
  */
 export function createJobRunner(dependencies) {
-  const { database, logError, requestScheduler } = dependencies;
-  const pauseReasonStore = createStore(() => ({}));
+  const { database, requestScheduler, logError } = dependencies;
+  const unsavedFailureStore = createStore(() => ({}));
   const runningJobs = new Map();
   // In memory only, until the source is ready or fails.
   const passwords = new Map();
+  let isEnabled = false;
 
   async function runJob(sourceId, signal) {
     const source = await database.runRead((connection) => findSource(connection, sourceId));
-    if (!source || !isSourceQueued(source)) {
-      passwords.delete(sourceId);
-      return undefined;
+    if (source && isSourceQueued(source)) {
+      await runSourceJob({
+        ...dependencies,
+        source,
+        signal,
+        password: passwords.get(sourceId),
+        sendRequest: (methodName, request) =>
+          requestScheduler.sendRequest(methodName, request, { signal, ownerId: sourceId }),
+      });
+      await deleteUnusedFiles(dependencies, [sourceId]);
     }
-    const outcome = await runSourceJob({
-      ...dependencies,
-      source,
-      signal,
-      password: passwords.get(sourceId),
-      sendRequest: (methodName, request) =>
-        requestScheduler.sendRequest(methodName, request, { signal, ownerId: sourceId }),
-    });
-    if (outcome === 'ready' || outcome === 'failed') {
+    if (!signal.aborted) {
       passwords.delete(sourceId);
     }
-    return undefined;
   }
 
-  function setPauseReason(sourceId, pauseReason) {
-    pauseReasonStore.setState({ [sourceId]: pauseReason });
-  }
-
-  function startJob(sourceId, password) {
-    if (runningJobs.has(sourceId)) {
+  function startJob(sourceId) {
+    if (!isEnabled || runningJobs.has(sourceId)) {
       return;
     }
-    if (password) {
-      passwords.set(sourceId, password);
-    }
+    const setUnsavedFailure = (code) => unsavedFailureStore.setState({ [sourceId]: code });
+    setUnsavedFailure(undefined);
     const abortController = new AbortController();
     const completion = runJob(sourceId, abortController.signal)
-      .catch((error) => classifyFailure(error, logError))
-      .then((pauseReason) => {
-        runningJobs.delete(sourceId);
-        setPauseReason(sourceId, pauseReason);
-      });
+      .catch((error) => setUnsavedFailure(classifyFailure(error, logError)))
+      .finally(() => runningJobs.delete(sourceId));
     runningJobs.set(sourceId, { abortController, completion });
-  }
-
-  function resumePausedJobs() {
-    for (const [sourceId, pauseReason] of Object.entries(pauseReasonStore.getState())) {
-      if (pauseReason) {
-        startJob(sourceId);
-      }
-    }
   }
 
   async function stopJob(sourceId) {
     const runningJob = runningJobs.get(sourceId);
     runningJob?.abortController.abort();
     await runningJob?.completion;
-    setPauseReason(sourceId, undefined);
-  }
-
-  async function stopAllJobs() {
-    pauseReasonStore.setState({}, true);
-    await Promise.all([...runningJobs.keys()].map(stopJob));
   }
 
   return {
-    pauseReasonStore,
+    unsavedFailureStore,
     startJob,
     stopJob,
-    stopAllJobs,
-    resumeNow: resumePausedJobs,
+    setEnabled(nextIsEnabled) {
+      isEnabled = nextIsEnabled;
+    },
+    setPassword(sourceId, password) {
+      if (password) {
+        passwords.set(sourceId, password);
+      }
+    },
+    async startQueuedJobs() {
+      const sources = await database.runRead(listSources);
+      sources.filter(isSourceQueued).forEach((source) => startJob(source.id));
+    },
+    async stopAllJobs() {
+      await Promise.all([...runningJobs.keys()].map(stopJob));
+    },
   };
 }

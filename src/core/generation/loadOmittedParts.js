@@ -1,5 +1,4 @@
-import { getChunk, listChunkIndexes } from './chunkRepository';
-import { listPageNumbers } from './pageRepository';
+import { listPageNumbers } from './loadGenerationProgress';
 import { collapseWhitespace } from '../content/collapseWhitespace';
 
 const EXCERPT_LENGTH = 160;
@@ -18,8 +17,11 @@ const EXCERPT_LENGTH = 160;
  */
 export async function loadOmittedParts(connection, sourceId) {
   const excludedSections = [];
-  for (const chunkIndex of await listChunkIndexes(connection, sourceId, 'excluded')) {
-    const { text } = await getChunk(connection, sourceId, chunkIndex);
+  const chunks = await connection.getAllAsync(
+    "SELECT chunkIndex, text FROM source_chunks WHERE sourceId = ? AND status = 'excluded'",
+    [sourceId],
+  );
+  for (const { chunkIndex, text } of chunks) {
     excludedSections.push({
       number: chunkIndex + 1,
       excerpt: collapseWhitespace(text.slice(0, EXCERPT_LENGTH)),

@@ -1,17 +1,37 @@
 import { insertRows } from '../../platform/database/insertRows';
+import { updateRows } from '../../platform/database/updateRows';
+
+/** A condition on `source_pages`. */
+export const IS_PAGE_SELECTED = `NOT EXISTS (
+  SELECT 1 FROM chapters
+  WHERE sourceId = source_pages.sourceId AND NOT isSelected
+    AND pageNumber BETWEEN firstPage AND lastPage
+)`;
 
 /** @typedef {import('../../platform/database/openDatabase').Connection} Connection */
 
 /**
- * A `pending` page has a stored image that waits for OCR; an `empty` one gave no text.
+ * An `unextracted` page is still only in the source's file. A `pending` one has a stored image that
+ * waits for OCR, and an `empty` one gave no text. A chunked or repeated page has no row.
  *
- * @typedef {'pending' | 'read' | 'empty' | 'failed' | 'excluded'} PageStatus
- * @typedef {{ sourceId: string, pageNumber: number, status: PageStatus, text: string }} SourcePage
+ * @typedef {'unextracted' | 'pending' | 'read' | 'empty' | 'failed' | 'excluded'} PageStatus
+ */
+
+/**
+ * @typedef {object} SourcePage
+ * @property {string} sourceId
+ * @property {number} pageNumber
+ * @property {PageStatus} status
+ * @property {string | null} errorCode Of its last failure.
+ * @property {0 | 1} isFigure Whether its image shows only its pictures.
+ * @property {string} extractedText Of a page with an image, the text that the image does not show.
+ * @property {string | null} heading
+ * @property {string} text Of a failed page, the part that could be read.
  */
 
 /**
  * @param {Connection} connection
- * @param {SourcePage[]} pages
+ * @param {(Pick<SourcePage, 'sourceId' | 'pageNumber' | 'status'> & Partial<SourcePage>)[]} pages
  * @returns {Promise<void>}
  */
 export function insertPages(connection, pages) {
@@ -19,79 +39,88 @@ export function insertPages(connection, pages) {
 }
 
 /**
+ * Inserts pages 1 to `pageCount`, without text.
+ *
  * @param {Connection} connection
- * @param {Omit<SourcePage, 'text'> & { text?: string }} page
+ * @param {{ sourceId: string, pageCount: number, status: PageStatus }} options
  * @returns {Promise<void>}
  */
-export async function updatePage(connection, { sourceId, pageNumber, status, text = '' }) {
-  await connection.runAsync(
-    'UPDATE source_pages SET status = ?, text = ? WHERE sourceId = ? AND pageNumber = ?',
-    [status, text, sourceId, pageNumber],
+export function insertUnreadPages(connection, { sourceId, pageCount, status }) {
+  return insertPages(
+    connection,
+    Array.from({ length: pageCount }, (_, index) => ({ sourceId, pageNumber: index + 1, status })),
   );
 }
 
 /**
  * @param {Connection} connection
- * @param {string} sourceId
- * @param {'pending' | 'excluded'} status
+ * @param {{ sourceId: string, pageNumber?: number, status?: PageStatus }} key
+ * @param {Partial<SourcePage>} changes
  * @returns {Promise<void>}
  */
-export async function updateFailedPages(connection, sourceId, status) {
-  await connection.runAsync(
-    "UPDATE source_pages SET status = ? WHERE sourceId = ? AND status = 'failed'",
-    [status, sourceId],
-  );
+export function updatePages(connection, key, changes) {
+  return updateRows(connection, 'source_pages', key, changes);
 }
 
 /**
  * @param {Connection} connection
- * @param {string} sourceId
- * @returns {Promise<{ storedCount: number, readCount: number, emptyCount: number, excludedCount: number }>}
+ * @param {{ sourceId: string, status: PageStatus, maxCount?: number }} options
+ * @returns {Promise<SourcePage[]>} The first such pages outside deselected chapters.
  */
-export function countPages(connection, sourceId) {
-  return connection.getFirstAsync(
-    `SELECT COUNT(*) AS storedCount,
-       COUNT(*) FILTER (WHERE status = 'read') AS readCount,
-       COUNT(*) FILTER (WHERE status = 'empty') AS emptyCount,
-       COUNT(*) FILTER (WHERE status = 'excluded') AS excludedCount
-     FROM source_pages WHERE sourceId = ?`,
-    [sourceId],
-  );
-}
-
-/**
- * @param {Connection} connection
- * @param {string} sourceId
- * @param {PageStatus} status
- * @returns {Promise<number[]>} Ascending.
- */
-export async function listPageNumbers(connection, sourceId, status) {
-  const rows = await connection.getAllAsync(
-    'SELECT pageNumber FROM source_pages WHERE sourceId = ? AND status = ? ORDER BY pageNumber',
-    [sourceId, status],
-  );
-  return rows.map((row) => row.pageNumber);
-}
-
-/**
- * @param {Connection} connection
- * @param {string} sourceId
- * @returns {Promise<SourcePage[]>} In page order.
- */
-export function listReadPages(connection, sourceId) {
+export function listSelectedPages(connection, { sourceId, status, maxCount = -1 }) {
   return connection.getAllAsync(
-    "SELECT * FROM source_pages WHERE sourceId = ? AND status = 'read' ORDER BY pageNumber",
-    [sourceId],
+    `SELECT * FROM source_pages WHERE sourceId = ? AND status = ? AND ${IS_PAGE_SELECTED}
+     ORDER BY pageNumber LIMIT ?`,
+    [sourceId, status, maxCount],
   );
 }
 
 /**
  * @param {Connection} connection
  * @param {string} sourceId
+ * @returns {Promise<{
+ *   chapterId: string, firstPage: number, lastReadPage: number, firstUnreadPage: number | null,
+ * }[]>} The selected chapters that have read pages, in order.
+ */
+export function listChaptersWithReadPages(connection, sourceId) {
+  const fromPages = `FROM source_pages
+    WHERE sourceId = chapters.sourceId AND pageNumber BETWEEN firstPage AND lastPage`;
+  return connection.getAllAsync(
+    `SELECT id AS chapterId, firstPage,
+       (SELECT MAX(pageNumber) ${fromPages} AND status = 'read') AS lastReadPage,
+       (SELECT MIN(pageNumber) ${fromPages} AND status IN ('unextracted', 'pending')) AS firstUnreadPage
+     FROM chapters WHERE sourceId = ? AND isSelected AND lastReadPage IS NOT NULL
+     ORDER BY chapterIndex`,
+    [sourceId],
+  );
+}
+
+/**
+ * @param {Connection} connection
+ * @param {{ sourceId: string, firstPage: number, lastPage: number, maxLength: number }} options
+ * @returns {Promise<SourcePage[]>} The read pages of the range, up to the one whose text reaches a
+ *   total of `maxLength`.
+ */
+export function listReadPages(connection, { sourceId, firstPage, lastPage, maxLength }) {
+  return connection.getAllAsync(
+    `SELECT * FROM (
+       SELECT *, SUM(length(text)) OVER (ORDER BY pageNumber) - length(text) AS textOffset
+       FROM source_pages WHERE sourceId = ? AND status = 'read' AND pageNumber BETWEEN ? AND ?
+     )
+     WHERE textOffset < ? ORDER BY pageNumber`,
+    [sourceId, firstPage, lastPage, maxLength],
+  );
+}
+
+/**
+ * @param {Connection} connection
+ * @param {string} sourceId
+ * @param {{ pageNumber: number }[]} pages
  * @returns {Promise<void>}
  */
-export async function deleteReadPages(connection, sourceId) {
-  await connection.runAsync("DELETE FROM source_pages WHERE sourceId = ? AND status = 'read'", [
-    sourceId,
-  ]);
+export async function deletePages(connection, sourceId, pages) {
+  await connection.runAsync(
+    'DELETE FROM source_pages WHERE sourceId = ? AND pageNumber IN (SELECT value FROM json_each(?))',
+    [sourceId, JSON.stringify(pages.map((page) => page.pageNumber))],
+  );
 }

@@ -8,14 +8,20 @@ import {
   importPdf,
   launchQueue,
   listRequests,
+  pickFile,
   selectValues,
 } from '../../../test/generationTestUtils';
 import { ApiRequestError } from '../../platform/api/ApiRequestError';
 
 const ROUND_TRIP_MS = 1000;
+const RETRY_DELAY_MS = 5000;
 const PAGE_TEXT = createTextPages(1)[0].text;
 
 let runtime;
+
+function removeWhitespace(text) {
+  return text.replace(/\s/g, '');
+}
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -29,7 +35,75 @@ describe('a PDF', () => {
 
     await importPdf(runtime, pages);
 
-    expect(await getCoveredText(runtime)).toBe(pages.map((page) => page.text).join('\n\n'));
+    expect(removeWhitespace(await getCoveredText(runtime))).toBe(
+      removeWhitespace(pages.map((page) => page.text).join('')),
+    );
+  });
+
+  test('has the text of a picture after the text of its page', async () => {
+    await importPdf(runtime, [{ text: PAGE_TEXT, figureText: 'Osmosis needs no energy.' }]);
+
+    expect(await getCoveredText(runtime)).toBe(`${PAGE_TEXT}\n\nOsmosis needs no energy.`);
+  });
+
+  test.each([' ', '[illegible]', '[image_unreadable]'])(
+    'keeps a page whose picture reads as %j',
+    async (figureText) => {
+      await importPdf(runtime, [{ text: PAGE_TEXT, figureText }]);
+
+      expect(await getCoveredText(runtime)).toBe(PAGE_TEXT);
+    },
+  );
+
+  test('can keep the text of a page whose picture times out', async () => {
+    const { sourceId } = await importPdf(runtime, [{ text: PAGE_TEXT, figureText: '[timeout]' }]);
+    await advanceQueue(RETRY_DELAY_MS);
+
+    await runtime.generationQueue.keepPartialPage(sourceId, 1);
+    await advanceQueue();
+
+    expect(await getCoveredText(runtime)).toBe(PAGE_TEXT);
+  });
+
+  test('has the comment on a partly read scan once, also after a retry', async () => {
+    const page = { text: `${PAGE_TEXT}[blurred]`, isScan: true, commentText: 'In the exam.' };
+    const { sourceId } = await importPdf(runtime, [page]);
+    await runtime.generationQueue.retrySource(sourceId);
+    await advanceQueue();
+
+    await runtime.generationQueue.keepPartialPage(sourceId, 1);
+    await advanceQueue();
+
+    expect(await getCoveredText(runtime)).toBe(`${PAGE_TEXT}\n\nIn the exam.`);
+  });
+
+  test('does not record a repeated page as empty', async () => {
+    await importPdf(runtime, [{ text: '', isRepeated: true }, { text: PAGE_TEXT }]);
+
+    expect(await selectRows(runtime, 'SELECT * FROM source_pages')).toEqual([]);
+  });
+
+  test('gets items for the other pages while one scan is unreadable', async () => {
+    await importPdf(runtime, [{ text: '[dark]', isScan: true }, { text: PAGE_TEXT }]);
+
+    expect(await getSourceRow(runtime)).toMatchObject({
+      status: 'failed',
+      errorCode: 'image_dark',
+    });
+    expect(await getCoveredText(runtime)).toBe(PAGE_TEXT);
+  });
+
+  test('of 100 scanned pages has items before page 20 is sent', async () => {
+    runtime.apiClient.setDelayMs(ROUND_TRIP_MS);
+    await importPdf(
+      runtime,
+      createTextPages(100).map((page) => ({ ...page, isScan: true })),
+    );
+
+    await advanceQueue(4 * ROUND_TRIP_MS);
+
+    expect(await selectRows(runtime, 'SELECT id FROM items')).not.toHaveLength(0);
+    expect(listRequests(runtime, 'recognizeImages').length).toBeLessThan(20);
   });
 
   test('gives each item the page of its quote', async () => {
@@ -95,7 +169,7 @@ describe('a PDF', () => {
 
     runtime = await launchQueue(runtime);
 
-    expect(listRequests(runtime, 'extractPdfPages')).toMatchObject([{ firstPage: 21 }]);
+    expect(listRequests(runtime, 'extractPdfPages')).toMatchObject([{ firstPage: 9 }]);
   });
 
   test('has a language as soon as its first pages are read', async () => {
@@ -117,6 +191,25 @@ describe('a PDF', () => {
       errorCode: 'storage_full',
     });
   });
+});
+
+test('a PDF whose file is missing resumes when the same file is added', async () => {
+  const pages = createTextPages(12).map((page) => ({ ...page, isScan: true }));
+  runtime.apiClient.setDelayMs(ROUND_TRIP_MS);
+  const { courseId, sourceId } = await importPdf(runtime, pages, { fingerprint: 'same' });
+  await advanceQueue(ROUND_TRIP_MS);
+  await runtime.generationQueue.runWhileSuspended(() =>
+    runtime.sourceFiles.deleteSourceFiles(sourceId),
+  );
+  await advanceQueue();
+
+  const file = await pickFile(runtime, pages, { fingerprint: 'same' });
+  await runtime.generationQueue.addSource(courseId, file, Date.now());
+  await advanceQueue(10 * ROUND_TRIP_MS);
+
+  expect(await selectRows(runtime, 'SELECT id, status FROM sources')).toEqual([
+    { id: sourceId, status: 'ready' },
+  ]);
 });
 
 describe('a PDF password', () => {

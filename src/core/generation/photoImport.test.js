@@ -9,6 +9,7 @@ import {
   listRequests,
   selectValues,
 } from '../../../test/generationTestUtils';
+import { HOUR_MS } from '../../platform/time/timeUnits';
 
 const PHOTO_TEXTS = createTextPages(6).map((page) => page.text);
 
@@ -35,7 +36,7 @@ describe('photos', () => {
       PHOTO_TEXTS[1],
     ]);
 
-    await runtime.generationQueue.excludeFailedParts(sourceId);
+    await runtime.generationQueue.excludeParts(sourceId, { pageNumbers: [2] });
     await advanceQueue();
 
     expect(await getCoveredText(runtime)).toBe(`${PHOTO_TEXTS[0]}\n\n${PHOTO_TEXTS[1]}`);
@@ -49,6 +50,76 @@ describe('photos', () => {
     await advanceQueue();
 
     expect(listRequests(runtime, 'recognizeImages').slice(2)).toEqual([failedRequest]);
+  });
+
+  test('that fail are all named in one round, each with its cause', async () => {
+    await importPhotos(runtime, ['[dark]', PHOTO_TEXTS[0], '[payload_too_large]', '[timeout]']);
+    await advanceQueue(HOUR_MS);
+
+    expect(
+      await selectValues(runtime, 'SELECT errorCode FROM source_pages ORDER BY pageNumber'),
+    ).toEqual(['image_dark', null, 'payload_too_large', 'timeout']);
+  });
+
+  test('that always time out are sent twice', async () => {
+    await importPhotos(runtime, ['[timeout]']);
+    await advanceQueue(HOUR_MS);
+
+    expect(listRequests(runtime, 'recognizeImages')).toHaveLength(2);
+  });
+
+  test('are not named after an outage', async () => {
+    await importPhotos(runtime, ['[internal_error]']);
+    await advanceQueue(HOUR_MS);
+
+    expect(await getSourceRow(runtime)).toMatchObject({
+      status: 'failed',
+      errorCode: 'internal_error',
+    });
+    expect(await selectValues(runtime, 'SELECT status FROM source_pages')).toEqual(['pending']);
+  });
+
+  test('that are partly read wait for a decision', async () => {
+    await importPhotos(runtime, [PHOTO_TEXTS[0] + BLURRED_IMAGE_TEXT]);
+
+    expect(await getSourceRow(runtime)).toMatchObject({
+      status: 'failed',
+      errorCode: 'image_blurred',
+    });
+  });
+
+  test('that are partly read can be kept', async () => {
+    const { sourceId } = await importPhotos(runtime, [PHOTO_TEXTS[0] + BLURRED_IMAGE_TEXT]);
+
+    await runtime.generationQueue.keepPartialPage(sourceId, 1);
+    await advanceQueue();
+
+    expect(await getCoveredText(runtime)).toBe(PHOTO_TEXTS[0]);
+  });
+
+  test('that failed are not sent again when another is replaced', async () => {
+    const { sourceId } = await importPhotos(runtime, ['[dark]', BLURRED_IMAGE_TEXT]);
+    runtime.photos.setNextPhotos([PHOTO_TEXTS[0]]);
+    const [{ uri }] = await runtime.photos.pickLibraryPhotos();
+
+    await runtime.generationQueue.replacePageImage(sourceId, 1, uri);
+    await advanceQueue();
+
+    expect(listRequests(runtime, 'recognizeImages')).toHaveLength(3);
+    expect(await getSourceRow(runtime)).toMatchObject({ errorCode: 'image_blurred' });
+  });
+
+  test('that were excluded are read in their position when included again', async () => {
+    const { sourceId } = await importPhotos(runtime, ['[dark]', PHOTO_TEXTS[1]]);
+    await runtime.generationQueue.excludeParts(sourceId, { pageNumbers: [1] });
+    await advanceQueue();
+    runtime = await launchQueue(runtime);
+    runtime.apiClient.enqueueResponse('recognizeImages', { text: PHOTO_TEXTS[0] });
+
+    await runtime.generationQueue.includeParts(sourceId, { pageNumbers: [1] });
+    await advanceQueue();
+
+    expect(await getCoveredText(runtime)).toBe(PHOTO_TEXTS[0] + PHOTO_TEXTS[1]);
   });
 
   test('are read in the override language', async () => {
@@ -99,13 +170,13 @@ describe('source files', () => {
     expect(await runtime.sourceFiles.listSourceIds()).toEqual([]);
   });
 
-  test('that are missing fail the course', async () => {
+  test('that are missing fail their photo', async () => {
     const { sourceId } = await importPhotos(runtime, [BLURRED_IMAGE_TEXT]);
     await runtime.sourceFiles.deleteSourceFiles(sourceId);
 
     await runtime.generationQueue.retrySource(sourceId);
     await advanceQueue();
 
-    expect(await getSourceRow(runtime)).toMatchObject({ errorCode: 'source_missing' });
+    expect(await getSourceRow(runtime)).toMatchObject({ errorCode: 'image_missing' });
   });
 });

@@ -10,7 +10,7 @@ import {
   selectValues,
 } from '../../../test/generationTestUtils';
 import { ApiRequestError } from '../../platform/api/ApiRequestError';
-import { insertItems } from '../courses/itemRepository';
+import { deleteItemRow, findItem, insertItems, updateItemContent } from '../courses/itemRepository';
 
 const ROUND_TRIP_MS = 1000;
 
@@ -37,7 +37,21 @@ function updateItemRow(itemId, assignments) {
 }
 
 const markAnswered = (itemId) => updateItemRow(itemId, "dueDate = '2027-03-11', intervalDays = 1");
-const rewordPrompt = (itemId) => updateItemRow(itemId, "isEdited = 1, prompt = 'In my own words'");
+
+function rewordPrompt(itemId) {
+  return runtime.database.runTransaction(async (connection) => {
+    const item = await findItem(connection, itemId);
+    await updateItemContent(connection, itemId, {
+      ...item,
+      prompt: 'In my own words',
+      answer: 'My answer',
+    });
+  });
+}
+
+const deleteItem = (itemId) =>
+  runtime.database.runTransaction((connection) => deleteItemRow(connection, itemId));
+const hideItem = (itemId) => updateItemRow(itemId, 'isSuspended = 1');
 
 function addManualItem(id) {
   const item = { id, courseId, sortOrder: 2, type: 'flashcard', origin: 'manual', difficulty: 1 };
@@ -137,6 +151,28 @@ test('keeps an item that is answered while its replacement is requested', async 
   const itemIds = await listItemIds();
   expect(itemIds).toHaveLength(10);
   expect(itemIds.filter((id) => originalIds.includes(id))).toEqual([originalIds[1]]);
+});
+
+test.each([
+  ['deleted', deleteItem],
+  ['rewrote', rewordPrompt],
+  ['hid', hideItem],
+])('does not bring back a question that the student %s', async (_, rejectItem) => {
+  const items = createFakeItems(listRequests(runtime)[0].text);
+  await rejectItem(originalIds[2]);
+  runtime.apiClient.enqueueResponse('generateItems', { items });
+
+  await regenerateCourse();
+
+  expect(
+    await selectValues(runtime, 'SELECT prompt FROM items WHERE NOT isSuspended'),
+  ).not.toContain(items[2].prompt);
+});
+
+test('queues nothing if every item was answered', async () => {
+  await Promise.all(originalIds.map(markAnswered));
+
+  expect(await runtime.generationQueue.regenerateCourse(courseId)).toBe(0);
 });
 
 test('resumes after a kill', async () => {

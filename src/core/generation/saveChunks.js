@@ -1,33 +1,23 @@
 import { insertChunks } from './chunkRepository';
-import { getBaseLanguage } from '../../platform/i18n/languageTags';
-import { detectLanguage } from '../content/language/detectLanguage';
-import { findCourse, updateCourse } from '../courses/courseRepository';
+import { needsLanguageDetection, saveCourseLanguage } from './courseLanguage';
 
 /**
- * Stores the chunks of a source and sets its course's language: the override, else the detected
- * one, else the phone's.
+ * Stores consecutive chunks of a source, after which its course has a language.
  *
  * @param {Pick<import('../createRuntime').Dependencies, 'createId' | 'getLocalePreferences'>} dependencies
  * @param {import('../../platform/database/openDatabase').Connection} connection
  * @param {import('./sourceRepository').Source} source
- * @param {import('./text/pagedChunks').PagedChunk[]} chunks
+ * @param {import('./chunkRepository').NewChunk[]} chunks At least one.
  * @returns {Promise<void>}
  */
-export async function saveChunks({ createId, getLocalePreferences }, connection, source, chunks) {
+export async function saveChunks(dependencies, connection, source, chunks) {
+  const needsDetection = await needsLanguageDetection(connection, source);
   await insertChunks(
     connection,
-    chunks.map((chunk, chunkIndex) => ({
-      id: createId(),
-      sourceId: source.id,
-      chunkIndex,
-      status: 'pending',
-      ...chunk,
-    })),
+    source,
+    chunks.map((chunk) => ({ ...chunk, id: dependencies.createId() })),
   );
-  const { languageOverride } = await findCourse(connection, source.courseId);
-  const language =
-    languageOverride ??
-    detectLanguage(chunks.map((chunk) => chunk.text).join('')) ??
-    getBaseLanguage(getLocalePreferences().languageTags[0]);
-  await updateCourse(connection, source.courseId, { language });
+  if (needsDetection) {
+    await saveCourseLanguage(dependencies, connection, source.courseId, null);
+  }
 }

@@ -1,4 +1,6 @@
+import { IS_PAGE_SELECTED } from './pageRepository';
 import { insertRows } from '../../platform/database/insertRows';
+import { updateRows } from '../../platform/database/updateRows';
 
 /** Exceeds the number of chunks or cards of any one source. */
 const SORT_ORDERS_PER_SOURCE = 1_000_000;
@@ -12,7 +14,9 @@ const SORT_ORDERS_PER_SOURCE = 1_000_000;
  * @property {number} sourceIndex Its order within the course.
  * @property {'pdf' | 'pptx' | 'docx' | 'markdown' | 'text' | 'photo' | 'deck'} type
  * @property {string | null} title Null for photos and pasted text.
- * @property {number | null} pageCount
+ * @property {string | null} fingerprint Equal for sources of equal content.
+ * @property {number | null} pageCount Null for text, and until an uploaded file is opened.
+ * @property {boolean} isSlideDeck
  * @property {'processing' | 'ready' | 'failed'} status
  * @property {boolean} isUpdating Whether covered chunks of a ready source are getting new items.
  * @property {string | null} errorCode Of the failed import or, if ready, of the failed update.
@@ -20,7 +24,7 @@ const SORT_ORDERS_PER_SOURCE = 1_000_000;
  */
 
 function parseSourceRow(row) {
-  return { ...row, isUpdating: Boolean(row.isUpdating) };
+  return { ...row, isUpdating: Boolean(row.isUpdating), isSlideDeck: Boolean(row.isSlideDeck) };
 }
 
 /**
@@ -83,27 +87,53 @@ export async function listCourseSources(connection, courseId) {
 /**
  * @param {Connection} connection
  * @param {string} sourceId
- * @param {Partial<Source>} changes Its keys become SQL, so they must never come from user input.
+ * @param {Partial<Source>} changes
  * @returns {Promise<void>}
  */
-export async function updateSource(connection, sourceId, changes) {
-  const assignments = Object.keys(changes).map((columnName) => `${columnName} = ?`);
-  await connection.runAsync(`UPDATE sources SET ${assignments.join(', ')} WHERE id = ?`, [
-    ...Object.values(changes),
-    sourceId,
-  ]);
+export function updateSource(connection, sourceId, changes) {
+  return updateRows(connection, 'sources', { id: sourceId }, changes);
+}
+
+/**
+ * Deletes a source and, through foreign keys, its chapters, pages, chunks, items and attempts.
+ *
+ * @param {Connection} connection
+ * @param {Pick<Source, 'id'>} source
+ * @returns {Promise<void>}
+ */
+export async function deleteSourceRow(connection, { id }) {
+  await connection.runAsync('DELETE FROM sources WHERE id = ?', [id]);
+}
+
+/**
+ * @param {Connection} connection
+ * @returns {Promise<string[]>} The unfinished sources, and those with deselected or excluded pages
+ *   that were never read.
+ */
+export async function listSourceIdsThatNeedFiles(connection) {
+  const rows = await connection.getAllAsync(
+    `SELECT id FROM sources WHERE status <> 'ready' OR EXISTS (
+       SELECT 1 FROM source_pages WHERE sourceId = sources.id AND status NOT IN ('read', 'empty')
+     )`,
+  );
+  return rows.map((row) => row.id);
 }
 
 /**
  * Fails every source that still needs its files, which a backup does not hold.
  *
- * @param {Connection} connection
+ * @param {import('../../platform/database/openDatabase').Connection} connection
  * @returns {Promise<void>}
  */
 export async function failSourcesWithUnreadPages(connection) {
   await connection.runAsync(
     `UPDATE sources SET status = 'failed', errorCode = 'source_missing'
-     WHERE status <> 'ready' AND type IN ('pdf', 'photo')
-       AND NOT EXISTS (SELECT 1 FROM source_chunks WHERE sourceId = sources.id)`,
+     WHERE status <> 'ready' AND type IN ('pdf', 'pptx', 'docx', 'photo') AND (
+       pageCount IS NULL
+       OR EXISTS (
+         SELECT 1 FROM source_pages WHERE sourceId = sources.id AND ${IS_PAGE_SELECTED}
+           AND status IN ('unextracted', 'pending', 'failed')
+       )
+     )`,
   );
 }

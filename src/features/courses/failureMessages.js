@@ -4,6 +4,9 @@ const MAX_NAMED_RANGE_COUNT = 12;
 
 /** Codes that differ for the server's operator but not for the student. */
 const EQUIVALENT_CODES = {
+  image_blurred: 'image_unreadable',
+  image_dark: 'image_unreadable',
+  image_illegible: 'image_unreadable',
   model_output_invalid: 'too_few_items',
   model_unavailable: 'internal_error',
   payload_too_large: 'invalid_request',

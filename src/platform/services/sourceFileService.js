@@ -6,7 +6,7 @@ import { detectFullStorage } from './detectFullStorage';
 const ROOT_DIRECTORY_NAME = 'sources';
 
 /**
- * Keeps the files of unfinished imports in the document directory, which is never purged. Files are
+ * Keeps the files with unread pages in the document directory, which is never purged. Files are
  * addressed by source and name, because an app update changes the path of that directory.
  *
  * @typedef {object} SourceFileService
@@ -15,6 +15,7 @@ const ROOT_DIRECTORY_NAME = 'sources';
  * @property {(sourceId: string, fileName: string) => Promise<string | null>} findFileUri
  * @property {(uri: string) => Promise<string>} readBase64File
  * @property {() => Promise<string[]>} listSourceIds Of the sources that have files.
+ * @property {(sourceId: string, fileName: string) => Promise<void>} deleteFile
  * @property {(sourceId: string) => Promise<void>} deleteSourceFiles
  */
 
@@ -52,6 +53,8 @@ export function createSourceFileService() {
       const rootDirectory = new Directory(Paths.document, ROOT_DIRECTORY_NAME);
       return rootDirectory.exists ? rootDirectory.list().map((entry) => entry.name) : [];
     },
+    deleteFile: async (sourceId, fileName) =>
+      deleteIfExists(new File(getSourceDirectory(sourceId), fileName)),
     deleteSourceFiles: async (sourceId) => deleteIfExists(getSourceDirectory(sourceId)),
   };
 }

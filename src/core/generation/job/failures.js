@@ -1,36 +1,27 @@
 import { ApiRequestError } from '../../../platform/api/ApiRequestError';
 import { isStorageFullError } from '../../../platform/errors';
+import { isContentFailure } from '../requests/requestPolicy';
 
-/** These follow from the content of one page or chunk, so the others are still worth sending. */
-const CONTENT_FAILURE_CODES = new Set([
-  'image_unreadable',
-  'invalid_request',
-  'model_output_invalid',
-  'ocr_language_unsupported',
-  'payload_too_large',
-  'too_few_items',
-]);
-
-/** These say nothing about the page or chunk that met them, so none is named or excluded. */
-const SOURCE_WIDE_FAILURE_CODES = new Set([
-  'rate_limited',
-  'server_busy',
-  'source_missing',
-  'storage_full',
-  'token_budget_exhausted',
-]);
-
-/** Ends a job. `code` is stored with the source, and the interface translates it. */
+/** Stops a stage of a job. `code` is stored with the source, and the interface translates it. */
 export class GenerationError extends Error {
-  /**
-   * @param {string} code
-   * @param {{ pageNumbers?: number[], chunkIndexes?: number[] }} [failedParts]
-   */
-  constructor(code, failedParts = {}) {
+  /** @param {string} code */
+  constructor(code) {
     super(`Generation failed with code ${code}`);
     this.name = 'GenerationError';
     this.code = code;
-    this.failedParts = SOURCE_WIDE_FAILURE_CODES.has(code) ? {} : failedParts;
+  }
+}
+
+/** Fails one page or chunk, because of its own content. */
+export class ContentError extends GenerationError {
+  /**
+   * @param {string} code
+   * @param {string} [partialText] The part of a page that could be read.
+   */
+  constructor(code, partialText) {
+    super(code);
+    this.name = 'ContentError';
+    this.partialText = partialText;
   }
 }
 
@@ -53,9 +44,12 @@ export function classifyFailure(error, logError) {
 }
 
 /**
- * @param {string} code
- * @returns {boolean}
+ * @param {unknown} error
+ * @returns {boolean} Whether it follows from one page or chunk, so the others can still succeed.
  */
-export function isContentFailure(code) {
-  return CONTENT_FAILURE_CODES.has(code);
+export function isContentError(error) {
+  return (
+    error instanceof ContentError ||
+    (error instanceof ApiRequestError && isContentFailure(error.code))
+  );
 }

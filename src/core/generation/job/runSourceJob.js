@@ -1,14 +1,12 @@
-import { countChunks, listChunkIndexes, listChunkIndexesToUpdate } from '../chunkRepository';
-import { deleteReadPages, listReadPages } from '../pageRepository';
-import { saveChunks } from '../saveChunks';
-import { SOURCE_LIMITS } from '../sourceLimits';
-import { updateSource } from '../sourceRepository';
-import { saveFailure } from '../sourceTransitions';
-import { classifyFailure, GenerationError } from './failures';
-import { generateChunkItems } from './generateChunkItems';
-import { processParts } from './processParts';
-import { readPages } from './readPages';
-import { splitPagesIntoChunks } from '../text/pagedChunks';
+import { chunkReadPages } from './chunkReadPages';
+import { createStageRunner } from './createStageRunner';
+import { EXTRACTION_STAGE } from './extractionStage';
+import { classifyFailure } from './failures';
+import { GENERATION_STAGE } from './generationStage';
+import { RECOGNITION_STAGE } from './recognitionStage';
+import { refreshSourceStatus } from '../sourceStatus';
+
+const STAGES = [EXTRACTION_STAGE, RECOGNITION_STAGE, GENERATION_STAGE];
 
 /**
  * @typedef {import('../../createRuntime').Dependencies & {
@@ -19,65 +17,53 @@ import { splitPagesIntoChunks } from '../text/pagedChunks';
  * }} Job `source` is the row as it was when the job started.
  */
 
-async function chunkReadPages(job, connection) {
-  const chunks = splitPagesIntoChunks(await listReadPages(connection, job.source.id));
-  if (chunks[0].text.length < SOURCE_LIMITS.minTextLength) {
-    throw new GenerationError('no_text');
+/** Whenever a task settles, chunks what has been read and fills the free slots of every stage. */
+async function runUntilIdle(job, stageRunners) {
+  const tasks = new Set();
+  try {
+    while (!job.signal.aborted) {
+      const hasNewChunks = await chunkReadPages(job);
+      for (const stageRunner of stageRunners) {
+        (await stageRunner.startTasks()).forEach((task) => tasks.add(task));
+      }
+      if (hasNewChunks) {
+        continue;
+      }
+      if (tasks.size === 0) {
+        return;
+      }
+      const [settledTask] = await Promise.race([...tasks].map((task) => task.then(() => [task])));
+      tasks.delete(settledTask);
+    }
+  } finally {
+    await Promise.all(tasks);
   }
-  await saveChunks(job, connection, job.source, chunks);
-  await deleteReadPages(connection, job.source.id);
 }
 
-async function generateRemainingItems(job) {
-  const { database, source } = job;
-  const chunkIndexes = await database.runRead((connection) =>
-    source.isUpdating
-      ? listChunkIndexesToUpdate(connection, source.id)
-      : listChunkIndexes(connection, source.id, 'pending'),
-  );
-  const failure = await processParts(job, chunkIndexes, generateChunkItems);
-  if (failure) {
-    throw new GenerationError(failure.code, { chunkIndexes: failure.partNumbers });
+async function runStages(job) {
+  const stageRunners = STAGES.map((stage) => createStageRunner(job, stage));
+  await runUntilIdle(job, stageRunners);
+  if (job.signal.aborted) {
+    return null;
   }
-}
-
-async function completeSource(job) {
-  const { database, source } = job;
-  const { includedCount } = await database.runRead((connection) =>
-    countChunks(connection, source.id),
-  );
-  if (includedCount === 0) {
-    await readPages(job);
-    await database.runTransaction((connection) => chunkReadPages(job, connection));
-  }
-  await generateRemainingItems(job);
-  await database.runTransaction((connection) =>
-    updateSource(connection, source.id, { status: 'ready', isUpdating: false }),
-  );
+  const results = await Promise.all(stageRunners.map((stageRunner) => stageRunner.finishStage()));
+  const findCode = (name) => results.find((result) => result[name])?.[name];
+  return findCode('stopCode') ?? findCode('contentCode') ?? null;
 }
 
 /**
- * Does what the database shows to be left of an import or a regeneration, and stores the outcome.
+ * Does what the database shows to be left of an import or an update, and stores the outcome. The
+ * stages overlap, so the first items arrive while later pages are still being read.
  *
- * @param {Job} job
- * @returns {Promise<'ready' | 'failed' | 'offline' | 'cancelled'>} The last two leave the source's
- *   status as it was. Rejects if the failure cannot be stored.
+ * @param {Job} job If it is aborted, the source's status stays as it was.
+ * @returns {Promise<void>} Rejects if the outcome cannot be stored.
  */
 export async function runSourceJob(job) {
-  const { database, sourceFiles, logError, source, signal } = job;
-  try {
-    await completeSource(job);
-  } catch (error) {
-    const code = signal.aborted ? 'cancelled' : classifyFailure(error, logError);
-    if (code === 'offline' || code === 'cancelled') {
-      return code;
-    }
+  const { database, logError, source, signal } = job;
+  const errorCode = await runStages(job).catch((error) => classifyFailure(error, logError));
+  if (!signal.aborted) {
     await database.runTransaction((connection) =>
-      saveFailure(connection, source, { code, ...error.failedParts }),
+      refreshSourceStatus(connection, source.id, errorCode),
     );
-    return 'failed';
   }
-  // The next launch deletes any file that is left.
-  await sourceFiles.deleteSourceFiles(source.id).catch(logError);
-  return 'ready';
 }

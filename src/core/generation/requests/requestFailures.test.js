@@ -115,7 +115,7 @@ describe('with a disk too full to store the failure', () => {
   });
 
   test('the cause is kept in memory', () => {
-    expect(runtime.generationQueue.pauseReasonStore.getState()).toEqual({
+    expect(runtime.generationQueue.unsavedFailureStore.getState()).toEqual({
       [sourceId]: 'storage_full',
     });
   });

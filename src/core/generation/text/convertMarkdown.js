@@ -1,11 +1,11 @@
 /** Code, an escaped character, display math, and inline math as Pandoc delimits it. */
 const VERBATIM_PATTERN =
-  /`([^`\n]+)`|\\([$*_#`|<>])|\$\$([^$]+)\$\$|\$(?!\s)([^$\n]+)(?<!\s)\$(?!\d)|\\\(.{1,500}?\\\)/g;
+  /`([^`\n]+)`|\\([$*_#`|<>])|\$\$([^$]+)\$\$|\$(?!\s)([^$\n]+)(?<!\s)\$(?!\d)|\\\((?:[^\\\n]|\\[^()])+\\\)/g;
 /** A private-use character, which stands for one verbatim span while the markup is removed. */
 const PLACEHOLDER = '\uF8FE';
 
 const MARKUP_REPLACEMENTS = [
-  [/<!--[^>]{0,2000}-->/g, ''],
+  [/<!--[^<>]*-->/g, ''],
   [/!?\[\[(?:[^[\]|\n]+\|)?([^[\]\n]+)\]\]/g, '$1'],
   [/!?\[([^[\]\n]*)\]\((?:[^()\n]|\([^()\n]*\))*\)/g, '$1'],
   [/<br ?\/?>/g, ' '],

@@ -4,6 +4,7 @@ const TARGET_CHUNK_LENGTH = 3000;
 const MAX_CUT_SHIFT = 500;
 const CONTEXT_LENGTH = 6;
 
+const SENTENCE_MARK_PATTERN = /\p{Sentence_Terminal}|\n\n/u;
 /** A Latin terminal needs a following space, because it also occurs in "3.14" and "n!". */
 const SENTENCE_END_PATTERN =
   /(?:\p{Sentence_Terminal}[\p{Pe}\p{Pf}"']*\s|(?![.!?])\p{Sentence_Terminal}[\p{Pe}\p{Pf}]*)$/u;
@@ -36,8 +37,12 @@ function findNearestBoundary(text, idealOffset, isBoundary) {
 
 function findCutOffset(text, idealOffset) {
   const isInsideSurrogatePair = text.codePointAt(idealOffset - 1) > 0xffff;
+  // Thai and Lao have no sentence marks, and a search that must fail is the slowest.
+  const hasSentenceMark = SENTENCE_MARK_PATTERN.test(
+    text.slice(idealOffset - MAX_CUT_SHIFT - CONTEXT_LENGTH, idealOffset + MAX_CUT_SHIFT),
+  );
   return (
-    findNearestBoundary(text, idealOffset, isSentenceBoundary) ??
+    (hasSentenceMark ? findNearestBoundary(text, idealOffset, isSentenceBoundary) : undefined) ??
     findNearestBoundary(text, idealOffset, isWordBoundary) ??
     findNearestBoundary(text, idealOffset, () => true) ??
     (isInsideSurrogatePair ? idealOffset + 1 : idealOffset)

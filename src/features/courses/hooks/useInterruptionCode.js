@@ -10,8 +10,8 @@ import { useRuntime } from '../../../shared/hooks/useRuntime';
  *   code. Null if it is advancing or complete.
  */
 export function useInterruptionCode(source) {
-  const { pauseReasonStore } = useRuntime().generationQueue;
-  const pauseReason = useStore(pauseReasonStore, (pauseReasons) => pauseReasons[source.id]);
+  const { unsavedFailureStore } = useRuntime().generationQueue;
+  const pauseReason = useStore(unsavedFailureStore, (pauseReasons) => pauseReasons[source.id]);
   const { waitReasonStore } = useRuntime().requestScheduler;
   const isUnreachable = useStore(waitReasonStore, (reasons) => reasons[source.id] === 'offline');
   const isOnline = useIsOnline();

@@ -24,7 +24,7 @@ function listActionNames({ source, progress, code }) {
   if (source.status === 'ready' && source.errorCode) {
     return ['dismiss', 'retry'];
   }
-  const canReplace = progress.unit === 'photo' && code === 'image_unreadable';
+  const canReplace = progress.unit === 'photo' && code.startsWith('image_');
   const actionNames = [progress.canExclude && 'exclude', 'retry', canReplace && 'replace'];
   return SOURCE_FAILURE_ACTIONS[code] ?? actionNames.filter(Boolean);
 }
@@ -70,7 +70,7 @@ export function useRecoveryActions(interruption) {
       confirmLabel: t('courseList.exclusion.confirm'),
     });
     if (isConfirmed) {
-      await generationQueue.excludeFailedParts(source.id);
+      await generationQueue.excludeParts(source.id, progress.failedParts);
     }
   });
 

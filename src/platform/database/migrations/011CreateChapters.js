@@ -34,6 +34,7 @@ export const CREATE_CHAPTERS = `
     errorCode TEXT, -- of the last failure
     isFigure INTEGER NOT NULL DEFAULT 0, -- the stored image shows only the page's pictures
     heading TEXT,
+    extractedText TEXT NOT NULL DEFAULT '', -- of a page with an image: what the image does not show
     text TEXT NOT NULL DEFAULT '',
     PRIMARY KEY (sourceId, pageNumber)
   ) STRICT;
