@@ -8,6 +8,7 @@ import { openDatabase } from '../platform/database/openDatabase';
 import { applyLocalePreferences } from '../platform/i18n/applyLocalePreferences';
 import { createMicrophoneController } from './study/oral/createMicrophoneController';
 import { subscribeToForeground } from '../platform/services/subscribeToForeground';
+import { startReminderSync } from './study/plan/dailyReminder';
 
 /**
  * @typedef {import('../platform/services/createDeviceServices').Services & {
@@ -66,6 +67,7 @@ export function startRuntime(runtime) {
     runtime.generationQueue.startQueue(),
     runtime.microphone.start(),
     runtime.pomodoro.startCheckpoints(),
+    startReminderSync(runtime),
   ];
   return () => stopFunctions.forEach((stopController) => stopController());
 }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { STUDY_URL } from '../core/study/plan/dailyReminder';
 import { POMODORO_URL, UNLOCK_GATE_URL } from '../platform/deepLinks';
 import { useRuntime } from '../shared/hooks/useRuntime';
 
@@ -22,10 +23,17 @@ function openPomodoro(navigationRef) {
   }
 }
 
+function openStudy(navigationRef) {
+  if (navigationRef.getCurrentRoute().name !== 'Study') {
+    navigationRef.navigate('Study');
+  }
+}
+
 /** No handler closes a pushed screen, such as a study session or a form: it opens over it. */
 const URL_HANDLERS = new Map([
   [UNLOCK_GATE_URL, openUnlockGate],
   [POMODORO_URL, openPomodoro],
+  [STUDY_URL, openStudy],
 ]);
 
 /**

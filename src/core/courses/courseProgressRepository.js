@@ -31,26 +31,3 @@ export function listCourseProgress(connection, { today, includesOral }) {
     { $masteredIntervalDays: MASTERED_INTERVAL_DAYS, $today: today, $includesOral: includesOral },
   );
 }
-
-/**
- * Counts the reviews due on each date from `today` to `lastDate`. Overdue items count toward
- * `today`, and a date without reviews has no row.
- *
- * @param {import('../../platform/database/openDatabase').Connection} connection
- * @param {{ today: string, lastDate: string, includesOral: boolean }} options `includesOral` affects
- *   `today` only.
- * @returns {Promise<{ localDate: string, reviewCount: number }[]>}
- */
-export function countReviewsByDueDate(connection, { today, lastDate, includesOral }) {
-  // The inner query groups in index order, which avoids sorting every due item.
-  return connection.getAllAsync(
-    `SELECT MAX(dueDate, $today) AS localDate, SUM(itemCount) AS reviewCount
-     FROM (
-       SELECT dueDate, COUNT(*) AS itemCount FROM items
-       WHERE dueDate <= $lastDate AND ($includesOral OR type <> 'oral' OR dueDate > $today)
-       GROUP BY dueDate
-     )
-     GROUP BY localDate`,
-    { $today: today, $lastDate: lastDate, $includesOral: includesOral },
-  );
-}

@@ -5,6 +5,7 @@ import {
   NEW_ITEMS_PER_DAY_RANGE,
   UNLOCK_DURATIONS_MINUTES,
 } from './settingsLimits';
+import { MINUTES_PER_DAY } from '../blocking/lockPeriods';
 import { LOCK_PERIODS_SCHEMA } from '../blocking/periodValidation';
 
 /**
@@ -19,6 +20,7 @@ export function createIntegerSchema({ min, max }) {
 export const SETTINGS_SCHEMA = v.object({
   defaultUnlockMinutes: v.picklist(UNLOCK_DURATIONS_MINUTES),
   newItemsPerDay: createIntegerSchema(NEW_ITEMS_PER_DAY_RANGE),
+  reminderMinute: v.nullable(createIntegerSchema({ min: 0, max: MINUTES_PER_DAY - 1 })),
   lockPeriods: LOCK_PERIODS_SCHEMA,
   isFocusLockEnabled: v.boolean(),
   minutesByDifficulty: v.pipe(

@@ -5,6 +5,7 @@ import { loadPersistedStore } from '../../platform/storage/loadPersistedStore';
  * @property {boolean} hasCompletedOnboarding
  * @property {5 | 15 | 30} defaultUnlockMinutes
  * @property {number} newItemsPerDay
+ * @property {number | null} reminderMinute Minutes since midnight; null for no daily reminder.
  * @property {[number, number, number]} minutesByDifficulty
  * @property {import('../blocking/lockPeriods').LockPeriod[]} lockPeriods
  * @property {boolean} isFocusLockEnabled
@@ -17,6 +18,7 @@ const DEFAULT_SETTINGS = {
   hasCompletedOnboarding: false,
   defaultUnlockMinutes: 15,
   newItemsPerDay: 20,
+  reminderMinute: null,
   minutesByDifficulty: [1, 2, 3],
   lockPeriods: [],
   isFocusLockEnabled: false,

@@ -6,7 +6,8 @@ import {
 } from './dailyActivityRepository';
 import { listRecentSessions } from './sessionRepository';
 import { getLocalDate, listLocalDates, shiftLocalDate } from '../../platform/time/localDate';
-import { countReviewsByDueDate, listCourseProgress } from '../courses/courseProgressRepository';
+import { listCourseProgress } from '../courses/courseProgressRepository';
+import { countDueItemsByCourse, countFutureReviews } from '../study/plan/studyQueueRepository';
 
 export const PERIOD_DAY_COUNTS = [7, 30];
 const HISTORY_DAY_COUNT = Math.max(...PERIOD_DAY_COUNTS);
@@ -48,11 +49,17 @@ async function loadActivityDays(connection, today) {
   );
 }
 
-async function loadForecastDays(connection, { today, includesOral }) {
-  const localDates = listLocalDates(today, FORECAST_DAY_COUNT);
-  const lastDate = localDates.at(-1);
-  const rows = await countReviewsByDueDate(connection, { today, lastDate, includesOral });
-  return fillMissingDates(localDates, rows, { reviewCount: 0 });
+async function loadForecastDays(connection, { now, includesOral }) {
+  const [today, ...futureDates] = listLocalDates(getLocalDate(now), FORECAST_DAY_COUNT);
+  const dueCounts = await countDueItemsByCourse(connection, { now, includesOral });
+  const futureDays = await countFutureReviews(connection, now, futureDates.at(-1));
+  return [
+    {
+      localDate: today,
+      reviewCount: [...dueCounts.values()].reduce((sum, count) => sum + count, 0),
+    },
+    ...fillMissingDates(futureDates, futureDays, { reviewCount: 0 }),
+  ];
 }
 
 /**
@@ -70,7 +77,7 @@ export async function loadStatsSummary(connection, { now, includesOral }) {
     streakDayCount: await getStreakDayCount(connection, today),
     bestStreakDayCount: await getBestStreakDayCount(connection),
     activityDays: await loadActivityDays(connection, today),
-    forecastDays: await loadForecastDays(connection, { today, includesOral }),
+    forecastDays: await loadForecastDays(connection, { now, includesOral }),
     courses: courses.filter((course) => course.itemCount > 0),
     recentSessions: await listRecentSessions(connection, RECENT_SESSION_COUNT),
   };

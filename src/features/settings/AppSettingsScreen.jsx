@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DataActions } from './components/DataActions';
+import { ReminderPreferences } from './components/ReminderPreferences';
 import { StudyPreferences } from './components/StudyPreferences';
 import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
 import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
@@ -11,6 +12,7 @@ export function AppSettingsScreen() {
   return (
     <ScreenLayout header={<ScreenHeader title={t('settings.title')} navigationButton="back" />}>
       <StudyPreferences />
+      <ReminderPreferences />
       <DataActions />
     </ScreenLayout>
   );

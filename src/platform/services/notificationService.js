@@ -2,7 +2,8 @@ import * as Notifications from 'expo-notifications';
 import i18next from 'i18next';
 import { Platform } from 'react-native';
 
-const ANDROID_CHANNEL_ID = 'timer';
+/** Android lets the student silence each channel separately. */
+const CHANNEL_NAME_KEYS = { timer: 'common.tabs.Pomodoro', reminder: 'plan.reminder.label' };
 
 /** @typedef {'granted' | 'denied' | 'undetermined'} NotificationPermission */
 
@@ -14,6 +15,7 @@ const ANDROID_CHANNEL_ID = 'timer';
  * @property {number} deliverAt Epoch milliseconds. iOS rounds it down to a whole second, and rejects
  *   the call unless that second is in the future.
  * @property {string} url The deep link that a tap opens.
+ * @property {keyof typeof CHANNEL_NAME_KEYS} [channelId]
  */
 
 /**
@@ -44,11 +46,18 @@ async function requestPermission() {
   return granted ? 'granted' : 'denied';
 }
 
-async function scheduleNotification({ identifier, title, body, deliverAt, url }) {
+async function scheduleNotification({
+  identifier,
+  title,
+  body,
+  deliverAt,
+  url,
+  channelId = 'timer',
+}) {
   if (Platform.OS === 'android') {
     // Setting an existing channel again renames it, so its name follows the phone's language.
-    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-      name: i18next.t('common.tabs.Pomodoro'),
+    await Notifications.setNotificationChannelAsync(channelId, {
+      name: i18next.t(CHANNEL_NAME_KEYS[channelId]),
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
@@ -58,7 +67,7 @@ async function scheduleNotification({ identifier, title, body, deliverAt, url })
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: deliverAt,
-      channelId: ANDROID_CHANNEL_ID,
+      channelId,
     },
   });
 }

@@ -21,6 +21,18 @@ export function getLocalDateStart(localDate) {
 
 /**
  * @param {string} localDate
+ * @param {number} dayMinute The clock's reading, in minutes since midnight.
+ * @returns {number} Epoch milliseconds.
+ */
+export function getLocalTime(localDate, dayMinute) {
+  return dayjs(localDate)
+    .hour(Math.floor(dayMinute / 60))
+    .minute(dayMinute % 60)
+    .valueOf();
+}
+
+/**
+ * @param {string} localDate
  * @param {number} dayCount Negative for an earlier date.
  * @returns {string}
  */

@@ -6,9 +6,9 @@ import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { ScreenHeader } from '../../../shared/components/layout/ScreenHeader';
 import { ScreenLayout } from '../../../shared/components/layout/ScreenLayout';
 import { SlideInView } from '../../../shared/components/layout/SlideInView';
+import { useEnableNotifications } from '../../../shared/hooks/useEnableNotifications';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { GUTTER } from '../../../shared/theme/dimensions';
-import { useEnableNotifications } from '../hooks/useEnableNotifications';
 
 function GateHeader() {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { Callout } from '../../../shared/components/states/Callout';
-import { useEnableNotifications } from '../hooks/useEnableNotifications';
+import { useEnableNotifications } from '../../../shared/hooks/useEnableNotifications';
 
 /**
  * Warns that the shield's button cannot lead to the gate without notifications.

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { formatSelectionCounts } from '../../../core/blocking/formatSelectionCounts';
+import { describeBlockedState } from '../../../core/blocking/describeBlockedState';
 import { formatCountdown, formatDecimal } from '../../../platform/i18n/formatters';
 import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { PressableScale } from '../../../shared/components/buttons/PressableScale';
 import { Icon } from '../../../shared/components/labels/Icon';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { HeroCard } from '../../../shared/components/layout/HeroCard';
+import { useClockValue } from '../../../shared/hooks/useClockValue';
 import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
@@ -17,17 +18,21 @@ import { GAP, SPACING } from '../../../shared/theme/dimensions';
 
 const STATUS_ICONS = { blocked: 'lock-closed', unlocked: 'lock-open', denied: 'alert-circle' };
 
-function BlockingStatusLine({ status, selectionCounts, unlock }) {
+function BlockingStatusLine({ blockingState }) {
+  const { status, unlock } = blockingState;
   const { t } = useTranslation();
   const remainingSeconds = useRemainingSeconds(unlock?.unlockUntil ?? null);
+  const blockedText = useClockValue((now) =>
+    status === 'blocked' ? describeBlockedState(blockingState, now) : null,
+  );
   return (
     <View style={styles.inlineRow}>
       <Icon name={STATUS_ICONS[status] ?? 'information-circle'} size={15} color="onBrandVariant" />
       <StyledText variant="caption" color="onBrandVariant" style={styles.shrinkable}>
-        {t(`home.balance.status.${status}`, {
-          selection: formatSelectionCounts(selectionCounts),
-          countdown: formatCountdown(remainingSeconds),
-        })}
+        {blockedText ??
+          t(`home.balance.status.${status}`, {
+            countdown: formatCountdown(remainingSeconds),
+          })}
       </StyledText>
     </View>
   );
@@ -75,7 +80,7 @@ export function BalanceCard({ balanceMinutes }) {
           />
         )}
       </View>
-      <BlockingStatusLine {...blockingState} />
+      <BlockingStatusLine blockingState={blockingState} />
     </HeroCard>
   );
 }

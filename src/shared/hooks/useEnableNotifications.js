@@ -1,5 +1,5 @@
-import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
-import { useRuntime } from '../../../shared/hooks/useRuntime';
+import { useAsyncAction } from './useAsyncAction';
+import { useRuntime } from './useRuntime';
 
 /**
  * @returns {() => Promise<void>} Shows the system dialog, or the system settings once that dialog
