@@ -1,5 +1,6 @@
 import { applyPendingRestore } from './backup/pendingRestore';
 import { createBlockingController } from './blocking/createBlockingController';
+import { createMediaStore } from './content/media/createMediaStore';
 import { createGenerationQueue } from './generation/createGenerationQueue';
 import { createRequestScheduler } from './generation/requests/createRequestScheduler';
 import { createPomodoroController } from './pomodoro/createPomodoroController';
@@ -22,6 +23,7 @@ import { startReminderSync } from './study/plan/dailyReminder';
  * @typedef {Dependencies & {
  *   blocking: Awaited<ReturnType<typeof createBlockingController>>,
  *   generationQueue: Awaited<ReturnType<typeof createGenerationQueue>>,
+ *   media: ReturnType<typeof createMediaStore>,
  *   microphone: Awaited<ReturnType<typeof createMicrophoneController>>,
  *   pomodoro: Awaited<ReturnType<typeof createPomodoroController>>,
  * }} Runtime
@@ -44,6 +46,7 @@ export async function createRuntime(services) {
     ...dependencies,
     blocking: await createBlockingController(dependencies),
     generationQueue: await createGenerationQueue(dependencies),
+    media: createMediaStore(dependencies),
     microphone: await createMicrophoneController(dependencies),
     pomodoro: await createPomodoroController(dependencies),
   };
@@ -65,6 +68,7 @@ export function startRuntime(runtime) {
     ),
     runtime.blocking.startReconciliation(),
     runtime.generationQueue.startQueue(),
+    runtime.media.startCleanup(),
     runtime.microphone.start(),
     runtime.pomodoro.startCheckpoints(),
     startReminderSync(runtime),

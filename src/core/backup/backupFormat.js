@@ -1,12 +1,15 @@
-// A backup is JSON Lines in UTF-8: a header, one line per batch of rows, and a checksum.
+// A backup is lines of JSON in UTF-8: a header, one line per batch of rows, one per media file, and
+// a checksum. A media line is followed by the file's raw bytes, since Base64 is slow without a JIT.
 //
 //   {"format":"unlatch-backup","version":2,"schemaVersion":7,"createdAt":…,"stores":{…},…}
 //   {"table":"courses","columns":["id","title",…],"rows":[["…","Cell Biology",…],…]}
+//   {"media":"….jpg","byteCount":48213}
 //   {"checksum":"…"}
 import * as v from 'valibot';
 
 import { InvalidBackupError } from './InvalidBackupError';
 import { SCHEMA_VERSION } from '../../platform/database/migrateDatabase';
+import { isMediaName, MAX_MEDIA_BYTE_COUNT } from '../content/media/mediaNames';
 
 /** Increment it, and add a fixture, when the kinds of line change. A migration does not change it. */
 const FORMAT_VERSION = 2;
@@ -14,6 +17,7 @@ const FORMAT_NAME = 'unlatch-backup';
 /** Of every version 1 backup, whose header does not state it. */
 const FIRST_SCHEMA_VERSION = 5;
 const CHECKSUM_LINE_PATTERN = /^\{"checksum":"(\w+)"\}$/;
+const MEDIA_LINE_PATTERN = /^\{"media":"([\w.]+)","byteCount":(\d+)\}$/;
 
 const HEADER_SCHEMA = v.object({
   format: v.literal(FORMAT_NAME),
@@ -43,6 +47,8 @@ const BATCH_SCHEMA = v.object({
  * @property {string[]} columnNames
  * @property {string} rowsJson An array that holds one array of values per row.
  */
+
+/** @typedef {{ line: string, media?: { name: string, bytes: Uint8Array } }} BackupEntry */
 
 function upgradeHeader(header) {
   if (header.version !== 1) {
@@ -106,6 +112,27 @@ export function formatBatchLine({ tableName, columnNames, rowsJson }) {
 export function parseBatchLine(line) {
   const { table, columns, rows } = parseLine(BATCH_SCHEMA, line);
   return { tableName: table, columnNames: columns, rowsJson: JSON.stringify(rows) };
+}
+
+/**
+ * @param {BackupEntry['media']} media Its name is the hash of its bytes, so the checksum covers both.
+ * @returns {string}
+ */
+export function formatMediaLine({ name, bytes }) {
+  return JSON.stringify({ media: name, byteCount: bytes.length });
+}
+
+/**
+ * @param {string} line
+ * @returns {{ name: string, byteCount: number } | null} Null if `line` is not a media line.
+ * @throws {InvalidBackupError}
+ */
+export function parseMediaLine(line) {
+  const [, name, byteCount] = MEDIA_LINE_PATTERN.exec(line) ?? [];
+  if (name && (!isMediaName(name) || Number(byteCount) > MAX_MEDIA_BYTE_COUNT)) {
+    throw new InvalidBackupError('altered');
+  }
+  return name ? { name, byteCount: Number(byteCount) } : null;
 }
 
 /**

@@ -1,5 +1,5 @@
-/** A pomodoro run depends on notifications that only its own phone has. */
-const OMITTED_TABLE_NAMES = ['pending_restore', 'pomodoro_runs'];
+/** These describe files and notifications that only their own phone has. */
+const OMITTED_TABLE_NAMES = ['pending_media_cleanup', 'pending_restore', 'pomodoro_runs'];
 
 /**
  * @typedef {object} BackupTable

@@ -15,6 +15,7 @@ export async function deleteAllData(runtime) {
   await runtime.audioRecorder.deleteAllRecordings();
   await runtime.documents.deleteCachedFiles();
   await runtime.generationQueue.runWhileSuspended(() => database.runBulkTransaction(deleteAllRows));
+  await runtime.media.deleteUnreferencedFiles();
   await database.vacuum();
   await runtime.settingsStore.resetState();
 }

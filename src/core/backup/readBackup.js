@@ -1,13 +1,16 @@
-import { parseChecksumLine, parseHeaderLine, updateChecksum } from './backupFormat';
+import { parseChecksumLine, parseHeaderLine, parseMediaLine, updateChecksum } from './backupFormat';
 import { parseStoreValues } from './backupStores';
+import { createByteReader } from './createByteReader';
 import { InvalidBackupError } from './InvalidBackupError';
-import { splitLines } from './splitLines';
+import { createMediaName } from '../content/media/mediaNames';
 
 /** Several times a batch of items whose every field has its maximum length. */
 const MAX_LINE_LENGTH = 16_000_000;
+const MAX_HEADER_LENGTH = 100_000;
 
 /** @typedef {import('../../platform/services/documentService').PickedDocument} PickedDocument */
 /** @typedef {import('./backupFormat').BackupHeader} BackupHeader */
+/** @typedef {import('./backupFormat').BackupEntry} BackupEntry */
 
 /**
  * Receives a ratio from 0 to 1. If it throws, the operation stops and rejects with that error.
@@ -24,32 +27,39 @@ async function* readChunksWithProgress(documents, { uri, byteCount }, onProgress
   }
 }
 
-async function* verifyChecksum(lines, headerLine, computeSha256) {
-  let computedChecksum = await updateChecksum(computeSha256, '', headerLine);
-  let storedChecksum = null;
-  for await (const line of lines) {
-    if (storedChecksum) {
-      throw new InvalidBackupError('altered');
-    }
-    storedChecksum = parseChecksumLine(line);
-    if (!storedChecksum) {
-      yield line;
-      computedChecksum = await updateChecksum(computeSha256, computedChecksum, line);
-    }
+async function readMedia(reader, { name, byteCount }, computeSha256) {
+  const bytes = await reader.readBytes(byteCount);
+  if (!bytes || createMediaName(await computeSha256(bytes), name) !== name) {
+    throw new InvalidBackupError(bytes ? 'altered' : 'truncated');
   }
-  if (storedChecksum !== computedChecksum) {
-    throw new InvalidBackupError(storedChecksum ? 'altered' : 'truncated');
+  return { name, bytes };
+}
+
+async function* readEntries(reader, headerLine, computeSha256) {
+  let computedChecksum = await updateChecksum(computeSha256, '', headerLine);
+  let line = await reader.readLine(MAX_LINE_LENGTH);
+  while (line && !parseChecksumLine(line)) {
+    const mediaHeader = parseMediaLine(line);
+    yield { line, media: mediaHeader && (await readMedia(reader, mediaHeader, computeSha256)) };
+    computedChecksum = await updateChecksum(computeSha256, computedChecksum, line);
+    line = await reader.readLine(MAX_LINE_LENGTH);
+  }
+  if (!line) {
+    throw new InvalidBackupError('truncated');
+  }
+  if (parseChecksumLine(line) !== computedChecksum || (await reader.readLine(MAX_LINE_LENGTH))) {
+    throw new InvalidBackupError('altered');
   }
 }
 
 /**
- * Parses a backup's header, and passes it and the remaining lines to `consumeBackup`. The lines are
+ * Parses a backup's header, and passes it and the remaining entries to `consumeBackup`. They are
  * unverified until their iteration ends.
  *
  * @param {import('../createRuntime').Runtime} runtime
  * @param {Pick<PickedDocument, 'uri' | 'byteCount'>} document
  * @param {{
- *   consumeBackup: (header: BackupHeader, lines: AsyncIterable<string>) => Promise<void>,
+ *   consumeBackup: (header: BackupHeader, entries: AsyncIterable<BackupEntry>) => Promise<void>,
  *   onProgress?: ProgressListener,
  * }} callbacks
  * @returns {Promise<BackupHeader>}
@@ -57,15 +67,15 @@ async function* verifyChecksum(lines, headerLine, computeSha256) {
  */
 export async function readBackup(runtime, document, { consumeBackup, onProgress }) {
   const byteChunks = readChunksWithProgress(runtime.documents, document, onProgress);
-  const lines = splitLines(byteChunks, MAX_LINE_LENGTH);
+  const reader = createByteReader(byteChunks);
   try {
-    const { value: headerLine = '' } = await lines.next();
+    const headerLine = (await reader.readLine(MAX_HEADER_LENGTH)) ?? '';
     const header = parseHeaderLine(headerLine);
     parseStoreValues(runtime, header.stores);
-    await consumeBackup(header, verifyChecksum(lines, headerLine, runtime.computeSha256));
+    await consumeBackup(header, readEntries(reader, headerLine, runtime.computeSha256));
     return header;
   } finally {
-    await lines.return();
+    await byteChunks.return();
   }
 }
 
@@ -79,10 +89,10 @@ export async function readBackup(runtime, document, { consumeBackup, onProgress 
  * @throws {InvalidBackupError}
  */
 export function verifyBackup(runtime, document, { onProgress } = {}) {
-  async function consumeBackup(_, lines) {
+  async function consumeBackup(_, entries) {
     let isDone = false;
     while (!isDone) {
-      isDone = (await lines.next()).done;
+      isDone = (await entries.next()).done;
     }
   }
   return readBackup(runtime, document, { consumeBackup, onProgress });

@@ -9,16 +9,21 @@ import { dropSchema, runBulkInsert } from './schemaRepository';
 import { applyMigrations, SCHEMA_VERSION } from '../../platform/database/migrateDatabase';
 import { settleUnlock } from '../blocking/endUnlock';
 import { findActiveUnlock } from '../blocking/unlockRepository';
+import { setMediaCleanupPending } from '../content/media/mediaRepository';
 import { failSourcesWithUnreadPages } from '../generation/sourceRepository';
 
 /** The rows go into the schema that they were saved from, and then upgrade as any database does. */
-async function rebuildDatabase(connection, schemaVersion, lines) {
+async function rebuildDatabase(connection, mediaFiles, schemaVersion, entries) {
   await dropSchema(connection);
   await applyMigrations(connection, 0, schemaVersion);
   const tables = await listBackupTables(connection);
   await runBulkInsert(connection, async () => {
-    for await (const line of lines) {
-      await insertRowBatch(connection, tables, parseBatchLine(line));
+    for await (const { line, media } of entries) {
+      if (media) {
+        await mediaFiles.writeFile(media.name, media.bytes);
+      } else {
+        await insertRowBatch(connection, tables, parseBatchLine(line));
+      }
     }
   });
   if (await hasForeignKeyViolation(connection)) {
@@ -29,9 +34,26 @@ async function rebuildDatabase(connection, schemaVersion, lines) {
   }
 }
 
+async function replaceDatabase(connection, runtime, document, onProgress) {
+  const header = await readBackup(runtime, document, {
+    consumeBackup: ({ schemaVersion }, entries) =>
+      rebuildDatabase(connection, runtime.mediaFiles, schemaVersion, entries),
+    onProgress,
+  });
+  const unlock = await findActiveUnlock(connection);
+  if (unlock) {
+    await settleUnlock(connection, { unlock, now: header.createdAt, id: runtime.createId() });
+  }
+  await failSourcesWithUnreadPages(connection);
+  await insertPendingRestore(connection, header.stores);
+  await setMediaCleanupPending(connection, true);
+  onProgress?.(1);
+}
+
 /**
  * Replaces the database with a backup's in one transaction. An unlock that was active in the backup
- * ends at the time of the backup, with its refund.
+ * ends at the time of the backup, with its refund. Old and new media coexist until the transaction
+ * ends, and the files that have no item then are deleted.
  *
  * @param {import('../createRuntime').Runtime} runtime
  * @param {Parameters<typeof readBackup>[1]} document
@@ -39,19 +61,13 @@ async function rebuildDatabase(connection, schemaVersion, lines) {
  * @returns {Promise<void>}
  * @throws {InvalidBackupError}
  */
-export function replaceStoredData(runtime, document, onProgress) {
-  return runtime.database.runBulkTransaction(async (connection) => {
-    const header = await readBackup(runtime, document, {
-      consumeBackup: ({ schemaVersion }, lines) =>
-        rebuildDatabase(connection, schemaVersion, lines),
-      onProgress,
-    });
-    const unlock = await findActiveUnlock(connection);
-    if (unlock) {
-      await settleUnlock(connection, { unlock, now: header.createdAt, id: runtime.createId() });
-    }
-    await failSourcesWithUnreadPages(connection);
-    await insertPendingRestore(connection, header.stores);
-    onProgress?.(1);
-  });
+export async function replaceStoredData(runtime, document, onProgress) {
+  const mediaBatch = await runtime.media.openBatch();
+  try {
+    await runtime.database.runBulkTransaction((connection) =>
+      replaceDatabase(connection, runtime, document, onProgress),
+    );
+  } finally {
+    await mediaBatch.close();
+  }
 }

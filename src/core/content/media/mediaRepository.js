@@ -1,6 +1,8 @@
 import { listMediaNames } from './mediaNames';
 import { insertRows } from '../../../platform/database/insertRows';
 
+const NAMES_PER_QUERY = 500;
+
 /** @typedef {import('../../../platform/database/openDatabase').Connection} Connection */
 
 function listItemMediaNames({ contentFormat, prompt, answer, choices, explanation }) {
@@ -39,6 +41,33 @@ export async function listReferencedMediaNames(connection, prefix) {
     [prefix, `${prefix}~`],
   );
   return rows.map((row) => row.mediaName);
+}
+
+/**
+ * @param {Connection} connection
+ * @returns {AsyncGenerator<string>} The name of every referenced file, once.
+ */
+export async function* selectMediaNames(connection) {
+  let lastName = '';
+  while (lastName !== undefined) {
+    const rows = await connection.getAllAsync(
+      'SELECT DISTINCT mediaName FROM item_media WHERE mediaName > ? ORDER BY mediaName LIMIT ?',
+      [lastName, NAMES_PER_QUERY],
+    );
+    yield* rows.map((row) => row.mediaName);
+    lastName = rows.at(-1)?.mediaName;
+  }
+}
+
+/**
+ * @param {Connection} connection
+ * @returns {Promise<number>}
+ */
+export async function countMediaFiles(connection) {
+  const { fileCount } = await connection.getFirstAsync(
+    'SELECT COUNT(DISTINCT mediaName) AS fileCount FROM item_media',
+  );
+  return fileCount;
 }
 
 /**
