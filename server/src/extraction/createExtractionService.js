@@ -5,8 +5,6 @@ import { extractPdfPages } from './pdf/extractPdfPages.js';
 import { createWorkerPool } from './workerPool.js';
 
 export const DEFAULT_WORKER_COUNT = Math.min(availableParallelism(), 4);
-// An OCR task takes seconds, and the last one in the queue must finish within the app's timeout.
-const QUEUED_TASKS_PER_WORKER = 4;
 
 /**
  * @typedef {object} ExtractionService
@@ -26,17 +24,15 @@ const QUEUED_TASKS_PER_WORKER = 4;
  * @param {string} [options.ocrDataDirectory] Directory of `*.traineddata` files.
  * @param {import('./ocr/recognizeImages.js').VisionReader} [options.readImageWithVisionModel]
  * @param {number} [options.workerCount] Threads per pool.
- * @param {number} [options.maxQueueLength] Waiting tasks per pool; one more gets `server_busy`.
  * @returns {ExtractionService}
  */
 export function createExtractionService({
   ocrDataDirectory,
   readImageWithVisionModel,
   workerCount = DEFAULT_WORKER_COUNT,
-  maxQueueLength = workerCount * QUEUED_TASKS_PER_WORKER,
 } = {}) {
   const ocrModels = listOcrModels(ocrDataDirectory);
-  const poolOptions = { workerCount, maxQueueLength };
+  const poolOptions = { workerCount };
   const pdfPool = createWorkerPool(new URL('./pdf/pdfWorker.js', import.meta.url), poolOptions);
   const ocrPool = createWorkerPool(new URL('./ocr/ocrWorker.js', import.meta.url), poolOptions);
 

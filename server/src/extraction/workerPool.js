@@ -10,32 +10,27 @@ const NICE_INCREMENT = process.platform === 'linux' ? 5 : 0;
 
 /**
  * @typedef {object} WorkerPool
- * @property {(task: object, signal?: AbortSignal) => Promise<any>} runTask Rejects with
- *   `server_busy` if the queue is full. An abort terminates the task's thread and rejects with
- *   `signal.reason`.
+ * @property {(task: object, signal?: AbortSignal) => Promise<any>} runTask An abort terminates the
+ *   task's thread and rejects with `signal.reason`.
  * @property {() => number} getIdleWorkerCount
  * @property {() => Promise<void>} close
  */
 
 /**
- * Creates a bounded thread pool that starts with its first task.
+ * Creates a thread pool that starts with its first task. The task scheduler bounds its callers.
  *
  * @param {URL} workerUrl Module whose default export comes from `createTaskHandler`.
- * @param {{ workerCount: number, maxQueueLength: number, taskTimeoutMs?: number }} options
+ * @param {{ workerCount: number, taskTimeoutMs?: number }} options
  * @returns {WorkerPool}
  */
 export function createWorkerPool(
   workerUrl,
-  { workerCount, maxQueueLength, taskTimeoutMs = DEFAULT_TASK_TIMEOUT_MS },
+  { workerCount, taskTimeoutMs = DEFAULT_TASK_TIMEOUT_MS },
 ) {
   let piscina;
-  // Piscina's own `maxQueue` does not count tasks that have a signal.
   let pendingTaskCount = 0;
 
   async function runTask(task, signal) {
-    if (pendingTaskCount >= workerCount + maxQueueLength) {
-      throw new ApiError('server_busy', `The worker queue is at its limit of ${maxQueueLength}.`);
-    }
     piscina ??= startPiscina(workerUrl, workerCount);
 
     const timeoutController = new AbortController();

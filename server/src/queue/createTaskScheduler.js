@@ -60,7 +60,8 @@ export function createTaskScheduler({ slotCounts, secret }) {
       if ((await queue.acquireSlot(position, signal, maxWaitMs)) !== 'granted') {
         throw new ApiError('server_busy', `every ${policy.queueName} slot is in use`, {
           ticket: issueTicket(taskType, joinedAt),
-          retryAfterSeconds: TASK_RETRY_AFTER_SECONDS,
+          // A client without an ID is likely to resend instead of polling, so it gets the default.
+          retryAfterSeconds: clientId ? TASK_RETRY_AFTER_SECONDS : undefined,
         });
       }
       waitedMs += performance.now() - startTime;

@@ -5,7 +5,7 @@ import { createWorkerPool } from '../../src/extraction/workerPool.js';
 const WORKER_URL = new URL('./fixtures/scriptedWorker.js', import.meta.url);
 
 function createPool(options) {
-  const pool = createWorkerPool(WORKER_URL, { workerCount: 1, maxQueueLength: 1, ...options });
+  const pool = createWorkerPool(WORKER_URL, { workerCount: 1, ...options });
   onTestFinished(() => pool.close());
   return pool;
 }
@@ -43,21 +43,6 @@ test('runs a task that was queued behind a crash', async () => {
   ]);
 
   expect(results.map((result) => result.status)).toEqual(['rejected', 'fulfilled']);
-});
-
-test('rejects with server_busy when the queue is full', async () => {
-  const pool = createPool();
-  const { signal } = new AbortController();
-
-  const results = await Promise.allSettled(
-    [1, 2, 3].map(() => pool.runTask({ action: 'getThreadId' }, signal)),
-  );
-
-  expect(results).toMatchObject([
-    { status: 'fulfilled' },
-    { status: 'fulfilled' },
-    { reason: { code: 'server_busy' } },
-  ]);
 });
 
 test('frees a blocked thread for the next task on abort', async () => {

@@ -1,8 +1,8 @@
 import { connect } from 'node:net';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { expectProblem } from '../support/assertions.js';
-import { postGenerate, postOral, sendInBackground } from '../support/requests.js';
-import { COURSE_TEXT } from '../support/samples.js';
+import { postGenerate, postOcr, postOral, sendInBackground } from '../support/requests.js';
+import { COURSE_TEXT, createBlankImage } from '../support/samples.js';
 import { leaveUnanswered, replyWithJson, TRANSCRIPT } from '../support/startModelServer.js';
 import { startServers } from '../support/startServers.js';
 
@@ -49,6 +49,15 @@ describe('RESPONSE_TIMEOUT_MS', () => {
     });
 
     expectProblem(await postGenerate(server), 502, 'model_unavailable');
+  });
+
+  test('ends slow OCR as a timeout, which a client does not resend as it does a refusal', async () => {
+    const { server } = await startServers({ RESPONSE_TIMEOUT_MS: 1 });
+
+    const response = await postOcr(server, [await createBlankImage()]);
+
+    expectProblem(response, 500, 'internal_error');
+    expect(response.body.isTimeout).toBe(true);
   });
 
   test('covers transcription and grading together', async () => {

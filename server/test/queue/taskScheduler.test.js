@@ -210,6 +210,16 @@ describe('a poll', () => {
     expect(reply).toEqual({ isReady: false, ticket: expect.any(String) });
   });
 
+  test('ends at a shutdown, with its ticket', async () => {
+    sendTask('running', { durationMs: HOUR_MS });
+    const reply = startPoll('photo', await obtainTicket('photo', 'vision'));
+
+    scheduler.endPolls();
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(reply).toEqual({ isReady: false, ticket: expect.any(String) });
+  });
+
   test('past the limit on polls is refused with its ticket', async () => {
     sendTask('running', { durationMs: HOUR_MS });
     const ticket = await obtainTicket('photo', 'vision');
