@@ -16,6 +16,18 @@ test('oral items are skipped with a notice when the microphone is denied', async
   await expect(app.getByRole('heading', { name: 'Question 3' })).toBeVisible();
 });
 
+test('a typed answer is evaluated without the microphone', async ({ app, launchApp }) => {
+  await launchApp({ courses: [{ items: [ORAL_ITEM] }] });
+  for (const name of ['Study', 'Continue', 'Type them']) {
+    await app.getByRole('button', { name, exact: true }).click();
+  }
+
+  await app.getByRole('textbox').fill('Water moves toward the higher concentration of solutes.');
+  await app.getByRole('button', { name: 'Check' }).click();
+
+  await expect(app.getByLabel('Score: 80 out of 100')).toBeVisible();
+});
+
 test('a recorded answer is evaluated by the server', async ({ context, page, app, launchApp }) => {
   await context.grantPermissions(['microphone']);
   await launchApp({ courses: [{ items: [ORAL_ITEM] }] });

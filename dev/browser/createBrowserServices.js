@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Speech from 'expo-speech';
 import { createStore } from 'zustand/vanilla';
 
 import { createApiClient } from '../../src/platform/api/createApiClient';
@@ -8,6 +9,7 @@ import { createForegroundStore } from '../../src/platform/services/foregroundSer
 import { getLocalePreferences } from '../../src/platform/services/localizationService';
 import { createPhotoService } from '../../src/platform/services/photoService';
 import { createSoundPlayerService } from '../../src/platform/services/soundPlayerService';
+import { createSpeechService } from '../../src/platform/services/speechService';
 import { openSqliteConnection } from '../../src/platform/services/sqliteService';
 import { createFakeDeviceServices } from '../fakes/createFakeDeviceServices';
 import { getApiBaseUrl } from '../getApiBaseUrl';
@@ -53,5 +55,6 @@ export function createBrowserServices() {
     photos: createPhotoService(),
     soundPlayer: createSoundPlayerService(),
     sourceFiles: createBrowserSourceFileService(),
+    speech: createSpeechService(Speech),
   };
 }

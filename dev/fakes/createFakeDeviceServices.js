@@ -3,9 +3,11 @@ import { createFakeIncomingShareService } from './createFakeIncomingShareService
 import { createFakeLinkingService } from './createFakeLinkingService';
 import { createFakeLiveActivityLibrary } from './createFakeLiveActivityLibrary';
 import { createFakeNotificationService } from './createFakeNotificationService';
+import { createFakeSpeechLibrary } from './createFakeSpeechLibrary';
 import { createFakeWakeLockService } from './createFakeWakeLockService';
 import { createLiveActivityService } from '../../src/platform/services/liveActivityService';
 import { createScreenTimeService } from '../../src/platform/services/screenTimeService';
+import { createSpeechService } from '../../src/platform/services/speechService';
 
 function createFakeHapticsService() {
   const playedEffects = [];
@@ -27,6 +29,7 @@ function createFakeHapticsService() {
 export function createFakeDeviceServices(deviceStorage) {
   const notifications = createFakeNotificationService(deviceStorage);
   const deviceActivityLibrary = createFakeDeviceActivityLibrary({ deviceStorage, notifications });
+  const speechLibrary = createFakeSpeechLibrary();
   const liveActivityLibrary = createFakeLiveActivityLibrary(deviceStorage);
   return {
     cjkFontFamilies: {
@@ -43,6 +46,8 @@ export function createFakeDeviceServices(deviceStorage) {
     liveActivityLibrary,
     notifications,
     screenTime: createScreenTimeService(deviceActivityLibrary),
+    speech: createSpeechService(speechLibrary),
+    speechLibrary,
     wakeLock: createFakeWakeLockService(),
   };
 }

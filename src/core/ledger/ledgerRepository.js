@@ -1,3 +1,6 @@
+export const BALANCE_SQL =
+  'IFNULL((SELECT balanceAfter FROM ledger_entries WHERE sequence = (SELECT MAX(sequence) FROM ledger_entries)), 0)';
+
 /** @typedef {import('../../platform/database/openDatabase').Connection} Connection */
 
 /**
@@ -13,10 +16,8 @@
  * @returns {Promise<number>}
  */
 export async function getBalanceMinutes(connection) {
-  const lastEntry = await connection.getFirstAsync(
-    'SELECT balanceAfter FROM ledger_entries WHERE sequence = (SELECT MAX(sequence) FROM ledger_entries)',
-  );
-  return lastEntry?.balanceAfter ?? 0;
+  const row = await connection.getFirstAsync(`SELECT ${BALANCE_SQL} AS balanceMinutes`);
+  return row.balanceMinutes;
 }
 
 /**
@@ -24,15 +25,39 @@ export async function getBalanceMinutes(connection) {
  *
  * @param {Connection} connection
  * @param {LedgerEntry} entry
- * @returns {Promise<number>} The balance after the entry, in minutes.
+ * @returns {Promise<void>}
  */
 export async function appendLedgerEntry(connection, { id, delta, reason, createdAt }) {
-  const balanceAfter = (await getBalanceMinutes(connection)) + delta;
   await connection.runAsync(
-    'INSERT INTO ledger_entries (id, delta, reason, balanceAfter, createdAt) VALUES (?, ?, ?, ?, ?)',
-    [id, delta, reason, balanceAfter, createdAt],
+    `INSERT INTO ledger_entries (id, delta, reason, balanceAfter, createdAt)
+     VALUES (?, ?, ?, ${BALANCE_SQL} + ?, ?)`,
+    [id, delta, reason, delta, createdAt],
   );
-  return balanceAfter;
+}
+
+/**
+ * Removes a credit from the ledger, unless a later debit needed its minutes.
+ *
+ * @param {Connection} connection
+ * @param {string} entryId A recent entry: the search starts at the newest.
+ * @returns {Promise<boolean>} Whether it was removed.
+ */
+export async function deleteUnspentCredit(connection, entryId) {
+  const { sequence, delta, minBalance } = await connection.getFirstAsync(
+    `SELECT sequence, delta,
+       (SELECT MIN(balanceAfter) FROM ledger_entries WHERE sequence >= credit.sequence) AS minBalance
+     FROM ledger_entries AS credit WHERE id = ? ORDER BY sequence DESC LIMIT 1`,
+    [entryId],
+  );
+  if (minBalance < delta) {
+    return false;
+  }
+  await connection.runAsync('DELETE FROM ledger_entries WHERE sequence = ?', [sequence]);
+  await connection.runAsync(
+    'UPDATE ledger_entries SET balanceAfter = balanceAfter - ? WHERE sequence > ?',
+    [delta, sequence],
+  );
+  return true;
 }
 
 /**

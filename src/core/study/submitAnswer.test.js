@@ -171,3 +171,18 @@ test.each([
 
   expect(await readTable('attempts')).toMatchObject([expected]);
 });
+
+test('stores only the attempt and the study time of a repeated mistake', async () => {
+  const { answerItem, readTable } = await createFixture();
+  await answerItem(AGAIN);
+  const expectedItems = await readTable('items');
+
+  await answerItem({ ...GOOD, isRelearning: true }, NOW + HOUR_MS);
+
+  expect(await readTable('items')).toEqual(expectedItems);
+  expect(await readTable('ledger_entries')).toEqual([]);
+  expect(await readTable('attempts')).toMatchObject([{ kind: 'review' }, { kind: 'relearn' }]);
+  expect(await readTable('daily_activity')).toMatchObject([
+    { attemptCount: 1, correctCount: 0, studySeconds: 14 },
+  ]);
+});

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as LiveActivity from 'expo-live-activity';
+import * as Speech from 'expo-speech';
 import * as SplashScreen from 'expo-splash-screen';
 import * as DeviceActivity from 'react-native-device-activity';
 
@@ -21,6 +22,7 @@ import { createPhotoService } from './photoService';
 import { createScreenTimeService } from './screenTimeService';
 import { createSoundPlayerService } from './soundPlayerService';
 import { createSourceFileService } from './sourceFileService';
+import { createSpeechService } from './speechService';
 import { openSqliteConnection } from './sqliteService';
 import { createWakeLockService } from './wakeLockService';
 import { createApiClient } from '../api/createApiClient';
@@ -61,6 +63,7 @@ export function createDeviceServices({ apiBaseUrl }) {
     screenTime: createScreenTimeService(DeviceActivity),
     soundPlayer: createSoundPlayerService(),
     sourceFiles: createSourceFileService(),
+    speech: createSpeechService(Speech),
     wakeLock: createWakeLockService(),
   };
 }

@@ -9,6 +9,7 @@ export const LEVEL_HISTORY_LENGTH = 11;
 const IDLE_STATE = {
   phase: 'idle',
   errorCode: null,
+  isTyped: false,
   elapsedSeconds: 0,
   levelRatios: Array(LEVEL_HISTORY_LENGTH).fill(0),
 };
@@ -25,11 +26,15 @@ const ERROR_CODES_BY_API_CODE = {
  * @typedef {object} OralState
  * @property {'idle' | 'recording' | 'evaluating' | 'failed'} phase Only `failed` keeps a recording.
  * @property {string | null} errorCode A key under `oral.error`, in the phases `idle` and `failed`.
+ * @property {string} draft The typed answer, which no failure or reset clears.
+ * @property {boolean} isTyped Whether the answer that was sent is `draft`.
  * @property {number} elapsedSeconds
  * @property {number[]} levelRatios Recent input levels from 0 to 1, newest first.
  * @property {() => Promise<void>} beginRecording Resolves after the evaluation.
  * @property {(reason: import('./captureSpeech').StopReason) => void} endRecording
- * @property {() => Promise<void>} resendRecording
+ * @property {(draft: string) => void} setDraft
+ * @property {() => Promise<void>} sendDraft
+ * @property {() => Promise<void>} resendAnswer
  * @property {() => void} resetExercise Cancels any recording or request, and deletes the audio file.
  */
 
@@ -41,20 +46,25 @@ function classifyError(error, fallbackCode) {
 }
 
 /**
- * Takes one oral item from recording to evaluation. Nothing is stored before `onEvaluated`.
+ * Takes one oral item from a spoken or typed answer to its evaluation. Nothing is stored before
+ * `onEvaluated`.
  *
  * @param {import('../../createRuntime').Runtime} runtime
  * @param {{
  *   question: { prompt: string, language: string, referenceAnswer: string },
  *   onEvaluated: (
  *     evaluation: import('../../../platform/api/createApiClient').Schemas['OralResponse'],
+ *     answerMode: 'speak' | 'type',
  *   ) => Promise<void>,
  * }} options
  * @returns {import('zustand').StoreApi<OralState>}
  */
-export function createOralStore({ apiClient, audioRecorder, logError }, { question, onEvaluated }) {
-  let stopReason = null;
-  let abortController = null;
+export function createOralStore(
+  { audioRecorder, logError, requestScheduler },
+  { question, onEvaluated },
+) {
+  let latestCapture = { stopReason: null, result: null };
+  let abortController = new AbortController();
   let audioFile = null;
 
   function deleteAudioFile() {
@@ -81,12 +91,16 @@ export function createOralStore({ apiClient, audioRecorder, logError }, { questi
       }
     }
 
-    async function evaluateRecording() {
-      setState({ phase: 'evaluating', errorCode: null });
+    async function evaluateAnswer(isTyped) {
+      setState({ phase: 'evaluating', errorCode: null, isTyped });
+      const answer = isTyped ? { answerText: getState().draft.trim() } : { audio: audioFile };
       try {
-        const request = { ...question, audio: audioFile };
-        const { signal } = abortController;
-        await onEvaluated(await apiClient.evaluateOralAnswer(request, { signal }));
+        const evaluation = await requestScheduler.sendRequest(
+          'evaluateOralAnswer',
+          { ...question, ...answer, allowTex: true },
+          { signal: abortController.signal, ownerId: 'oral' },
+        );
+        await onEvaluated(evaluation, isTyped ? 'type' : 'speak');
         deleteAudioFile();
       } catch (error) {
         handleEvaluationError(error);
@@ -98,42 +112,60 @@ export function createOralStore({ apiClient, audioRecorder, logError }, { questi
       setState({ elapsedSeconds, levelRatios });
     }
 
-    async function beginRecording() {
-      if (getState().phase !== 'idle') {
-        return;
+    async function runCapture(capture, previousResult) {
+      // After a quick tap, the recorder can still be closing when the hold begins.
+      if ((await previousResult)?.audioFile) {
+        return previousResult;
       }
-      stopReason = null;
-      abortController = new AbortController();
-      setState({ ...IDLE_STATE, phase: 'recording' });
-
-      const options = { getStopReason: () => stopReason, onSample: appendSample };
-      const capture = await captureSpeech(audioRecorder, options).catch((error) => {
+      const options = { getStopReason: () => capture.stopReason, onSample: appendSample };
+      return captureSpeech(audioRecorder, options).catch((error) => {
         logError(error);
         return { discardReason: classifyError(error, 'recorderFailed') };
       });
-      audioFile = capture.audioFile;
-      if (audioFile && !abortController.signal.aborted) {
-        await evaluateRecording();
+    }
+
+    async function beginRecording() {
+      const isStopping = getState().phase === 'recording' && latestCapture.stopReason !== null;
+      if (getState().phase !== 'idle' && !isStopping) {
+        return;
+      }
+      const { signal } = abortController;
+      const capture = { stopReason: null };
+      capture.result = runCapture(capture, isStopping ? latestCapture.result : null);
+      latestCapture = capture;
+      setState({ ...IDLE_STATE, phase: 'recording' });
+
+      const result = await capture.result;
+      if (capture !== latestCapture) {
+        return;
+      }
+      audioFile = result.audioFile;
+      if (audioFile && !signal.aborted) {
+        await evaluateAnswer(false);
       } else {
-        returnToIdle(capture.discardReason ?? null);
+        returnToIdle(result.discardReason ?? null);
       }
     }
 
     function endRecording(reason) {
-      stopReason ??= reason;
+      latestCapture.stopReason ??= reason;
     }
 
     function resetExercise() {
       endRecording('cancelled');
-      abortController?.abort();
+      abortController.abort();
+      abortController = new AbortController();
       returnToIdle(null);
     }
 
     return {
       ...IDLE_STATE,
+      draft: '',
       beginRecording,
       endRecording,
-      resendRecording: evaluateRecording,
+      setDraft: (draft) => setState({ draft }),
+      sendDraft: () => evaluateAnswer(true),
+      resendAnswer: () => evaluateAnswer(getState().isTyped),
       resetExercise,
     };
   });

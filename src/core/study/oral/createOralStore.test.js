@@ -1,5 +1,5 @@
 import { createOralStore } from './createOralStore';
-import { createTestServices } from '../../../../test/createTestRuntime';
+import { createTestRuntime } from '../../../../test/createTestRuntime';
 import { ApiRequestError } from '../../../platform/api/ApiRequestError';
 
 const QUESTION = {
@@ -9,16 +9,16 @@ const QUESTION = {
 };
 const SETTLE_DELAY_MS = 200;
 
-let services;
+let runtime;
 let onEvaluated;
 let getState;
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  services = await createTestServices({ logError: jest.fn() });
-  services.audioRecorder.store.setState({ permissionStatus: 'granted' });
+  runtime = await createTestRuntime({}, { logError: jest.fn() });
+  runtime.audioRecorder.store.setState({ permissionStatus: 'granted' });
   onEvaluated = jest.fn();
-  ({ getState } = createOralStore(services, { question: QUESTION, onEvaluated }));
+  ({ getState } = createOralStore(runtime, { question: QUESTION, onEvaluated }));
 });
 
 async function recordSpeech({ durationMs = 3000 } = {}) {
@@ -29,21 +29,21 @@ async function recordSpeech({ durationMs = 3000 } = {}) {
 }
 
 function failNextRequest(code) {
-  services.apiClient.enqueueResponse('evaluateOralAnswer', new ApiRequestError(code));
+  runtime.apiClient.enqueueResponse('evaluateOralAnswer', new ApiRequestError(code));
 }
 
 function expectDiscardedRecording(errorCode) {
   expect(getState()).toMatchObject({ phase: 'idle', errorCode });
   expect(onEvaluated).not.toHaveBeenCalled();
-  expect(services.audioRecorder.listRecordingUris()).toEqual([]);
-  expect(services.audioRecorder.store.getState().isRecorderOpen).toBe(false);
+  expect(runtime.audioRecorder.listRecordingUris()).toEqual([]);
+  expect(runtime.audioRecorder.store.getState().isRecorderOpen).toBe(false);
 }
 
 describe('a finished recording', () => {
   test('is sent with its question', async () => {
     await recordSpeech();
 
-    expect(services.apiClient.requests).toMatchObject([
+    expect(runtime.apiClient.requests).toMatchObject([
       { request: { ...QUESTION, audio: { name: 'answer.m4a' } } },
     ]);
   });
@@ -51,8 +51,19 @@ describe('a finished recording', () => {
   test('is deleted after its evaluation', async () => {
     await recordSpeech();
 
-    expect(onEvaluated).toHaveBeenCalledWith(expect.objectContaining({ score: 80 }));
-    expect(services.audioRecorder.listRecordingUris()).toEqual([]);
+    expect(onEvaluated).toHaveBeenCalledWith(expect.objectContaining({ score: 80 }), 'speak');
+    expect(runtime.audioRecorder.listRecordingUris()).toEqual([]);
+  });
+
+  test('is sent if a quick tap preceded its hold', async () => {
+    runtime.audioRecorder.store.setState({ startDelayMs: 300 });
+    getState().beginRecording();
+    await jest.advanceTimersByTimeAsync(50);
+    getState().endRecording('finished');
+
+    await recordSpeech();
+
+    expect(onEvaluated).toHaveBeenCalledTimes(1);
   });
 
   test('is sent at 3 minutes without a release', async () => {
@@ -74,7 +85,7 @@ describe('a recording is discarded', () => {
   });
 
   test('if the release precedes the end of the preparation', async () => {
-    services.audioRecorder.store.setState({ startDelayMs: 2100 });
+    runtime.audioRecorder.store.setState({ startDelayMs: 2100 });
 
     await recordSpeech({ durationMs: 2000 });
 
@@ -82,7 +93,7 @@ describe('a recording is discarded', () => {
   });
 
   test('after three seconds of silence', async () => {
-    services.audioRecorder.store.setState({ levelDecibels: -60 });
+    runtime.audioRecorder.store.setState({ levelDecibels: -60 });
 
     await recordSpeech();
 
@@ -98,7 +109,7 @@ describe('a recording is discarded', () => {
   });
 
   test('if a phone call interrupts it', async () => {
-    setTimeout(() => services.audioRecorder.store.setState({ isInterrupted: true }), 2000);
+    setTimeout(() => runtime.audioRecorder.store.setState({ isInterrupted: true }), 2000);
 
     await recordSpeech();
 
@@ -106,7 +117,7 @@ describe('a recording is discarded', () => {
   });
 
   test('if the recorder cannot start', async () => {
-    services.audioRecorder.store.setState({ isInterrupted: true });
+    runtime.audioRecorder.store.setState({ isInterrupted: true });
 
     await recordSpeech();
 
@@ -118,7 +129,7 @@ describe('a recording is discarded', () => {
     ['evaluating', 4000],
     ['failed', 9000],
   ])('on a reset in the phase %s', async (expectedPhase, resetDelayMs) => {
-    services.apiClient.setDelayMs(5000);
+    runtime.apiClient.setDelayMs(5000);
     failNextRequest('timeout');
     getState().beginRecording();
     setTimeout(() => getState().endRecording('finished'), 3000);
@@ -141,7 +152,9 @@ describe('a failed evaluation', () => {
     ['model_unavailable', 'evaluationFailed'],
     ['malformed_response', 'evaluationFailed'],
   ])('reports the code %s as %s', async (code, errorCode) => {
-    failNextRequest(code);
+    jest
+      .spyOn(runtime.requestScheduler, 'sendRequest')
+      .mockRejectedValue(new ApiRequestError(code));
 
     await recordSpeech();
 
@@ -149,13 +162,13 @@ describe('a failed evaluation', () => {
   });
 
   test('can be repeated with the same file', async () => {
-    failNextRequest('model_unavailable');
+    failNextRequest('timeout');
     await recordSpeech();
-    const [uri] = services.audioRecorder.listRecordingUris();
+    const [uri] = runtime.audioRecorder.listRecordingUris();
 
-    await getState().resendRecording();
+    await getState().resendAnswer();
 
-    expect(services.apiClient.requests.map(({ request }) => request.audio.uri)).toEqual([uri, uri]);
+    expect(runtime.apiClient.requests.map(({ request }) => request.audio.uri)).toEqual([uri, uri]);
   });
 
   test('keeps the file if the answer could not be stored', async () => {
@@ -164,6 +177,6 @@ describe('a failed evaluation', () => {
     await recordSpeech();
 
     expect(getState()).toMatchObject({ phase: 'failed', errorCode: 'storageFull' });
-    expect(services.audioRecorder.listRecordingUris()).toHaveLength(1);
+    expect(runtime.audioRecorder.listRecordingUris()).toHaveLength(1);
   });
 });

@@ -39,6 +39,14 @@ function isShortTerm(text) {
 }
 
 /**
+ * @param {Omit<Card, 'answer'>} card
+ * @returns {boolean} Whether it is a cloze or an image occlusion, whose back repeats its front.
+ */
+export function hasGap({ prompt, contentFormat }) {
+  return contentFormat === 'html' && CLOZE_GAP_PATTERN.test(prompt);
+}
+
+/**
  * Returns what a checked answer is compared with: the back of a card, or the gaps of a cloze.
  *
  * @param {Card} card
@@ -46,8 +54,7 @@ function isShortTerm(text) {
  */
 export function getCardAnswer({ prompt, answer, contentFormat }) {
   const backBlocks = parseContent(answer, contentFormat);
-  const isCloze = contentFormat === 'html' && CLOZE_GAP_PATTERN.test(prompt);
-  const blocks = isCloze ? listClozeBlocks(backBlocks) : backBlocks;
+  const blocks = hasGap({ prompt, contentFormat }) ? listClozeBlocks(backBlocks) : backBlocks;
   const hasFormula = flattenBlocks(blocks).some(({ spans }) => spans?.some((span) => span.formula));
   const text = formatBlocks(blocks, { isSpoken: !hasFormula }).trim();
   if (text === '' || text.length > MAX_CHOICE_LENGTH) {

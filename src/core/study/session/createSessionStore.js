@@ -1,148 +1,155 @@
 import { createStore } from 'zustand/vanilla';
 
-import { findItem } from '../../courses/itemRepository';
-import { submitAnswer } from '../submitAnswer';
-import { createStudyStopwatch } from './createStudyStopwatch';
-import { saveStudyTime } from './saveStudyTime';
+import { createSessionRecorder } from './createSessionRecorder';
+import { createStepLoader } from './createStepLoader';
+import {
+  applyResult,
+  getAnswerKey,
+  INITIAL_SESSION_DATA,
+  moveOralEntriesFirst,
+  needsFeedbackPanel,
+  replaceMistakeItem,
+} from './sessionState';
+import { getBalanceMinutes } from '../../ledger/ledgerRepository';
 
-const ANSWER_MODES_BY_TYPE = { quiz: 'choose', flashcard: 'flip', oral: 'speak' };
-
-/** @typedef {'denied' | 'offline' | 'declined'} OralSkipReason */
-
-/**
- * @typedef {object} ItemResponse
- * @property {number} grade SM-2 grade.
- * @property {number} [choiceIndex] The chosen index of a quiz's `choices`.
- * @property {import('../../../platform/api/createApiClient').Schemas['OralResponse']} [evaluation]
- */
-
-/** @typedef {ItemResponse & import('../submitAnswer').AnswerOutcome} ItemResult */
+/** @typedef {import('./sessionState').SessionData} SessionData */
 
 /**
- * @typedef {object} SessionStep
- * @property {import('../../courses/itemRepository').Item} item
- * @property {number} displayedAt Epoch milliseconds.
- * @property {ItemResult | null} result Null until the answer is committed.
+ * Oral items stay queued while `skipsOral` is true, and return once it is false.
+ *
+ * @typedef {object} SessionMethods
+ * @property {(skipsOral: boolean) => Promise<void>} showNextItem An unanswered item is queued again.
+ * @property {(response: import('./sessionState').ItemResponse, skipsOral: boolean) =>
+ *   Promise<import('./sessionState').ItemResult | null>} answerItem Null if the item was deleted.
+ * @property {() => Promise<boolean>} undoLastAnswer Resolves to false if it was refused.
+ * @property {(skipsOral: boolean) => Promise<void>} reloadItem Follows an edit of the current item.
+ * @property {() => Promise<void>} showOralItems Moves the skipped ones before the current item.
+ * @property {(skipsOral: boolean) => Promise<void>} startRelearning
+ * @property {() => void} stopRelearning
+ * @property {(isVisible: boolean) => void} setVisible Study time runs only while visible.
  */
 
-/** @typedef {{ attemptCount: number, correctCount: number, minutesEarned: number }} SessionTotals */
+/** @typedef {SessionData & SessionMethods & { id: string }} SessionState */
 
-/**
- * @typedef {object} SessionState
- * @property {string} id
- * @property {SessionStep | null} step Null before the first item and after the last.
- * @property {import('../plan/studyQueueRepository').QueueEntry[]} pendingEntries
- * @property {SessionTotals} totals
- * @property {OralSkipReason | null} noticeReason Set for the one step that follows the first skip.
- * @property {(oralSkipReason: OralSkipReason | null) => Promise<void>} showNextItem With a reason,
- *   it drops every remaining oral item.
- * @property {(response: ItemResponse) => Promise<ItemResult | null>} answerItem Resolves to null if
- *   the item was deleted.
- * @property {() => Promise<boolean>} reloadItem Resolves to whether the item can still be shown.
- * @property {(isVisible: boolean) => void} setVisible Study time runs only while visible. The time
- *   since the last answer is stored when the session is hidden.
- */
-
-function addToTotals(totals, { isCorrect, minutesEarned }) {
-  return {
-    attemptCount: totals.attemptCount + 1,
-    correctCount: totals.correctCount + Number(isCorrect),
-    minutesEarned: totals.minutesEarned + minutesEarned,
-  };
+function listUnansweredEntries({ step, pendingEntries }) {
+  return step && !step.result ? [step.item, ...pendingEntries] : pendingEntries;
 }
 
 /**
- * Holds one study session. Each item is read when it is shown, because it can be edited or deleted
- * while it is queued.
+ * Holds one study session and the repetition of its mistakes.
  *
  * @param {import('../../createRuntime').Runtime} runtime
  * @param {{
- *   entries: SessionState['pendingEntries'],
+ *   entries: SessionData['pendingEntries'],
  *   kind: 'study' | 'unlockStudy',
  *   omitsOral: boolean,
- * }} options `omitsOral` is whether oral items were already left out of `entries`.
- * @returns {import('zustand').StoreApi<SessionState>}
+ *   unlockMinutes?: number,
+ * }} options `omitsOral` is whether oral items were left out of `entries`. `unlockMinutes` is the
+ *   balance that the student is studying for.
+ * @returns {Promise<import('zustand').StoreApi<SessionState>>}
  */
-export function createSessionStore(runtime, { entries, kind, omitsOral }) {
-  const session = { id: runtime.createId(), kind, startedAt: Date.now() };
-  const stopwatch = createStudyStopwatch(runtime.pomodoro);
-  let hasShownNotice = false;
+export async function createSessionStore(runtime, { entries, kind, omitsOral, unlockMinutes = 0 }) {
+  const recorder = createSessionRecorder(runtime, kind);
+  const loader = createStepLoader(runtime);
+  const balanceMinutes = await runtime.database.runRead(getBalanceMinutes);
+  let stateBeforeAnswer = null;
 
-  function readItem(itemId) {
-    return runtime.database.runRead((connection) => findItem(connection, itemId));
+  async function computeNextState(state, skipsOral) {
+    const next = await loader.loadNextStep(state, skipsOral);
+    const hasWaitingOral = omitsOral || next.pendingEntries.some(({ type }) => type === 'oral');
+    recorder.beginItem();
+    return {
+      ...state,
+      ...next,
+      isRelearning: state.isRelearning && next.step !== null,
+      previousResult: state.step?.question.answerMode === 'flip' ? state.step.result : null,
+      noticeStepId:
+        skipsOral && hasWaitingOral ? (state.noticeStepId ?? next.step?.id ?? null) : null,
+    };
   }
 
-  async function loadNextStep(candidates) {
-    for (const [index, entry] of candidates.entries()) {
-      const item = await readItem(entry.id);
-      if (item) {
-        const step = { item, displayedAt: Date.now(), result: null };
-        return { step, pendingEntries: candidates.slice(index + 1) };
-      }
+  return createStore((setState, getState) => {
+    async function advanceSession(changes, skipsOral) {
+      setState(await computeNextState({ ...getState(), ...changes }, skipsOral));
     }
-    return { step: null, pendingEntries: [] };
-  }
 
-  return createStore((setState, getState) => ({
-    id: session.id,
-    step: null,
-    pendingEntries: entries,
-    totals: { attemptCount: 0, correctCount: 0, minutesEarned: 0 },
-    noticeReason: null,
+    async function reloadItem(skipsOral) {
+      const { step } = getState();
+      const content = await loader.reloadContent(step.item.id);
+      const mistakes = replaceMistakeItem(getState(), content?.item ?? null);
+      if (content?.item.type !== step.item.type) {
+        await advanceSession({ mistakes }, skipsOral);
+      } else if (step.result || step.question.answerMode === 'flip') {
+        const hasChangedKey =
+          step.hasChangedKey || getAnswerKey(content.item) !== getAnswerKey(step.item);
+        const isChecked = ['choose', 'type'].includes(step.question.answerMode);
+        setState({
+          mistakes,
+          step: { ...step, item: content.item, hasChangedKey: isChecked && hasChangedKey },
+        });
+      }
+      setState({ balanceMinutes: await runtime.database.runRead(getBalanceMinutes) });
+    }
 
-    async showNextItem(oralSkipReason) {
-      const { step, pendingEntries } = getState();
-      const candidates = pendingEntries.filter((entry) => !oralSkipReason || entry.type !== 'oral');
-      const nextState = await loadNextStep(candidates);
-
-      const skipsCurrentItem = step?.item.type === 'oral' && !step.result;
-      const hasSkipped = omitsOral || skipsCurrentItem || candidates.length < pendingEntries.length;
-      const noticeReason = hasSkipped && !hasShownNotice ? oralSkipReason : null;
-      hasShownNotice ||= noticeReason !== null;
-      stopwatch.beginItem(Date.now());
-      setState({ ...nextState, noticeReason });
-    },
-
-    async answerItem(response) {
-      const { step, totals } = getState();
-      const now = Date.now();
-      const answer = {
-        itemId: step.item.id,
-        session,
-        grade: response.grade,
-        oralScore: response.evaluation?.score,
-        transcript: response.evaluation?.transcript,
-        answerMode: ANSWER_MODES_BY_TYPE[step.item.type],
-        durationMs: stopwatch.getItemDurationMs(now),
-        studySeconds: stopwatch.consumeElapsedSeconds(now),
-      };
-      const outcome = await submitAnswer(runtime, answer, now);
+    async function answerItem(response, skipsOral) {
+      const state = getState();
+      const commit = recorder.recordAnswer(state.step, response);
+      // Queued now, this read precedes those that the commit causes.
+      loader.prefetchNextStep(state, skipsOral);
+      const outcome = await commit;
       if (!outcome) {
+        await reloadItem(skipsOral);
         return null;
       }
-      const result = { ...response, ...outcome };
-      setState({ step: { ...step, result }, totals: addToTotals(totals, outcome) });
-      return result;
-    },
-
-    async reloadItem() {
-      const { step } = getState();
-      const item = await readItem(step.item.id);
-      const canShowItem = item?.type === step.item.type;
-      if (canShowItem) {
-        setState({ step: { ...step, item } });
+      const missingMinutes = unlockMinutes - (outcome.balanceMinutes - outcome.minutesEarned);
+      const reachesUnlock = missingMinutes > 0 && missingMinutes <= outcome.minutesEarned;
+      const answeredState = applyResult(state, { ...response, ...outcome, reachesUnlock });
+      stateBeforeAnswer = state;
+      try {
+        const isPaused = needsFeedbackPanel(answeredState.step);
+        setState(isPaused ? answeredState : await computeNextState(answeredState, skipsOral));
+      } catch (error) {
+        setState(answeredState);
+        throw error;
       }
-      return canShowItem;
-    },
+      return answeredState.step.result;
+    }
 
-    setVisible(isVisible) {
-      const now = Date.now();
-      stopwatch.setRunning(isVisible, now);
-      const mustSave = !isVisible && getState().totals.attemptCount > 0;
-      const studySeconds = mustSave ? stopwatch.consumeElapsedSeconds(now) : 0;
-      if (studySeconds > 0) {
-        saveStudyTime(runtime.database, { session, studySeconds }, now).catch(runtime.logError);
+    async function undoLastAnswer() {
+      if (!(await recorder.revertAnswer(getState().undoableResult))) {
+        setState({ undoableResult: null });
+        return false;
       }
-    },
-  }));
+      const step = { ...stateBeforeAnswer.step, id: runtime.createId(), isRevealed: true };
+      setState({ ...stateBeforeAnswer, step, previousResult: null, undoableResult: null });
+      return true;
+    }
+
+    return {
+      ...INITIAL_SESSION_DATA,
+      id: recorder.sessionId,
+      pendingEntries: entries,
+      balanceMinutes,
+      answerItem,
+      undoLastAnswer,
+      reloadItem,
+      setVisible: recorder.setVisible,
+      showNextItem: (skipsOral) =>
+        advanceSession({ pendingEntries: listUnansweredEntries(getState()) }, skipsOral),
+      showOralItems() {
+        const pendingEntries = moveOralEntriesFirst(listUnansweredEntries(getState()));
+        return advanceSession({ pendingEntries }, false);
+      },
+      startRelearning(skipsOral) {
+        const openMistakes = getState().mistakes.filter(({ isFixed }) => !isFixed);
+        const pendingEntries = openMistakes.map(({ item }) => item);
+        return advanceSession(
+          { pendingEntries, isRelearning: true, undoableResult: null },
+          skipsOral,
+        );
+      },
+      stopRelearning: () =>
+        setState({ step: null, pendingEntries: [], isRelearning: false, previousResult: null }),
+    };
+  });
 }

@@ -9,6 +9,7 @@ const MAX_ITEM_DURATION_MS = 5 * MINUTE_MS;
  * @property {(now: number) => number} getItemDurationMs The running time since `beginItem`.
  * @property {(now: number) => number} consumeElapsedSeconds Returns the study time since the
  *   previous call. Time in a Pomodoro work phase is excluded, because the timer records it.
+ * @property {(seconds: number) => void} restoreSeconds Returns consumed time that was not kept.
  */
 
 /**
@@ -44,6 +45,9 @@ export function createStudyStopwatch(pomodoro) {
     getItemDurationMs(now) {
       accumulateTime(now);
       return itemDurationMs;
+    },
+    restoreSeconds(seconds) {
+      unconsumedMs += seconds * SECOND_MS;
     },
     consumeElapsedSeconds(now) {
       accumulateTime(now);

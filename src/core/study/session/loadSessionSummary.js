@@ -1,12 +1,17 @@
-import { getLocalDate } from '../../../platform/time/localDate';
+import { getLocalDate, shiftLocalDate } from '../../../platform/time/localDate';
 import { getBalanceMinutes } from '../../ledger/ledgerRepository';
-import { getStreakDayCount } from '../../stats/dailyActivityRepository';
+import {
+  getBestStreakDayCount,
+  getStreakDayCount,
+  listDailyActivity,
+} from '../../stats/dailyActivityRepository';
 import { loadAvailableQueues } from '../plan/loadAvailableQueues';
 
 /**
  * @typedef {object} SessionSummaryData
  * @property {number} balanceMinutes
- * @property {number} streakDayCount
+ * @property {{ dayCount: number, bestDayCount: number, today: string, studyDates: string[] }} streak
+ *   `studyDates` covers the last seven days.
  * @property {import('../plan/loadAvailableQueues').AvailableQueues} offers
  */
 
@@ -16,9 +21,16 @@ import { loadAvailableQueues } from '../plan/loadAvailableQueues';
  * @returns {Promise<SessionSummaryData>}
  */
 export async function loadSessionSummary(connection, options) {
+  const today = getLocalDate(options.now);
+  const recentDays = await listDailyActivity(connection, shiftLocalDate(today, -6), today);
   return {
     balanceMinutes: await getBalanceMinutes(connection),
-    streakDayCount: await getStreakDayCount(connection, getLocalDate(options.now)),
+    streak: {
+      dayCount: await getStreakDayCount(connection, today),
+      bestDayCount: await getBestStreakDayCount(connection),
+      today,
+      studyDates: recentDays.filter((day) => day.attemptCount > 0).map((day) => day.localDate),
+    },
     offers: await loadAvailableQueues(connection, options),
   };
 }

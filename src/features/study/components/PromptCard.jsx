@@ -1,21 +1,35 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ItemHeadline } from './ItemHeadline';
-import { ItemPills } from './ItemPills';
+import { ItemHeader } from './ItemHeader';
+import { SpeakButton } from './SpeakButton';
+import { ItemContent } from '../../../shared/components/content/ItemContent';
 import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
-import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { SPACING } from '../../../shared/theme/dimensions';
 
-/** @param {{ step: import('../../../core/study/session/createSessionStore').SessionStep }} props */
+/** @param {Pick<import('./ActiveSession').StepProps, 'step'>} props */
 export function PromptCard({ step }) {
-  useAnnouncement(step.item.prompt);
+  const { prompt, contentFormat, language } = step.item;
   return (
     <SurfaceCard style={styles.card}>
-      <ItemPills step={step} />
-      <ItemHeadline role="heading" text={step.item.prompt} language={step.item.language} />
+      <ItemHeader step={step} />
+      <View style={styles.row}>
+        <ItemContent
+          role="heading"
+          sizing={step.item.type === 'flashcard' ? 'card' : 'question'}
+          isCentered={false}
+          text={prompt}
+          contentFormat={contentFormat}
+          language={language}
+          style={styles.prompt}
+        />
+        <SpeakButton item={step.item} side="prompt" />
+      </View>
     </SurfaceCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 20 },
+  card: { padding: SPACING.large },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  prompt: { flex: 1 },
 });

@@ -47,7 +47,8 @@ function OffersMessage({ offers: { plan, queues, nextEarningAt, omitsOral, loade
  *
  * @param {{ flow: import('../hooks/useStudyFlow').StudyFlow }} props
  */
-export function QueueSelection({ flow: { queueOptions, oralSkipReason, startQueue } }) {
+export function QueueSelection({ flow }) {
+  const { queueOptions, startQueue } = flow;
   const { t } = useTranslation();
   const { logError } = useRuntime();
   const navigation = useNavigation();
@@ -88,7 +89,7 @@ export function QueueSelection({ flow: { queueOptions, oralSkipReason, startQueu
 
   return (
     <ScreenLayout header={header} footer={!hasNewItems && addCourseButton}>
-      {offers.omitsOral && oralSkipReason && <OralSkipNotice reason={oralSkipReason} />}
+      {offers.omitsOral && <OralSkipNotice flow={flow} />}
       <OffersMessage offers={offers} />
       {offers.queues.map((queue) => (
         <QueueOfferCard key={queue.kind} queue={queue} onPress={() => selectQueue(queue, offers)} />

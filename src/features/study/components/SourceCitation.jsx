@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StyledText } from '../../../shared/components/labels/StyledText';
-import { CORNER_RADII } from '../../../shared/theme/dimensions';
+import { CORNER_RADII, SPACING } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 
 /**
@@ -34,7 +34,7 @@ export function SourceCitation({ item: { sourceQuote, sourcePage, language } }) 
 }
 
 const defineStyles = (palette) => ({
-  row: { flexDirection: 'row', gap: 10 },
+  row: { flexDirection: 'row', gap: SPACING.small },
   rule: { width: 3, borderRadius: CORNER_RADII.pill, backgroundColor: palette.primaryMuted },
   textColumn: { flex: 1 },
 });

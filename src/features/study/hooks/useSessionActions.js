@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { setItemHidden } from '../../../core/study/setItemHidden';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
-import { useIsScreenVisible } from '../../../shared/hooks/useIsScreenVisible';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
@@ -11,54 +9,68 @@ import { useRuntime } from '../../../shared/hooks/useRuntime';
  * A call made while another is pending is ignored, and a failure is shown in a snackbar.
  *
  * @typedef {object} SessionActions
- * @property {(response: import('../../../core/study/session/createSessionStore').ItemResponse) => Promise<void>} submitResponse
+ * @property {(response: import('../../../core/study/session/sessionState').ItemResponse) => Promise<void>} submitResponse
  * @property {SessionActions['submitResponse']} commitResponse Always runs, and rejects on failure.
  * @property {() => Promise<void>} showNextItem
- * @property {(reason: import('../../../core/study/session/createSessionStore').OralSkipReason) => Promise<void>} skipOralItems
+ * @property {() => Promise<void>} reloadItem
+ * @property {() => Promise<void>} hideItem
+ * @property {() => Promise<void>} undoSelfGrade
+ * @property {() => Promise<void>} fixMistakes
+ * @property {(reason: import('./useOralMode').OralSkipReason) => Promise<void>} skipOralItems
  */
 
 /**
- * Connects the running session to its screen: study time, haptics, and the return from the editor.
+ * Adds haptics and messages to the methods of the running session.
  *
  * @param {import('./useStudyFlow').StudyFlow} flow
  * @returns {SessionActions}
  */
-export function useSessionActions({ sessionStore, showNextItem, skipOralItems }) {
+export function useSessionActions({ sessionStore, oralMode }) {
   const { t } = useTranslation();
-  const { haptics } = useRuntime();
+  const runtime = useRuntime();
   const { showSnackbar } = useOverlays();
-  const navigation = useNavigation();
-  const isScreenVisible = useIsScreenVisible();
-  const { answerItem, reloadItem, setVisible } = sessionStore.getState();
-
-  const [refreshItem] = useAsyncAction(async () => {
-    if (!(await reloadItem())) {
-      await showNextItem();
-    }
-  });
-  useEffect(() => navigation.addListener('focus', refreshItem), [navigation, refreshItem]);
-  useEffect(() => {
-    setVisible(isScreenVisible);
-    return () => setVisible(false);
-  }, [setVisible, isScreenVisible]);
+  const [runAction] = useAsyncAction((performAction) => performAction());
+  const session = sessionStore.getState();
+  const skipsOral = oralMode.skipReason !== null;
 
   async function commitResponse(response) {
-    const result = await answerItem(response);
+    const result = await session.answerItem(response, skipsOral);
     if (!result) {
       showSnackbar({ tone: 'error', message: t('study.itemRemoved') });
-      await showNextItem();
     } else if (result.isCorrect) {
-      haptics.playSuccess();
+      runtime.haptics.playSuccess();
     } else {
-      haptics.playWarning();
+      runtime.haptics.playWarning();
     }
   }
 
-  const [runAction] = useAsyncAction((performAction) => performAction());
+  async function hideItem() {
+    await setItemHidden(runtime, session.step.item.id, true);
+    await session.reloadItem(skipsOral);
+    showSnackbar({ message: t('study.menu.hidden') });
+  }
+
+  async function undoSelfGrade() {
+    runtime.haptics.playSelection();
+    if (await session.undoLastAnswer()) {
+      await session.reloadItem(skipsOral);
+    } else {
+      showSnackbar({ tone: 'error', message: t('study.undoRefused') });
+    }
+  }
+
   return {
     commitResponse,
     submitResponse: (response) => runAction(() => commitResponse(response)),
-    showNextItem: () => runAction(showNextItem),
-    skipOralItems: (reason) => runAction(() => skipOralItems(reason)),
+    showNextItem: () => runAction(() => session.showNextItem(skipsOral)),
+    reloadItem: () => runAction(() => session.reloadItem(skipsOral)),
+    hideItem: () => runAction(hideItem),
+    undoSelfGrade: () => runAction(undoSelfGrade),
+    fixMistakes: () => runAction(() => session.startRelearning(skipsOral)),
+    skipOralItems: (reason) =>
+      runAction(() => {
+        oralMode.setSkipReason(reason);
+        return session.showNextItem(true);
+      }),
   };
 }

@@ -1,76 +1,87 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 
+import { useOralMode } from './useOralMode';
+import { useUnlockTarget } from './useUnlockOffer';
 import { createSessionStore } from '../../../core/study/session/createSessionStore';
-import { useOralUnavailableReason } from '../../../shared/hooks/useCanStudyOral';
+import { moveOralEntriesFirst } from '../../../core/study/session/sessionState';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { useSettings } from '../../../shared/hooks/useSettings';
 
-/** @typedef {import('../../../core/study/session/createSessionStore').OralSkipReason} OralSkipReason */
+/**
+ * @typedef {object} StudyRouteParams
+ * @property {string} [courseId]
+ * @property {string} [sourceId]
+ * @property {string} [chapterId]
+ * @property {boolean} [isFromGate]
+ * @property {number} [unlockMinutes] The unlock that a session from the gate earns toward.
+ */
 
 /**
  * @typedef {object} StudyFlow
- * @property {ReturnType<typeof createSessionStore> | null} sessionStore Null until a queue starts.
+ * @property {Awaited<ReturnType<typeof createSessionStore>> | null} sessionStore Null until a queue starts.
  * @property {Omit<import('../../../core/study/plan/queueConditions').PlanOptions, 'now'>} queueOptions
- * @property {OralSkipReason | null} oralSkipReason
+ * @property {import('./useOralMode').OralMode} oralMode
  * @property {(
  *   queue: import('../../../core/study/plan/loadAvailableQueues').StudyQueue,
  *   offers: import('../../../core/study/plan/loadAvailableQueues').AvailableQueues,
  * ) => Promise<void>} startQueue
- * @property {() => Promise<void>} showNextItem
- * @property {(reason: OralSkipReason) => Promise<void>} skipOralItems Lasts until the screen closes.
+ * @property {(options: { isTyping: boolean }) => Promise<void>} resumeOralItems Shows them next.
  * @property {() => void} showOffers
  */
 
 /**
  * Holds what consecutive study sessions on one screen share.
  *
- * @param {{ courseId?: string, isFromGate?: boolean }} routeParams
+ * @param {StudyRouteParams} routeParams
  * @returns {StudyFlow}
  */
-export function useStudyFlow({ courseId, isFromGate }) {
+export function useStudyFlow({ courseId, sourceId, chapterId, isFromGate }) {
   const runtime = useRuntime();
   const settings = useSettings();
+  const oralMode = useOralMode();
+  const unlockMinutes = useUnlockTarget();
   const [sessionStore, setSessionStore] = useState(null);
-  const [requestedSkipReason, setRequestedSkipReason] = useState(null);
-  const oralSkipReason = useOralUnavailableReason() ?? requestedSkipReason;
-  const includesOral = oralSkipReason === null;
+  const startsWithOralRef = useRef(false);
+  const includesOral = oralMode.skipReason === null;
   const queueOptions = useMemo(
-    () => ({ courseId, settings, includesOral }),
-    [courseId, settings, includesOral],
+    () => ({ courseId, sourceId, chapterId, isFromGate, settings, includesOral }),
+    [courseId, sourceId, chapterId, isFromGate, settings, includesOral],
   );
 
   const startQueue = useCallback(
     async ({ entries }, { omitsOral }) => {
-      const kind = isFromGate ? 'unlockStudy' : 'study';
-      const store = createSessionStore(runtime, { entries, kind, omitsOral });
-      await store.getState().showNextItem(oralSkipReason);
+      const store = await createSessionStore(runtime, {
+        entries: startsWithOralRef.current ? moveOralEntriesFirst(entries) : entries,
+        kind: isFromGate ? 'unlockStudy' : 'study',
+        omitsOral,
+        unlockMinutes,
+      });
+      startsWithOralRef.current = false;
+      await store.getState().showNextItem(!includesOral);
       setSessionStore(store.getState().step ? store : null);
     },
-    [runtime, isFromGate, oralSkipReason],
+    [runtime, isFromGate, includesOral, unlockMinutes],
   );
 
-  async function advanceSession(skipReason) {
-    await sessionStore.getState().showNextItem(skipReason);
-    const { step, totals } = sessionStore.getState();
-    if (!step && totals.attemptCount === 0) {
+  async function resumeOralItems({ isTyping }) {
+    oralMode.setIsTyping(isTyping);
+    oralMode.setSkipReason(null);
+    const session = sessionStore?.getState();
+    if (session?.pendingEntries.some(({ type }) => type === 'oral')) {
+      await session.showOralItems();
+    } else {
+      // The queue was loaded without them.
+      startsWithOralRef.current = true;
       setSessionStore(null);
-      if (!skipReason) {
-        // Every item was skipped one by one, and the next queue must not repeat them.
-        setRequestedSkipReason('declined');
-      }
     }
   }
 
   return {
     sessionStore,
     queueOptions,
-    oralSkipReason,
+    oralMode,
     startQueue,
-    showNextItem: () => advanceSession(oralSkipReason),
-    skipOralItems(reason) {
-      setRequestedSkipReason(reason);
-      return advanceSession(reason);
-    },
+    resumeOralItems,
     showOffers: () => setSessionStore(null),
   };
 }

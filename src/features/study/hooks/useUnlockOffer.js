@@ -4,23 +4,32 @@ import { useStore } from 'zustand';
 import { UNLOCK_DURATIONS_MINUTES } from '../../../core/settings/settingsLimits';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
+const [MIN_UNLOCK_MINUTES] = UNLOCK_DURATIONS_MINUTES;
+
+function useIsUnlockAllowed() {
+  const { store } = useRuntime().blocking;
+  return useStore(store, (state) => state.status === 'blocked' && !state.activeLock);
+}
+
+/** @returns {number | undefined} The balance that this session earns toward, if it is from the gate. */
+export function useUnlockTarget() {
+  const { isFromGate, unlockMinutes = MIN_UNLOCK_MINUTES } = useRoute().params ?? {};
+  return useIsUnlockAllowed() && isFromGate ? unlockMinutes : undefined;
+}
+
 /**
- * Both flags are false unless apps are blocked, because there is then nothing to unlock.
- *
  * @param {number} balanceMinutes
- * @returns {{ isFromGate: boolean, canUnlock: boolean, missingMinutes: number, openGate: () => void }}
- *   `missingMinutes` is what the shortest unlock still needs. `openGate` returns to the gate that
- *   opened this screen, or else replaces this screen with one.
+ * @returns {{ unlockMinutes?: number, hasReachedTarget: boolean, canUnlock: boolean, openGate: () => void }}
+ *   `canUnlock` is for the shortest unlock. `openGate` returns to the gate that opened this screen,
+ *   or else replaces this screen with one.
  */
 export function useUnlockOffer(balanceMinutes) {
   const navigation = useNavigation();
-  const { params } = useRoute();
-  const isBlocked = useStore(useRuntime().blocking.store, (state) => state.status === 'blocked');
-  const missingMinutes = Math.max(0, UNLOCK_DURATIONS_MINUTES[0] - balanceMinutes);
+  const unlockMinutes = useUnlockTarget();
   return {
-    isFromGate: isBlocked && Boolean(params?.isFromGate),
-    canUnlock: isBlocked && missingMinutes === 0,
-    missingMinutes,
-    openGate: () => navigation.popTo('UnlockGate'),
+    unlockMinutes,
+    hasReachedTarget: unlockMinutes !== undefined && balanceMinutes >= unlockMinutes,
+    canUnlock: useIsUnlockAllowed() && balanceMinutes >= MIN_UNLOCK_MINUTES,
+    openGate: () => navigation.popTo('UnlockGate', undefined, { merge: true }),
   };
 }

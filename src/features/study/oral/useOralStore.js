@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getVisibleText } from '../../../core/content/getVisibleText';
 import { getOralGrade } from '../../../core/study/grades';
 import { createOralStore } from '../../../core/study/oral/createOralStore';
 import { useIsScreenVisible } from '../../../shared/hooks/useIsScreenVisible';
@@ -14,15 +15,19 @@ import { useRuntime } from '../../../shared/hooks/useRuntime';
  * @param {import('../hooks/useSessionActions').SessionActions['commitResponse']} commitResponse
  * @returns {ReturnType<typeof createOralStore>}
  */
-export function useOralStore({ prompt, answer, language }, commitResponse) {
+export function useOralStore({ prompt, answer, contentFormat, language }, commitResponse) {
   const { i18n } = useTranslation();
   const runtime = useRuntime();
   const isScreenVisible = useIsScreenVisible();
   const [store] = useState(() =>
     createOralStore(runtime, {
-      question: { prompt, referenceAnswer: answer, language: language ?? i18n.resolvedLanguage },
-      onEvaluated: (evaluation) =>
-        commitResponse({ grade: getOralGrade(evaluation.score), evaluation }),
+      question: {
+        prompt: getVisibleText(prompt, contentFormat),
+        referenceAnswer: getVisibleText(answer, contentFormat),
+        language: language ?? i18n.resolvedLanguage,
+      },
+      onEvaluated: (evaluation, answerMode) =>
+        commitResponse({ grade: getOralGrade(evaluation.score), evaluation, answerMode }),
     }),
   );
 

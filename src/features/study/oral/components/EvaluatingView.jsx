@@ -17,22 +17,29 @@ import { StatusMessage } from '../../components/StatusMessage';
 const WAVE_PERIOD_MS = 1400;
 const PHASE_OFFSETS = Array.from({ length: LEVEL_HISTORY_LENGTH }, (_, index) => index * 0.6);
 
-/** Runs a sine wave through the level meter while the server works. */
-export function EvaluatingStatus() {
+/**
+ * Runs a sine wave through the level meter while the server works.
+ *
+ * @param {Pick<import('./OralStep').OralViewProps, 'store'>} props
+ */
+export function EvaluatingStatus({ store }) {
   const { t } = useTranslation();
+  const title = t(
+    store.getState().isTyped ? 'oral.evaluating.typedTitle' : 'oral.evaluating.title',
+  );
   const phase = useSharedValue(0);
   const levelRatios = useDerivedValue(() =>
     PHASE_OFFSETS.map((offset) => 0.5 + 0.4 * Math.cos(phase.get() - offset)),
   );
 
-  useAnnouncement(t('oral.evaluating.title'));
+  useAnnouncement(title);
   useEffect(() => {
     const period = withTiming(2 * Math.PI, { duration: WAVE_PERIOD_MS, easing: Easing.linear });
     phase.set(withRepeat(period, -1));
   }, [phase]);
 
   return (
-    <StatusMessage title={t('oral.evaluating.title')} message={t('oral.evaluating.message')}>
+    <StatusMessage title={title} message={t('oral.evaluating.message')}>
       <LevelMeter levelRatios={levelRatios} color="primary" />
     </StatusMessage>
   );

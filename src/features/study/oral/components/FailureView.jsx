@@ -4,6 +4,9 @@ import { useStore } from 'zustand';
 
 import { OralErrorMessage } from './OralErrorMessage';
 import { AppButton } from '../../../../shared/components/buttons/AppButton';
+import { SPACING } from '../../../../shared/theme/dimensions';
+
+const SKIP_REASONS_BY_ERROR_CODE = { budgetExhausted: 'budgetExhausted', storageFull: 'declined' };
 
 /** @param {Pick<import('./OralStep').OralViewProps, 'store'>} props */
 export function FailureStatus({ store }) {
@@ -13,24 +16,23 @@ export function FailureStatus({ store }) {
 /** @param {import('./OralStep').OralViewProps} props */
 export function FailureControls({ store, actions }) {
   const { t } = useTranslation();
-  const { errorCode, resendRecording, resetExercise } = useStore(store);
+  const { errorCode, isTyped, resendAnswer, resetExercise } = useStore(store);
 
-  function skipItem() {
-    return errorCode === 'offline' ? actions.skipOralItems('offline') : actions.showNextItem();
-  }
+  const skipItems = () =>
+    actions.skipOralItems(SKIP_REASONS_BY_ERROR_CODE[errorCode] ?? 'serverFailed');
 
-  // Every further recording would fail too, for the rest of the day.
+  // Every further answer would fail too, for the rest of the day.
   if (errorCode === 'budgetExhausted') {
-    return <AppButton label={t('oral.skip')} onPress={() => actions.skipOralItems('declined')} />;
+    return <AppButton label={t('oral.skip')} onPress={skipItems} />;
   }
   return (
     <>
-      <AppButton icon="refresh" label={t('oral.resend')} onPress={resendRecording} />
+      <AppButton icon="refresh" label={t('oral.resend')} onPress={resendAnswer} />
       <View style={styles.row}>
         <AppButton
           variant="tonal"
           isCompact
-          label={t('oral.recordAgain')}
+          label={t(isTyped ? 'oral.typing.edit' : 'oral.recordAgain')}
           onPress={resetExercise}
           style={styles.secondaryButton}
         />
@@ -38,7 +40,7 @@ export function FailureControls({ store, actions }) {
           variant="tonal"
           isCompact
           label={t('oral.skip')}
-          onPress={skipItem}
+          onPress={skipItems}
           style={styles.secondaryButton}
         />
       </View>
@@ -47,6 +49,6 @@ export function FailureControls({ store, actions }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
   secondaryButton: { flexGrow: 1 },
 });

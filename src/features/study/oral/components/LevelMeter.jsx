@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useIsShortWindow } from '../../../../shared/hooks/useIsShortWindow';
+import { SPACING } from '../../../../shared/theme/dimensions';
 import { useColorPalette } from '../../../../shared/theme/useColorPalette';
 
 const BAR_WIDTH = 6;
@@ -48,6 +49,6 @@ export function LevelMeter({ levelRatios, color }) {
 }
 
 const styles = StyleSheet.create({
-  meter: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  meter: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
   bar: { width: BAR_WIDTH, borderRadius: BAR_WIDTH / 2 },
 });

@@ -1,15 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { OralLayout } from './OralLayout';
 import { OralScoreCard } from './OralScoreCard';
 import { TranscriptCard } from './TranscriptCard';
-import { StyledText } from '../../../../shared/components/labels/StyledText';
+import { ItemContent } from '../../../../shared/components/content/ItemContent';
+import { SurfaceCard } from '../../../../shared/components/layout/SurfaceCard';
 import { Callout } from '../../../../shared/components/states/Callout';
-import { FeedbackActions } from '../../components/FeedbackActions';
+import { SPACING } from '../../../../shared/theme/dimensions';
+import { PromptCard } from '../../components/PromptCard';
 import { SourceCitation } from '../../components/SourceCitation';
-import { StepLayout } from '../../components/StepLayout';
+import { FeedbackActions } from '../../feedback/FeedbackActions';
+import { OutcomeHeading } from '../../feedback/OutcomeHeading';
 
-function CorrectionSection({ paragraphs, language, ...calloutProps }) {
+function CorrectionSection({ paragraphs, contentFormat = 'tex', language, ...calloutProps }) {
   if (paragraphs.length === 0) {
     return null;
   }
@@ -17,24 +21,25 @@ function CorrectionSection({ paragraphs, language, ...calloutProps }) {
     <Callout {...calloutProps}>
       <View style={styles.paragraphs}>
         {paragraphs.map((paragraph, index) => (
-          <StyledText key={index} language={language}>
-            {paragraph}
-          </StyledText>
+          <ItemContent
+            key={index}
+            text={paragraph}
+            contentFormat={contentFormat}
+            language={language}
+          />
         ))}
       </View>
     </Callout>
   );
 }
 
-/** @param {{ step: import('../../../../core/study/session/createSessionStore').SessionStep, onContinue: () => unknown }} props */
-export function OralResult({ step, onContinue }) {
+function Evaluation({ step: { item, result } }) {
   const { t } = useTranslation();
-  const { item, result } = step;
-  const { transcript, strengths, mistakes, model } = result.evaluation;
-
+  const { transcript, strengths, mistakes } = result.evaluation;
+  const title = t(result.answerMode === 'type' ? 'study.typed.label' : 'oral.result.transcript');
   return (
-    <StepLayout controls={<FeedbackActions step={step} onContinue={onContinue} />}>
-      <TranscriptCard item={item} transcript={transcript} />
+    <>
+      <TranscriptCard item={item} title={title} transcript={transcript} />
       <OralScoreCard result={result} />
       <CorrectionSection
         tone="success"
@@ -50,18 +55,50 @@ export function OralResult({ step, onContinue }) {
         paragraphs={mistakes}
         language={item.language}
       />
+    </>
+  );
+}
+
+function UnansweredQuestion({ step }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <PromptCard step={step} />
+      <SurfaceCard>
+        <OutcomeHeading
+          icon="close-circle"
+          color="error"
+          title={t('oral.verdict.incorrect')}
+          outcome={step.result}
+        />
+      </SurfaceCard>
+    </>
+  );
+}
+
+/** @param {import('../../components/ActiveSession').StepProps} props */
+export function OralResult({ step, actions }) {
+  const { t } = useTranslation();
+  const {
+    item,
+    result: { evaluation },
+  } = step;
+  return (
+    <OralLayout controls={<FeedbackActions step={step} actions={actions} />}>
+      {evaluation ? <Evaluation step={step} /> : <UnansweredQuestion step={step} />}
       <CorrectionSection
         tone="warning"
         icon="bulb"
         title={t('oral.result.model')}
-        paragraphs={[model]}
+        paragraphs={[evaluation?.model ?? item.answer]}
+        contentFormat={evaluation ? 'tex' : item.contentFormat}
         language={item.language}
       />
       <SourceCitation item={item} />
-    </StepLayout>
+    </OralLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  paragraphs: { gap: 8 },
+  paragraphs: { gap: SPACING.small },
 });

@@ -8,7 +8,8 @@ import { StyledText } from '../../../../shared/components/labels/StyledText';
 import { SurfaceCard } from '../../../../shared/components/layout/SurfaceCard';
 import { CircularProgress } from '../../../../shared/components/progress/CircularProgress';
 import { useCountUp } from '../../../../shared/hooks/useCountUp';
-import { OutcomeHeading } from '../../components/OutcomeHeading';
+import { CARD_PADDING } from '../../../../shared/theme/dimensions';
+import { OutcomeHeading } from '../../feedback/OutcomeHeading';
 
 const RING_SIZE = 96;
 
@@ -19,7 +20,7 @@ const VERDICTS_BY_GRADE = {
   1: { titleKey: 'oral.verdict.incorrect', color: 'error' },
 };
 
-/** @param {{ result: import('../../../../core/study/session/createSessionStore').ItemResult }} props */
+/** @param {{ result: import('../../../../core/study/session/sessionState').ItemResult }} props */
 export function OralScoreCard({ result }) {
   const { t } = useTranslation();
   const { score } = result.evaluation;
@@ -50,6 +51,6 @@ export function OralScoreCard({ result }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 16, zIndex: 1 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: CARD_PADDING, zIndex: 1 },
   textColumn: { flex: 1 },
 });

@@ -1,41 +1,48 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
-import { useCanStudyOral } from '../../../../shared/hooks/useCanStudyOral';
-import { useMicrophonePermission } from '../../../../shared/hooks/useMicrophonePermission';
-import { PromptCard } from '../../components/PromptCard';
-import { StepLayout } from '../../components/StepLayout';
-import { useOralStore } from '../useOralStore';
 import { EvaluatingControls, EvaluatingStatus } from './EvaluatingView';
 import { FailureControls, FailureStatus } from './FailureView';
+import { OralLayout } from './OralLayout';
 import { OralResult } from './OralResult';
 import { PermissionControls, PermissionRationale } from './PermissionView';
 import { RecorderControls } from './RecorderControls';
 import { RecorderStatus } from './RecorderStatus';
+import { TypingControls } from './TypingControls';
+import { canTranscribeLanguage } from '../../../../platform/api/speechLanguages';
+import { useDiscardConfirmation } from '../../../../shared/hooks/useDiscardConfirmation';
+import { useMicrophonePermission } from '../../../../shared/hooks/useMicrophonePermission';
+import { PromptCard } from '../../components/PromptCard';
+import { useOralStore } from '../useOralStore';
 
 /**
- * @typedef {object} OralViewProps
- * @property {ReturnType<typeof useOralStore>} store
- * @property {import('../../hooks/useSessionActions').SessionActions} actions
+ * @typedef {import('../../components/ActiveSession').StepProps & {
+ *   store: ReturnType<typeof useOralStore>,
+ *   oralMode: import('../../hooks/useOralMode').OralMode,
+ * }} OralViewProps
  */
 
-const PERMISSION_VIEW = { Status: PermissionRationale, Controls: PermissionControls };
-const PHASE_VIEWS = {
-  idle: { Status: RecorderStatus, Controls: RecorderControls },
+const VIEWS = {
+  permission: { Status: PermissionRationale, Controls: PermissionControls },
+  typing: { Controls: TypingControls },
   recording: { Status: RecorderStatus, Controls: RecorderControls },
   evaluating: { Status: EvaluatingStatus, Controls: EvaluatingControls },
   failed: { Status: FailureStatus, Controls: FailureControls },
 };
 
-/** @param {import('../../components/ActiveSession').StepProps} props */
-export function OralStep({ step, actions }) {
+/** @param {Omit<OralViewProps, 'store'>} props */
+export function OralStep({ step, actions, oralMode }) {
   const store = useOralStore(step.item, actions.commitResponse);
   const phase = useStore(store, (state) => state.phase);
-  const needsPermission = useMicrophonePermission() !== 'granted' && phase === 'idle';
-  const { Status, Controls } = needsPermission ? PERMISSION_VIEW : PHASE_VIEWS[phase];
+  const hasDraft = useStore(store, (state) => state.draft.trim() !== '') && !step.result;
+  const speechViewName = useMicrophonePermission() === 'granted' ? 'recording' : 'permission';
+  const isTyping = oralMode.isTyping || !canTranscribeLanguage(step.item.language);
+  const idleViewName = isTyping ? 'typing' : speechViewName;
+  const { Status, Controls } = VIEWS[phase === 'idle' ? idleViewName : phase];
+  useDiscardConfirmation(hasDraft);
 
-  // A recording in progress outlasts a lost connection, so that it can be sent later.
-  const mustSkip = !useCanStudyOral() && phase === 'idle' && !step.result;
+  // An answer in progress outlasts a lost connection, so that it can be sent later.
+  const mustSkip = oralMode.skipReason !== null && phase === 'idle' && !hasDraft && !step.result;
   const skipItem = useEffectEvent(actions.showNextItem);
   useEffect(() => {
     if (mustSkip) {
@@ -44,14 +51,14 @@ export function OralStep({ step, actions }) {
   }, [mustSkip]);
 
   if (step.result) {
-    return <OralResult step={step} onContinue={actions.showNextItem} />;
+    return <OralResult step={step} actions={actions} />;
   }
   return (
-    <StepLayout
-      status={<Status store={store} />}
-      controls={<Controls store={store} actions={actions} />}
+    <OralLayout
+      status={Status && <Status store={store} />}
+      controls={<Controls step={step} store={store} actions={actions} oralMode={oralMode} />}
     >
       <PromptCard step={step} />
-    </StepLayout>
+    </OralLayout>
   );
 }

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestRuntime, selectRows } from '../../../../../test/createTestRuntime';
 import { advanceScreenTimers, pressButtons } from '../../../../../test/renderApp';
-import { openStudyScreen } from '../../../../../test/studyScreenActions';
+import { openStudyScreen, studyItems } from '../../../../../test/studyScreenActions';
 import { ApiRequestError } from '../../../../platform/api/ApiRequestError';
 
 const ORAL = { type: 'oral', difficulty: 3 };
@@ -12,13 +12,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 2, 10, 12) });
 });
 
-async function studyItems(items = [ORAL, ORAL, QUIZ]) {
-  const runtime = await createTestRuntime({ courses: [{ items }] });
-  await openStudyScreen(runtime);
-  return runtime;
-}
-
-async function openRecorder(items) {
+async function openRecorder(items = [ORAL, ORAL, QUIZ]) {
   const runtime = await studyItems(items);
   await pressButtons('Continue');
   return runtime;
@@ -112,6 +106,17 @@ describe('after a server failure', () => {
     expect(screen.getByLabelText('Score: 80 out of 100')).toBeOnTheScreen();
   });
 
+  test('Skip passes over every oral item until the phone reconnects', async () => {
+    const { connectivityStore } = await failEvaluation();
+    await pressButtons('Skip', 'Right answer');
+
+    await act(async () => connectivityStore.setState({ isOnline: false }));
+    await act(async () => connectivityStore.setState({ isOnline: true }));
+    await pressButtons('Continue');
+
+    expect(screen.getByRole('heading', { name: 'Question 1' })).toBeOnTheScreen();
+  });
+
   test('Skip deletes the recording', async () => {
     const runtime = await failEvaluation();
 
@@ -125,7 +130,7 @@ describe('after a server failure', () => {
 
     await pressButtons('Skip');
 
-    expect(screen.getByText('Nothing to study right now')).toBeOnTheScreen();
+    expect(screen.getByText('Corrections aren’t available right now')).toBeOnTheScreen();
   });
 });
 
@@ -146,7 +151,7 @@ describe('oral items are skipped with a notice', () => {
 
     await pressButtons('Skip');
 
-    expect(screen.getByText('Saved for later')).toBeOnTheScreen();
+    expect(screen.getByText('No more corrections today')).toBeOnTheScreen();
     expect(screen.getByText('Question 3')).toBeOnTheScreen();
   });
 
@@ -171,7 +176,7 @@ describe('oral items are skipped with a notice', () => {
 });
 
 test('Home does not count oral items after the microphone is denied', async () => {
-  const runtime = await studyItems();
+  const runtime = await studyItems([ORAL, ORAL, QUIZ]);
   runtime.audioRecorder.store.setState({ permissionResponse: 'denied' });
 
   await pressButtons('Continue', 'Close');

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { AlternativeActions } from './AlternativeActions';
 import { PressableScale } from '../../../../shared/components/buttons/PressableScale';
 import { Icon } from '../../../../shared/components/labels/Icon';
 import { IconCaption } from '../../../../shared/components/labels/IconCaption';
@@ -10,10 +11,15 @@ import { IconSquare } from '../../../../shared/components/labels/IconSquare';
 import { StyledText } from '../../../../shared/components/labels/StyledText';
 import { useAnimatedRatio } from '../../../../shared/hooks/useAnimatedRatio';
 import { useIsShortWindow } from '../../../../shared/hooks/useIsShortWindow';
-import { CORNER_RADII, MIN_TOUCH_TARGET } from '../../../../shared/theme/dimensions';
+import {
+  CARD_PADDING,
+  CORNER_RADII,
+  GAP,
+  MIN_TOUCH_TARGET,
+  SPACING,
+} from '../../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../../shared/theme/useStyleSheet';
 import { CANCEL_TARGET_DISTANCE, useHoldToRecord } from '../useHoldToRecord';
-import { DeclineButton } from './DeclineButton';
 
 const HALO_GROWTH_RATIO = 0.3;
 
@@ -25,7 +31,7 @@ function getInstructionKey(isRecording, isOverCancelTarget) {
 }
 
 /** @param {import('./OralStep').OralViewProps} props */
-export function RecorderControls({ store, actions }) {
+export function RecorderControls({ store, actions, oralMode }) {
   const { t } = useTranslation();
   const styles = useStyleSheet(defineStyles);
   const isRecording = useStore(store, (state) => state.phase === 'recording');
@@ -36,6 +42,10 @@ export function RecorderControls({ store, actions }) {
   const haloStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 1 + haloRatio.get() * HALO_GROWTH_RATIO }],
   }));
+  const alternatives = [
+    { label: t('oral.typing.typeInstead'), onPress: () => oralMode.setIsTyping(true) },
+    { label: t('oral.decline'), onPress: () => actions.skipOralItems('declined') },
+  ];
 
   return (
     <View style={styles.container}>
@@ -89,13 +99,17 @@ export function RecorderControls({ store, actions }) {
       >
         {t(getInstructionKey(isRecording, isOverCancelTarget))}
       </StyledText>
-      {isRecording ? (
-        <View aria-hidden style={[styles.slideHint, isOverCancelTarget && styles.invisible]}>
-          <IconCaption icon="chevron-back" text={t('oral.recorder.slideToCancel')} />
+      <View style={styles.footer}>
+        {/* They keep their space, so that the record button stays under the finger. */}
+        <View aria-hidden={isRecording} style={isRecording && styles.invisible}>
+          <AlternativeActions actions={actions} buttons={alternatives} />
         </View>
-      ) : (
-        <DeclineButton actions={actions} />
-      )}
+        {isRecording && !isOverCancelTarget && (
+          <View aria-hidden style={styles.slideHint}>
+            <IconCaption icon="chevron-back" text={t('oral.recorder.slideToCancel')} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -107,8 +121,8 @@ const defineStyles = (palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginTop: 6,
-    marginBottom: 16,
+    marginTop: SPACING.compact,
+    marginBottom: CARD_PADDING,
   },
   trackEnd: { width: MIN_TOUCH_TARGET },
   halo: { borderRadius: CORNER_RADII.pill, backgroundColor: palette.primaryMuted, opacity: 0.5 },
@@ -121,6 +135,7 @@ const defineStyles = (palette) => ({
     backgroundColor: palette.primary,
   },
   cancelButton: { backgroundColor: palette.error },
-  slideHint: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
-  invisible: { opacity: 0 },
+  footer: { alignSelf: 'stretch' },
+  slideHint: { position: 'absolute', top: GAP, alignSelf: 'center' },
+  invisible: { opacity: 0, pointerEvents: 'none' },
 });

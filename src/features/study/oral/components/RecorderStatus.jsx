@@ -12,6 +12,7 @@ import {
 } from '../../../../core/study/oral/captureSpeech';
 import { formatCountdown } from '../../../../platform/i18n/formatters';
 import { StyledText } from '../../../../shared/components/labels/StyledText';
+import { SPACING } from '../../../../shared/theme/dimensions';
 
 const LIMIT_WARNING_SECONDS = 15;
 
@@ -62,6 +63,6 @@ export function RecorderStatus({ store }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
-  timeRow: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.small },
+  timeRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.compact },
 });

@@ -1,23 +1,25 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ItemContent } from '../../../../shared/components/content/ItemContent';
 import { Icon } from '../../../../shared/components/labels/Icon';
 import { StyledText } from '../../../../shared/components/labels/StyledText';
 import { SurfaceCard } from '../../../../shared/components/layout/SurfaceCard';
+import { SPACING } from '../../../../shared/theme/dimensions';
 
 const COLLAPSED_LINE_COUNT = 2;
+const PROMPT_LINE_COUNT = 8;
 
 /**
  * The start of the transcript. A tap shows all of it, with the question.
  *
  * @param {{
  *   item: import('../../../../core/courses/itemRepository').Item,
+ *   title: string,
  *   transcript: string,
  * }} props
  */
-export function TranscriptCard({ item, transcript }) {
-  const { t } = useTranslation();
+export function TranscriptCard({ item, title, transcript }) {
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
@@ -28,7 +30,7 @@ export function TranscriptCard({ item, transcript }) {
     >
       <View style={styles.titleRow}>
         <StyledText variant="overline" color="onSurfaceVariant" style={styles.title}>
-          {t('oral.result.transcript')}
+          {title}
         </StyledText>
         <Icon
           name={isExpanded ? 'chevron-up' : 'chevron-down'}
@@ -37,9 +39,13 @@ export function TranscriptCard({ item, transcript }) {
         />
       </View>
       {isExpanded && (
-        <StyledText variant="bodyStrong" language={item.language}>
-          {item.prompt}
-        </StyledText>
+        <ItemContent
+          variant="bodyStrong"
+          text={item.prompt}
+          contentFormat={item.contentFormat}
+          language={item.language}
+          numberOfLines={PROMPT_LINE_COUNT}
+        />
       )}
       <StyledText
         color="onSurfaceVariant"
@@ -53,7 +59,7 @@ export function TranscriptCard({ item, transcript }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4, paddingVertical: 14 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  card: { gap: SPACING.tiny },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   title: { flex: 1 },
 });

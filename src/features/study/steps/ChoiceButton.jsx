@@ -1,11 +1,12 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { getSpokenText } from '../../../core/content/getVisibleText';
 import { PressableScale } from '../../../shared/components/buttons/PressableScale';
+import { ItemContent } from '../../../shared/components/content/ItemContent';
 import { Icon } from '../../../shared/components/labels/Icon';
-import { StyledText } from '../../../shared/components/labels/StyledText';
-import { useTextStyle } from '../../../shared/hooks/useTextStyle';
-import { BUTTON_HEIGHT, CORNER_RADII, GAP } from '../../../shared/theme/dimensions';
+import { BUTTON_HEIGHT, CARD_PADDING, CORNER_RADII, GAP } from '../../../shared/theme/dimensions';
 import { useColorPalette } from '../../../shared/theme/useColorPalette';
 
 const NEUTRAL_APPEARANCE = {
@@ -38,32 +39,37 @@ const STATE_APPEARANCES = {
 
 /**
  * @param {{
- *   text: string,
+ *   choice: import('../../../core/study/questions/loadQuestion').Choice,
  *   language: string | null,
  *   state: keyof typeof STATE_APPEARANCES,
  *   onPress: () => void,
  * }} props
  */
-export function QuizChoice({ text, language, state, onPress }) {
+export function ChoiceButton({ choice: { text, contentFormat }, language, state, onPress }) {
   const { t } = useTranslation();
   const palette = useColorPalette();
-  const { direction } = useTextStyle('bodyStrong', language);
+  const spokenText = useMemo(() => getSpokenText(text, contentFormat), [text, contentFormat]);
   const { icon, iconColor, textColor, border, background, labelKey } = STATE_APPEARANCES[state];
 
   return (
     <PressableScale
-      aria-label={labelKey ? t(labelKey, { choice: text }) : text}
+      aria-label={labelKey ? t(labelKey, { choice: spokenText }) : spokenText}
       disabled={state !== 'unanswered'}
       onPress={onPress}
       style={[
         styles.choice,
-        { direction, borderColor: palette[border], backgroundColor: palette[background] },
+        { borderColor: palette[border], backgroundColor: palette[background] },
       ]}
     >
       <Icon name={icon} size={22} color={iconColor} />
-      <StyledText variant="bodyStrong" color={textColor} language={language} style={styles.text}>
-        {text}
-      </StyledText>
+      <ItemContent
+        variant="bodyStrong"
+        color={textColor}
+        text={text}
+        contentFormat={contentFormat}
+        language={language}
+        style={styles.text}
+      />
     </PressableScale>
   );
 }
@@ -74,7 +80,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,
-    paddingHorizontal: 14,
+    paddingHorizontal: CARD_PADDING,
     paddingVertical: GAP,
     borderRadius: CORNER_RADII.button,
     borderWidth: 1.5,

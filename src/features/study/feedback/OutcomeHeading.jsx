@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../shared/components/labels/Icon';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { SPACING } from '../../../shared/theme/dimensions';
+import { EarnedMinutesPill } from '../components/EarnedMinutesPill';
 import { describeOutcome } from '../describeOutcome';
-import { EarnedMinutesPill } from './EarnedMinutesPill';
 
 /**
  * Shows and announces a verdict with the minutes that it earned, or the reason for none.
@@ -44,15 +45,15 @@ export function OutcomeHeading({ title, outcome, icon, color, announcedDetail })
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 4 },
+  container: { gap: SPACING.hairline },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: 8,
-    rowGap: 4,
+    columnGap: SPACING.small,
+    rowGap: SPACING.tiny,
   },
-  verdict: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  verdict: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   title: { flexShrink: 1 },
 });

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ChoiceButton } from './ChoiceButton';
+import { getTextDirection } from '../../../core/content/getTextDirection';
+import { getQuizGrade } from '../../../core/study/grades';
+import { GAP, GUTTER, SPACING } from '../../../shared/theme/dimensions';
+import { PromptCard } from '../components/PromptCard';
+import { FeedbackPanel } from '../feedback/FeedbackPanel';
+
+/** The approximate heights of the feedback panel's parts. */
+const FEEDBACK_HEIGHTS = { verdict: 200, explanation: 30, sourceQuote: 66 };
+
+function getChoiceState({ question, result, hasChangedKey }, choiceIndex) {
+  if (!result) {
+    return 'unanswered';
+  }
+  if (hasChangedKey) {
+    return 'unselected';
+  }
+  if (choiceIndex === question.correctIndex) {
+    return 'correct';
+  }
+  return choiceIndex === result.choiceIndex ? 'incorrect' : 'unselected';
+}
+
+function estimateFeedbackHeight({ explanation, sourceQuote }) {
+  return (
+    FEEDBACK_HEIGHTS.verdict +
+    (explanation ? FEEDBACK_HEIGHTS.explanation : 0) +
+    (sourceQuote ? FEEDBACK_HEIGHTS.sourceQuote : 0)
+  );
+}
+
+/**
+ * The choices sit above the space that the feedback will take, as far as there is room. The panel
+ * is laid over them, so that they never move, and those that it covers can be scrolled into view.
+ *
+ * @param {import('../components/ActiveSession').StepProps} props
+ */
+export function ChoiceStep({ step, actions }) {
+  const { item, question, result } = step;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [reservedHeight, setReservedHeight] = useState(0);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const direction = getTextDirection(question.choices.map(({ text }) => text).join(' '));
+
+  function selectChoice(choiceIndex) {
+    const grade = getQuizGrade(choiceIndex === question.correctIndex);
+    return actions.submitResponse({ grade, choiceIndex });
+  }
+
+  return (
+    <>
+      <ScrollView
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        contentContainerStyle={[
+          styles.scrollContent,
+          { paddingBottom: Math.max(0, panelHeight - reservedHeight) },
+        ]}
+      >
+        <View style={[styles.content, { minHeight: viewportHeight }]}>
+          <PromptCard step={step} />
+          <View style={[styles.choices, { direction }]}>
+            {question.choices.map((choice, choiceIndex) => (
+              <ChoiceButton
+                key={choiceIndex}
+                choice={choice}
+                language={item.language}
+                state={getChoiceState(step, choiceIndex)}
+                onPress={() => selectChoice(choiceIndex)}
+              />
+            ))}
+          </View>
+          <View
+            onLayout={(event) => setReservedHeight(event.nativeEvent.layout.height)}
+            style={[styles.reservedSpace, { maxHeight: estimateFeedbackHeight(item) }]}
+          />
+        </View>
+      </ScrollView>
+      {result && (
+        <FeedbackPanel
+          step={step}
+          actions={actions}
+          onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
+          style={styles.panel}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: SPACING.tiny },
+  choices: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.small, paddingVertical: GAP },
+  // It reaches its maximum before the choices' container grows.
+  reservedSpace: { flexGrow: 1000 },
+  panel: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+});
