@@ -4,6 +4,7 @@ import { shareAsync } from 'expo-sharing';
 
 import { deleteIfExists } from './deleteIfExists';
 import { detectFullStorage } from './detectFullStorage';
+import { COLLECTION_DIRECTORY_NAME } from './packageFileService';
 
 const READ_CHUNK_BYTES = 256 * 1024;
 const EXPORT_DIRECTORY_NAME = 'Exports';
@@ -14,6 +15,7 @@ const USER_CONTENT_DIRECTORY_NAMES = [
   'ImagePicker',
   'ImageManipulator',
   EXPORT_DIRECTORY_NAME,
+  COLLECTION_DIRECTORY_NAME,
 ];
 
 /** @typedef {{ uri: string, name: string, byteCount: number }} PickedDocument */

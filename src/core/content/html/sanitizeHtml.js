@@ -16,6 +16,7 @@ const TAG_PATTERN = /<[^>]*>/g;
 const EMPTY_HINT_PATTERN = /<details><summary>[^<]*<\/summary><\/details>/g;
 /** Deeper elements keep their text and lose their tags, which bounds the renderer's recursion. */
 const MAX_DEPTH = 32;
+const CHARACTERS_PER_STEP = 4096;
 
 /** Editors put line breaks and formatting inside TeX. Moving the tags keeps them balanced. */
 function moveTagsAfterFormula({ text, formula }) {
@@ -65,7 +66,7 @@ function writeBoundary(writer, tagName) {
   }
 }
 
-function writeElements(writer, html, { resolveMedia = (name) => name, isHidden }) {
+function* writeElements(writer, html, { resolveMedia = (name) => name, isHidden }) {
   const openElements = [{ depth: 0 }];
   // The parser reports each entity separately, but a run of spaces must be seen whole.
   let pendingText = '';
@@ -120,18 +121,38 @@ function writeElements(writer, html, { resolveMedia = (name) => name, isHidden }
   }
 
   const { Parser } = loadHtmlParser();
-  new Parser({ onopentag: openElement, onclosetag: closeElement, ontext: appendText }).end(html);
+  const parser = new Parser({
+    onopentag: openElement,
+    onclosetag: closeElement,
+    ontext: appendText,
+  });
+  let offset = 0;
+  for (; html.length - offset > CHARACTERS_PER_STEP; offset += CHARACTERS_PER_STEP) {
+    parser.write(html.slice(offset, offset + CHARACTERS_PER_STEP));
+    yield;
+  }
+  parser.end(html.slice(offset));
   flushText();
 }
 
-function filterHtml(html, options) {
+function* filterHtml(html, options) {
   const writer = createHtmlWriter();
   if (/[<&]/.test(html)) {
-    writeElements(writer, html, options);
+    yield* writeElements(writer, html, options);
   } else {
     writeText(writer, html, {});
   }
   return writer.getHtml();
+}
+
+function* sanitizeInSteps(html, options) {
+  const filteredHtml = yield* filterHtml(html, options);
+  const repairedHtml = splitFormulas(filteredHtml)
+    .map(moveTagsAfterFormula)
+    .join('')
+    .replace(EMPTY_HINT_PATTERN, '<br>');
+  // A repair can leave an empty element or a break at an edge.
+  return repairedHtml === filteredHtml ? filteredHtml : yield* filterHtml(repairedHtml, {});
 }
 
 /**
@@ -147,11 +168,28 @@ function filterHtml(html, options) {
  * @returns {string}
  */
 export function sanitizeHtml(html, options = {}) {
-  const filteredHtml = filterHtml(html, options);
-  const repairedHtml = splitFormulas(filteredHtml)
-    .map(moveTagsAfterFormula)
-    .join('')
-    .replace(EMPTY_HINT_PATTERN, '<br>');
-  // A repair can leave an empty element or a break at an edge.
-  return repairedHtml === filteredHtml ? filteredHtml : filterHtml(repairedHtml, {});
+  const steps = sanitizeInSteps(html, options);
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+}
+
+/**
+ * `sanitizeHtml` for a field that may be too long for one JavaScript block.
+ *
+ * @param {string} html
+ * @param {Parameters<typeof sanitizeHtml>[1]} options
+ * @param {() => Promise<void> | undefined} yieldIfDue
+ * @returns {Promise<string>}
+ */
+export async function sanitizeHtmlAsync(html, options, yieldIfDue) {
+  const steps = sanitizeInSteps(html, options);
+  let step = steps.next();
+  while (!step.done) {
+    await yieldIfDue();
+    step = steps.next();
+  }
+  return step.value;
 }
