@@ -1,4 +1,6 @@
 import { BlockingScreen } from '../features/blocking/BlockingScreen';
+import { PeriodEditorScreen } from '../features/blocking/PeriodEditorScreen';
+import { StrictModeScreen } from '../features/blocking/StrictModeScreen';
 import { UnlockGateScreen } from '../features/blocking/UnlockGateScreen';
 import { CourseDetailScreen } from '../features/courses/CourseDetailScreen';
 import { CourseListScreen } from '../features/courses/CourseListScreen';
@@ -39,6 +41,8 @@ export const STACK_ROUTES = [
   { name: 'ItemEditor', component: ItemEditorScreen },
   // The iOS back swipe would take over the touch that slides to cancel a recording.
   { name: 'Study', component: StudyScreen, options: { gestureEnabled: false } },
+  { name: 'PeriodEditor', component: PeriodEditorScreen },
+  { name: 'StrictMode', component: StrictModeScreen },
   { name: 'UnlockGate', component: UnlockGateScreen },
   {
     name: 'PushedPomodoro',

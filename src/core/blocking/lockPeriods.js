@@ -123,3 +123,14 @@ export function listDaySegments(period, weekday) {
   }
   return segments;
 }
+
+/**
+ * @param {LockPeriod[]} periods
+ * @param {LockPeriod} nextPeriod
+ * @returns {LockPeriod[]} `periods` with `nextPeriod` in place of the one with its id, or appended.
+ */
+export function upsertPeriod(periods, nextPeriod) {
+  return periods.some(({ id }) => id === nextPeriod.id)
+    ? periods.map((period) => (period.id === nextPeriod.id ? nextPeriod : period))
+    : [...periods, nextPeriod];
+}

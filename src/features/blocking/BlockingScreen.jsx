@@ -6,50 +6,78 @@ import { BlockingStatusCard } from './components/BlockingStatusCard';
 import { NotificationsOffNotice } from './components/NotificationsOffNotice';
 import { SetupButtons } from './components/SetupButtons';
 import { StatusMessage } from './components/StatusMessage';
+import { PeriodList } from './hours/PeriodList';
+import { StrictModeRow } from './strictMode/StrictModeRow';
+import { useIsStrictModeOn } from './strictMode/useIsStrictModeOn';
+import { FocusLockRow } from '../../shared/components/blocking/FocusLockRow';
+import { IconCaption } from '../../shared/components/labels/IconCaption';
+import { SectionHeading } from '../../shared/components/labels/SectionHeading';
+import { ListGroup } from '../../shared/components/layout/ListGroup';
 import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
 import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
-import { Callout } from '../../shared/components/states/Callout';
 import { useRuntime } from '../../shared/hooks/useRuntime';
 import { useSelectionEditor } from '../../shared/hooks/useSelectionEditor';
 
 const CONFIGURED_STATUSES = ['off', 'blocked', 'unlocked'];
 
-/** The Blocking tab: the next setup step, or once apps are chosen the status and the options. */
-export function BlockingScreen() {
+function BlockingRules({ state, onChooseApps }) {
   const { t } = useTranslation();
-  const blockingState = useStore(useRuntime().blocking.store);
-  const { status, selectionCounts, unlock, notificationPermission } = blockingState;
-  const { editSelection, pickerSheet } = useSelectionEditor();
-  const isConfigured = CONFIGURED_STATUSES.includes(status);
+  const { notificationPermission, selectionCounts, status } = state;
   const isEnabled = status !== 'off';
   const canNotify = notificationPermission === 'granted';
+  return (
+    <>
+      <BlockingStatusCard state={state} />
+      <BlockingOptionList
+        isEnabled={isEnabled}
+        selectionCounts={selectionCounts}
+        onChooseApps={onChooseApps}
+      />
+      {isEnabled && !canNotify && <NotificationsOffNotice permission={notificationPermission} />}
+      <SectionHeading title={t('blocking.hours.heading')} />
+      <PeriodList />
+      <ListGroup>
+        <FocusLockRow subtitle={t('blocking.focusLock.subtitle')} />
+        <StrictModeRow />
+      </ListGroup>
+      {isEnabled && canNotify && (
+        <IconCaption icon="information-circle" text={t('blocking.shieldHint')} />
+      )}
+    </>
+  );
+}
+
+function SetupStep({ status }) {
+  // Strict mode also refuses a restore and a deletion, so it stays reachable without access.
+  const isStrict = useIsStrictModeOn();
+  return (
+    <>
+      <StatusMessage status={status} />
+      {isStrict && (
+        <ListGroup>
+          <StrictModeRow />
+        </ListGroup>
+      )}
+    </>
+  );
+}
+
+/** The Blocking tab: the next setup step, or once apps are chosen the status and the rules. */
+export function BlockingScreen() {
+  const { t } = useTranslation();
+  const state = useStore(useRuntime().blocking.store);
+  const { editSelection, pickerSheet } = useSelectionEditor();
+  const isConfigured = CONFIGURED_STATUSES.includes(state.status);
 
   return (
     <ScreenLayout
       header={<ScreenHeader title={t('common.tabs.Blocking')} />}
-      footer={!isConfigured && <SetupButtons status={status} onChooseApps={editSelection} />}
+      footer={!isConfigured && <SetupButtons status={state.status} onChooseApps={editSelection} />}
     >
       {isConfigured ? (
-        <>
-          {isEnabled && !canNotify && (
-            <NotificationsOffNotice permission={notificationPermission} />
-          )}
-          <BlockingStatusCard status={status} unlock={unlock} />
-          <BlockingOptionList
-            isEnabled={isEnabled}
-            selectionCounts={selectionCounts}
-            onChooseApps={editSelection}
-          />
-          {isEnabled && canNotify && (
-            <Callout
-              icon="information-circle"
-              title={t('blocking.hint.title')}
-              message={t('blocking.hint.message')}
-            />
-          )}
-        </>
+        <BlockingRules state={state} onChooseApps={editSelection} />
       ) : (
-        <StatusMessage status={status} isFullScreen />
+        <SetupStep status={state.status} />
       )}
       {pickerSheet}
     </ScreenLayout>

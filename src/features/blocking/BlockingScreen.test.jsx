@@ -17,7 +17,7 @@ function advanceSeconds(seconds) {
 }
 
 function turnSwitchOff() {
-  fireEvent(screen.getByRole('switch'), 'valueChange', false);
+  fireEvent(screen.getByRole('switch', { name: 'Block distracting apps' }), 'valueChange', false);
 }
 
 async function toggleInPicker(appName) {
@@ -77,7 +77,7 @@ describe('while apps are blocked', () => {
 
     await pressButton('Turn off');
 
-    await screen.findByRole('heading', { name: 'Blocking is off' });
+    await screen.findByText(/Your apps open freely/);
     expect(library.listShieldedApps()).toEqual([]);
   });
 

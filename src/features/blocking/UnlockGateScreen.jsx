@@ -1,37 +1,65 @@
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import { DurationGate } from './components/DurationGate';
-import { GateLayout } from './components/GateLayout';
-import { LowBalanceGate } from './components/LowBalanceGate';
-import { SetupGate } from './components/SetupGate';
-import { UnlockedGate } from './components/UnlockedGate';
+import { DurationGate } from './gate/DurationGate';
+import { GateLayout } from './gate/GateLayout';
+import { LockedGate } from './gate/LockedGate';
+import { LowBalanceGate } from './gate/LowBalanceGate';
+import { SetupGate } from './gate/SetupGate';
+import { UnlockedGate } from './gate/UnlockedGate';
 import { loadGateSummary } from '../../core/blocking/loadGateSummary';
-import { MIN_UNLOCK_MINUTES } from '../../core/blocking/unlockRules';
+import {
+  getMaxUnlockMinutes,
+  MAX_UNLOCK_MINUTES,
+  MIN_UNLOCK_MINUTES,
+} from '../../core/blocking/unlockRules';
 import { QueryFallback } from '../../shared/components/states/QueryFallback';
+import { useCanStudyOral } from '../../shared/hooks/useCanStudyOral';
+import { useClockValue } from '../../shared/hooks/useClockValue';
 import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
 import { useRuntime } from '../../shared/hooks/useRuntime';
 import { useSelectionEditor } from '../../shared/hooks/useSelectionEditor';
+import { useSettings } from '../../shared/hooks/useSettings';
+
+function useGateSummary(unlockMinutes) {
+  const settings = useSettings();
+  const includesOral = useCanStudyOral();
+  return useDatabaseQuery(
+    useCallback(
+      (connection, now) =>
+        loadGateSummary(connection, { now, settings, includesOral, unlockMinutes }),
+      [includesOral, settings, unlockMinutes],
+    ),
+  );
+}
 
 function GateContent({ onChooseApps }) {
-  const { status, unlock } = useStore(useRuntime().blocking.store);
-  const query = useDatabaseQuery(loadGateSummary);
+  const { activeLock, nextLock, status, unlock } = useStore(useRuntime().blocking.store);
+  const maxMinutes = useClockValue((now) => getMaxUnlockMinutes({ activeLock, nextLock }, now));
+  const query = useGateSummary(Math.min(MIN_UNLOCK_MINUTES, maxMinutes));
   const summary = query.data;
 
   if (status === 'unlocked') {
     return <UnlockedGate unlock={unlock} />;
   }
   if (!summary) {
-    return <GateLayout>{query.error && <QueryFallback query={query} />}</GateLayout>;
-  }
-  if (status !== 'blocked') {
     return (
-      <SetupGate status={status} studyStatus={summary.studyStatus} onChooseApps={onChooseApps} />
+      <GateLayout paletteName={maxMinutes === 0 ? 'night' : 'brand'}>
+        {query.error && <QueryFallback query={query} />}
+      </GateLayout>
     );
   }
-  if (summary.balanceMinutes < MIN_UNLOCK_MINUTES) {
-    return <LowBalanceGate summary={summary} />;
+  if (status !== 'blocked') {
+    return <SetupGate status={status} summary={summary} onChooseApps={onChooseApps} />;
   }
-  return <DurationGate summary={summary} />;
+  if (maxMinutes === 0) {
+    return <LockedGate activeLock={activeLock} nextLock={nextLock} summary={summary} />;
+  }
+  const limitingLock = maxMinutes < MAX_UNLOCK_MINUTES ? nextLock : null;
+  if (summary.earningGoal) {
+    return <LowBalanceGate limitingLock={limitingLock} summary={summary} />;
+  }
+  return <DurationGate limitingLock={limitingLock} maxMinutes={maxMinutes} summary={summary} />;
 }
 
 /** Where a blocked app leads: spend minutes, or earn them first. */

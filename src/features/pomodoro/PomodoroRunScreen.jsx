@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { CycleProgress } from './components/CycleProgress';
 import { FinishedRunSummary } from './components/FinishedRunSummary';
+import { FocusLockOption } from './components/FocusLockOption';
 import { NotificationPermissionNotice } from './components/NotificationPermissionNotice';
-import { PhaseCountdown } from './components/PhaseCountdown';
+import { RunCard } from './components/RunCard';
 import { RunControls } from './components/RunControls';
 import { usePhaseChangeFeedback } from './hooks/usePhaseChangeFeedback';
 import { usePomodoroRun } from './hooks/usePomodoroRun';
@@ -56,23 +55,19 @@ export function PomodoroRunScreen({ route }) {
     );
   }
 
+  const controls = (
+    <RunControls
+      primaryControlName={primaryControlName}
+      onPrimaryPress={actions.toggleRun}
+      onStop={actions.confirmStop}
+      onSkip={actions.skipRunPhase}
+    />
+  );
   return (
-    <ScreenLayout header={header}>
-      <View style={styles.run}>
-        <PhaseCountdown run={run} preferences={preferences} />
-        <CycleProgress run={run} preferences={preferences} />
-        <RunControls
-          primaryControlName={primaryControlName}
-          onPrimaryPress={actions.toggleRun}
-          onStop={actions.confirmStop}
-          onSkip={actions.skipRunPhase}
-        />
-      </View>
+    <ScreenLayout header={header} footer={controls}>
+      <RunCard run={run} preferences={preferences} />
+      <FocusLockOption />
       {run && areNotificationsDenied && <NotificationPermissionNotice />}
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  run: { flexGrow: 1, justifyContent: 'center', gap: 22 },
-});

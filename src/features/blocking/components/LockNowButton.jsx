@@ -7,12 +7,11 @@ import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 /**
- * @param {{
+ * @param {Partial<Parameters<typeof AppButton>[0]> & {
  *   unlock: import('../../../core/blocking/unlockRules').UnlockInterval,
- *   isCompact?: boolean,
  * }} props
  */
-export function LockNowButton({ unlock, isCompact }) {
+export function LockNowButton({ unlock, ...buttonProps }) {
   const { t } = useTranslation();
   const { blocking, haptics } = useRuntime();
   // The seconds are rounded up, so one is subtracted to never promise more than the refund.
@@ -26,15 +25,14 @@ export function LockNowButton({ unlock, isCompact }) {
 
   return (
     <AppButton
-      variant="tonal"
       icon="lock-closed"
       label={
         refundMinutes > 0
           ? t('blocking.unlocked.lockNowAndKeep', { count: refundMinutes })
           : t('blocking.unlocked.lockNow')
       }
-      isCompact={isCompact}
       onPress={lockApps}
+      {...buttonProps}
     />
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { Callout } from '../../../shared/components/states/Callout';
 import { useEnableNotifications } from '../../../shared/hooks/useEnableNotifications';
+import { SPACING } from '../../../shared/theme/dimensions';
 
 /**
  * Warns that the shield's button cannot lead to the gate without notifications.
@@ -32,5 +33,5 @@ export function NotificationsOffNotice({ permission }) {
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: 8 },
+  button: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: SPACING.small },
 });

@@ -5,29 +5,21 @@ import { BlockedAppsIllustration } from '../../../shared/components/illustration
 import { IconSquare } from '../../../shared/components/labels/IconSquare';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
-import { GAP } from '../../../shared/theme/dimensions';
-
-/** The other statuses show the illustration. */
-const STATUS_ICONS = {
-  unsupported: { icon: 'phone-portrait-outline', tone: 'primary' },
-  denied: { icon: 'alert-circle', tone: 'warning' },
-  selectionInvalid: { icon: 'apps', tone: 'warning' },
-  off: { icon: 'lock-open', tone: 'primary' },
-};
+import { GAP, SPACING } from '../../../shared/theme/dimensions';
+import { STATUS_ICONS } from '../statusIcons';
 
 /**
- * Says whether apps are blocked, and if not, why.
+ * Says why no app is blocked.
  *
  * @param {{
  *   status: import('../../../core/blocking/loadBlockingState').BlockingStatus,
- *   isFullScreen?: boolean,
  * }} props
  */
-export function StatusMessage({ status, isFullScreen = false }) {
+export function StatusMessage({ status }) {
   const { t } = useTranslation();
-  const isLarge = !useIsShortWindow() && isFullScreen;
+  const isLarge = !useIsShortWindow();
   return (
-    <View style={[styles.container, isFullScreen && styles.fullScreen, isLarge && styles.large]}>
+    <View style={[styles.container, isLarge && styles.large]}>
       {status in STATUS_ICONS ? (
         <IconSquare {...STATUS_ICONS[status]} size={104} isRound />
       ) : (
@@ -46,9 +38,8 @@ export function StatusMessage({ status, isFullScreen = false }) {
 }
 
 const styles = StyleSheet.create({
-  container: { alignSelf: 'stretch', alignItems: 'center', gap: GAP },
-  fullScreen: { flexGrow: 1, justifyContent: 'center' },
-  large: { gap: 24 },
-  text: { alignSelf: 'stretch', alignItems: 'center', gap: 6 },
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: GAP },
+  large: { gap: SPACING.section },
+  text: { alignSelf: 'stretch', alignItems: 'center', gap: SPACING.compact },
   message: { maxWidth: 320 },
 });

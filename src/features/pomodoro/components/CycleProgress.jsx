@@ -2,16 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { StyledText } from '../../../shared/components/labels/StyledText';
-import { CORNER_RADII, GAP } from '../../../shared/theme/dimensions';
+import { CORNER_RADII, GAP, SPACING } from '../../../shared/theme/dimensions';
 import { useColorPalette } from '../../../shared/theme/useColorPalette';
-import { PHASE_TONES } from '../phaseTones';
-
-function getSegmentColor(run, cycleNumber) {
-  if (!run || cycleNumber > run.cycleNumber) {
-    return 'outline';
-  }
-  return PHASE_TONES[cycleNumber === run.cycleNumber ? run.phase : 'work'];
-}
 
 /**
  * One segment per cycle, filled up to the current one.
@@ -25,6 +17,7 @@ export function CycleProgress({ run, preferences }) {
   const { t } = useTranslation();
   const palette = useColorPalette();
   const { cycleCount, breakMinutes } = run ?? preferences;
+  const startedCycleCount = run?.cycleNumber ?? 0;
   return (
     <View style={styles.container}>
       <View aria-hidden style={styles.segments}>
@@ -33,7 +26,9 @@ export function CycleProgress({ run, preferences }) {
             key={cycleIndex}
             style={[
               styles.segment,
-              { backgroundColor: palette[getSegmentColor(run, cycleIndex + 1)] },
+              {
+                backgroundColor: cycleIndex < startedCycleCount ? palette.primary : palette.outline,
+              },
             ]}
           />
         ))}
@@ -49,6 +44,11 @@ export function CycleProgress({ run, preferences }) {
 
 const styles = StyleSheet.create({
   container: { gap: GAP },
-  segments: { flexDirection: 'row', justifyContent: 'center', gap: 8, paddingHorizontal: GAP },
+  segments: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACING.small,
+    paddingHorizontal: GAP,
+  },
   segment: { flex: 1, maxWidth: 34, height: 6, borderRadius: CORNER_RADII.pill },
 });

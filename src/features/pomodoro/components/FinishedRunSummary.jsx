@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../../../platform/time/timeUnits';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { SlideInView } from '../../../shared/components/layout/SlideInView';
 import { SummaryRing } from '../../../shared/components/progress/SummaryRing';
-import { GAP } from '../../../shared/theme/dimensions';
+import { GAP, SPACING } from '../../../shared/theme/dimensions';
 
 /**
  * The work time of a finished run, in a ring that shows its share of the planned time.
@@ -35,6 +35,6 @@ export function FinishedRunSummary({ run: { workedMs, workMinutes, cycleCount } 
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 4 },
+  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.tiny },
   title: { marginTop: GAP },
 });

@@ -14,12 +14,12 @@ import { StyledText } from '../../../shared/components/labels/StyledText';
 import { TonePill } from '../../../shared/components/labels/TonePill';
 import { CountdownRing } from '../../../shared/components/progress/CountdownRing';
 import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
+import { SPACING } from '../../../shared/theme/dimensions';
 import { formatRunDuration } from '../formatRunDuration';
-import { PHASE_TONES } from '../phaseTones';
 
-const COMPACT_RING_SIZE = 232;
+const COMPACT_RING_SIZE = 224;
 const MAX_RING_SIZE = 292;
-const RING_STROKE_WIDTH = 16;
+const RING_STROKE_WIDTH = 14;
 const PHASE_ICONS = { work: 'book', break: 'cafe' };
 
 function describeRun(t, run, preferences) {
@@ -52,7 +52,7 @@ function usePhaseRemainingSeconds(run, totalSeconds) {
 export function PhaseCountdown({ run, preferences }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const minRingSize = Math.min(MAX_RING_SIZE, COMPACT_RING_SIZE * fontScale);
+  const minHeight = Math.min(MAX_RING_SIZE, COMPACT_RING_SIZE * fontScale);
   const [ringSize, setRingSize] = useState(MAX_RING_SIZE);
   const phase = run?.phase ?? 'work';
   const totalSeconds = getPhaseDurationMs(run ?? { ...preferences, phase }) / SECOND_MS;
@@ -70,10 +70,8 @@ export function PhaseCountdown({ run, preferences }) {
         seconds: formatDecimal(remainingSeconds % 60),
         caption,
       })}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setRingSize(Math.max(minRingSize, Math.min(layout.width, layout.height)))
-      }
-      style={[styles.container, { minHeight: minRingSize }]}
+      onLayout={({ nativeEvent: { layout } }) => setRingSize(Math.min(layout.width, layout.height))}
+      style={[styles.container, { minHeight }]}
     >
       <View style={styles.ring}>
         <CountdownRing
@@ -81,9 +79,8 @@ export function PhaseCountdown({ run, preferences }) {
           remainingSeconds={remainingSeconds}
           size={ringSize}
           strokeWidth={RING_STROKE_WIDTH}
-          color={run?.isPaused ? 'inputOutline' : PHASE_TONES[phase]}
         >
-          <TonePill tone={PHASE_TONES[phase]} icon={PHASE_ICONS[phase]} label={phaseName} />
+          <TonePill icon={PHASE_ICONS[phase]} label={phaseName} />
           <StyledText variant="figure" style={styles.figure}>
             {formatCountdown(remainingSeconds)}
           </StyledText>
@@ -107,6 +104,6 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, maxHeight: MAX_RING_SIZE },
   // Out of the flow, so that the ring follows the container's size and does not set it.
   ring: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  figure: { marginTop: 6, marginBottom: 2 },
+  figure: { marginTop: SPACING.compact, marginBottom: SPACING.hairline },
   caption: { maxWidth: '84%' },
 });

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { PressableScale } from '../../../shared/components/buttons/PressableScale';
 import { Icon } from '../../../shared/components/labels/Icon';
 import { StyledText } from '../../../shared/components/labels/StyledText';
-import { CORNER_RADII } from '../../../shared/theme/dimensions';
+import { CORNER_RADII, SPACING } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 
 const CONTROL_WIDTH = 98;
@@ -60,7 +60,7 @@ export function RunControls({ primaryControlName, onPrimaryPress, onStop, onSkip
 
 const defineStyles = (palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  control: { flex: 1, alignItems: 'center', gap: 6 },
+  control: { flex: 1, alignItems: 'center', gap: SPACING.compact },
   circle: {
     width: 56,
     height: 56,
@@ -72,8 +72,8 @@ const defineStyles = (palette) => ({
     backgroundColor: palette.surface,
   },
   primaryCircle: {
-    width: 80,
-    height: 80,
+    width: 72,
+    height: 72,
     borderWidth: 0,
     backgroundColor: palette.primary,
     boxShadow: `0 6px 16px ${palette.brandShadow}`,

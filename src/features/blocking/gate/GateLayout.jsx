@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,6 +11,8 @@ import { SlideInView } from '../../../shared/components/layout/SlideInView';
 import { useEnableNotifications } from '../../../shared/hooks/useEnableNotifications';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { GUTTER } from '../../../shared/theme/dimensions';
+import { IMMERSIVE_PALETTES } from '../../../shared/theme/immersivePalettes';
+import { ColorPaletteContext } from '../../../shared/theme/useColorPalette';
 
 function GateHeader() {
   const { t } = useTranslation();
@@ -32,17 +36,26 @@ function GateHeader() {
 }
 
 /**
- * The frame of each state of the gate: a close button, centered content and a footer.
+ * The frame of each state of the gate: a close button, centered content and a footer, on a color
+ * that fills the screen.
  *
- * @param {{ footer?: import('react').ReactNode, children: import('react').ReactNode }} props
+ * @param {{
+ *   paletteName?: keyof typeof IMMERSIVE_PALETTES,
+ *   footer?: import('react').ReactNode,
+ *   children: import('react').ReactNode,
+ * }} props
  */
-export function GateLayout({ footer, children }) {
+export function GateLayout({ paletteName = 'brand', footer, children }) {
+  const isFocused = useIsFocused();
   return (
-    <ScreenLayout header={<GateHeader />} footer={footer}>
-      <SlideInView distance={0} style={styles.content}>
-        {children}
-      </SlideInView>
-    </ScreenLayout>
+    <ColorPaletteContext value={IMMERSIVE_PALETTES[paletteName]}>
+      {isFocused && <StatusBar style="light" />}
+      <ScreenLayout header={<GateHeader />} footer={footer}>
+        <SlideInView distance={0} style={styles.content}>
+          {children}
+        </SlideInView>
+      </ScreenLayout>
+    </ColorPaletteContext>
   );
 }
 

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { UNLOCK_DURATIONS_MINUTES } from '../../../core/settings/settingsLimits';
 import { formatDecimal } from '../../../platform/i18n/formatters';
 import { PressableScale } from '../../../shared/components/buttons/PressableScale';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { CORNER_RADII } from '../../../shared/theme/dimensions';
+import { CARD_PADDING, CORNER_RADII, SPACING } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 
 const TEXT_COLORS = {
   available: 'onSurface',
-  selected: 'onPrimaryContainer',
+  selected: 'onPrimary',
   disabled: 'onSurfaceVariant',
 };
 
@@ -47,15 +46,16 @@ function DurationOption({ minutes, missingMinutes, isSelected, onPress }) {
 }
 
 /**
- * Lists every unlock duration, and disables those that `balanceMinutes` does not cover.
+ * Lists `durations`, and disables those that `balanceMinutes` does not cover.
  *
  * @param {{
+ *   durations: number[],
  *   balanceMinutes: number,
  *   selectedMinutes: number,
  *   onChange: (minutes: number) => void,
  * }} props
  */
-export function DurationPicker({ balanceMinutes, selectedMinutes, onChange }) {
+export function DurationPicker({ durations, balanceMinutes, selectedMinutes, onChange }) {
   const { t } = useTranslation();
   const { haptics } = useRuntime();
   const styles = useStyleSheet(defineStyles);
@@ -67,7 +67,7 @@ export function DurationPicker({ balanceMinutes, selectedMinutes, onChange }) {
 
   return (
     <View role="radiogroup" aria-label={t('blocking.gate.question')} style={styles.group}>
-      {UNLOCK_DURATIONS_MINUTES.map((minutes) => (
+      {durations.map((minutes) => (
         <DurationOption
           key={minutes}
           minutes={minutes}
@@ -81,19 +81,15 @@ export function DurationPicker({ balanceMinutes, selectedMinutes, onChange }) {
 }
 
 const defineStyles = (palette) => ({
-  group: { alignSelf: 'stretch', flexDirection: 'row', gap: 8 },
+  group: { alignSelf: 'stretch', flexDirection: 'row', gap: SPACING.small },
   option: {
     flex: 1,
-    paddingHorizontal: 6,
-    paddingVertical: 20,
+    paddingHorizontal: SPACING.compact,
+    paddingVertical: CARD_PADDING,
     borderRadius: CORNER_RADII.card,
     borderWidth: 1,
   },
   available: { borderColor: palette.outline, backgroundColor: palette.surface },
-  selected: {
-    borderColor: palette.primary,
-    backgroundColor: palette.primaryContainer,
-    boxShadow: `0 0 0 1px ${palette.primary}`,
-  },
-  disabled: { borderColor: palette.surfaceContainer, backgroundColor: palette.surfaceContainer },
+  selected: { borderColor: palette.primary, backgroundColor: palette.primary },
+  disabled: { borderColor: palette.outline, borderStyle: 'dashed' },
 });

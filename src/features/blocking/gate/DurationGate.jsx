@@ -3,17 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DurationPicker } from './DurationPicker';
-import { EarnMinutesButton } from './EarnMinutesButton';
+import { EarnMinutesButton } from './EarningButtons';
+import { GateIllustration } from './GateIllustration';
 import { GateLayout } from './GateLayout';
-import {
-  listUnlockDurations,
-  MAX_UNLOCK_MINUTES,
-  selectUnlockMinutes,
-} from '../../../core/blocking/unlockRules';
+import { formatNextLock } from '../../../core/blocking/formatLocks';
+import { listUnlockDurations, selectUnlockMinutes } from '../../../core/blocking/unlockRules';
 import { formatClockTime, formatDecimal } from '../../../platform/i18n/formatters';
 import { MINUTE_MS } from '../../../platform/time/timeUnits';
 import { AppButton } from '../../../shared/components/buttons/AppButton';
-import { IconSquare } from '../../../shared/components/labels/IconSquare';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { Callout } from '../../../shared/components/states/Callout';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
@@ -21,6 +18,8 @@ import { useClockValue } from '../../../shared/hooks/useClockValue';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { useSettings } from '../../../shared/hooks/useSettings';
+import { SPACING } from '../../../shared/theme/dimensions';
+import { LOCK_ICONS } from '../lockIcons';
 
 function BalanceFigure({ balanceMinutes }) {
   const { t } = useTranslation();
@@ -40,19 +39,21 @@ function BalanceFigure({ balanceMinutes }) {
 /**
  * The gate while the balance covers at least the shortest unlock.
  *
- * @param {{ summary: import('../../../core/blocking/loadGateSummary').GateSummary }} props
+ * @param {{
+ *   limitingLock: import('../../../core/blocking/locks').NextLock | null,
+ *   maxMinutes: number,
+ *   summary: import('../../../core/blocking/loadGateSummary').GateSummary,
+ * }} props `limitingLock` is the lock that shortens an unlock to `maxMinutes`.
  */
-export function DurationGate({ summary: { balanceMinutes, studyStatus } }) {
+export function DurationGate({ limitingLock, maxMinutes, summary }) {
   const { t } = useTranslation();
   const { blocking, haptics, logError } = useRuntime();
   const isShortWindow = useIsShortWindow();
   const [preferredMinutes, setPreferredMinutes] = useState(useSettings().defaultUnlockMinutes);
-  const minutes = selectUnlockMinutes(
-    listUnlockDurations(MAX_UNLOCK_MINUTES),
-    balanceMinutes,
-    preferredMinutes,
-  );
   const [hasFailed, setHasFailed] = useState(false);
+  const { balanceMinutes } = summary;
+  const durations = listUnlockDurations(maxMinutes);
+  const minutes = selectUnlockMinutes(durations, balanceMinutes, preferredMinutes);
   const endTime = useClockValue((now) => formatClockTime(now + minutes * MINUTE_MS));
 
   const [unlockApps, isUnlocking] = useAsyncAction(async () => {
@@ -75,17 +76,21 @@ export function DurationGate({ summary: { balanceMinutes, studyStatus } }) {
         />
       )}
       <AppButton
+        icon="lock-open"
         label={t('blocking.gate.unlock', { count: minutes })}
         isLoading={isUnlocking}
         onPress={unlockApps}
       />
-      <EarnMinutesButton studyStatus={studyStatus} variant="tonal" />
+      <EarnMinutesButton
+        summary={summary}
+        unlockMinutes={durations.find((duration) => duration > balanceMinutes)}
+      />
     </>
   );
 
   return (
     <GateLayout footer={footer}>
-      {!isShortWindow && <IconSquare icon="lock-open" size={104} isRound />}
+      {!isShortWindow && <GateIllustration icon="lock-closed" isCompact />}
       <View style={styles.balance}>
         <BalanceFigure balanceMinutes={balanceMinutes} />
         <StyledText role="heading" color="onSurfaceVariant" isCentered>
@@ -93,21 +98,33 @@ export function DurationGate({ summary: { balanceMinutes, studyStatus } }) {
         </StyledText>
       </View>
       <DurationPicker
+        durations={durations}
         balanceMinutes={balanceMinutes}
         selectedMinutes={minutes}
         onChange={setPreferredMinutes}
       />
+      {limitingLock && (
+        <Callout
+          icon={LOCK_ICONS[limitingLock.kind].icon}
+          title={formatNextLock(limitingLock)}
+          message={t('blocking.gate.shortened', { count: maxMinutes })}
+          style={styles.notice}
+        />
+      )}
       <StyledText variant="caption" color="onSurfaceVariant" isCentered>
-        {t('blocking.gate.outcome', {
-          time: endTime,
-          count: balanceMinutes - minutes,
-        })}
+        {t('blocking.gate.outcome', { time: endTime, count: balanceMinutes - minutes })}
       </StyledText>
     </GateLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  balance: { alignSelf: 'stretch', gap: 6 },
-  figureRow: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'center', gap: 5 },
+  balance: { alignSelf: 'stretch', gap: SPACING.compact },
+  figureRow: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    gap: SPACING.compact,
+  },
+  notice: { alignSelf: 'stretch' },
 });
