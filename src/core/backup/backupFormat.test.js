@@ -7,8 +7,8 @@ import { createTestRuntime } from '../../../test/createTestRuntime';
 
 let runtime;
 
-function readFixture(version) {
-  return readFileSync(path.join(__dirname, `fixtures/version${version}.jsonl`), 'utf8');
+function readFixture(fileName) {
+  return readFileSync(path.join(__dirname, 'fixtures', fileName));
 }
 
 beforeEach(async () => {
@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 test('restores a version 1 backup', async () => {
-  await restoreBackupText(runtime, readFixture(1));
+  await restoreBackupText(runtime, readFixture('version1.jsonl'));
 
   expect(await readStoredData(runtime)).toMatchObject({
     settings: { defaultUnlockMinutes: 5, newItemsPerDay: 35, minutesByDifficulty: [2, 3, 5] },
@@ -44,7 +44,15 @@ test('restores a version 1 backup', async () => {
 test('a restored version 1 backup has the schema of a fresh install', async () => {
   const { schema: expectedSchema } = await readStoredData(runtime);
 
-  await restoreBackupText(runtime, readFixture(1));
+  await restoreBackupText(runtime, readFixture('version1.jsonl'));
 
   expect((await readStoredData(runtime)).schema).toEqual(expectedSchema);
+});
+
+test('restores a version 2 backup with its picture and timer settings', async () => {
+  await restoreBackupText(runtime, readFixture('version2.unlatch'));
+
+  const [{ mediaName }] = (await readStoredData(runtime)).tables.item_media;
+  expect(await runtime.mediaFiles.readFile(mediaName)).toEqual(Uint8Array.of(0, 10, 255));
+  expect(runtime.pomodoro.preferencesStore.getState().workMinutes).toBe(50);
 });

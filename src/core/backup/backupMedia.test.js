@@ -6,6 +6,7 @@ import { addPictureItem } from '../../../test/mediaHelpers';
 
 /** Every byte value, including line feeds and invalid UTF-8. */
 const PICTURE_BYTES = Uint8Array.from({ length: 1000 }, (_, index) => index % 256);
+const CHECKSUM_LINE_LENGTH = 80;
 
 let source;
 let target;
@@ -42,7 +43,7 @@ test('deletes the files of the replaced items', async () => {
 
 test.each([
   ['ends inside a picture', 'truncated', (bytes) => bytes.slice(0, -500)],
-  ['ends after its pictures', 'truncated', (bytes) => bytes.slice(0, -10)],
+  ['ends after its pictures', 'truncated', (bytes) => bytes.slice(0, -CHECKSUM_LINE_LENGTH)],
   ['has a changed byte in a picture', 'altered', (bytes) => bytes.with(-500, bytes.at(-500) + 1)],
 ])('a backup that %s is %s, and changes no file', async (_, code, damageBytes) => {
   await expect(restoreBytes(damageBytes(await writeBackupBytes()))).rejects.toMatchObject({ code });
