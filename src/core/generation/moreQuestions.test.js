@@ -74,6 +74,16 @@ test('queues only the sections of the given chapter', async () => {
   expect(await requestMoreQuestions({ sourceId, chapterId })).toBe(2);
 });
 
+test('a regeneration does not reduce the number of items', async () => {
+  const scope = await importText(runtime);
+  await requestMoreQuestions(scope);
+
+  await runtime.generationQueue.regenerateCourse(scope.courseId);
+  await advanceQueue();
+
+  expect(await selectValues(runtime, 'SELECT id FROM items')).toHaveLength(12);
+});
+
 describe('after a failure', () => {
   let scope;
 

@@ -70,16 +70,14 @@ describe('ten slow sections in a row', () => {
   beforeEach(() => importBook('timeout', (chunkIndex) => chunkIndex < 10));
 
   test('do not stop the others', async () => {
-    expect(await countChunksByStatus()).toMatchObject({ covered: 11 });
+    expect(await countChunksByStatus()).toEqual({ covered: 11, failed: 10 });
   });
 
   test('stay named if a retry has only timeouts', async () => {
-    const { failed: failedCount } = await countChunksByStatus();
-
     await runtime.generationQueue.retrySource(sourceId);
     await advanceQueue(HOUR_MS);
 
-    expect((await countChunksByStatus()).failed).toBeGreaterThanOrEqual(failedCount);
+    expect(await countChunksByStatus()).toEqual({ covered: 11, failed: 10 });
   });
 });
 

@@ -22,17 +22,22 @@ import { findQuotePage } from '../text/pagedChunks';
  * @property {Awaited<ReturnType<typeof getChunk>>} chunk
  * @property {import('./coverage').ComparableItem[]} keptItems The chunk's items that are not being
  *   replaced. They count toward its coverage.
+ * @property {number} replacedCount The number of its other items.
  * @property {Awaited<ReturnType<typeof listRejectedItems>>} rejectedItems Of the whole course.
  */
 
 async function loadChunkContext(connection, { id: sourceId, courseId }, chunkId) {
   const chunk = await getChunk(connection, chunkId);
   const items = await listChunkItems(connection, chunkId);
+  const keptItems = items.filter(
+    (item) => chunk.pendingUpdate !== 'replace' || !item.isReplaceable,
+  );
   return {
     course: await findCourse(connection, courseId),
     source: await findSource(connection, sourceId),
     chunk,
-    keptItems: items.filter((item) => chunk.pendingUpdate !== 'replace' || !item.isReplaceable),
+    keptItems,
+    replacedCount: items.length - keptItems.length,
     rejectedItems: await listRejectedItems(connection, courseId),
   };
 }

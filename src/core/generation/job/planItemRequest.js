@@ -3,10 +3,12 @@ import { isDocument } from '../sourceTypes';
 import { listUncitedRanges, listUncitedSlides } from '../text/uncitedRanges';
 
 /** More would not reliably finish within the timeout on a real model. */
-const MAX_ITEMS_PER_REQUEST = 7;
+export const MAX_ITEMS_PER_REQUEST = 7;
 /** The least that the server writes without `itemCounts`. */
 const MIN_DEFAULT_ITEM_COUNT = 5;
 const CHARACTERS_PER_ADDED_ITEM = 120;
+/** A replacement that lacks fewer items is not worth another request. */
+const MIN_SHORTFALL_COUNT = 3;
 
 /** @typedef {import('./coverage').ComparableItem} ComparableItem */
 
@@ -30,9 +32,12 @@ function padItemCounts({ quiz, flashcard, oral }, minTotal) {
   };
 }
 
-function planAddition({ chunk, keptItems }, newItems) {
-  const focusRanges = listUncitedRanges(chunk.text, keptItems).slice(0, MAX_ITEMS_PER_REQUEST);
-  if (newItems.length > 0 || focusRanges.length === 0) {
+function planAddition({ chunk, keptItems }, newItems, maxItemCount) {
+  const focusRanges = listUncitedRanges(chunk.text, [...keptItems, ...newItems]).slice(
+    0,
+    MAX_ITEMS_PER_REQUEST,
+  );
+  if (focusRanges.length === 0) {
     return null;
   }
   const itemCount = focusRanges.reduce(
@@ -40,7 +45,10 @@ function planAddition({ chunk, keptItems }, newItems) {
       total + Math.max(1, Math.floor((end - start) / CHARACTERS_PER_ADDED_ITEM)),
     0,
   );
-  const itemCounts = padItemCounts({ quiz: 0, flashcard: 0, oral: 0 }, itemCount);
+  const itemCounts = padItemCounts(
+    { quiz: 0, flashcard: 0, oral: 0 },
+    Math.min(itemCount, maxItemCount),
+  );
   return { itemCounts, focusRanges, allowNothingToLearn: true };
 }
 
@@ -66,13 +74,20 @@ function planCoverage({ source, chunk, keptItems }, newItems) {
 
 /**
  * Decides what to ask the model for next: the chunk's minimum, an item for each slide that has
- * none, or, for "More questions", items on the text that no item cites.
+ * none, or items on the text that no item cites. Those are for "More questions", and for a
+ * regeneration that replaces the items of "More questions".
  *
  * @param {import('./generationStage').ChunkContext} context
  * @param {ComparableItem[]} newItems Those accepted from earlier requests.
  * @returns {ItemRequestPlan | null} Null if the chunk needs nothing more.
  */
 export function planItemRequest(context, newItems) {
-  const planRequest = context.chunk.pendingUpdate === 'add' ? planAddition : planCoverage;
-  return planRequest(context, newItems);
+  if (context.chunk.pendingUpdate === 'add') {
+    return newItems.length === 0 ? planAddition(context, newItems, MAX_ITEMS_PER_REQUEST) : null;
+  }
+  const shortfallCount = context.replacedCount - newItems.length;
+  return (
+    planCoverage(context, newItems) ??
+    (shortfallCount >= MIN_SHORTFALL_COUNT ? planAddition(context, newItems, shortfallCount) : null)
+  );
 }

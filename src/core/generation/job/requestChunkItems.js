@@ -1,6 +1,6 @@
 import { hasFullCoverage, selectNewItems } from './coverage';
 import { ContentError, isContentError } from './failures';
-import { planItemRequest } from './planItemRequest';
+import { MAX_ITEMS_PER_REQUEST, planItemRequest } from './planItemRequest';
 
 const MAX_REQUESTS_PER_CHUNK = 3;
 
@@ -28,7 +28,7 @@ function hasEnoughItems({ chunk, keptItems }, newItems) {
 }
 
 /**
- * Asks for a chunk's items up to three times.
+ * Asks for a chunk's items up to three times, and once more for every seven that it replaces.
  *
  * @param {import('./runSourceJob').Job} job
  * @param {import('./generationStage').ChunkContext} context
@@ -38,9 +38,11 @@ function hasEnoughItems({ chunk, keptItems }, newItems) {
  */
 export async function requestChunkItems(job, context) {
   const knownItems = [...context.keptItems, ...context.rejectedItems];
+  const maxRequestCount =
+    MAX_REQUESTS_PER_CHUNK + Math.floor(context.replacedCount / MAX_ITEMS_PER_REQUEST);
   let newItems = [];
   try {
-    for (let requestIndex = 0; requestIndex < MAX_REQUESTS_PER_CHUNK; requestIndex++) {
+    for (let requestIndex = 0; requestIndex < maxRequestCount; requestIndex++) {
       const plan = planItemRequest(context, newItems);
       if (!plan) {
         break;
