@@ -1,12 +1,61 @@
+import { getItemSortOrder } from '../../src/core/generation/sourceRepository';
+import { isDocument } from '../../src/core/generation/sourceTypes';
 import { createItemRow } from '../seeds/createItemRow';
+
+/**
+ * One chunk, and in a document also one chapter. The sections share the source's pages equally.
+ *
+ * @typedef {object} SampleSection
+ * @property {object[]} [items]
+ * @property {string} [text] Defaults to the quotes of `items`.
+ * @property {string} [chapterTitle]
+ * @property {string} [exclusionReason]
+ */
 
 /**
  * @typedef {object} SampleCourse
  * @property {Partial<import('../../src/core/courses/courseRepository').Course>} course
- * @property {Partial<import('../../src/core/generation/sourceRepository').Source>} source
- * @property {object[][]} [sections] Generated items by chunk. Their quotes form the chunk's text.
- * @property {{ prompt: string, answer: string }[]} [cards] The items of a deck.
+ * @property {(Partial<import('../../src/core/generation/sourceRepository').Source> & {
+ *   sections?: SampleSection[],
+ *   cards?: { prompt: string, answer: string }[],
+ * })[]} sources `cards` are the items of a deck.
  */
+
+function addItemRow({ rows, createId }, { id: sourceId, courseId }, item) {
+  rows.items.push(createItemRow({ id: createId(), courseId, sourceId, ...item }));
+}
+
+function addSectionRows(simulation, source, section, { chunkIndex, pageCount }) {
+  const { rows, createId } = simulation;
+  const { items = [], chapterTitle = null, exclusionReason = null } = section;
+  const chunkId = createId();
+  const chapterId = isDocument(source) ? createId() : null;
+  const getPageNumber = (pageIndex) => (pageCount ? chunkIndex * pageCount + pageIndex + 1 : null);
+  const range = {
+    sourceId: source.id,
+    firstPage: getPageNumber(0),
+    lastPage: getPageNumber(pageCount - 1),
+  };
+
+  if (chapterId) {
+    rows.chapters.push({ id: chapterId, chapterIndex: chunkIndex, title: chapterTitle, ...range });
+  }
+  rows.source_chunks.push({
+    id: chunkId,
+    chapterId,
+    chunkIndex,
+    status: exclusionReason ? 'excluded' : 'covered',
+    exclusionReason,
+    pageStarts: JSON.stringify(pageCount ? [{ pageNumber: range.firstPage, offset: 0 }] : []),
+    text: section.text ?? items.map((item) => item.sourceQuote).join(' '),
+    ...range,
+  });
+  const sortOrder = getItemSortOrder(source, chunkIndex);
+  items.forEach((item, itemIndex) => {
+    const sourcePage = getPageNumber(itemIndex % pageCount);
+    addItemRow(simulation, source, { ...item, chapterId, chunkId, sourcePage, sortOrder });
+  });
+}
 
 /**
  * @param {import('./loadSampleStudent').Simulation} simulation
@@ -14,35 +63,30 @@ import { createItemRow } from '../seeds/createItemRow';
  * @param {{ createdAt: number, examDate: string | null }} dates
  * @returns {void}
  */
-export function addCourseRows({ rows, createId }, sampleCourse, dates) {
-  const { course, source, sections = [], cards = [] } = sampleCourse;
+export function addCourseRows(simulation, { course, sources }, dates) {
+  const { rows, createId } = simulation;
   const courseId = createId();
-  const sourceId = createId();
-  const addItem = (item) =>
-    rows.items.push(createItemRow({ id: createId(), courseId, sourceId, ...item }));
-
   rows.courses.push({ id: courseId, ...course, ...dates });
-  rows.sources.push({
-    id: sourceId,
-    courseId,
-    title: null,
-    pageCount: null,
-    status: 'ready',
-    createdAt: dates.createdAt,
-    ...source,
-  });
-  cards.forEach((card, sortOrder) => addItem({ ...card, origin: 'deck', sortOrder }));
-  sections.forEach((items, chunkIndex) => {
-    const chunkId = createId();
-    const sourcePage = course.pageCount ? chunkIndex + 1 : null;
-    rows.source_chunks.push({
-      id: chunkId,
-      sourceId,
-      chunkIndex,
-      status: 'covered',
-      pageStarts: JSON.stringify(sourcePage ? [{ pageNumber: sourcePage, offset: 0 }] : []),
-      text: items.map((item) => item.sourceQuote).join(' '),
+
+  sources.forEach(({ sections = [], cards = [], ...columns }, sourceIndex) => {
+    const source = {
+      id: createId(),
+      courseId,
+      sourceIndex,
+      title: null,
+      pageCount: null,
+      status: 'ready',
+      createdAt: dates.createdAt,
+      ...columns,
+    };
+    rows.sources.push(source);
+    cards.forEach((card, cardIndex) => {
+      const sortOrder = getItemSortOrder(source, cardIndex);
+      addItemRow(simulation, source, { ...card, origin: 'deck', sortOrder });
     });
-    items.forEach((item) => addItem({ ...item, chunkId, sourcePage, sortOrder: chunkIndex }));
+    sections.forEach((section, chunkIndex) => {
+      const pageCount = source.pageCount / sections.length;
+      addSectionRows(simulation, source, section, { chunkIndex, pageCount });
+    });
   });
 }

@@ -61,6 +61,7 @@ export function loadSampleStudent({ database, createId, settingsStore }, now) {
   const rows = {
     courses: [],
     sources: [],
+    chapters: [],
     source_chunks: [],
     items: [],
     sessions: [],
