@@ -1,18 +1,8 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
 
+import { PulseView } from './PulseView';
 import { TonePill } from '../../../shared/components/labels/TonePill';
 import { useCountUp } from '../../../shared/hooks/useCountUp';
-import { ANIMATION_DURATIONS_MS } from '../../../shared/theme/dimensions';
-
-const PEAK_SCALE = 1.2;
 
 /**
  * Counts up and pulses whenever `minutes` rises.
@@ -22,23 +12,14 @@ const PEAK_SCALE = 1.2;
 export function EarnedMinutesPill({ minutes, label }) {
   const { t } = useTranslation();
   const displayedMinutes = useCountUp(minutes);
-  const scale = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
-  useEffect(() => {
-    if (minutes > 0) {
-      const growth = withTiming(PEAK_SCALE, { duration: ANIMATION_DURATIONS_MS.rise });
-      scale.set(withSequence(growth, withSpring(1)));
-    }
-  }, [scale, minutes]);
 
   return (
-    <Animated.View accessible aria-label={label} style={pulseStyle}>
+    <PulseView accessible aria-label={label} trigger={minutes}>
       <TonePill
         tone={minutes > 0 ? 'success' : 'neutral'}
         icon="hourglass-outline"
         label={t('common.minutesEarned', { count: displayedMinutes })}
       />
-    </Animated.View>
+    </PulseView>
   );
 }

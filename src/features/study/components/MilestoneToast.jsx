@@ -1,16 +1,18 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { PulseView } from './PulseView';
 import { ParticleBurst } from '../../../shared/components/illustrations/ParticleBurst';
 import { Icon } from '../../../shared/components/labels/Icon';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { SlideInView } from '../../../shared/components/layout/SlideInView';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { TONE_ROLES } from '../../../shared/theme/colorPalettes';
-import { BUTTON_HEIGHT, CORNER_RADII, GAP, SPACING } from '../../../shared/theme/dimensions';
+import { CORNER_RADII, GAP, SPACING } from '../../../shared/theme/dimensions';
 import { useColorPalette } from '../../../shared/theme/useColorPalette';
 
+const BURST_SIZE = 96;
 const VISIBLE_DURATION_MS = 2500;
 /** Keeps its haptic effect apart from that of the answer. */
 const HAPTIC_DELAY_MS = 350;
@@ -43,27 +45,29 @@ export function MilestoneToast({ milestone }) {
 
   return (
     isVisible && (
-      <SlideInView
-        distance={-GAP}
-        style={[
-          styles.toast,
-          { borderColor: palette[foreground], backgroundColor: palette[background] },
-        ]}
-      >
-        <View>
-          <ParticleBurst ringSize={BUTTON_HEIGHT} />
-          <Icon name={icon} size={22} color={foreground} />
-        </View>
-        <StyledText
-          variant="labelSmall"
-          color={foreground}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={styles.text}
+      <>
+        <ParticleBurst ringSize={BURST_SIZE} />
+        <SlideInView
+          distance={-GAP}
+          style={[
+            styles.toast,
+            { borderColor: palette[foreground], backgroundColor: palette[background] },
+          ]}
         >
-          {t(`study.milestone.${milestone.kind}`, milestone)}
-        </StyledText>
-      </SlideInView>
+          <PulseView trigger>
+            <Icon name={icon} size={22} color={foreground} />
+          </PulseView>
+          <StyledText
+            variant="labelSmall"
+            color={foreground}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.text}
+          >
+            {t(`study.milestone.${milestone.kind}`, milestone)}
+          </StyledText>
+        </SlideInView>
+      </>
     )
   );
 }

@@ -24,16 +24,13 @@ function AnswerDifference({ difference, language }) {
 }
 
 /**
- * The right answer of a checked question. A quiz that was answered correctly already shows it.
+ * The right answer of a checked question.
  *
  * @param {Pick<import('../components/ActiveSession').StepProps, 'step'>} props
  */
 export function ExpectedAnswer({ step: { item, question, result } }) {
   const { t } = useTranslation();
   const styles = useStyleSheet(defineStyles);
-  if (question.answerMode === 'flip' || (item.type === 'quiz' && result.isCorrect)) {
-    return null;
-  }
   const choice = question.choices?.[question.correctIndex];
   return (
     <View style={styles.row}>

@@ -29,9 +29,9 @@ function getSpokenAnswer({ choices, correctIndex, expected }) {
     : expected;
 }
 
-function Verdict({ step }) {
+function Verdict({ step, coversChoices }) {
   const { t } = useTranslation();
-  const { question, result, hasChangedKey } = step;
+  const { item, question, result, hasChangedKey } = step;
   if (hasChangedKey) {
     return (
       <Callout
@@ -41,6 +41,8 @@ function Verdict({ step }) {
       />
     );
   }
+  const showsAnswer =
+    item.type === 'quiz' ? coversChoices && !result.isCorrect : question.answerMode !== 'flip';
   const choice = !result.isCorrect && getSpokenAnswer(question);
   return (
     <>
@@ -51,7 +53,7 @@ function Verdict({ step }) {
         outcome={result}
         announcedDetail={choice && t('study.quiz.correctChoice', { choice })}
       />
-      <ExpectedAnswer step={step} />
+      {showsAnswer && <ExpectedAnswer step={step} />}
     </>
   );
 }
@@ -59,9 +61,11 @@ function Verdict({ step }) {
 /**
  * The result of a quiz or flashcard. It rises from the bottom edge, below the safe area.
  *
- * @param {import('../components/ActiveSession').StepProps & import('react-native').ViewProps} props
+ * @param {import('../components/ActiveSession').StepProps & import('react-native').ViewProps & {
+ *   coversChoices?: boolean,
+ * }} props
  */
-export function FeedbackPanel({ step, actions, style, ...viewProps }) {
+export function FeedbackPanel({ step, actions, coversChoices = false, style, ...viewProps }) {
   const styles = useStyleSheet(defineStyles);
   const { bottom: bottomInset } = useSafeAreaInsets();
   const { explanation, contentFormat, language } = step.item;
@@ -74,7 +78,7 @@ export function FeedbackPanel({ step, actions, style, ...viewProps }) {
       style={[styles.panel, step.result.reachesUnlock && styles.unlockPanel, insetStyle, style]}
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <Verdict step={step} />
+        <Verdict step={step} coversChoices={coversChoices} />
         {explanation ? (
           <ItemContent text={explanation} contentFormat={contentFormat} language={language} />
         ) : null}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../shared/components/labels/Icon';
 import { StyledText } from '../../../shared/components/labels/StyledText';
@@ -17,26 +17,33 @@ const MIN_TEXT_WIDTH = 120;
  *
  * @param {Omit<import('../components/ActiveSession').SessionProps, 'flow'>} props
  */
-export function ResultBanner({ session: { previousResult, undoableResult }, actions }) {
+export function ResultBanner({ session: { step, previousResult, undoableResult }, actions }) {
   const { t } = useTranslation();
   const palette = useColorPalette();
   if (!previousResult) {
     return null;
   }
   const { foreground, background } = TONE_ROLES[previousResult.isCorrect ? 'success' : 'error'];
+  // It keeps its space after the next answer, so that nothing below it moves.
+  const isOutdated = Boolean(step?.result);
   return (
-    <SlideInView distance={-GAP} style={[styles.banner, { backgroundColor: palette[background] }]}>
-      <Icon
-        name={previousResult.isCorrect ? 'checkmark-circle' : 'close-circle'}
-        color={foreground}
-      />
-      <StyledText variant="labelSmall" color={foreground} style={styles.text}>
-        {summarizeOutcome(t, previousResult)}
-      </StyledText>
-      {previousResult === undoableResult && (
-        <TextLink label={t('study.undo')} onPress={actions.undoSelfGrade} />
-      )}
-    </SlideInView>
+    <View aria-hidden={isOutdated} style={isOutdated && styles.invisible}>
+      <SlideInView
+        distance={-GAP}
+        style={[styles.banner, { backgroundColor: palette[background] }]}
+      >
+        <Icon
+          name={previousResult.isCorrect ? 'checkmark-circle' : 'close-circle'}
+          color={foreground}
+        />
+        <StyledText variant="labelSmall" color={foreground} style={styles.text}>
+          {summarizeOutcome(t, previousResult)}
+        </StyledText>
+        {previousResult === undoableResult && (
+          <TextLink label={t('study.undo')} onPress={actions.undoSelfGrade} />
+        )}
+      </SlideInView>
+    </View>
   );
 }
 
@@ -52,5 +59,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: GAP,
     borderRadius: CORNER_RADII.input,
   },
+  invisible: { opacity: 0 },
   text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, paddingVertical: SPACING.compact },
 });

@@ -1,15 +1,17 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChoiceButton } from './ChoiceButton';
 import { getTextDirection } from '../../../core/content/getTextDirection';
 import { getQuizGrade } from '../../../core/study/grades';
-import { GAP, GUTTER, SPACING } from '../../../shared/theme/dimensions';
+import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { BUTTON_HEIGHT, GAP, GUTTER, SPACING } from '../../../shared/theme/dimensions';
 import { PromptCard } from '../components/PromptCard';
 import { FeedbackPanel } from '../feedback/FeedbackPanel';
 
 /** The approximate heights of the feedback panel's parts. */
-const FEEDBACK_HEIGHTS = { verdict: 200, explanation: 30, sourceQuote: 66 };
+const FEEDBACK_HEIGHTS = { verdict: 144, spokenAnswer: 54, explanation: 52, sourceQuote: 64 };
 
 function getChoiceState({ question, result, hasChangedKey }, choiceIndex) {
   if (!result) {
@@ -24,9 +26,10 @@ function getChoiceState({ question, result, hasChangedKey }, choiceIndex) {
   return choiceIndex === result.choiceIndex ? 'incorrect' : 'unselected';
 }
 
-function estimateFeedbackHeight({ explanation, sourceQuote }) {
+function estimateFeedbackHeight({ type, explanation, sourceQuote }) {
   return (
     FEEDBACK_HEIGHTS.verdict +
+    (type === 'flashcard' ? FEEDBACK_HEIGHTS.spokenAnswer : 0) +
     (explanation ? FEEDBACK_HEIGHTS.explanation : 0) +
     (sourceQuote ? FEEDBACK_HEIGHTS.sourceQuote : 0)
   );
@@ -39,10 +42,12 @@ function estimateFeedbackHeight({ explanation, sourceQuote }) {
  * @param {import('../components/ActiveSession').StepProps} props
  */
 export function ChoiceStep({ step, actions }) {
+  const { t } = useTranslation();
   const { item, question, result } = step;
   const [viewportHeight, setViewportHeight] = useState(0);
   const [reservedHeight, setReservedHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
+  const feedbackHeight = estimateFeedbackHeight(item);
   const direction = getTextDirection(question.choices.map(({ text }) => text).join(' '));
 
   function selectChoice(choiceIndex) {
@@ -74,14 +79,24 @@ export function ChoiceStep({ step, actions }) {
           </View>
           <View
             onLayout={(event) => setReservedHeight(event.nativeEvent.layout.height)}
-            style={[styles.reservedSpace, { maxHeight: estimateFeedbackHeight(item) }]}
-          />
+            style={[styles.reservedSpace, { maxHeight: feedbackHeight }]}
+          >
+            {!result && (
+              <AppButton
+                variant="text"
+                isCompact
+                label={t('study.dontKnow')}
+                onPress={() => selectChoice(undefined)}
+              />
+            )}
+          </View>
         </View>
       </ScrollView>
       {result && (
         <FeedbackPanel
           step={step}
           actions={actions}
+          coversChoices={Math.max(panelHeight, feedbackHeight) - reservedHeight > BUTTON_HEIGHT / 2}
           onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
           style={styles.panel}
         />
@@ -95,6 +110,11 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: SPACING.tiny },
   choices: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.small, paddingVertical: GAP },
   // It reaches its maximum before the choices' container grows.
-  reservedSpace: { flexGrow: 1000 },
+  reservedSpace: {
+    flexGrow: 1000,
+    flexBasis: BUTTON_HEIGHT + GAP,
+    justifyContent: 'flex-end',
+    paddingBottom: GAP,
+  },
   panel: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

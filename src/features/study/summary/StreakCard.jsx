@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ParticleBurst } from '../../../shared/components/illustrations/ParticleBurst';
 import { IconSquare } from '../../../shared/components/labels/IconSquare';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
 import { StudyDayRow } from '../../../shared/components/progress/StudyDayRow';
-import { BUTTON_HEIGHT, GAP } from '../../../shared/theme/dimensions';
+import { GAP } from '../../../shared/theme/dimensions';
+import { PulseView } from '../components/PulseView';
 
 /** A record that is further away would discourage. */
 const MAX_RECORD_DISTANCE_DAYS = 7;
@@ -30,10 +30,9 @@ export function StreakCard({ streak, isExtended }) {
   return (
     <SurfaceCard>
       <View style={styles.row}>
-        <View>
-          {isExtended && <ParticleBurst ringSize={BUTTON_HEIGHT} />}
+        <PulseView trigger={isExtended}>
           <IconSquare icon="flame" tone="streak" />
-        </View>
+        </PulseView>
         <View style={styles.textColumn}>
           <StyledText variant="label">
             {t('study.milestone.streak', { count: streak.dayCount })}

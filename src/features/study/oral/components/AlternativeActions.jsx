@@ -34,11 +34,6 @@ export function AlternativeActions({ actions, buttons }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-evenly',
-  },
-  button: { flexShrink: 1, paddingHorizontal: SPACING.small },
+  row: { alignSelf: 'stretch', flexDirection: 'row' },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.tiny },
 });
