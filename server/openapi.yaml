@@ -15,6 +15,7 @@ x-limits:
   maxItemCount: 12
   maxPdfBytes: 52428800 # 50 MB
   maxPdfPageCount: 1000
+  maxUnpackedDocumentBytes: 134217728 # 128 MB
   maxImagePixelCount: 50000000
   maxAudioBytes: 10485760 # 10 MB
   unsupportedSpeechLanguages: [ga, ig, ku, ky, om, or, rw, ug, xh, zu]
@@ -78,6 +79,34 @@ paths:
         content:
           multipart/form-data:
             schema: { $ref: '#/components/schemas/PdfRequest' }
+      responses:
+        '200':
+          description: Consecutive pages, starting at `firstPage`.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PdfResponse' }
+        '400': { $ref: '#/components/responses/BadRequest' }
+        '413': { $ref: '#/components/responses/PayloadTooLarge' }
+        '422': { $ref: '#/components/responses/UnprocessableContent' }
+        '429': { $ref: '#/components/responses/TooManyRequests' }
+        '500': { $ref: '#/components/responses/InternalServerError' }
+
+  /document:
+    post:
+      operationId: extractDocumentPages
+      parameters:
+        - $ref: '#/components/parameters/QueueClient'
+        - $ref: '#/components/parameters/QueueTicket'
+      summary: Extract the text of a PPTX or DOCX, page by page
+      description: >-
+        A slide is a page, with its speaker notes. A DOCX page ends at a heading, after a picture, or
+        at about 4,000 characters. Equations are TeX in `\(…\)`. A response stops and continues
+        like that of `/pdf`.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/DocumentRequest' }
       responses:
         '200':
           description: Consecutive pages, starting at `firstPage`.
@@ -341,6 +370,26 @@ components:
           minimum: 1
           maximum: 1000
 
+    DocumentRequest:
+      type: object
+      additionalProperties: false
+      required: [file]
+      properties:
+        file:
+          type: string
+          format: binary
+          description: A PPTX or DOCX of at most 50 MB, 128 MB unpacked, and 1,000 pages.
+        firstPage:
+          type: integer
+          description: Pages count from 1, which is the default.
+          minimum: 1
+          maximum: 1000
+        lastPage:
+          type: integer
+          description: At least `firstPage`. If it is absent or past the end, the last page is used.
+          minimum: 1
+          maximum: 1000
+
     OutlineEntry:
       type: object
       additionalProperties: false
@@ -505,6 +554,9 @@ components:
             - payload_too_large
             - pdf_password_required
             - pdf_unreadable
+            - document_encrypted
+            - document_legacy
+            - document_unreadable
             - image_unreadable
             - ocr_language_unsupported
             - no_speech
@@ -535,7 +587,8 @@ components:
           schema: { $ref: '#/components/schemas/Problem' }
     UnprocessableContent:
       description: >-
-        `pdf_password_required` (missing or wrong password), `pdf_unreadable`, `image_unreadable`,
+        `pdf_password_required` (missing or wrong password), `pdf_unreadable`, `document_encrypted`,
+        `document_legacy` (.ppt, .doc, iWork or OpenDocument), `document_unreadable`, `image_unreadable`,
         `ocr_language_unsupported`, `no_speech` or `speech_language_unsupported`.
       content:
         application/problem+json:

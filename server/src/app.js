@@ -8,6 +8,7 @@ import { createJsonBody, createMultipartBody } from './middleware/requestBody.js
 import { createRequestCounter, createRequestLogger } from './middleware/requestReporting.js';
 import { attachTaskRunner } from './middleware/taskRunner.js';
 import { createUploadLimiter } from './middleware/uploadLimit.js';
+import { createDocumentHandler } from './routes/document.js';
 import { createGenerateHandler } from './routes/generate.js';
 import { createHealthHandler } from './routes/health.js';
 import { createOcrHandler } from './routes/ocr.js';
@@ -63,7 +64,7 @@ export function createApp({ config, logger, services, extraMiddleware }) {
 
   const limitUpload = createUploadLimiter(config.UPLOAD_MEMORY_MB * 1024 * 1024);
   const jsonBody = createJsonBody(LIMITS.maxJsonBodyBytes);
-  const pdfBody = createMultipartBody('file', LIMITS.maxPdfBytes);
+  const fileBody = createMultipartBody('file', LIMITS.maxPdfBytes);
   const audioBody = createMultipartBody('audio', LIMITS.maxAudioBytes);
 
   async function limitRate(request, response, next) {
@@ -87,7 +88,8 @@ export function createApp({ config, logger, services, extraMiddleware }) {
   }
 
   addEndpoint('/generate', jsonBody, createGenerateHandler(services));
-  addEndpoint('/pdf', pdfBody, queueAsDocument(createPdfHandler(services)));
+  addEndpoint('/pdf', fileBody, queueAsDocument(createPdfHandler(services)));
+  addEndpoint('/document', fileBody, queueAsDocument(createDocumentHandler(services)));
   addEndpoint('/ocr', jsonBody, createOcrHandler(services));
   addEndpoint('/oral', audioBody, createOralHandler(services));
   addEndpoint('/queue', createJsonBody(MAX_QUEUE_BODY_BYTES), createQueueHandler(services));

@@ -10,6 +10,8 @@ export const DEFAULT_WORKER_COUNT = Math.min(availableParallelism(), 4);
  * @typedef {object} ExtractionService
  * @property {(request: import('./pdf/extractPdfPages.js').PdfRequest) =>
  *   Promise<import('./pdf/extractPdfPages.js').PdfReply>} extractPdfPages
+ * @property {(request: import('./document/readDocument.js').DocumentRequest, signal?: AbortSignal) =>
+ *   Promise<import('./pdf/extractPdfPages.js').PdfReply>} extractDocumentPages
  * @property {(request: import('./ocr/recognizeImages.js').OcrRequest,
  *   runQueued?: import('../queue/createTaskScheduler.js').QueuedTaskRunner) =>
  *   Promise<import('./ocr/recognizeImages.js').OcrReply>} recognizeImages
@@ -17,7 +19,7 @@ export const DEFAULT_WORKER_COUNT = Math.min(availableParallelism(), 4);
  */
 
 /**
- * Creates the PDF and OCR service. Each has a worker pool of its own, so that a text PDF never
+ * Creates the PDF, Office and OCR service. Each has a worker pool of its own, so that text never
  * queues behind OCR. No thread starts before the first request.
  *
  * @param {object} [options]
@@ -34,6 +36,10 @@ export function createExtractionService({
   const ocrModels = listOcrModels(ocrDataDirectory);
   const poolOptions = { workerCount };
   const pdfPool = createWorkerPool(new URL('./pdf/pdfWorker.js', import.meta.url), poolOptions);
+  const documentPool = createWorkerPool(
+    new URL('./document/documentWorker.js', import.meta.url),
+    poolOptions,
+  );
   const ocrPool = createWorkerPool(new URL('./ocr/ocrWorker.js', import.meta.url), poolOptions);
 
   // The worker's slot is released before the vision model's is taken.
@@ -49,10 +55,11 @@ export function createExtractionService({
 
   return {
     extractPdfPages: (request) => extractPdfPages(request, pdfPool),
+    extractDocumentPages: documentPool.runTask,
     recognizeImages: (request, runQueued = (taskType, task) => task()) =>
       recognizeImages(request, createOcrDependencies(runQueued)),
     async close() {
-      await Promise.all([pdfPool.close(), ocrPool.close()]);
+      await Promise.all([pdfPool.close(), documentPool.close(), ocrPool.close()]);
     },
   };
 }

@@ -1,11 +1,10 @@
 import { LIMITS } from '../../contract.js';
 import { ApiError } from '../../errors.js';
+import { MAX_REPLY_BYTES, MAX_REPLY_DURATION_MS } from '../pageRange.js';
 import { closeCursor, createPageCursor, selectReplyPages } from './pageCursor.js';
 import { HEAP_LIMIT_ERROR_CODE, MAX_HEAP_MEGABYTES } from './pdfium.js';
 import { analyzeDocument } from './structure/analyzeDocument.js';
 
-const MAX_REPLY_BYTES = 12_000_000;
-const MAX_REPLY_DURATION_MS = 20_000;
 // Leaves time to render the requested pages of a document that is slow to parse.
 const MAX_TEXT_DURATION_MS = 12_000;
 const LARGE_PDF_BYTES = 16_000_000;
@@ -45,14 +44,10 @@ const LARGE_PDF_BYTES = 16_000_000;
  */
 export async function extractPdfPages(request, pool) {
   const { firstPage = 1, lastPage = LIMITS.maxPdfPageCount } = request;
-  if (lastPage < firstPage) {
-    const detail = `lastPage must be at least firstPage (${firstPage}), received ${lastPage}.`;
-    throw new ApiError('invalid_request', detail);
-  }
   const startTime = Date.now();
 
   const contentResults = await runOnIdleWorkers(
-    { operation: 'readContents', firstPage, lastPage, maxPageCount: LIMITS.maxPdfPageCount },
+    { operation: 'readContents', firstPage, lastPage },
     { request, pool, deadline: startTime + MAX_TEXT_DURATION_MS },
   );
   const [{ pageCount }] = contentResults;

@@ -1,4 +1,5 @@
 import { ApiError } from '../../errors.js';
+import { assertPageCount, assertPageRange } from '../pageRange.js';
 import { createTaskHandler } from '../workerPool.js';
 import { readBookmarks } from './content/readBookmarks.js';
 import { readPageContent } from './content/readPageContent.js';
@@ -16,25 +17,11 @@ function* claimPageIndexes(cursor, pageCount) {
   }
 }
 
-function validatePageRange(pageCount, { firstPage, maxPageCount }) {
-  if (pageCount > maxPageCount) {
-    throw new ApiError(
-      'payload_too_large',
-      `The PDF has ${pageCount} pages; the limit is ${maxPageCount}.`,
-    );
-  }
-  if (firstPage > pageCount) {
-    throw new ApiError(
-      'invalid_request',
-      `firstPage must be between 1 and ${pageCount}, received ${firstPage}.`,
-    );
-  }
-}
-
 // Reads from `firstPage` to the end and then from page 1, so that the requested pages come first.
-function readContents(document, { cursor, firstPage, lastPage, maxPageCount }) {
+function readContents(document, { cursor, firstPage, lastPage }) {
   const { pageCount } = document;
-  validatePageRange(pageCount, { firstPage, maxPageCount });
+  assertPageCount(pageCount);
+  assertPageRange({ firstPage, lastPage }, pageCount);
   const result = { pageCount, pages: [], bookmarks: [] };
   for (const index of claimPageIndexes(cursor, pageCount)) {
     if (index === 0) {

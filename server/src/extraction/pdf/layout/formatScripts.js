@@ -1,20 +1,14 @@
+import { formatScript } from '../../formatScript.js';
+
 const MIN_SIZE_RATIO = 0.5;
 const MAX_SIZE_RATIO = 0.9;
 const MIN_SUPERSCRIPT_OFFSET_EM = 0.2;
 const MIN_SUBSCRIPT_OFFSET_EM = 0.07;
 const MAX_OFFSET_EM = 0.7;
 
-const PLAIN_CHARACTERS = '0123456789+-−–';
-const NOTATIONS = {
-  superscript: { characters: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻', operator: '^' },
-  subscript: { characters: '₀₁₂₃₄₅₆₇₈₉₊₋₋₋', operator: '_' },
-};
-const ORDINAL_SUFFIX = /^(?:st|nd|rd|th|e|er|re|ère|ème|o)$/;
-
 /**
  * Returns the text of one line with its superscripts and subscripts marked. A PDF stores them as
  * ordinary characters in a smaller font, so that 10⁸ would otherwise read as 108.
- * Numbers use the Unicode forms (10⁻⁷, H₂O), and anything else uses `^` or `_` (2^n, a_(t+1)).
  *
  * @param {import('../glyph.js').Glyph[]} glyphs From left to right.
  * @returns {string}
@@ -33,7 +27,7 @@ export function formatScripts(glyphs) {
     }
     segments.at(-1).text += glyph.text;
   }
-  return segments.map(formatSegment).join('');
+  return segments.map(formatScript).join('');
 }
 
 function getPosition(glyph, baseGlyph) {
@@ -47,20 +41,4 @@ function getPosition(glyph, baseGlyph) {
     return 'superscript';
   }
   return offsetEm <= -MIN_SUBSCRIPT_OFFSET_EM ? 'subscript' : 'baseline';
-}
-
-function formatSegment({ position, text }) {
-  if (position === 'baseline' || (position === 'superscript' && ORDINAL_SUFFIX.test(text))) {
-    return text;
-  }
-  const { characters, operator } = NOTATIONS[position];
-  const indexes = [...text].map((character) => PLAIN_CHARACTERS.indexOf(character));
-  if (!indexes.includes(-1)) {
-    return indexes.map((index) => characters[index]).join('');
-  }
-  // Primes, asterisks and trademark signs read correctly as they are.
-  if (!/[\p{L}\p{N}]/u.test(text)) {
-    return text;
-  }
-  return indexes.length === 1 ? `${operator}${text}` : `${operator}(${text})`;
 }
