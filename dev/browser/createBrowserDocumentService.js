@@ -43,7 +43,7 @@ export function createBrowserDocumentService() {
       const [{ file }] = assets;
       return { uri: registerFile(file), name: file.name, byteCount: file.size };
     },
-    readDocumentBytes: async (uri) => new Uint8Array(await filesByUri.get(uri).arrayBuffer()),
+    readDocumentBytes: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
     readDocumentChunks: (uri) => filesByUri.get(uri).stream(),
     writeDocument,
     shareDocument,

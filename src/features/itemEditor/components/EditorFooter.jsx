@@ -86,6 +86,6 @@ const defineStyles = (palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  symbol: { fontSize: 18, direction: 'ltr', writingDirection: 'ltr' },
+  symbol: { fontSize: 18, writingDirection: 'ltr' },
   saveButton: { flexGrow: 3, minWidth: MIN_SAVE_BUTTON_WIDTH },
 });
