@@ -1,5 +1,5 @@
-import { translateFutureTime } from './translateFutureTime';
 import { joinDetails } from '../../platform/i18n/joinDetails';
+import { translateFutureTime } from '../../platform/i18n/translateFutureTime';
 
 /**
  * Says why an answer earned nothing, or else when its item comes back.
@@ -16,9 +16,15 @@ export function describeOutcome(t, outcome) {
   if (!isCorrect) {
     return t(intervalDays === null ? 'study.outcome.incorrectPractice' : 'study.outcome.lapse');
   }
+  if (outcome.strictRestriction === 'selfGraded') {
+    return t('blocking.strictMode.outcome.selfGraded');
+  }
   if (cooldownEndsAt !== null) {
     const times = { timestamp: cooldownEndsAt, now: answeredAt };
     return translateFutureTime(t, 'study.outcome.cooldown', times);
+  }
+  if (outcome.strictRestriction === 'authoredToday') {
+    return t('blocking.strictMode.outcome.authoredToday');
   }
   if (minutesEarned === 0) {
     return t('study.outcome.lowScore');

@@ -17,6 +17,14 @@ test.each([
   ['Next review in 6 days', {}],
   ['Practice doesn’t move its next review', { intervalDays: null }],
   ['A slightly higher score earns a minute', { minutesEarned: 0 }],
+  [
+    'In strict mode, only checked answers earn',
+    { minutesEarned: 0, strictRestriction: 'selfGraded' },
+  ],
+  [
+    'In strict mode, this one earns from tomorrow',
+    { minutesEarned: 0, strictRestriction: 'authoredToday' },
+  ],
   ['No minutes this time. It comes back tomorrow.', { isCorrect: false, intervalDays: 1 }],
   ['No minutes this time', { isCorrect: false, intervalDays: null }],
 ])('returns "%s" for %j', (expectedText, overrides) => {

@@ -2,10 +2,13 @@ import { listExtraNewEntries } from './listNewEntries';
 import { loadExams } from './loadExams';
 import { listPlannedEntries, sumEarnableMinutes } from './plannedEntries';
 import { listDueEntries, listEarningTimes, listPracticeEntries } from './studyQueueRepository';
+import { isStrictModeOn } from '../../blocking/strictMode';
 import { EARNING_COOLDOWN_MS } from '../../ledger/earning';
+import { filterCheckableEntries } from '../questions/checkableItems';
 
 /** Covers the longest unlock at one minute an answer, with as many wrong answers. */
 const MAX_ENTRY_COUNT = 60;
+const MAX_REFILL_COUNT = 3;
 
 /** @typedef {import('../../../platform/database/openDatabase').Connection} Connection */
 /** @typedef {import('./queueConditions').PlanOptions} PlanOptions */
@@ -20,6 +23,26 @@ const MAX_ENTRY_COUNT = 60;
  * @property {number | null} earnableAt With no `requiredAnswerCount`: see `findEarningTime`.
  */
 
+/**
+ * SQL cannot tell every card that strict mode is unable to check. Those that it lets through are
+ * removed here, and the list is read again without them.
+ */
+async function listCheckableItems(connection, options, listItems) {
+  let items = await listItems(options);
+  if (!isStrictModeOn(options.settings, options.now)) {
+    return items;
+  }
+  const excludedIds = [];
+  for (let refillCount = 0; ; refillCount += 1) {
+    const checkableItems = await filterCheckableEntries(connection, items);
+    if (checkableItems.length === items.length || refillCount === MAX_REFILL_COUNT) {
+      return checkableItems;
+    }
+    excludedIds.push(...items.filter((item) => !checkableItems.includes(item)).map(({ id }) => id));
+    items = await listItems({ ...options, excludedIdsJson: JSON.stringify(excludedIds) });
+  }
+}
+
 async function listEarningGroup(connection, options, exams) {
   const dueEntries = await listDueEntries(connection, options, MAX_ENTRY_COUNT);
   if (dueEntries.length === MAX_ENTRY_COUNT) {
@@ -33,7 +56,7 @@ async function listEarningGroup(connection, options, exams) {
     ...(await listPracticeEntries(connection, options, MAX_ENTRY_COUNT)),
     ...(await listExtraNewEntries(connection, options, MAX_ENTRY_COUNT)),
   ];
-  return [...new Map(entries.map((entry) => [entry.id, entry])).values()];
+  return [...new Map(entries.map((entry) => [entry.id, entry])).values()].slice(0, MAX_ENTRY_COUNT);
 }
 
 /**
@@ -46,7 +69,11 @@ async function listEarningGroup(connection, options, exams) {
 export async function listEarningEntries(connection, options) {
   const exams = await loadExams(connection, options);
   const listGroup = (typeOptions) =>
-    listEarningGroup(connection, { ...options, ...typeOptions, isEarningOnly: true }, exams);
+    listCheckableItems(
+      connection,
+      { ...options, ...typeOptions, isEarningOnly: true },
+      (groupOptions) => listEarningGroup(connection, groupOptions, exams),
+    );
   const entries = await listGroup({ includesOral: false });
   const needsOrals = options.includesOral && entries.length < MAX_ENTRY_COUNT;
   const oralEntries = needsOrals ? await listGroup({ isOralOnly: true }) : [];
@@ -71,7 +98,9 @@ function findTargetIndex(payments, targetMinutes, { minutesByDifficulty }) {
  */
 export async function findEarningTime(connection, options, targetMinutes) {
   // An answer pays at least a minute, so `targetMinutes` bounds both the items and the days.
-  const items = await listEarningTimes(connection, options, targetMinutes);
+  const items = await listCheckableItems(connection, options, (timeOptions) =>
+    listEarningTimes(connection, timeOptions, targetMinutes),
+  );
   const payments = items
     .flatMap(({ difficulty, earnableAt }) =>
       Array.from({ length: targetMinutes }, (_, dayIndex) => ({

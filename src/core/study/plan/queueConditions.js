@@ -1,6 +1,8 @@
 import { getLocalDate, getLocalDateStart } from '../../../platform/time/localDate';
 import { HOUR_MS, MINUTE_MS } from '../../../platform/time/timeUnits';
+import { isStrictModeOn } from '../../blocking/strictMode';
 import { EARNING_COOLDOWN_MS } from '../../ledger/earning';
+import { IS_CHECKABLE_SQL } from '../questions/studyItemRepository';
 
 /**
  * @typedef {object} PlanOptions
@@ -12,7 +14,10 @@ import { EARNING_COOLDOWN_MS } from '../../ledger/earning';
  * @property {string} [chapterId] Narrows `courseId`.
  */
 
-/** @typedef {PlanOptions & { isOralOnly?: boolean, isEarningOnly?: boolean }} QueueOptions */
+/**
+ * @typedef {PlanOptions & { isOralOnly?: boolean, isEarningOnly?: boolean, excludedIdsJson?: string }}
+ *   QueueOptions `excludedIdsJson` is a JSON array of item ids.
+ */
 
 /** An item stays out of every queue for this long after a wrong answer. */
 const FAILURE_COOLDOWN_MS = 10 * MINUTE_MS;
@@ -25,7 +30,7 @@ const SCOPE_COLUMNS = ['courseId', 'sourceId', 'chapterId'];
 export const IS_ACTIVE = 'isSuspended = 0 AND isSetAside = 0';
 export const FAILURE_COOLDOWN_END = `IFNULL(lastFailedAt + ${FAILURE_COOLDOWN_MS}, 0)`;
 export const REVIEW_START = `MAX(${FAILURE_COOLDOWN_END}, IFNULL(lastReviewedAt + ${MIN_REVIEW_DELAY_MS}, 0))`;
-export const EARNING_START = `IFNULL(lastEarnedAt + ${EARNING_COOLDOWN_MS}, 0)`;
+const EARNING_COOLDOWN_END = `IFNULL(lastEarnedAt + ${EARNING_COOLDOWN_MS}, 0)`;
 export const IS_DUE = `dueDate <= $today AND ${REVIEW_START} <= $now`;
 export const IS_PRACTICE = `dueDate > $today AND ${FAILURE_COOLDOWN_END} <= $now`;
 /** A practice item with no answer today or in the seven days before. */
@@ -42,6 +47,29 @@ export function buildCourseCondition({ courseId }) {
 }
 
 /**
+ * The SQL form of `getEarnableMinutes`.
+ *
+ * @param {QueueOptions} options
+ * @returns {string} An SQL expression on `items`: the time from which the item can earn, or NULL if
+ *   it cannot while strict mode is on.
+ */
+export function buildEarningStart({ settings, now }) {
+  if (!isStrictModeOn(settings, now)) {
+    return EARNING_COOLDOWN_END;
+  }
+  return `IIF(${IS_CHECKABLE_SQL},
+    MAX(${EARNING_COOLDOWN_END}, IIF(authoredAt >= $todayStart, $tomorrowStart, 0)), NULL)`;
+}
+
+/**
+ * @param {QueueOptions} options
+ * @returns {string} An SQL condition on `items` that is 1 or 0, never NULL.
+ */
+export function buildCanEarnCondition(options) {
+  return `IFNULL(${buildEarningStart(options)} <= $now, 0)`;
+}
+
+/**
  * Names only the columns that `options` needs, so that the indexes cover the common queries.
  *
  * @param {QueueOptions} options
@@ -54,7 +82,8 @@ export function buildItemCondition(options) {
     !options.courseId && 'courseId NOT IN (SELECT id FROM courses WHERE isPaused)',
     !options.includesOral && `type <> 'oral'`,
     options.isOralOnly && `type = 'oral'`,
-    options.isEarningOnly && `${EARNING_START} <= $now`,
+    options.isEarningOnly && buildCanEarnCondition(options),
+    options.excludedIdsJson && 'items.id NOT IN (SELECT value FROM json_each($excludedIdsJson))',
   ]
     .filter(Boolean)
     .join(' AND ');
@@ -64,13 +93,18 @@ export function buildItemCondition(options) {
  * Runs a query that is built from the conditions of this module.
  *
  * @param {import('../../../platform/database/openDatabase').Connection} connection
- * @param {string} sql May name `$today`, `$todayStart` and any key of `values`.
+ * @param {string} sql May name `$today`, `$todayStart`, `$tomorrowStart` and any key of `values`.
  * @param {QueueOptions & Record<string, unknown>} values
  * @returns {Promise<object[]>}
  */
 export function selectQueueRows(connection, sql, values) {
   const today = getLocalDate(values.now);
-  const allValues = { ...values, today, todayStart: getLocalDateStart(today) };
+  const allValues = {
+    ...values,
+    today,
+    todayStart: getLocalDateStart(today),
+    tomorrowStart: new Date(values.now).setHours(24, 0, 0, 0),
+  };
   const parameters = (sql.match(/\$\w+/g) ?? []).map((name) => [name, allValues[name.slice(1)]]);
   return connection.getAllAsync(sql, Object.fromEntries(parameters));
 }

@@ -1,7 +1,8 @@
 import {
+  buildCanEarnCondition,
   buildCourseCondition,
+  buildEarningStart,
   buildItemCondition,
-  EARNING_START,
   FAILURE_COOLDOWN_END,
   IS_ACTIVE,
   IS_DUE,
@@ -11,16 +12,18 @@ import {
   selectQueueRows,
   WAS_LAST_CORRECT,
 } from './queueConditions';
+import { IS_CHECKABLE_SQL } from '../questions/studyItemRepository';
 
 /** @typedef {import('../../../platform/database/openDatabase').Connection} Connection */
 /** @typedef {import('./queueConditions').QueueOptions} QueueOptions */
 
 /**
  * @typedef {Pick<import('../../courses/itemRepository').Item,
- *   'id' | 'courseId' | 'type' | 'difficulty' | 'lastEarnedAt'>} QueueEntry
+ *   'id' | 'courseId' | 'type' | 'difficulty'> & import('../../ledger/earning').EarningState} QueueEntry
  */
 
-const ENTRY_COLUMNS = 'id, courseId, type, difficulty, lastEarnedAt';
+const ENTRY_COLUMNS = `id, courseId, type, difficulty, lastEarnedAt, authoredAt,
+  ${IS_CHECKABLE_SQL} AS isCheckable`;
 
 /** A sibling was introduced today, or is new and precedes the item. */
 const FOLLOWS_SIBLING = `EXISTS (
@@ -53,7 +56,7 @@ export async function listDueEntries(connection, options, maxCount) {
     selectEntries(
       connection,
       `INDEXED BY items_due
-       WHERE ${IS_DUE} AND ${buildItemCondition(options)} AND (${EARNING_START} <= $now) = $canEarn
+       WHERE ${IS_DUE} AND ${buildItemCondition(options)} AND ${buildCanEarnCondition(options)} = $canEarn
        ORDER BY dueDate, courseId, sortOrder`,
       { ...options, canEarn, maxCount: groupMaxCount },
     );
@@ -72,7 +75,7 @@ export async function summarizeDueItems(connection, options) {
     connection,
     `SELECT COUNT(*) AS itemCount, COUNT(*) FILTER (WHERE type = 'oral') AS oralCount,
        TOTAL(CASE difficulty WHEN 1 THEN $easy WHEN 2 THEN $medium ELSE $hard END)
-         FILTER (WHERE ${EARNING_START} <= $now) AS earnableMinutes
+         FILTER (WHERE ${buildCanEarnCondition(options)}) AS earnableMinutes
      FROM items INDEXED BY items_due WHERE ${IS_DUE} AND ${buildItemCondition(options)}`,
     { ...options, easy, medium, hard },
   );
@@ -193,16 +196,17 @@ export function listFinalPassEntries(connection, options, maxCount) {
  * @param {Connection} connection
  * @param {QueueOptions} options
  * @param {number} maxCount
- * @returns {Promise<{ difficulty: number, earnableAt: number }[]>} The items that can earn
- *   soonest. `earnableAt` is in epoch milliseconds, and at least `options.now`.
+ * @returns {Promise<{ id: string, type: string, difficulty: number, earnableAt: number }[]>} The
+ *   items that can earn soonest. `earnableAt` is in epoch milliseconds, and at least `options.now`.
  */
 export function listEarningTimes(connection, options, maxCount) {
   return selectQueueRows(
     connection,
-    `SELECT difficulty,
-       MAX($now, ${EARNING_START}, IIF(dueDate <= $today, ${REVIEW_START}, ${FAILURE_COOLDOWN_END}))
+    `SELECT id, type, difficulty,
+       MAX($now, ${buildEarningStart(options)}, IIF(dueDate <= $today, ${REVIEW_START}, ${FAILURE_COOLDOWN_END}))
          AS earnableAt
-     FROM items WHERE ${buildItemCondition(options)} ORDER BY earnableAt LIMIT $maxCount`,
+     FROM items WHERE ${buildItemCondition(options)} AND earnableAt IS NOT NULL
+     ORDER BY earnableAt LIMIT $maxCount`,
     { ...options, maxCount },
   );
 }

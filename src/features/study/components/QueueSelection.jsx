@@ -7,6 +7,7 @@ import { QueueOfferCard } from './QueueOfferCard';
 import { StatusMessage } from './StatusMessage';
 import { loadAvailableQueues } from '../../../core/study/plan/loadAvailableQueues';
 import { describePlan } from '../../../core/study/plan/planMessages';
+import { translateFutureTime } from '../../../platform/i18n/translateFutureTime';
 import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { ScreenHeader } from '../../../shared/components/layout/ScreenHeader';
 import { ScreenLayout } from '../../../shared/components/layout/ScreenLayout';
@@ -14,7 +15,6 @@ import { QueryFallback } from '../../../shared/components/states/QueryFallback';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { translateFutureTime } from '../translateFutureTime';
 
 const STATUS_APPEARANCES = {
   due: { icon: 'hourglass', tone: 'streak' },

@@ -1,0 +1,151 @@
+import fc from 'fast-check';
+
+import { StrictModeError } from './strictMode';
+import { readBalanceMinutes } from '../../../test/blockingHelpers';
+import { createTestRuntime } from '../../../test/createTestRuntime';
+import { MINUTE_MS, SECOND_MS } from '../../platform/time/timeUnits';
+import { createRuntime } from '../createRuntime';
+import { loadEarningQueue } from '../study/plan/loadEarningQueue';
+import { loadQuestion } from '../study/questions/loadQuestion';
+import { findStudyItem } from '../study/questions/studyItemRepository';
+import { submitAnswer } from '../study/submitAnswer';
+
+const NOON = new Date(2027, 2, 10, 12).getTime();
+const MIDNIGHT = new Date(2027, 2, 11).getTime();
+const QUIZ = { id: 'quiz', type: 'quiz', difficulty: 3 };
+/** Too long to type, and too short for SQL to rule out choices. */
+const SENTENCE = 'The membrane lets small molecules pass and keeps the others out';
+
+let runtime;
+
+async function createStrictRuntime(...courseItems) {
+  runtime = await createTestRuntime({
+    settings: { isStrictModeEnabled: true },
+    courses: courseItems.map((items) => ({ items })),
+  });
+}
+
+function answerItem(answer, now = NOON) {
+  const session = { id: 'session', kind: 'unlockStudy', startedAt: NOON };
+  const defaults = { itemId: QUIZ.id, session, grade: 4, studySeconds: 1, answerMode: 'choose' };
+  return submitAnswer(runtime, { ...defaults, ...answer }, now);
+}
+
+function loadQueue(missingMinutes, now = NOON) {
+  const options = { now, settings: runtime.settingsStore.getState(), includesOral: false };
+  return runtime.database.runRead((connection) =>
+    loadEarningQueue(connection, options, missingMinutes),
+  );
+}
+
+test('a self-graded answer earns nothing', async () => {
+  await createStrictRuntime([{ id: 'card' }]);
+
+  expect(await answerItem({ itemId: 'card', answerMode: 'flip' })).toMatchObject({
+    minutesEarned: 0,
+    strictRestriction: 'selfGraded',
+  });
+});
+
+test.each([
+  { time: '23:59', now: MIDNIGHT - MINUTE_MS, expected: 0 },
+  { time: '0:00', now: MIDNIGHT, expected: 3 },
+])('an item written at noon earns $expected at $time', async ({ now, expected }) => {
+  await createStrictRuntime([{ ...QUIZ, authoredAt: NOON }]);
+
+  expect((await answerItem({}, now)).minutesEarned).toBe(expected);
+});
+
+describe('after a wrong answer', () => {
+  beforeEach(async () => {
+    await createStrictRuntime([QUIZ, { id: 'other', type: 'quiz' }]);
+    await answerItem({ itemId: 'other', grade: 1 });
+  });
+
+  test('no answer is accepted for 10 seconds, also after a restart', async () => {
+    runtime = await createRuntime(runtime);
+
+    await expect(answerItem({}, NOON + 10 * SECOND_MS - 1)).rejects.toThrow(StrictModeError);
+  });
+
+  test('an answer earns after 10 seconds', async () => {
+    expect((await answerItem({}, NOON + 10 * SECOND_MS)).minutesEarned).toBe(3);
+  });
+});
+
+test('a self-graded "Again" starts no hold', async () => {
+  await createStrictRuntime([{ id: 'card' }]);
+
+  expect(
+    (await answerItem({ itemId: 'card', answerMode: 'flip', grade: 1 })).continueAt,
+  ).toBeNull();
+});
+
+describe('the earning queue', () => {
+  test('holds only items that earn', async () => {
+    await createStrictRuntime([
+      { authoredAt: NOON },
+      { answer: SENTENCE },
+      { answer: SENTENCE.repeat(5) },
+      QUIZ,
+    ]);
+
+    expect((await loadQueue(3)).entries).toMatchObject([{ id: QUIZ.id }]);
+  });
+
+  test('reaches an item behind a full page of cards that cannot be checked', async () => {
+    await createStrictRuntime([...Array(70).fill({ answer: SENTENCE }), QUIZ]);
+
+    expect((await loadQueue(3)).requiredAnswerCount).toBe(1);
+  });
+
+  test('gives midnight as the time at which a new deck earns', async () => {
+    await createStrictRuntime([{ answer: SENTENCE }], [{ authoredAt: NOON }]);
+
+    expect((await loadQueue(1)).earnableAt).toBe(MIDNIGHT);
+  });
+});
+
+describe('in 20 simulated minutes at the gate', () => {
+  const DURATION_MINUTES = 20;
+
+  /** Returns the minutes earned per minute. `getAccuracy` takes the question as it is asked. */
+  async function simulateEarningRate({ secondsPerItem, getAccuracy }) {
+    await createStrictRuntime(
+      Array.from({ length: 200 }, (_, index) => ({
+        ...(index % 2 === 0 ? { type: 'quiz' } : { answer: `Term ${index}` }),
+        difficulty: (index % 3) + 1,
+      })),
+    );
+    const percentiles = fc.sample(fc.nat(99), { numRuns: 200, seed: 16, unbiased: true });
+    let entries = [];
+    let now = NOON;
+    while (now < NOON + DURATION_MINUTES * MINUTE_MS) {
+      entries = entries.length > 0 ? entries : (await loadQueue(5, now)).entries;
+      const { id: itemId } = entries.shift();
+      const question = await runtime.database.runRead(async (connection) =>
+        loadQuestion(connection, await findStudyItem(connection, itemId), { requiresCheck: true }),
+      );
+      const grade = percentiles.pop() < 100 * getAccuracy(question) ? 4 : 1;
+      now += secondsPerItem * SECOND_MS;
+      const { continueAt } = await answerItem(
+        { itemId, grade, answerMode: question.answerMode },
+        now,
+      );
+      now = continueAt ?? now;
+    }
+    return (await readBalanceMinutes(runtime)) / DURATION_MINUTES;
+  }
+
+  test('a blind tapper earns under half as much as a student who is 85% right', async () => {
+    const blindAccuracyByMode = { flip: 1, choose: 1 / 4, type: 0 };
+
+    const tapperRate = await simulateEarningRate({
+      secondsPerItem: 2,
+      getAccuracy: ({ answerMode }) => blindAccuracyByMode[answerMode],
+    });
+    const studentRate = await simulateEarningRate({ secondsPerItem: 10, getAccuracy: () => 0.85 });
+
+    expect(tapperRate).toBeLessThan(studentRate / 2);
+  });
+});
