@@ -12,12 +12,16 @@ async function createPdfFile(name, pageCount) {
   return { name, mimeType: 'application/pdf', buffer: Buffer.from(await pdf.save()) };
 }
 
+async function chooseFile(page, button, file) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await button.click();
+  await (await fileChooser).setFiles(file);
+  await expect(page.getByText(file.name)).toBeVisible();
+}
+
 async function importPdf({ page, app }, file) {
   await app.getByRole('button', { name: 'Import your first course' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.getByRole('button', { name: 'Choose a PDF' }).click();
-  await (await fileChooser).setFiles(file);
-  await expect(app.getByText(file.name)).toBeVisible();
+  await chooseFile(page, app.getByRole('button', { name: 'Choose a file' }), file);
   await app.getByRole('button', { name: 'Generate' }).click();
 }
 
@@ -29,7 +33,7 @@ test('6,000 pasted characters become a ready course of two covered chunks', asyn
   await launchApp({});
 
   await app.getByRole('button', { name: 'Import your first course' }).click();
-  await app.getByRole('radio', { name: 'Text' }).click();
+  await app.getByRole('button', { name: 'Paste text' }).click();
   await app.getByRole('textbox', { name: 'Your notes' }).fill(createLectureNotes(6000));
   await app.getByRole('textbox', { name: 'Title' }).fill('Cell Biology');
   await app.getByRole('button', { name: 'Generate' }).click();
@@ -70,6 +74,63 @@ test('a PDF imported offline needs a connection, and is ready after reconnecting
   expect(await selectRows('SELECT status, pageCount FROM sources')).toEqual([
     { status: 'ready', pageCount: 3 },
   ]);
+});
+
+test('pages chosen before Generate can be widened later without a new import', async ({
+  page,
+  app,
+  devicePanel,
+  launchApp,
+  selectRows,
+}) => {
+  const pressButton = (name) => app.getByRole('button', { name }).click();
+  const selectCoveredPages = () =>
+    selectRows(`SELECT MIN(firstPage) AS firstPage, MAX(lastPage) AS lastPage
+      FROM source_chunks WHERE status = 'covered'`);
+  await launchApp({});
+  const shareButton = devicePanel.getByRole('button', { name: 'Open in Unlatch' });
+  await chooseFile(page, shareButton, await createPdfFile('genetics.pdf', 6));
+
+  await pressButton('Choose chapters');
+  await pressButton('Enter page numbers instead');
+  await app.getByRole('textbox', { name: 'Pages' }).fill('3-4');
+  await pressButton('Generate from these pages');
+  await expect(app.getByRole('progressbar', { name: '0% mastered' })).toBeVisible();
+  expect(await selectCoveredPages()).toEqual([{ firstPage: 3, lastPage: 4 }]);
+
+  await pressButton('Genetics');
+  await pressButton('PDF · 6 pages');
+  await pressButton('Choose chapters');
+  await pressButton('Select all');
+  await pressButton('Use 3 chapters');
+
+  await expect.poll(selectCoveredPages).toEqual([{ firstPage: 1, lastPage: 6 }]);
+});
+
+test('a course takes a second file, and notices the same file again', async ({
+  page,
+  app,
+  launchApp,
+}) => {
+  const file = {
+    name: 'week-2.md',
+    mimeType: 'text/markdown',
+    buffer: Buffer.from(createLectureNotes(900)),
+  };
+  async function chooseMaterial() {
+    await app.getByRole('button', { name: 'Add material' }).click();
+    await chooseFile(page, app.getByRole('button', { name: 'Choose a file' }), file);
+  }
+  await launchApp({ courses: [{ title: 'Cell Biology', items: [{}] }] });
+  await app.getByRole('tab', { name: 'Courses' }).click();
+  await app.getByRole('button', { name: 'Cell Biology' }).click();
+
+  await chooseMaterial();
+  await app.getByRole('button', { name: 'Generate' }).click();
+  await expect(app.getByRole('button', { name: /Week 2.*\d+ new/ })).toBeVisible();
+  await chooseMaterial();
+
+  await expect(app.getByText('Already in “Cell Biology”')).toBeVisible();
 });
 
 test('swiping a course offers to delete it', async ({ page, app, launchApp }) => {

@@ -10,6 +10,9 @@ import { insertRows } from '../../platform/database/insertRows';
  * @property {string | null} language
  * @property {string | null} languageOverride
  * @property {'processing' | 'ready' | 'failed'} status Derived from its sources.
+ * @property {number} sourceCount
+ * @property {number | null} colorIndex
+ * @property {0 | 1} isPaused
  * @property {string | null} examDate Local date.
  * @property {number} createdAt Epoch milliseconds.
  */
@@ -22,7 +25,7 @@ const SELECT_COURSES = `
       ELSE 'ready'
     END
     FROM sources WHERE courseId = courses.id
-  ) AS status
+  ) AS status, (SELECT COUNT(*) FROM sources WHERE courseId = courses.id) AS sourceCount
   FROM courses`;
 
 async function findLeastUsedColorIndex(connection) {
@@ -55,10 +58,11 @@ export function findCourse(connection, courseId) {
 
 /**
  * @param {Connection} connection
+ * @param {number} [maxCount] Defaults to no limit.
  * @returns {Promise<Course[]>} Newest first.
  */
-export function listCourses(connection) {
-  return connection.getAllAsync(`${SELECT_COURSES} ORDER BY createdAt DESC`);
+export function listCourses(connection, maxCount = -1) {
+  return connection.getAllAsync(`${SELECT_COURSES} ORDER BY createdAt DESC LIMIT ?`, [maxCount]);
 }
 
 /**
@@ -97,4 +101,33 @@ export async function updateCourse(connection, courseId, changes) {
  */
 export async function deleteCourseRow(connection, courseId) {
   await connection.runAsync('DELETE FROM courses WHERE id = ?', [courseId]);
+}
+
+/**
+ * @param {Connection} connection
+ * @param {string} fingerprint
+ * @returns {Promise<Pick<Course, 'id' | 'title'> | null>} A course with a source of that content. A
+ *   source that lost its file does not count, because adding the file again resumes it.
+ */
+export function findCourseByFingerprint(connection, fingerprint) {
+  return connection.getFirstAsync(
+    `SELECT courses.id, courses.title FROM sources JOIN courses ON courses.id = courseId
+     WHERE fingerprint = ? AND errorCode IS NOT 'source_missing'`,
+    [fingerprint],
+  );
+}
+
+/**
+ * @param {Connection} connection
+ * @param {{ id: string, courseId: string }} source
+ * @returns {Promise<boolean>} Whether its course has another source, or an item from elsewhere.
+ */
+export async function hasOtherContent(connection, source) {
+  const row = await connection.getFirstAsync(
+    `SELECT 1 FROM sources WHERE courseId = $courseId AND id <> $sourceId
+     UNION ALL SELECT 1 FROM items WHERE courseId = $courseId AND sourceId IS NOT $sourceId
+     LIMIT 1`,
+    { $courseId: source.courseId, $sourceId: source.id },
+  );
+  return row !== null;
 }

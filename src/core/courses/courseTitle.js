@@ -36,10 +36,22 @@ export function validateCourseTitle(title) {
  * @returns {string} Such as "Cell biology week 3". A name with spaces keeps its hyphens.
  */
 export function suggestCourseTitle(fileName) {
-  const baseName = fileName.replace(/\.[a-z]{2,4}$/i, '');
+  const baseName = fileName.replace(/\.([a-z]{2,4}|colpkg|markdown)$/i, '');
   const separatorPattern = baseName.includes(' ') ? /_/g : /[_-]|%20/g;
   const title = normalizeCourseTitle(baseName.replace(separatorPattern, ' '));
   // A first word with a capital of its own, such as "mRNA", is left as it is.
   const capitalizedTitle = title.replace(/^\p{Ll}(?!\S*\p{Lu})/u, (letter) => letter.toUpperCase());
   return [...capitalizedTitle].slice(0, MAX_COURSE_TITLE_LENGTH).join('').trim();
+}
+
+/**
+ * @param {string} text Normalized notes.
+ * @returns {string | null} Their first line if it reads as a heading: short, and neither a sentence
+ *   nor a list item.
+ */
+export function findTextTitle(text) {
+  const [firstLine, ...otherLines] = text.slice(0, MAX_COURSE_TITLE_LENGTH + 1).split('\n');
+  const title = normalizeCourseTitle(firstLine.replace(/^#+|\*\*|[:：]\s*$/g, ''));
+  const isHeading = /^[\p{L}\p{N}]/u.test(title) && !/[.,;。、،]$/u.test(title);
+  return otherLines.length > 0 && isHeading ? title : null;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { suggestCourseTitle, validateCourseTitle } from './courseTitle';
+import { findTextTitle, suggestCourseTitle, validateCourseTitle } from './courseTitle';
 
 test.each([
   ['a blank title', ' \n ', 'import.titleField.required'],
@@ -26,4 +26,15 @@ test('never suggests a title that is too long', () => {
       expect(validateCourseTitle(suggestCourseTitle(fileName))).toBeUndefined();
     }),
   );
+});
+
+test.each([
+  ['Cell Biology\nCells divide.', 'Cell Biology'],
+  ['## Week 3: Enzymes:\nThey catalyse.', 'Week 3: Enzymes'],
+  ['Cells divide.\nThey grow.', null],
+  ['- mitosis\n- meiosis', null],
+  ['Still typing the first li', null],
+  [`${'word '.repeat(20)}\nNext line`, null],
+])('findTextTitle(%j) returns %j', (text, expectedTitle) => {
+  expect(findTextTitle(text)).toBe(expectedTitle);
 });

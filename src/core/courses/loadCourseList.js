@@ -1,33 +1,39 @@
-import { listCourseProgress } from './courseProgressRepository';
+import { countItemsByCourse } from './courseItemRepository';
 import { listCourses } from './courseRepository';
-import { getLocalDate } from '../../platform/time/localDate';
-import { loadGenerationProgress } from '../generation/loadGenerationProgress';
-import { listCourseSources } from '../generation/sourceRepository';
+import { loadUnfinishedSources } from './loadUnfinishedSources';
+import { countDaysBetween, getLocalDate } from '../../platform/time/localDate';
+import { countDueItemsByCourse } from '../study/plan/studyQueueRepository';
 
 /**
  * @typedef {object} CourseListEntry
  * @property {import('./courseRepository').Course} course
- * @property {import('../generation/sourceRepository').Source} source
- * @property {import('./courseProgressRepository').CourseProgress} itemCounts
- * @property {import('../generation/loadGenerationProgress').GenerationProgress | null} progress
+ * @property {import('./courseItemRepository').ItemCounts} counts
+ * @property {number} dueCount The reviews in today's plan.
+ * @property {number | null} daysUntilExam Null without an exam today or later.
+ * @property {import('./loadUnfinishedSources').SourceProgress[]} unfinishedSources
  */
 
 /**
  * @param {import('../../platform/database/openDatabase').Connection} connection
- * @param {{ now: number, includesOral: boolean }} options
+ * @param {{ now: number, includesOral: boolean, maxCount?: number }} options
  * @returns {Promise<CourseListEntry[]>} Newest first.
  */
-export async function loadCourseList(connection, { now, includesOral }) {
-  const countRows = await listCourseProgress(connection, {
-    today: getLocalDate(now),
-    includesOral,
-  });
-  const countsByCourseId = new Map(countRows.map((row) => [row.courseId, row]));
-  const entries = [];
-  for (const course of await listCourses(connection)) {
-    const [source] = await listCourseSources(connection, course.id);
-    const progress = await loadGenerationProgress(connection, source);
-    entries.push({ course, source, itemCounts: countsByCourseId.get(course.id), progress });
-  }
-  return entries;
+export async function loadCourseList(connection, { now, includesOral, maxCount }) {
+  const today = getLocalDate(now);
+  const courses = await listCourses(connection, maxCount);
+  const courseIds = courses.map(({ id }) => id);
+  const countsByCourseId = await countItemsByCourse(connection, courseIds);
+  const dueCountsByCourseId = await countDueItemsByCourse(connection, { now, includesOral });
+  const unfinishedSources = await loadUnfinishedSources(connection, courseIds);
+
+  return courses.map((course) => ({
+    course,
+    counts: countsByCourseId.get(course.id),
+    dueCount: dueCountsByCourseId.get(course.id) ?? 0,
+    daysUntilExam:
+      course.examDate !== null && course.examDate >= today
+        ? countDaysBetween(today, course.examDate)
+        : null,
+    unfinishedSources: unfinishedSources.filter(({ source }) => source.courseId === course.id),
+  }));
 }

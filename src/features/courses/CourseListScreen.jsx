@@ -3,7 +3,8 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { CourseListItem } from './components/CourseListItem';
+import { CourseListItem } from './components/list/CourseListItem';
+import { useRowLimit } from './hooks/useRowLimit';
 import { loadCourseList } from '../../core/courses/loadCourseList';
 import { AppButton } from '../../shared/components/buttons/AppButton';
 import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
@@ -13,16 +14,23 @@ import { QueryFallback } from '../../shared/components/states/QueryFallback';
 import { useCanStudyOral } from '../../shared/hooks/useCanStudyOral';
 import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
 
-/** The Courses tab: every course with its mastery, or with the state of its import. */
+const INITIAL_COURSE_LIMIT = 20;
+/** The cards that fill a phone's screen. */
+const INITIAL_CARD_COUNT = 5;
+/** The mounted cards fill the viewport and one more on each side of it. */
+const WINDOW_SIZE = 3;
+
+/** The Courses tab: every course with its progress, or with the state of its import. */
 export function CourseListScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const includesOral = useCanStudyOral();
   const listRef = useRef(null);
+  const [maxCount, raiseLimit] = useRowLimit(INITIAL_COURSE_LIMIT);
   const query = useDatabaseQuery(
     useCallback(
-      (connection, now) => loadCourseList(connection, { now, includesOral }),
-      [includesOral],
+      (connection, now) => loadCourseList(connection, { now, includesOral, maxCount }),
+      [includesOral, maxCount],
     ),
   );
 
@@ -59,8 +67,12 @@ export function CourseListScreen() {
         ref={listRef}
         data={query.data}
         keyExtractor={(entry) => entry.course.id}
-        renderItem={({ item: entry }) => <CourseListItem {...entry} />}
+        renderItem={({ item: entry }) => <CourseListItem entry={entry} />}
         ListEmptyComponent={isEmpty ? emptyMessage : <QueryFallback query={query} />}
+        initialNumToRender={INITIAL_CARD_COUNT}
+        maxToRenderPerBatch={INITIAL_CARD_COUNT}
+        windowSize={WINDOW_SIZE}
+        onEndReached={() => raiseLimit(query.data)}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
       />
     </ScreenLayout>

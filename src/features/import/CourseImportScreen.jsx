@@ -1,100 +1,85 @@
-import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
-import { SourceSection } from './components/SourceSection';
-import { UploadDisclosure } from './components/UploadDisclosure';
+import { InputKindChooser } from './components/InputKindChooser';
+import { SourceForm } from './components/SourceForm';
+import { useChapterInspection } from './hooks/useChapterInspection';
+import { useFileRouting } from './hooks/useFileRouting';
 import { useImportForm } from './hooks/useImportForm';
-import { selectOverLimitErrors, validateImport } from '../../core/generation/validateImport';
-import { AppButton } from '../../shared/components/buttons/AppButton';
-import { CourseTitleField } from '../../shared/components/forms/CourseTitleField';
-import { LanguageField } from '../../shared/components/forms/LanguageField';
+import { useImportSubmission } from './hooks/useImportSubmission';
+import { ChapterSelector } from '../../shared/components/course/ChapterSelector';
 import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
 import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
-import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
-import { useDiscardConfirmation } from '../../shared/hooks/useDiscardConfirmation';
-import { useRuntime } from '../../shared/hooks/useRuntime';
+import { useAndroidBackHandler } from '../../shared/hooks/useAndroidBackHandler';
 
-/** Takes a PDF, photos or text, and hands it to the generation queue. */
-export function CourseImportScreen() {
+/**
+ * Add course or, with `courseId`, Add material. Its steps are the kind of input, the form and, on
+ * request, the chapters.
+ *
+ * @param {{ route: { params?: { courseId?: string, incomingUrl?: string } } }} props `incomingUrl`
+ *   comes from "Open in Unlatch".
+ */
+export function CourseImportScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { generationQueue, documents, haptics, logError } = useRuntime();
   const form = useImportForm();
-  const markSaved = useDiscardConfirmation(form.hasInput);
-  const scrollRef = useRef(null);
-  const [submittedSourceType, setSubmittedSourceType] = useState(null);
+  const { source } = form.courseImport;
+  const fileRouting = useFileRouting(form, params);
+  const [submitImport, isSaving] = useImportSubmission(form, params.courseId);
+  const document = form.inputKind === 'file' ? form.fileSelection.file.document : null;
+  const chapterInspection = useChapterInspection(source, document);
+  const { inspection } = chapterInspection;
+  const [areChaptersRequested, setAreChaptersRequested] = useState(false);
+  const isChoosingChapters = areChaptersRequested && inspection !== undefined;
+  const title = t(params.courseId ? 'courseDetail.addMaterial' : 'common.addCourse');
 
-  const { courseImport } = form;
-  const { source } = courseImport;
-  const errorKeys = validateImport(courseImport);
-  const visibleErrorKeys =
-    submittedSourceType === source.type ? errorKeys : selectOverLimitErrors(errorKeys);
-
-  function revealErrors() {
-    setSubmittedSourceType(source.type);
-    haptics.playWarning();
-    if (errorKeys.source) {
-      scrollRef.current.scrollTo({ y: 0 });
-    } else {
-      scrollRef.current.scrollToEnd();
-    }
+  function openChapters() {
+    setAreChaptersRequested(true);
+    chapterInspection.requestInspection();
   }
 
-  const [submitImport, isSaving] = useAsyncAction(async () => {
-    Keyboard.dismiss();
-    if (errorKeys.source || errorKeys.title) {
-      revealErrors();
-      return;
+  function openPreviousStep() {
+    setAreChaptersRequested(false);
+    if (!isChoosingChapters) {
+      form.setInputKind(null);
     }
-    // The second tap of a double tap can arrive while the screen is closing.
-    if (!navigation.isFocused()) {
-      return;
-    }
-    await generationQueue.importCourse(courseImport, Date.now());
-    markSaved();
-    navigation.popTo('Tabs', { screen: 'Courses' });
-    source.uris?.forEach((uri) => documents.deleteDocument(uri).catch(logError));
-  });
+  }
+  useAndroidBackHandler(openPreviousStep, useIsFocused() && form.inputKind !== null);
 
-  const footer = (
-    <>
-      <UploadDisclosure sourceType={source.type} />
-      <AppButton
-        icon="sparkles"
-        label={t('import.generate')}
-        isLoading={isSaving}
-        disabled={form.photoSelection.pendingOrigin !== null}
-        onPress={submitImport}
+  if (form.inputKind === null) {
+    return (
+      <ScreenLayout header={<ScreenHeader title={title} navigationButton="close" />}>
+        <InputKindChooser form={form} fileRouting={fileRouting} />
+      </ScreenLayout>
+    );
+  }
+  if (isChoosingChapters) {
+    return (
+      <ChapterSelector
+        purpose="generate"
+        source={{ ...source, pageCount: inspection.pageCount }}
+        chapters={inspection.chapters.map((chapter, chapterIndex) => ({
+          ...chapter,
+          chapterIndex,
+        }))}
+        isSubmitting={isSaving}
+        onSubmit={(selection) => submitImport({ inspection, selection })}
+        onBack={openPreviousStep}
       />
-    </>
-  );
-
+    );
+  }
   return (
-    <ScreenLayout
-      header={<ScreenHeader title={t('common.addCourse')} navigationButton="close" />}
-      footer={footer}
-      scrollRef={scrollRef}
-    >
-      <SourceSection form={form} errorKey={visibleErrorKeys.source} />
-      <CourseTitleField
-        value={courseImport.title}
-        errorKey={visibleErrorKeys.title}
-        onChangeText={form.setTypedTitle}
-      />
-      <LanguageField
-        value={courseImport.languageOverride}
-        detectedLanguage={form.detectedLanguage}
-        onChange={form.setLanguageOverride}
-      />
-      <AppButton
-        variant="text"
-        isCompact
-        icon="albums-outline"
-        label={t('import.deckLink')}
-        onPress={() => navigation.replace('DeckImport')}
-      />
-    </ScreenLayout>
+    <SourceForm
+      header={
+        <ScreenHeader title={title} navigationButton="back" onNavigationPress={openPreviousStep} />
+      }
+      form={form}
+      fileRouting={fileRouting}
+      chapterInspection={chapterInspection}
+      isNewCourse={!params.courseId}
+      isSaving={isSaving}
+      onChooseChapters={openChapters}
+      onGenerate={submitImport}
+    />
   );
 }

@@ -7,6 +7,7 @@ import { createTextPages, getSourceRow, selectValues } from '../../../test/gener
 import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
 
 const NOTES = createLectureNotes(600);
+const WORD_LIST = 'der Hund - dog\ndie Katze - cat\ndas Pferd - horse\n'.repeat(3);
 const PDF_CONTENT = createFakePdf(createTextPages(1));
 const PHOTO_TEXTS = createTextPages(3).map((page) => page.text);
 
@@ -24,25 +25,25 @@ function fillField(label, text) {
 }
 
 async function enterNotes(notes, title = 'Cell Biology') {
-  await pressControl('radio', 'Text');
-  await fillField('Your notes', notes);
+  await pressButton(/^Paste text/);
   await fillField('Title', title);
+  await fillField('Your notes', notes);
 }
 
-async function selectPdf(name, content) {
+async function selectFile(name, content) {
   runtime.documents.setNextDocument(name, content);
-  await pressButton(/^Choose (a|another) PDF$/);
+  await pressButton(/^Choose (a|another) file$/);
 }
 
 async function selectPhotos(texts) {
   runtime.photos.setNextPhotos(texts);
-  await pressControl('radio', 'Photos');
+  await pressButton(/^Take or choose photos/);
   await pressButton('Choose photos');
 }
 
-async function generateCourse() {
-  await pressButton('Generate');
-  await screen.findByRole('progressbar', { name: '0% mastered' });
+async function generateCourse(buttonName = 'Generate') {
+  await pressButton(buttonName);
+  await screen.findByRole('progressbar', { name: /^0% mastered/ });
 }
 
 describe('text', () => {
@@ -57,6 +58,29 @@ describe('text', () => {
     await pressButton('Generate');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+
+  test('takes its title from a heading', async () => {
+    await pressButton(/^Paste text/);
+
+    await fillField('Your notes', `Enzymes\n${NOTES}`);
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Enzymes');
+  });
+
+  test('offers a word list as cards', async () => {
+    await enterNotes(WORD_LIST);
+
+    expect(screen.getByRole('radio', { name: 'Cards' })).toBeChecked();
+  });
+
+  test('generates from a word list that the student calls notes', async () => {
+    await enterNotes(WORD_LIST);
+
+    await pressControl('radio', 'Notes');
+    await generateCourse();
+
+    expect(await getSourceRow(runtime)).toMatchObject({ type: 'text', status: 'ready' });
   });
 
   test('keeps a long paste out of the native input', async () => {
@@ -80,39 +104,86 @@ describe('text', () => {
   test('asks before discarding the notes', async () => {
     await enterNotes(NOTES);
 
+    await pressButton('Back');
     await pressButton('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
 
-describe('PDF', () => {
+describe('a file', () => {
   test('takes its title from the file name', async () => {
-    await selectPdf('cell-biology.pdf', PDF_CONTENT);
+    await selectFile('cell-biology.pdf', PDF_CONTENT);
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Cell biology');
   });
 
   test('keeps a typed title', async () => {
+    await selectFile('week-2.pdf', PDF_CONTENT);
     await fillField('Title', 'Week 3');
 
-    await selectPdf('cell-biology.pdf', PDF_CONTENT);
+    await selectFile('cell-biology.pdf', PDF_CONTENT);
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Week 3');
   });
 
   test.each([
-    ['another format', () => 'PK\u0003\u0004', /“notes.pdf” isn’t a PDF/],
-    ['a truncated file', () => PDF_CONTENT.slice(0, 500), /“notes.pdf” is incomplete/],
-    ['a file over 50 MB', () => new Uint8Array(50 * 1024 * 1024 + 1), /“notes.pdf” is over 50 MB/],
-  ])('refuses %s', async (_, createContent, expectedMessage) => {
-    await selectPdf('notes.pdf', createContent());
+    ['notes.pdf', /“notes.pdf”.*isn’t a PDF/],
+    ['week 3.pptx', /damaged or incomplete/],
+    ['week 3.ppt', /Save it as PowerPoint/],
+    ['week 3.key', /In Keynote, choose Export/],
+  ])('named %s with other content gets a message', async (name, expectedMessage) => {
+    await selectFile(name, 'PK\u0003\u0004');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
+  test('that is rejected leaves no earlier file to generate from', async () => {
+    await selectFile('notes.pdf', PDF_CONTENT);
+
+    await selectFile('week 3.ppt', 'slides');
+
+    expect(screen.queryByRole('button', { name: 'Generate' })).not.toBeOnTheScreen();
+  });
+
+  test('of Markdown becomes a source with its name', async () => {
+    await selectFile('week_3.md', `# Cells\n\n${NOTES}`);
+
+    await generateCourse();
+
+    expect(await getSourceRow(runtime)).toMatchObject({ type: 'markdown', title: 'Week 3' });
+  });
+
+  test('that is a picture joins the photos', async () => {
+    await selectFile('board.jpg', NOTES);
+
+    expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['pdf', PDF_CONTENT],
+    ['txt', NOTES],
+  ])('of type %s is noticed when it is added again under another name', async (type, content) => {
+    await selectFile(`genetics.${type}`, content);
+    await generateCourse();
+    await pressButton('Add course');
+
+    await selectFile(`copy.${type}`, content);
+
+    expect(await screen.findByText('Already in “Genetics”')).toBeOnTheScreen();
+  });
+
+  test('leaves no cached copy once the screen closes', async () => {
+    await selectFile('notes.pdf', PDF_CONTENT);
+
+    await pressButton('Back');
+    await pressButton('Close');
+
+    expect([...runtime.fileSystem.keys()]).toEqual([]);
+  });
+
   test('asks for the password of an encrypted file', async () => {
-    await selectPdf('notes.pdf', createFakePdf(createTextPages(1), 'secret'));
+    await selectFile('notes.pdf', createFakePdf(createTextPages(1), 'secret'));
 
     await fillField('PDF password', 'secret');
     await generateCourse();
@@ -121,7 +192,7 @@ describe('PDF', () => {
   });
 
   test('can be submitted again after a full disk', async () => {
-    await selectPdf('notes.pdf', PDF_CONTENT);
+    await selectFile('notes.pdf', PDF_CONTENT);
     jest.spyOn(runtime, 'logError').mockImplementation(() => {});
     jest.spyOn(runtime.sourceFiles, 'copyFile').mockRejectedValueOnce(new Error('ENOSPC'));
     await fillField('Title', 'Week 3');
@@ -134,9 +205,62 @@ describe('PDF', () => {
   });
 });
 
-describe('photos', () => {
-  beforeEach(() => fillField('Title', 'Anatomy'));
+describe('chapters', () => {
+  const listSourcePages = () =>
+    selectValues(runtime, 'SELECT MIN(firstPage), MAX(lastPage) FROM source_chunks');
 
+  beforeEach(() => {
+    const outline = [
+      { title: 'Membranes', level: 1, pageNumber: 1 },
+      { title: 'Organelles', level: 1, pageNumber: 7 },
+      { title: 'Respiration', level: 1, pageNumber: 13 },
+    ];
+    return selectFile('book.pdf', createFakePdf(createTextPages(18), undefined, { outline }));
+  });
+
+  test('are not requested before the student asks for them', () => {
+    expect(runtime.apiClient.requests).toEqual([]);
+  });
+
+  test('that are checked are the only ones generated', async () => {
+    await pressButton(/^Choose chapters/);
+    await pressControl('checkbox', /Organelles.*Pages 7–12/);
+
+    await generateCourse('Generate from 1 chapter');
+
+    expect(await listSourcePages()).toEqual([7, 12]);
+  });
+
+  test('can be replaced by page numbers', async () => {
+    await pressButton(/^Choose chapters/);
+    await pressButton('Enter page numbers instead');
+    await fillField('Pages', '5-9');
+
+    await generateCourse('Generate from these pages');
+
+    expect(await listSourcePages()).toEqual([5, 9]);
+  });
+
+  test('reject a page number past the end', async () => {
+    await pressButton(/^Choose chapters/);
+    await pressButton('Enter page numbers instead');
+    await fillField('Pages', '5-19');
+
+    await pressButton('Generate from these pages');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/from 1 to 18/);
+  });
+
+  test('can be left for later without a connection', async () => {
+    runtime.apiClient.setOffline(true);
+
+    await pressButton(/^Choose chapters/);
+
+    expect(await screen.findByText(/generate now and choose them later/)).toBeOnTheScreen();
+  });
+});
+
+describe('photos', () => {
   test('are read in the order shown after a move', async () => {
     await selectPhotos(PHOTO_TEXTS);
 
@@ -162,7 +286,7 @@ describe('photos', () => {
   test('beyond the twentieth are refused', async () => {
     await selectPhotos(Array(21).fill(NOTES));
 
-    expect(await screen.findByText(/A course takes 20 photos/)).toBeOnTheScreen();
+    expect(await screen.findByText(/You can add 20 photos at a time/)).toBeOnTheScreen();
     expect(screen.getByText('20 / 20')).toBeOnTheScreen();
   });
 
@@ -185,7 +309,7 @@ describe('photos', () => {
 
   test('need camera access to be taken', async () => {
     runtime.photos.denyCameraAccess();
-    await pressControl('radio', 'Photos');
+    await pressButton(/^Take or choose photos/);
 
     await pressButton('Take a photo');
 

@@ -23,7 +23,6 @@ export const ON_COURSE_FILL = {
   learning: 'rgba(255, 255, 255, 0.5)',
   track: 'rgba(255, 255, 255, 0.2)',
   shade: 'rgba(0, 0, 0, 0.22)',
-  decoration: 'rgba(0, 0, 0, 0.1)',
 };
 
 const LEARNING_ALPHA_HEX = '73';

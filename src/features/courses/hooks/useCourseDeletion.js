@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationModal } from '../../../shared/components/overlays/ConfirmationModal';
@@ -5,11 +6,13 @@ import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 /**
- * @returns {(course: { id: string, title: string }) => Promise<boolean>} Asks for confirmation,
- *   and resolves to whether the course was deleted.
+ * @returns {(course: { id: string, title: string }) => Promise<void>} Asks for confirmation, deletes
+ *   the course and, on Course detail, closes the screen.
  */
 export function useCourseDeletion() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const route = useRoute();
   const { generationQueue } = useRuntime();
   const { showModal } = useOverlays();
 
@@ -22,9 +25,11 @@ export function useCourseDeletion() {
       isDestructive: true,
     });
     if (!isConfirmed) {
-      return false;
+      return;
     }
     await generationQueue.deleteCourse(id);
-    return true;
+    if (route.name === 'CourseDetail') {
+      navigation.goBack();
+    }
   };
 }

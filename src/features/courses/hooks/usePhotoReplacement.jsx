@@ -31,7 +31,7 @@ export function usePhotoReplacement() {
   // A data URI, because React Native caches images by URI and this file's content is replaced.
   async function loadPreviewUri(sourceId, photoNumber) {
     const fileUri = await sourceFiles.findFileUri(sourceId, getPageImageName(photoNumber));
-    return `data:image/jpeg;base64,${await sourceFiles.readBase64File(fileUri)}`;
+    return fileUri && `data:image/jpeg;base64,${await sourceFiles.readBase64File(fileUri)}`;
   }
 
   async function pickPhotos(origin) {

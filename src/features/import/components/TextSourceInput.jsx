@@ -19,11 +19,11 @@ const EXCERPT_LENGTH = 400;
  *
  * @type {import('react').FunctionComponent<{
  *   text: string,
- *   characterCount: number,
+ *   characterCount: number | null,
  *   language: string | null,
  *   errorMessage?: string,
  *   onChange: (text: string) => void,
- * }>}
+ * }>} `characterCount` is null for cards, to which the limit for notes does not apply.
  */
 export const TextSourceInput = memo(function TextSourceField({
   text,
@@ -36,7 +36,10 @@ export const TextSourceInput = memo(function TextSourceField({
   const [isCollapsed, setIsCollapsed] = useState(text.length > LONG_TEXT_LENGTH);
   const frameProps = {
     label: t('import.text.label'),
-    hint: t('import.lengthCounter', { length: characterCount, max: SOURCE_LIMITS.maxTextLength }),
+    hint:
+      characterCount === null
+        ? undefined
+        : t('import.lengthCounter', { length: characterCount, max: SOURCE_LIMITS.maxTextLength }),
     errorMessage,
   };
 

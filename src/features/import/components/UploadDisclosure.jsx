@@ -1,25 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { IconCaption } from '../../../shared/components/labels/IconCaption';
 
-/**
- * Says what leaves the phone, beside the button that sends it. It is hidden while the keyboard
- * is open, to leave room for the focused field.
- *
- * @param {{ sourceType: 'pdf' | 'photo' | 'text' }} props
- */
-export function UploadDisclosure({ sourceType }) {
+/** Says what happens to the material that leaves the phone. */
+export function UploadDisclosure() {
   const { t } = useTranslation();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  if (isKeyboardVisible) {
-    return null;
-  }
   return (
     <IconCaption
       icon="shield-checkmark"
-      text={t(`import.privacy.${sourceType}`)}
+      text={t('import.uploadDisclosure')}
       style={styles.caption}
     />
   );

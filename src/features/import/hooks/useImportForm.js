@@ -1,61 +1,87 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
-import { useDetectedLanguage } from './useDetectedLanguage';
-import { usePdfSelection } from './usePdfSelection';
+import { useDuplicateCourse } from './useDuplicateCourse';
+import { useFileSelection } from './useFileSelection';
 import { usePhotoSelection } from './usePhotoSelection';
-import { suggestCourseTitle } from '../../../core/courses/courseTitle';
-import { normalizeSourceText } from '../../../core/generation/text/normalizeSourceText';
+import { useTextAnalysis } from './useTextAnalysis';
+import { findTextTitle, suggestCourseTitle } from '../../../core/courses/courseTitle';
+import { getSourceTitle } from '../../../shared/components/course/getSourceTitle';
 
 /**
- * Holds the input of all three sources, so that switching between them loses nothing.
+ * @typedef {object} ImportForm
+ * @property {'file' | 'photo' | 'text' | null} inputKind Null until one is chosen.
+ * @property {(inputKind: ImportForm['inputKind']) => void} setInputKind
+ * @property {import('../../../core/generation/saveImport').CourseImport} courseImport
+ * @property {boolean} hasInput
+ * @property {{ id: string, title: string } | null} duplicateCourse
+ * @property {string | null} detectedLanguage
+ * @property {ReturnType<typeof useFileSelection>} fileSelection
+ * @property {import('./usePhotoSelection').PhotoSelection} photoSelection
+ * @property {string} typedText
+ * @property {(text: string) => void} setTypedText
+ * @property {string | null} typedTitle Null shows the suggested title.
+ * @property {(title: string | null) => void} setTypedTitle
+ * @property {boolean} canBeCards Whether the text has the form of cards.
+ * @property {'notes' | 'cards'} textUsage
+ * @property {(textUsage: 'notes' | 'cards' | null) => void} setTextUsage Null follows the text.
+ * @property {(languageTag: string | null) => void} setLanguageOverride
+ */
+
+function createFileSource({ file, password }, text) {
+  const { type, document, fingerprint } = file;
+  const title = suggestCourseTitle(document.name);
+  return file.text === undefined
+    ? { type, title, fingerprint, uris: [document.uri], password }
+    : { type, title, text };
+}
+
+/**
+ * Holds the input of all three kinds, so that switching between them loses nothing.
  *
- * @returns {{
- *   courseImport: import('../../../core/generation/saveImport').CourseImport,
- *   hasInput: boolean,
- *   detectedLanguage: string | null,
- *   typedText: string,
- *   pdfSelection: import('./usePdfSelection').PdfSelection,
- *   photoSelection: import('./usePhotoSelection').PhotoSelection,
- *   setSourceType: (sourceType: 'pdf' | 'photo' | 'text') => void,
- *   setTypedText: (text: string) => void,
- *   setTypedTitle: (title: string) => void,
- *   setLanguageOverride: (languageTag: string | null) => void,
- * }}
+ * @returns {ImportForm}
  */
 export function useImportForm() {
-  const [sourceType, setSourceType] = useState('pdf');
+  const [openedAt] = useState(Date.now);
+  const [inputKind, setInputKind] = useState(null);
   const [typedText, setTypedText] = useState('');
-  // Null shows the title suggested by the file name.
   const [typedTitle, setTypedTitle] = useState(null);
+  const [chosenUsage, setTextUsage] = useState(null);
   const [languageOverride, setLanguageOverride] = useState(null);
+  const fileSelection = useFileSelection();
   const photoSelection = usePhotoSelection();
-  const pdfSelection = usePdfSelection(() => setTypedTitle((title) => title || null));
-  const { pdf, password } = pdfSelection;
 
-  const text = useMemo(() => normalizeSourceText(typedText), [typedText]);
-  const textLanguage = useDetectedLanguage(text);
+  const inputText = { text: typedText, file: fileSelection.file?.text }[inputKind] ?? '';
+  const { text, canBeCards, defaultUsage, detectedLanguage, fingerprint } =
+    useTextAnalysis(inputText);
 
-  const sources = {
-    pdf: { uris: pdf ? [pdf.uri] : [], password },
-    photo: { uris: photoSelection.uris },
-    text: { text },
-  };
-  const suggestedTitle = sourceType === 'pdf' && pdf ? suggestCourseTitle(pdf.name) : '';
+  function createSource() {
+    if (inputKind === 'file') {
+      return createFileSource(fileSelection, text);
+    }
+    return inputKind === 'photo'
+      ? { type: 'photo', title: null, uris: photoSelection.uris }
+      : { type: 'text', title: null, text };
+  }
+  const source = createSource();
+  const suggestedTitle =
+    source.title ?? findTextTitle(text) ?? getSourceTitle({ ...source, createdAt: openedAt });
 
   return {
-    courseImport: {
-      title: typedTitle ?? suggestedTitle,
-      languageOverride,
-      source: { type: sourceType, ...sources[sourceType] },
-    },
-    hasInput: Boolean(typedTitle || text || pdf || photoSelection.uris.length > 0),
-    detectedLanguage: sourceType === 'text' ? textLanguage : null,
-    typedText,
-    pdfSelection,
+    inputKind,
+    setInputKind,
+    courseImport: { title: typedTitle ?? suggestedTitle, languageOverride, source },
+    hasInput: inputKind === 'file' || typedText.trim() !== '' || photoSelection.uris.length > 0,
+    duplicateCourse: useDuplicateCourse(source.fingerprint ?? fingerprint),
+    detectedLanguage,
+    fileSelection,
     photoSelection,
-    setSourceType,
+    typedText,
     setTypedText,
+    typedTitle,
     setTypedTitle,
+    canBeCards,
+    textUsage: canBeCards ? (chosenUsage ?? defaultUsage) : 'notes',
+    setTextUsage,
     setLanguageOverride,
   };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { SOURCE_LIMITS } from '../../../core/generation/sourceLimits';
 import { isStorageFullError } from '../../../platform/errors';
@@ -13,21 +13,29 @@ const NO_PICK_ERRORS = { isCameraDenied: false, isOverLimit: false, undecodedPho
  * @property {typeof NO_PICK_ERRORS} pickErrors Of the last pick, whose photos are numbered from 1.
  * @property {'camera' | 'library' | null} pendingOrigin
  * @property {(origin: 'camera' | 'library') => Promise<void>} addPhotos
+ * @property {(document: { uri: string, name: string }) => Promise<void>} addImageDocument
  * @property {(uri: string) => Promise<void>} deletePhoto
  * @property {(uri: string, targetIndex: number) => void} movePhoto
  */
 
-/** @returns {PhotoSelection} */
+/** @returns {PhotoSelection} Its cached photos are deleted when the screen closes. */
 export function usePhotoSelection() {
   const { photos, documents, logError } = useRuntime();
   const [uris, setUris] = useState([]);
   const [pickErrors, setPickErrors] = useState(NO_PICK_ERRORS);
   const [lastOrigin, setLastOrigin] = useState(null);
 
+  const remainingCount = SOURCE_LIMITS.maxPhotoCount - uris.length;
+
+  const deleteAllPhotos = useEffectEvent(() => {
+    uris.forEach((uri) => documents.deleteDocument(uri).catch(logError));
+  });
+  useEffect(() => () => deleteAllPhotos(), []);
+
   // One at a time: a decoded 48-megapixel photo takes about 200 MB.
   async function appendPhotos(pickedPhotos) {
     const undecodedPhotoNumbers = [];
-    for (const [photoIndex, photo] of pickedPhotos.entries()) {
+    for (const [photoIndex, photo] of pickedPhotos.slice(0, remainingCount).entries()) {
       try {
         const uri = await photos.convertPhoto(photo);
         setUris((currentUris) => [...currentUris, uri]);
@@ -39,7 +47,8 @@ export function usePhotoSelection() {
       }
       await documents.deleteDocument(photo.uri).catch(logError);
     }
-    return undecodedPhotoNumbers;
+    const isOverLimit = pickedPhotos.length > remainingCount;
+    setPickErrors({ ...NO_PICK_ERRORS, isOverLimit, undecodedPhotoNumbers });
   }
 
   const [addPhotos, isAdding] = useAsyncAction(async (origin) => {
@@ -48,14 +57,16 @@ export function usePhotoSelection() {
       setPickErrors({ ...NO_PICK_ERRORS, isCameraDenied: true });
       return;
     }
-    const remainingCount = SOURCE_LIMITS.maxPhotoCount - uris.length;
     const pickedPhotos = await (origin === 'camera'
       ? photos.captureCameraPhotos()
       : photos.pickLibraryPhotos(remainingCount));
-    const undecodedPhotoNumbers = await appendPhotos(pickedPhotos.slice(0, remainingCount));
-    const isOverLimit = pickedPhotos.length > remainingCount;
-    setPickErrors({ ...NO_PICK_ERRORS, isOverLimit, undecodedPhotoNumbers });
+    await appendPhotos(pickedPhotos);
   });
+
+  function addImageDocument({ uri, name }) {
+    const extension = name.split('.').at(-1).toLowerCase();
+    return appendPhotos([{ uri, mimeType: `image/${extension}` }]);
+  }
 
   async function deletePhoto(uri) {
     setUris((currentUris) => currentUris.filter((otherUri) => otherUri !== uri));
@@ -71,5 +82,5 @@ export function usePhotoSelection() {
   }
 
   const pendingOrigin = isAdding ? lastOrigin : null;
-  return { uris, pickErrors, pendingOrigin, addPhotos, deletePhoto, movePhoto };
+  return { uris, pickErrors, pendingOrigin, addPhotos, addImageDocument, deletePhoto, movePhoto };
 }
