@@ -14,6 +14,18 @@ export async function openCourseDetail(seed) {
   await renderApp(runtime);
   await pressControl('tab', 'Courses');
   await pressButton(/^Cell Biology/);
-  await screen.findByRole('searchbox');
+  await screen.findByRole('radio', { name: 'Questions' });
+  return runtime;
+}
+
+/**
+ * Like `openCourseDetail`, and then opens the Questions tab.
+ *
+ * @param {import('../dev/seeds/applySeed').Seed} seed
+ * @returns {Promise<import('../src/core/createRuntime').Runtime>}
+ */
+export async function openQuestionList(seed) {
+  const runtime = await openCourseDetail(seed);
+  await pressControl('radio', 'Questions');
   return runtime;
 }

@@ -2,8 +2,11 @@ import { BlockingScreen } from '../features/blocking/BlockingScreen';
 import { PeriodEditorScreen } from '../features/blocking/PeriodEditorScreen';
 import { StrictModeScreen } from '../features/blocking/StrictModeScreen';
 import { UnlockGateScreen } from '../features/blocking/UnlockGateScreen';
+import { ChapterSelectionScreen } from '../features/courses/ChapterSelectionScreen';
 import { CourseDetailScreen } from '../features/courses/CourseDetailScreen';
 import { CourseListScreen } from '../features/courses/CourseListScreen';
+import { HiddenItemsScreen } from '../features/courses/HiddenItemsScreen';
+import { OmittedPartsScreen } from '../features/courses/OmittedPartsScreen';
 import { DeckImportScreen } from '../features/decks/DeckImportScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { MinuteHistoryScreen } from '../features/home/MinuteHistoryScreen';
@@ -38,6 +41,9 @@ export const STACK_ROUTES = [
   { name: 'Import', component: CourseImportScreen },
   { name: 'DeckImport', component: DeckImportScreen },
   { name: 'CourseDetail', component: CourseDetailScreen },
+  { name: 'ChapterSelection', component: ChapterSelectionScreen },
+  { name: 'OmittedParts', component: OmittedPartsScreen },
+  { name: 'HiddenItems', component: HiddenItemsScreen },
   { name: 'ItemEditor', component: ItemEditorScreen },
   // The iOS back swipe would take over the touch that slides to cancel a recording.
   { name: 'Study', component: StudyScreen, options: { gestureEnabled: false } },

@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { selectRows } from '../../../test/createTestRuntime';
-import { openCourseDetail } from '../../../test/openCourseDetail';
+import { openQuestionList } from '../../../test/openCourseDetail';
 import { pressButton, pressControl } from '../../../test/renderApp';
 
 beforeEach(() => {
@@ -9,14 +9,14 @@ beforeEach(() => {
 });
 
 async function openExistingItem(item = {}) {
-  const runtime = await openCourseDetail({ courses: [{ items: [item] }] });
+  const runtime = await openQuestionList({ courses: [{ items: [item] }] });
   await pressButton(/^Question 1/);
   await screen.findByRole('heading', { name: 'Edit question' });
   return runtime;
 }
 
 async function openNewItem() {
-  const runtime = await openCourseDetail({ courses: [{}] });
+  const runtime = await openQuestionList({ courses: [{}] });
   await pressButton('Add a question');
   await screen.findByRole('heading', { name: 'New question' });
   return runtime;

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { ApiRequestError } from '../../../platform/api/ApiRequestError';
+import { classifyFailure } from '../../../core/generation/job/failures';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 /**
@@ -34,13 +34,9 @@ export function useChapterInspection(source, document) {
     generationQueue.inspectSource(request.source, { signal: controller.signal }).then(
       (inspection) => setLastResult({ request, inspection }),
       (error) => {
-        if (controller.signal.aborted) {
-          return;
+        if (!controller.signal.aborted) {
+          setLastResult({ request, errorCode: classifyFailure(error, logError) });
         }
-        if (!(error instanceof ApiRequestError)) {
-          logError(error);
-        }
-        setLastResult({ request, errorCode: error.code ?? 'unexpected' });
       },
     );
     return () => controller.abort();

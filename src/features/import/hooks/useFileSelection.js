@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { inspectFile } from '../../../core/generation/intake/inspectFile';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
@@ -26,15 +26,11 @@ export function useFileSelection() {
   const [file, setFile] = useState(null);
   const [password, setPassword] = useState('');
 
-  const uri = file?.document.uri;
-  useEffect(
-    () => () => {
-      if (uri) {
-        documents.deleteDocument(uri).catch(logError);
-      }
-    },
-    [documents, logError, uri],
-  );
+  const deleteCachedFile = useEffectEvent((uri) => {
+    documents.deleteDocument(uri).catch(logError);
+  });
+  const fileUri = file?.document.uri;
+  useEffect(() => (fileUri ? () => deleteCachedFile(fileUri) : undefined), [fileUri]);
 
   async function selectDocument(document) {
     const selectedFile = { document, ...(await inspectFile(runtime, document)) };
