@@ -47,6 +47,7 @@ export function saveItem({ database, createId, settingsStore }, { courseId, item
   const content = { ...normalizeContent(draft), authoredAt: Date.now() };
   return database.runTransaction(async (connection) => {
     const storedItem = itemId && (await findItem(connection, itemId));
+    const id = storedItem ? itemId : createId();
     if (storedItem) {
       if (content.difficulty > storedItem.difficulty) {
         assertStrictModeOff(settingsStore.getState(), Date.now(), 'Raising difficulty');
@@ -56,13 +57,13 @@ export function saveItem({ database, createId, settingsStore }, { courseId, item
       await insertItems(connection, [
         {
           ...content,
-          id: createId(),
+          id,
           courseId,
           origin: 'manual',
           sortOrder: MANUAL_ITEM_SORT_ORDER,
         },
       ]);
     }
-    await syncReversedCards(connection, courseId, content.authoredAt);
+    await syncReversedCards(connection, courseId, content.authoredAt, id);
   });
 }

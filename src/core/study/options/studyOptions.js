@@ -4,7 +4,6 @@ import {
   restoreReversedCards,
   syncReversedCards,
 } from './reversedCardRepository';
-import { detectSideLanguages } from './sideLanguages';
 
 const OPTION_NAMES = ['answerMode', 'hasBothDirections', 'frontLanguage', 'backLanguage'];
 
@@ -21,10 +20,7 @@ const OPTION_NAMES = ['answerMode', 'hasBothDirections', 'frontLanguage', 'backL
 /**
  * @param {import('../../../platform/database/openDatabase').Connection} connection
  * @param {string} courseId
- * @returns {Promise<StudyOptions & {
- *   canReverse: boolean,
- *   detectedLanguages: Awaited<ReturnType<typeof detectSideLanguages>>,
- * }>}
+ * @returns {Promise<StudyOptions & { canReverse: boolean }>}
  */
 export async function loadStudyOptions(connection, courseId) {
   const options = await connection.getFirstAsync(
@@ -36,7 +32,6 @@ export async function loadStudyOptions(connection, courseId) {
     ...options,
     hasBothDirections,
     canReverse: hasBothDirections || (await hasReversibleCard(connection, courseId)),
-    detectedLanguages: await detectSideLanguages(connection, courseId),
   };
 }
 

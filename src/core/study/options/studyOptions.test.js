@@ -1,7 +1,8 @@
+import { findSpeechLanguage } from './findSpeechLanguage';
 import { syncReversedCards } from './reversedCardRepository';
-import { findSpeechLanguage } from './sideLanguages';
 import { loadStudyOptions, saveStudyOptions } from './studyOptions';
 import { createTestRuntime, selectRows } from '../../../../test/createTestRuntime';
+import { saveItem } from '../../courses/saveItem';
 import { findStudyItem } from '../questions/studyItemRepository';
 
 const CARD = { prompt: 'el perro', answer: 'the dog' };
@@ -69,9 +70,16 @@ describe('both directions', () => {
   });
 
   test('copies an edit of the original', async () => {
-    const deck = await createReversedDeck();
+    const deck = await createReversedDeck([{ ...CARD, id: 'card' }]);
+    const draft = {
+      ...CARD,
+      type: 'flashcard',
+      difficulty: 1,
+      answer: 'the hound',
+      explanation: '',
+    };
 
-    await deck.changeAndSync(`UPDATE items SET answer = 'the hound' WHERE reverseOfId IS NULL`);
+    await saveItem(deck.runtime, { courseId: 'deck', itemId: 'card' }, draft);
 
     expect(await deck.listReversedCards()).toMatchObject([{ prompt: 'the hound' }]);
   });
@@ -108,10 +116,8 @@ describe('the spoken language', () => {
   test('is detected for each side', async () => {
     const deck = await createReversedDeck(PHRASES);
 
-    expect((await deck.loadOptions()).detectedLanguages).toEqual({
-      frontLanguage: 'es',
-      backLanguage: 'en',
-    });
+    expect(await deck.findLanguage('first', 'prompt', 'biblioteca')).toBe('es');
+    expect(await deck.findLanguage('first', 'answer', 'library')).toBe('en');
   });
 
   test('is swapped on a reversed card', async () => {

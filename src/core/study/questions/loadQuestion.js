@@ -1,6 +1,6 @@
 import { DISTRACTOR_COUNT, listCandidates, selectDistractors } from './selectDistractors';
 import { shuffleIndices } from './shuffleIndices';
-import { listRelatedCards } from './studyItemRepository';
+import { listCardsWithSamePrompt, listNearbyCards } from './studyItemRepository';
 
 /** @typedef {{ text: string, contentFormat: import('../../content/parseContent').ContentFormat }} Choice */
 
@@ -29,15 +29,23 @@ async function loadCheckedQuestion(connection, item) {
   if (!target) {
     return FLIP_QUESTION;
   }
-  const candidates = listCandidates(await listRelatedCards(connection, item));
-  const { text, isTypable } = target.answer;
-  const prefersTyping = isTypable && item.courseAnswerMode === 'type';
-  const distractors = prefersTyping ? [] : selectDistractors(target, candidates);
+  const candidates = listCandidates(await listNearbyCards(connection, item));
+  const otherAnswers = candidates.map(({ answer }) => answer.text);
+  const typedQuestion = target.answer.isTypable && {
+    answerMode: 'type',
+    expected: target.answer.text,
+    otherAnswers,
+  };
+  if (typedQuestion && item.courseAnswerMode === 'type') {
+    return typedQuestion;
+  }
+
+  const duplicates = listCandidates(await listCardsWithSamePrompt(connection, item));
+  const distractors = selectDistractors(target, [...candidates, ...duplicates]);
   if (distractors.length === DISTRACTOR_COUNT) {
     return createChoiceQuestion([target.answer, ...distractors], 0);
   }
-  const otherAnswers = candidates.map(({ answer }) => answer.text);
-  return isTypable ? { answerMode: 'type', expected: text, otherAnswers } : FLIP_QUESTION;
+  return typedQuestion || FLIP_QUESTION;
 }
 
 /**

@@ -56,11 +56,12 @@ function computeLengthRatio(left, right) {
   return Math.max(...lengths) / Math.min(...lengths);
 }
 
-/** A shared first word ("to", "la"), capital or full stop would otherwise give the answer away. */
+/** A shared first word ("to", "la"), capital, kanji or full stop makes two answers look alike. */
 function computeDistance(target, candidate) {
   const [targetTraits, candidateTraits] = [target, candidate].map(({ answer: { text } }) => [
     /^\S{1,3} /.exec(text)?.[0],
     /^\p{Lu}/u.test(text),
+    /\p{Script=Han}/u.test(text),
     /[.。]$/.test(text),
   ]);
   const differences = targetTraits.filter((trait, index) => trait !== candidateTraits[index]);

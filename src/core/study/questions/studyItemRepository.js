@@ -70,21 +70,31 @@ export function listSampleCards(connection, courseId) {
 /**
  * @param {Connection} connection
  * @param {StudyItem} item
- * @returns {Promise<CardRow[]>} The flashcards around `item`, those with the same front, and those
- *   of `listSampleCards`.
+ * @returns {Promise<CardRow[]>} The flashcards around `item` and those of `listSampleCards`.
  */
-export function listRelatedCards(connection, { courseId, sortOrder, prompt }) {
+export function listNearbyCards(connection, { courseId, sortOrder }) {
   const selections = [
     `${COURSE_CARDS} AND sortOrder < $sortOrder ORDER BY sortOrder DESC LIMIT ${NEIGHBOR_COUNT}`,
     `${COURSE_CARDS} AND sortOrder >= $sortOrder ORDER BY sortOrder LIMIT ${NEIGHBOR_COUNT}`,
-    `SELECT ${CARD_COLUMNS} FROM items
-     WHERE courseId = $courseId AND type = 'flashcard'
-       AND prompt = $prompt AND ${IS_CHECKABLE_SQL}
-     LIMIT ${NEIGHBOR_COUNT}`,
     COURSE_SAMPLE,
   ];
   return connection.getAllAsync(
     selections.map((selection) => `SELECT * FROM (${selection})`).join(' UNION '),
-    { $courseId: courseId, $sortOrder: sortOrder, $prompt: prompt },
+    { $courseId: courseId, $sortOrder: sortOrder },
+  );
+}
+
+/**
+ * Reads the whole course, so the session asks for it while the previous feedback is on screen.
+ *
+ * @param {Connection} connection
+ * @param {StudyItem} item
+ * @returns {Promise<CardRow[]>}
+ */
+export function listCardsWithSamePrompt(connection, { courseId, prompt }) {
+  return connection.getAllAsync(
+    `SELECT ${CARD_COLUMNS} FROM items INDEXED BY items_by_course
+     WHERE courseId = ? AND prompt = ? AND type = 'flashcard' LIMIT ${NEIGHBOR_COUNT}`,
+    [courseId, prompt],
   );
 }

@@ -1,9 +1,10 @@
 import { isStrictModeOn } from '../../blocking/strictMode';
+import { getContinueTime } from '../answerHold';
 import { FLIP_QUESTION, loadQuestion } from '../questions/loadQuestion';
 import { findStudyItem } from '../questions/studyItemRepository';
 
 /** @typedef {import('./sessionState').SessionData} SessionData */
-/** @typedef {Pick<import('./sessionState').SessionStep, 'item' | 'question'>} StepContent */
+/** @typedef {Pick<import('./sessionState').SessionStep, 'item' | 'question' | 'heldUntil'>} StepContent */
 
 /**
  * @typedef {object} StepLoader
@@ -27,10 +28,15 @@ export function createStepLoader({ database, settingsStore, createId }) {
   let prefetch = null;
 
   function readContent(itemId) {
-    const requiresCheck = isStrictModeOn(settingsStore.getState(), Date.now());
+    const settings = settingsStore.getState();
+    const requiresCheck = isStrictModeOn(settings, Date.now());
     return database.runRead(async (connection) => {
       const item = await findStudyItem(connection, itemId);
-      return item && { item, question: await loadQuestion(connection, item, { requiresCheck }) };
+      if (!item) {
+        return null;
+      }
+      const question = await loadQuestion(connection, item, { requiresCheck });
+      return { item, question, heldUntil: await getContinueTime(connection, settings, Date.now()) };
     });
   }
 
@@ -53,7 +59,7 @@ export function createStepLoader({ database, settingsStore, createId }) {
     const question = isFlippedOral ? FLIP_QUESTION : content.question;
     const step = {
       id: createId(),
-      item: content.item,
+      ...content,
       question,
       isRelearning,
       displayedAt: Date.now(),

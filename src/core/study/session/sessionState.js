@@ -22,6 +22,7 @@
  * @property {StudyItem} item
  * @property {import('../questions/loadQuestion').Question} question
  * @property {number} displayedAt Epoch milliseconds.
+ * @property {number | null} heldUntil When strict mode's wait after a wrong answer ends.
  * @property {boolean} isRelearning It repeats a mistake.
  * @property {ItemResult | null} result Null until the answer is committed.
  * @property {boolean} [isRevealed] Its answer was shown before an undo.
@@ -97,10 +98,7 @@ export function applyResult(state, result) {
  * @returns {boolean} False if its result can appear over the next item.
  */
 export function needsFeedbackPanel({ item, question, result }) {
-  return (
-    question.answerMode !== 'flip' ||
-    Boolean(item.explanation || result.reachesUnlock || result.continueAt)
-  );
+  return question.answerMode !== 'flip' || Boolean(item.explanation || result.reachesUnlock);
 }
 
 /**

@@ -1,4 +1,4 @@
-const MAX_SYNONYM_WORD_COUNT = 5;
+const MAX_SYNONYM_WORD_COUNT = 4;
 
 /** A remark such as "(season)" or "(v.t.)", but not "f(x)", "(aq)" or "iron (III) oxide". */
 const REMARK_PATTERN =
@@ -6,6 +6,14 @@ const REMARK_PATTERN =
 /** A slash separates words, but not the units of km/h. */
 const SEPARATOR_PATTERN = /[,;，；、،؛]|(?<=\p{L}{3} ?|\p{Lo} ?)[/／](?= ?\p{L}{3}| ?\p{Lo})/u;
 const SYNONYM_PATTERN = /^(?![\p{Ll}\p{Lu}]$)[\p{L}\p{M}\s'’¡¿!?~～〜-]+$/u;
+
+/** "Hello, how are you?" and "When heated, it expands", but not "Ah!, Oh!" or "To meet, to see". */
+function isSentence(parts) {
+  const [firstWord, secondWord] = parts.map((part) => /^(\S+) /.exec(part)?.[1] ?? '');
+  const continuesInLowerCase = /^\p{Lu}/u.test(firstWord) && /^\p{Ll}/u.test(secondWord);
+  const hasOneEnding = /[!?]$/.test(parts.at(-1)) && !/[!?]$/.test(parts[0]);
+  return hasOneEnding || (continuesInLowerCase && firstWord.toLowerCase() !== secondWord);
+}
 
 /**
  * @param {string} text
@@ -19,8 +27,7 @@ export function splitSynonyms(text) {
     .filter(Boolean);
   const isSynonym = (part) =>
     SYNONYM_PATTERN.test(part) && part.split(/\s+/).length <= MAX_SYNONYM_WORD_COUNT;
-  const isSentence = /[!?]$/.test(text) && !/[!?]$/.test(parts[0]);
-  return parts.length > 0 && !isSentence && parts.every(isSynonym) ? parts : [text];
+  return parts.length > 1 && !isSentence(parts) && parts.every(isSynonym) ? parts : [text];
 }
 
 /**

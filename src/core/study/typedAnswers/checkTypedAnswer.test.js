@@ -66,6 +66,7 @@ describe.each(
     ],
     'a synonym': [
       ['large', 'big, large'],
+      ['to see', 'To meet, to see'],
       ['leg, foot', 'foot; leg'],
       ['脚', '足、脚', 'ja'],
       ['car', 'car / automobile'],
@@ -141,7 +142,9 @@ describe.each(
     'a part that is no synonym': [
       ['km', 'km/h'],
       ['2', '2, 3, 5'],
-      ['When heated', 'When heated, it expands.'],
+      ['Fine', 'Fine, thanks.'],
+      ['Hello', 'Hello, how are you?'],
+      ['When heated', 'When heated, it expands'],
       ['iron oxide', 'iron (III) oxide'],
       ['big, small', 'big, large'],
     ],

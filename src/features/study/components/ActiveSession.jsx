@@ -17,6 +17,7 @@ import { GAP, GUTTER, SPACING } from '../../../shared/theme/dimensions';
 import { summarizeOutcome } from '../describeOutcome';
 import { ResultBanner } from '../feedback/ResultBanner';
 import { OralStep } from '../oral/components/OralStep';
+import { AnswerHold } from '../steps/AnswerHold';
 import { ChoiceStep } from '../steps/ChoiceStep';
 import { FlipStep } from '../steps/FlipStep';
 import { TypedStep } from '../steps/TypedStep';
@@ -87,7 +88,9 @@ export function ActiveSession({ flow, session, actions }) {
           </ScrollView>
         )}
         <SlideInView key={step.id} distance={GAP} style={styles.screen}>
-          <StepComponent step={step} actions={actions} oralMode={flow.oralMode} />
+          <AnswerHold continueAt={step.heldUntil}>
+            <StepComponent step={step} actions={actions} oralMode={flow.oralMode} />
+          </AnswerHold>
         </SlideInView>
       </ScreenLayout>
     </KeyboardAvoidingView>

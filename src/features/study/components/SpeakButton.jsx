@@ -2,8 +2,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { findSpeechLanguage } from '../../../core/study/options/findSpeechLanguage';
 import { getSpeechText } from '../../../core/study/options/getSpeechText';
-import { findSpeechLanguage } from '../../../core/study/options/sideLanguages';
 import { PressableScale } from '../../../shared/components/buttons/PressableScale';
 import { IconSquare } from '../../../shared/components/labels/IconSquare';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';

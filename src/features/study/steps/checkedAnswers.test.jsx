@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { selectRows } from '../../../../test/createTestRuntime';
-import { pressButtons } from '../../../../test/renderApp';
-import { studyItems, typeAnswer } from '../../../../test/studyScreenActions';
+import { createTestRuntime, selectRows } from '../../../../test/createTestRuntime';
+import { advanceScreenTimers, pressButtons } from '../../../../test/renderApp';
+import { openStudyScreen, studyItems, typeAnswer } from '../../../../test/studyScreenActions';
 
 const CARDS = [
   { prompt: 'the library', answer: 'la biblioteca' },
@@ -57,4 +57,31 @@ test('says that a corrected key applies next time', async () => {
 
   expect(screen.getByText('The change applies next time.')).toBeOnTheScreen();
   expect(screen.queryByText('Not quite')).toBeNull();
+});
+
+describe('in strict mode', () => {
+  async function chooseWrongAnswer() {
+    const seed = { settings: { isStrictModeEnabled: true }, courses: [{ items: CARDS }] };
+    await openStudyScreen(await createTestRuntime(seed));
+    await pressButtons('la playa');
+  }
+
+  test('a wrong answer holds Continue for 10 seconds', async () => {
+    await chooseWrongAnswer();
+    expect(screen.getByRole('button', { name: 'Continue in 10 s' })).toBeDisabled();
+
+    await advanceScreenTimers(10_000);
+
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
+  });
+
+  test('a new session withholds its question until the hold ends', async () => {
+    await chooseWrongAnswer();
+    await pressButtons('Close', 'Study');
+    expect(screen.queryByText('the beach')).toBeNull();
+
+    await advanceScreenTimers(10_000);
+
+    expect(screen.getByText('the beach')).toBeOnTheScreen();
+  });
 });

@@ -14,6 +14,7 @@ import { ListRow } from '../layout/ListRow';
 import { ModalSheet } from '../overlays/ModalSheet';
 
 const ANSWER_MODE_ICONS = { flip: 'sync', choose: 'list', type: 'text' };
+const LANGUAGE_OPTION_NAMES = ['frontLanguage', 'backLanguage'];
 
 function AnswerModeList({ value, onChange }) {
   const { t } = useTranslation();
@@ -91,17 +92,16 @@ export function StudyOptionsModal({ initialOptions, onChange, onClose }) {
       )}
       <SectionHeading title={t('study.options.speechHeading')} />
       <ListGroup>
-        {Object.entries(options.detectedLanguages).map(([optionName, detectedLanguage]) => {
-          const language = options[optionName] ?? detectedLanguage;
-          return (
-            <ListRow
-              key={optionName}
-              title={t(`study.options.${optionName}`)}
-              subtitle={language ? getLanguageName(language) : undefined}
-              onPress={() => onClose(optionName)}
-            />
-          );
-        })}
+        {LANGUAGE_OPTION_NAMES.map((name) => (
+          <ListRow
+            key={name}
+            title={t(`study.options.${name}`)}
+            subtitle={
+              options[name] ? getLanguageName(options[name]) : t('import.language.automatic')
+            }
+            onPress={() => onClose(name)}
+          />
+        ))}
       </ListGroup>
     </ModalSheet>
   );

@@ -27,10 +27,7 @@ export function useStudyOptionsEditor(courseId) {
     if (!optionName) {
       return;
     }
-    const language = await showModal(LanguagePickerModal, {
-      value: options[optionName],
-      detectedLanguage: options.detectedLanguages[optionName],
-    });
+    const language = await showModal(LanguagePickerModal, { value: options[optionName] });
     if (language !== undefined) {
       await saveChanges({ [optionName]: language });
       await editOptions();
