@@ -78,6 +78,8 @@ export function CourseImportScreen({ route: { params = {} } }) {
       chapterInspection={chapterInspection}
       isNewCourse={!params.courseId}
       isSaving={isSaving}
+      // Chapters that arrive while the title is being edited wait for another tap.
+      onTitleFocus={() => setAreChaptersRequested(false)}
       onChooseChapters={openChapters}
       onGenerate={submitImport}
     />

@@ -1,10 +1,11 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createFakePdf } from '../../../dev/fakes/fakeSourceFiles';
 import { createLectureNotes } from '../../../dev/seeds/createLectureNotes';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { createTextPages, getSourceRow, selectValues } from '../../../test/generationTestUtils';
 import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { MINUTE_MS } from '../../platform/time/timeUnits';
 
 const NOTES = createLectureNotes(600);
 const WORD_LIST = 'der Hund - dog\ndie Katze - cat\ndas Pferd - horse\n'.repeat(3);
@@ -249,6 +250,16 @@ describe('chapters', () => {
     await pressButton('Generate from these pages');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/from 1 to 18/);
+  });
+
+  test('do not open while the title is being edited', async () => {
+    runtime.apiClient.setDelayMs(MINUTE_MS / 2);
+    await pressButton(/^Choose chapters/);
+    await fireEventAsync(screen.getByLabelText('Title'), 'focus');
+
+    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+
+    expect(screen.getByLabelText('Title')).toBeOnTheScreen();
   });
 
   test('can be left for later without a connection', async () => {

@@ -10,7 +10,7 @@ const COURSE_HUES = [
   { fill: '#1D4ED8', darkAccent: '#60A5FA' },
   { fill: '#0F766E', darkAccent: '#2DD4BF' },
   { fill: '#BE185D', darkAccent: '#F472B6' },
-  { fill: '#B45309', darkAccent: '#FBBF24' },
+  { fill: '#A64B08', darkAccent: '#FBBF24' },
   { fill: '#7E22CE', darkAccent: '#C084FC' },
   { fill: '#3F6F12', darkAccent: '#A3E635' },
   { fill: '#0E7490', darkAccent: '#22D3EE' },

@@ -27,6 +27,7 @@ import { useRuntime } from '../../../shared/hooks/useRuntime';
  *   chapterInspection: import('../hooks/useChapterInspection').ChapterInspection,
  *   isNewCourse: boolean,
  *   isSaving: boolean,
+ *   onTitleFocus: () => void,
  *   onChooseChapters: () => void,
  *   onGenerate: () => void,
  * }} props The last two are called only while the form is valid.
@@ -38,6 +39,7 @@ export function SourceForm({
   chapterInspection,
   isNewCourse,
   isSaving,
+  onTitleFocus,
   onChooseChapters,
   onGenerate,
 }) {
@@ -98,6 +100,7 @@ export function SourceForm({
             value={courseImport.title}
             errorKey={visibleErrorKeys.title}
             selectTextOnFocus={form.typedTitle === null}
+            onFocus={onTitleFocus}
             onChangeText={form.setTypedTitle}
           />
           <LanguageField

@@ -2,8 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ITEM_TYPES } from '../../../../core/courses/itemValidation';
-import { computeMasteryRatio } from '../../../../core/courses/mastery';
-import { formatLocalDate, formatPercentage } from '../../../../platform/i18n/formatters';
+import { computeMasteryRatio, countLearningItems } from '../../../../core/courses/mastery';
+import { describeExamStatus } from '../../../../core/study/plan/planMessages';
+import {
+  formatDecimal,
+  formatLocalDate,
+  formatPercentage,
+} from '../../../../platform/i18n/formatters';
 import { joinDetails } from '../../../../platform/i18n/joinDetails';
 import { PressableScale } from '../../../../shared/components/buttons/PressableScale';
 import { StageProgressBar } from '../../../../shared/components/course/StageProgressBar';
@@ -35,6 +40,20 @@ function ExamPill({ course, today }) {
   );
 }
 
+/** The figure is that of the furthest stage with an item, so that it is never 0. */
+function describeMainFigure(t, counts) {
+  if (counts.masteredCount > 0) {
+    return {
+      value: formatPercentage(computeMasteryRatio(counts)),
+      label: t('courseDetail.mastered'),
+    };
+  }
+  const learningCount = countLearningItems(counts);
+  return learningCount > 0
+    ? { value: formatDecimal(learningCount), label: t('courseDetail.learning') }
+    : { value: formatDecimal(counts.newCount), label: t('courseDetail.toLearn') };
+}
+
 /**
  * The course's progress, its exam and its item counts by type, on its color.
  *
@@ -43,10 +62,15 @@ function ExamPill({ course, today }) {
  *   showsTitle: boolean,
  * }} props
  */
-export function CourseSummaryCard({ detail: { course, counts, today }, showsTitle }) {
+export function CourseSummaryCard({ detail: { course, counts, plan, today }, showsTitle }) {
   const { t } = useTranslation();
   const { fill } = useCourseColors(course);
   const hasItems = counts.itemCount > 0;
+  const figure = describeMainFigure(t, counts);
+  const statusText = joinDetails([
+    counts.masteredCount === 0 && t('courseList.mastered', { percentage: formatPercentage(0) }),
+    plan.nextExam && describeExamStatus(plan.nextExam),
+  ]);
   const typeCounts = ITEM_TYPES.map((type) => {
     const count = counts[`${type}Count`];
     return count > 0 && t(`courseDetail.typeCount.${type}`, { count });
@@ -63,11 +87,11 @@ export function CourseSummaryCard({ detail: { course, counts, today }, showsTitl
         <View accessible style={styles.figure}>
           {hasItems && (
             <StyledText variant="figureSmall" color="onBrand">
-              {formatPercentage(computeMasteryRatio(counts))}
+              {figure.value}
             </StyledText>
           )}
           <StyledText variant="label" color="onBrand" style={styles.shrinkingText}>
-            {t(hasItems ? 'courseDetail.mastered' : 'courseList.noItems')}
+            {hasItems ? figure.label : t('courseList.noItems')}
           </StyledText>
         </View>
         <ExamPill course={course} today={today} />
@@ -78,6 +102,11 @@ export function CourseSummaryCard({ detail: { course, counts, today }, showsTitl
           <StyledText variant="caption" color="onBrand">
             {joinDetails(typeCounts)}
           </StyledText>
+          {statusText ? (
+            <StyledText variant="labelSmall" color="onBrand">
+              {statusText}
+            </StyledText>
+          ) : null}
         </>
       )}
       <ImportCelebration status={course.status} sourceCount={course.sourceCount} />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { describeMaterial } from './describeMaterial';
+import { hasPageNumbers } from '../../../../core/generation/sourceTypes';
 import { joinDetails } from '../../../../platform/i18n/joinDetails';
 import { AppButton } from '../../../../shared/components/buttons/AppButton';
 import { describeStages } from '../../../../shared/components/course/describeStages';
@@ -25,7 +26,10 @@ export function MaterialMenuModal({ course, entry, onClose }) {
   const { title, summary } = describeMaterial(entry);
   const hasItems = counts.itemCount > 0;
   const canAddQuestions = source.type !== 'deck' && source.status === 'ready';
-  const hasChoice = chapterCount > 1 || selectedChapterCount === 0 || source.pageCount > 1;
+  const hasChoice =
+    chapterCount > 1 ||
+    selectedChapterCount === 0 ||
+    (hasPageNumbers(source) && source.pageCount > 1);
 
   return (
     <ModalSheet title={title} onClose={onClose}>

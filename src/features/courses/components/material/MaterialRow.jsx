@@ -52,7 +52,7 @@ function MaterialEntryRow({ course, entry }) {
             <StyledText
               variant="caption"
               color={isMastered ? 'success' : 'onSurfaceVariant'}
-              style={styles.caption}
+              style={styles.itemCount}
             >
               {describeItemCount(t, counts)}
             </StyledText>
@@ -84,9 +84,9 @@ const styles = StyleSheet.create({
   captionRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: GAP,
   },
   caption: { flexShrink: 1 },
+  itemCount: { flexShrink: 1, marginStart: 'auto' },
   bar: { marginTop: SPACING.compact },
 });
