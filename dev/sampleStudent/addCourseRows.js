@@ -66,7 +66,7 @@ function addSectionRows(simulation, source, section, { chunkIndex, pageCount }) 
 export function addCourseRows(simulation, { course, sources }, dates) {
   const { rows, createId } = simulation;
   const courseId = createId();
-  rows.courses.push({ id: courseId, ...course, ...dates });
+  rows.courses.push({ id: courseId, colorIndex: rows.courses.length, ...course, ...dates });
 
   sources.forEach(({ sections = [], cards = [], ...columns }, sourceIndex) => {
     const source = {
