@@ -32,6 +32,7 @@ test('restores due dates, streak and balance after all data is deleted', async (
   await fileChooser.setFiles(backupPath);
   await pressButton('Restore');
   await expect(app.getByText('Your backup is restored.')).toBeVisible();
+  await pressButton('Continue');
   await pressButton('Not now');
   await pressButton('Continue');
 

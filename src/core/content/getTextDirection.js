@@ -1,11 +1,7 @@
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const WORD_PATTERN = /\p{L}[\p{L}\p{M}]*/gu;
 
-/**
- * @param {string} text
- * @returns {boolean} Whether it has a character of a right-to-left script.
- */
-export function hasRightToLeftText(text) {
+function hasRightToLeftText(text) {
   return RIGHT_TO_LEFT_PATTERN.test(text);
 }
 

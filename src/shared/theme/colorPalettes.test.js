@@ -8,7 +8,13 @@ const MIN_GRAPHIC_CONTRAST = 3;
 const TONES = Object.values(TONE_ROLES);
 const TEXT_PAIRS = [
   ...combineRoles(
-    ['onSurface', 'primary', ...TONES.map((tone) => tone.foreground)],
+    [
+      'onSurface',
+      'primary',
+      'contentBlue',
+      'contentPurple',
+      ...TONES.map((tone) => tone.foreground),
+    ],
     ['background', 'surface'],
   ),
   ...combineRoles(
@@ -16,6 +22,7 @@ const TEXT_PAIRS = [
     TONES.map((tone) => tone.background),
   ),
   ...TONES.map((tone) => [tone.foreground, tone.background]),
+  ['onSurface', 'contentHighlight'],
   ...combineRoles(['onPrimary'], ['primary', 'error', 'success']),
   ...combineRoles(['onBrand', 'onBrandVariant'], ['brand', 'brandHighlight']),
 ];

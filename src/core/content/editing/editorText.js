@@ -10,6 +10,8 @@ const PLACEHOLDER_SOURCE = '<(?:img|audio) \\d+>';
 const MARKUP_PATTERN = new RegExp(`(${TAG_SOURCE}|${PLACEHOLDER_SOURCE})`, 'g');
 const PLACEHOLDER_PATTERN = new RegExp(PLACEHOLDER_SOURCE, 'g');
 const MEDIA_ELEMENT_PATTERN = /<img [^>]*>|<audio [^>]*><\/audio>/g;
+/** The sanitizer removes a break before a block again. */
+const LINE_START_PATTERN = /<br>|(?!^)(?=<(?:li|ol|table|tr|ul)\b)/g;
 
 function mapTextBetweenTags(text, transform) {
   return text
@@ -53,7 +55,7 @@ export function escapeEditorText(text) {
 export function convertHtmlToEditorText(html, mediaElements) {
   const text = html
     .replace(MEDIA_ELEMENT_PATTERN, (element) => getMediaPlaceholder(element, mediaElements))
-    .replaceAll('<br>', '\n');
+    .replace(LINE_START_PATTERN, '\n');
   return mapTextBetweenTags(text, (piece) => escapeEditorText(unescapeHtml(piece)));
 }
 

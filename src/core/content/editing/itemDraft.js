@@ -113,15 +113,17 @@ export function applyMarkup(draft, fieldKey, selection, markupName) {
 /**
  * @param {ItemDraft} draft
  * @param {FieldKey} fieldKey
- * @param {Selection} selection The picture goes after it.
+ * @param {Selection} selection The picture goes below its line.
  * @param {string} mediaName
  * @returns {DraftEdit}
  */
-export function insertPicture(draft, fieldKey, { end }, mediaName) {
+export function insertPicture(draft, fieldKey, selection, mediaName) {
   const element = `<img src="${mediaName}">`;
   const mediaElements = [...new Set([...draft.mediaElements, element])];
-  const isAtLineStart = /(^|\n)$/.test(getFieldText(draft, fieldKey).slice(0, end));
-  const opening = (isAtLineStart ? '' : '\n') + getMediaPlaceholder(element, mediaElements);
+  const fieldText = getFieldText(draft, fieldKey);
+  const end = `${fieldText}\n`.indexOf('\n', Math.min(selection.end, fieldText.length));
+  const isEmptyLine = end === 0 || fieldText[end - 1] === '\n';
+  const opening = (isEmptyLine ? '' : '\n') + getMediaPlaceholder(element, mediaElements);
   const markup = { opening, closing: '', contentFormat: 'html' };
   return wrapSelection({ ...draft, mediaElements }, fieldKey, { start: end, end }, markup);
 }

@@ -23,6 +23,12 @@ test('any sanitized HTML is the same after a pass through the editor', () => {
   );
 });
 
+test('a code block keeps its indentation and empty lines', () => {
+  const html = '<pre>def f():\n    pass\n\n\nf()</pre>';
+
+  expect(getDraftContent(createDraft('html', html)).prompt).toBe(html);
+});
+
 test('shows line breaks, comparisons and pictures without HTML syntax', () => {
   const draft = createDraft('html', `a &lt; b &amp; c<br><img src="${PICTURE_NAME}">`);
 

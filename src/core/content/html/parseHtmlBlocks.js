@@ -104,11 +104,9 @@ function addListItem(builder, { children }, marks) {
 
 function listCodeSpans(node, marks) {
   if (node.type === 'text') {
-    return [{ text: node.data.replaceAll('\u00A0', ' '), marks }];
+    return [{ text: node.data, marks }];
   }
-  return node.name === 'br'
-    ? [{ text: '\n', marks }]
-    : node.children.flatMap((child) => listCodeSpans(child, getMarks(node, marks)));
+  return node.children.flatMap((child) => listCodeSpans(child, getMarks(node, marks)));
 }
 
 function addCodeBlock(builder, node) {

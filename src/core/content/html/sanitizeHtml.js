@@ -44,7 +44,7 @@ function writeLine(writer, html) {
 function writeText(writer, text, { isCodeBlock, isWhitespacePreserved }) {
   const html = escapeHtml(text);
   if (isCodeBlock) {
-    writer.writeContent(html);
+    writer.writeContent(html.replaceAll('\u00A0', ' '));
     return;
   }
   const [firstLine, ...laterLines] = isWhitespacePreserved
@@ -88,7 +88,9 @@ function* writeElements(writer, html, { resolveMedia = (name) => name, isHidden 
       openElements.push({ name, isHidden: true });
       return;
     }
-    if (name === 'br') {
+    if (name === 'br' && parent.isCodeBlock) {
+      writer.writeContent('\n');
+    } else if (name === 'br') {
       writer.writeBreak();
     } else if (name === 'hr') {
       writer.writeRule();
