@@ -1,5 +1,6 @@
 const LINE_BREAKS = /\r\n?|[\u2028\u2029]/g;
-const SPACE_RUNS = /[\t\p{Zs}]+/gu;
+// Any white space within a line other than one plain space.
+const SPACE_RUNS = /(?! [!-~])[\t\p{Zs}]+/gu;
 // Controls, glyphs without a Unicode value, and U+FFFE, which PDFium puts in a hyphenated word.
 const NON_TEXT_CHARACTERS = /(?![\t\n])[\p{Cc}\p{Co}\p{Cs}\p{Noncharacter_Code_Point}\uFFFD]/gu;
 // The zero-width joiner and non-joiner are absent: they are spelling in Persian and Indic scripts.
@@ -23,7 +24,7 @@ export function normalizeText(text, contextText) {
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(PRESENTATION_FORMS, (character) => character.normalize('NFKD'))
     .replace(SPACE_RUNS, ' ')
-    .replace(/ ?\n ?/g, '\n')
+    .replace(/ \n ?|\n /g, '\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim()
     .normalize('NFC');

@@ -2,6 +2,8 @@ import {
   clip,
   degrees,
   endPath,
+  PDFName,
+  PDFOperator,
   popGraphicsState,
   pushGraphicsState,
   rectangle,
@@ -25,6 +27,16 @@ const { extractPdf, extractTexts } = startPdfExtraction();
 
 function drawNote(page, options) {
   page.drawText(NOTE, { ...NOTE_OPTIONS, ...options });
+}
+
+function drawNoteInLayer(page, state) {
+  const { catalog, context } = page.doc;
+  const layer = context.register(context.obj({ Type: 'OCG' }));
+  catalog.set(PDFName.of('OCProperties'), context.obj({ OCGs: [layer], D: { [state]: [layer] } }));
+  page.node.Resources().set(PDFName.of('Properties'), context.obj({ Layer: layer }));
+  page.pushOperators(PDFOperator.of('BDC', [PDFName.of('OC'), PDFName.of('Layer')]));
+  drawNote(page);
+  page.pushOperators(PDFOperator.of('EMC'));
 }
 
 async function extractWithBody(drawMore) {
@@ -77,6 +89,12 @@ describe('drops text that is', () => {
     expect(text).toBe(ENGLISH_TEXT);
   });
 
+  test('in a layer that is turned off', async () => {
+    const text = await extractWithBody((page) => drawNoteInLayer(page, 'OFF'));
+
+    expect(text).toBe(ENGLISH_TEXT);
+  });
+
   test('outside the crop box', async () => {
     const text = await extractWithBody((page) => {
       drawNote(page);
@@ -105,6 +123,10 @@ describe('keeps text that is', () => {
     });
 
     expect(text).toContain('Ribosome');
+  });
+
+  test('in a layer that is turned on', async () => {
+    expect(await extractWithBody((page) => drawNoteInLayer(page, 'ON'))).toContain(NOTE);
   });
 
   test('printed over a white copy of itself', async () => {

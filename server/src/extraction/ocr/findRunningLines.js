@@ -27,15 +27,15 @@ export function findRunningLines(lines) {
   const isSeparated = (upper, lower) =>
     lower.bbox.y0 - upper.bbox.y1 >= MIN_SEPARATION * lineHeight;
 
-  // Several such lines are a table, a numbered list or a table of contents.
-  const [line, ...otherLines] = lines.filter(({ words }) => hasDetachedNumber(words, lineHeight));
-  if (!line || otherLines.length > 0) {
-    return [];
-  }
-  const isHeader = line === sortedLines[0] && isSeparated(line, sortedLines[1]);
-  const isFooter =
-    line === sortedLines.at(-1) && line.words.length === 1 && isSeparated(sortedLines.at(-2), line);
-  return isHeader || isFooter ? [line] : [];
+  const numberedLines = lines.filter(({ words }) => hasDetachedNumber(words, lineHeight));
+  const isLoneNumber = (line) => line.words.length === 1;
+  // Several lines of one form are a table, a table of contents or the scale of a chart.
+  const hasUniqueForm = (line) =>
+    numberedLines.every((other) => other === line || isLoneNumber(other) !== isLoneNumber(line));
+  const isHeader = (line) => line === sortedLines[0] && isSeparated(line, sortedLines[1]);
+  const isFooter = (line) =>
+    line === sortedLines.at(-1) && isLoneNumber(line) && isSeparated(sortedLines.at(-2), line);
+  return numberedLines.filter((line) => (isHeader(line) || isFooter(line)) && hasUniqueForm(line));
 }
 
 function hasDetachedNumber(words, lineHeight) {

@@ -66,6 +66,20 @@ export function mergeBoxes(first, second) {
 
 /**
  * @param {Box} box
+ * @param {number} padding
+ * @returns {Box}
+ */
+export function expandBox({ left, top, right, bottom }, padding) {
+  return {
+    left: left - padding,
+    top: top - padding,
+    right: right + padding,
+    bottom: bottom + padding,
+  };
+}
+
+/**
+ * @param {Box} box
  * @returns {boolean} False for a point or a line, such as the box of a space character.
  */
 export function isEmptyBox(box) {

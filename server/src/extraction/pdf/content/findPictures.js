@@ -13,6 +13,7 @@ const MIN_PIXEL_COUNT = 4000;
 const MIN_FULL_PAGE_FRACTION = 0.8;
 const MAX_TILE_GAP_POINTS = 1;
 const MIN_TEXT_LAYER_LENGTH = 40;
+const MIN_HIDDEN_TO_VISIBLE_RATIO = 4;
 
 /**
  * A raster image, or adjacent tiles that form one.
@@ -104,7 +105,10 @@ function hasTextLayer({ box, isFullPage, zIndex }, objects, glyphs) {
     glyphs
       .filter((glyph) => isHiddenByHandle.get(glyph.objectId) === isHidden)
       .reduce((total, glyph) => total + glyph.text.length, 0);
-  return countCharacters(true) > Math.max(countCharacters(false), MIN_TEXT_LAYER_LENGTH);
+  return (
+    countCharacters(true) >
+    Math.max(MIN_HIDDEN_TO_VISIBLE_RATIO * countCharacters(false), MIN_TEXT_LAYER_LENGTH)
+  );
 }
 
 function countPixels({ api, wasmExports, scratchPointer }, { handle }) {

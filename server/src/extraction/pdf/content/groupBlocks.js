@@ -37,10 +37,12 @@ export function groupBlocks(lines, marginByLine) {
 
   const pageText = groups.map((group) => group.text).join('\n');
   return groups
-    .map((group) => ({
-      ...group,
-      text: normalizeText(group.text, pageText),
-      separator: TRAILING_BLANK_LINE.test(group.text) ? '\n\n' : '\n',
+    .map(({ text, fontSize, top, margin }) => ({
+      text: normalizeText(text, pageText),
+      separator: TRAILING_BLANK_LINE.test(text) ? '\n\n' : '\n',
+      fontSize,
+      top,
+      margin,
     }))
     .filter((block) => block.text !== '');
 }

@@ -5,6 +5,7 @@ import { readOutputBuffer, readScratchFloats } from '../wasmMemory.js';
 // PDFium replaces a hyphen at the end of a line, and the line break after it, with this code.
 const LINE_END_HYPHEN_CODE = 0x02;
 const FPDF_OBJECT_STRING = 3;
+const MAX_GLYPH_LENGTH = 40;
 
 /**
  * Reads a page's text layer in PDFium's reading order.
@@ -18,9 +19,7 @@ export function readGlyphs({ api, wasmExports, pageHandle, scratchPointer }) {
   const glyphs = [];
   let textObject;
 
-  const codes = new Uint16Array(wasmExports.FPDFText_CountChars(textHandle)).map((_, index) =>
-    wasmExports.FPDFText_GetUnicode(textHandle, index),
-  );
+  const codes = readCharacterCodes(context);
   const pageText = Buffer.from(codes.buffer).toString('utf16le');
 
   let index = 0;
@@ -46,6 +45,15 @@ export function readGlyphs({ api, wasmExports, pageHandle, scratchPointer }) {
   }
   wasmExports.FPDFText_ClosePage(textHandle);
   return glyphs;
+}
+
+function readCharacterCodes({ wasmExports, textHandle }) {
+  const { FPDFText_CountChars, FPDFText_GetUnicode } = wasmExports;
+  const codes = new Uint16Array(FPDFText_CountChars(textHandle));
+  for (let index = 0; index < codes.length; index += 1) {
+    codes[index] = FPDFText_GetUnicode(textHandle, index);
+  }
+  return codes;
 }
 
 function readTextObject(context, objectHandle, index) {
@@ -87,12 +95,18 @@ function findActualTextMark({ api, wasmExports }, objectHandle) {
 
 function findGlyphEnd({ wasmExports, textHandle }, codes, objectHandle, startIndex) {
   let endIndex = startIndex + 1;
-  while (
-    isEuropeanLetter(codes[startIndex]) &&
-    isEuropeanLetter(codes[endIndex]) &&
-    wasmExports.FPDFText_GetTextObject(textHandle, endIndex) === objectHandle
-  ) {
+  const maxEndIndex = isEuropeanLetter(codes[startIndex])
+    ? startIndex + MAX_GLYPH_LENGTH
+    : endIndex;
+  while (endIndex < Math.min(maxEndIndex, codes.length) && isEuropeanLetter(codes[endIndex])) {
     endIndex += 1;
+  }
+  // A word is usually within one text object, so a test of its last letter is sufficient.
+  while (
+    endIndex > startIndex + 1 &&
+    wasmExports.FPDFText_GetTextObject(textHandle, endIndex - 1) !== objectHandle
+  ) {
+    endIndex -= 1;
   }
   return endIndex;
 }

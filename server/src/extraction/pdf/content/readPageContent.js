@@ -34,7 +34,7 @@ const MAX_THEME_IMAGE_COUNT = 4;
  * @property {string} commentText The annotations that an image of the page does not show.
  * @property {import('./findPictures.js').Picture[]} pictures
  * @property {boolean} isScan The text is the OCR layer of a scan.
- * @property {boolean} hasDrawing The page may show more than its text, pictures and theme.
+ * @property {'none' | 'simple' | 'complex'} [graphics] Absent if `textLayer` is `dense`.
  *
  * @typedef {import('../layout/layoutLines.js').Line & {
  *   box: import('../geometry.js').Box,
@@ -54,18 +54,19 @@ export function readPageContent(document, pageNumber) {
   const { pictures, scanBoxes } = findPictures(page, objects, allGlyphs);
   const glyphs = removeHiddenGlyphs(page, { glyphs: allGlyphs, objects, scanBoxes });
   const annotations = readAnnotations(page);
-  const hasDrawing = hasInkAnnotation(page) || exceedsThemeComplexity(page, objects);
-  closePage(page);
-
   const isUsable = !isGarbled(glyphs);
   const printedLines = isUsable ? addBoxes(layoutLines(glyphs), objects) : [];
+  const textLayer = isUsable ? classifyTextLayer(printedLines, page) : 'garbled';
+  const graphics = textLayer === 'dense' ? undefined : classifyGraphics(page, objects);
+  closePage(page);
+
   const lines = insertAnnotations(printedLines, annotations);
   return {
     pageNumber,
     label: readPageLabel(document, pageNumber),
     width: page.width,
     height: page.height,
-    textLayer: isUsable ? classifyTextLayer(printedLines, page) : 'garbled',
+    textLayer,
     blocks: groupBlocks(lines, findMarginLines(lines, page)),
     commentText: annotations
       .filter((annotation) => !annotation.isRendered)
@@ -73,7 +74,7 @@ export function readPageContent(document, pageNumber) {
       .join('\n\n'),
     pictures,
     isScan: scanBoxes.length > 0,
-    hasDrawing,
+    graphics,
   };
 }
 
@@ -83,22 +84,36 @@ function readPageLabel({ api, documentHandle }, pageNumber) {
   );
 }
 
-function exceedsThemeComplexity({ wasmExports }, objects) {
+function classifyGraphics(page, objects) {
+  const { wasmExports, pageHandle } = page;
+  const hasAnnotations = wasmExports.FPDFPage_GetAnnotCount(pageHandle) > 0;
+  if (!hasAnnotations && objects.every((object) => object.type === 'text')) {
+    return 'none';
+  }
   const segmentCount = objects
     .filter((object) => object.type === 'path')
     .reduce((total, path) => total + wasmExports.FPDFPath_CountSegments(path.handle), 0);
   const imageCount = objects.filter((object) => object.type === 'image').length;
-  return segmentCount > MAX_THEME_SEGMENT_COUNT || imageCount > MAX_THEME_IMAGE_COUNT;
+  const isTheme = segmentCount <= MAX_THEME_SEGMENT_COUNT && imageCount <= MAX_THEME_IMAGE_COUNT;
+  return isTheme && !hasInkAnnotation(page) ? 'simple' : 'complex';
 }
 
 function addBoxes(lines, objects) {
-  const boxByHandle = new Map(objects.map((object) => [object.handle, object.box]));
+  const boxByHandle = new Map();
+  for (const { type, handle, box } of objects) {
+    if (type === 'text') {
+      boxByHandle.set(handle, box);
+    }
+  }
   const isPrinted = (glyph) => !glyph.isGenerated;
-  return lines.map((line) => ({
-    ...line,
+  return lines.map(({ text, glyphs, fontSize, baseline }) => ({
+    text,
+    glyphs,
+    fontSize,
+    baseline,
     box: mergeBoxes(
-      boxByHandle.get(line.glyphs.find(isPrinted).objectId),
-      boxByHandle.get(line.glyphs.findLast(isPrinted).objectId),
+      boxByHandle.get(glyphs.find(isPrinted).objectId),
+      boxByHandle.get(glyphs.findLast(isPrinted).objectId),
     ),
   }));
 }

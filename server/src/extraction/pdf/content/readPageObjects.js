@@ -5,6 +5,7 @@ import { readScratchFloats } from '../wasmMemory.js';
 const OBJECT_TYPES = ['unknown', 'text', 'path', 'image', 'shading', 'form'];
 const INVISIBLE_TEXT_RENDER_MODES = [3, 7];
 const FPDF_FILLMODE_NONE = 0;
+const OPTIONAL_CONTENT_TAG = Buffer.from('OC\0', 'utf16le');
 // A clipping path is read once per object, so a longer one is ignored.
 const MAX_CLIP_SEGMENT_COUNT = 32;
 
@@ -16,6 +17,7 @@ const MAX_CLIP_SEGMENT_COUNT = 32;
  * @property {import('../geometry.js').Box} box Within the page and the clipping path. May be empty.
  * @property {number} color The fill colour as 0xRRGGBB.
  * @property {boolean} isPainted False at opacity 0, for invisible text and for an unfilled path.
+ * @property {boolean} isOptional Text in an optional content group, which a viewer may hide.
  */
 
 /**
@@ -30,21 +32,24 @@ export function readPageObjects(page) {
 
   function addObject(handle, parent) {
     const type = OBJECT_TYPES[wasmExports.FPDFPageObj_GetType(handle)];
-    const clipBox = readClipBox(page, handle, parent);
+    // A drawing has thousands of paths, and their unclipped boxes are sufficient.
+    const clipBox = type === 'path' ? parent.clipBox : readClipBox(page, handle, parent);
     const { color, alpha } = readFill(page, handle);
     const isTransparent = parent.isTransparent || alpha === 0;
     if (type === 'form') {
       wasmExports.FPDFPageObj_GetMatrix(handle, scratchPointer);
       const matrix = multiplyMatrices(readScratchFloats(page, 6), parent.matrix);
       const form = { matrix, clipBox, isTransparent };
-      for (let index = 0; index < wasmExports.FPDFFormObj_CountObjects(handle); index += 1) {
+      const childCount = wasmExports.FPDFFormObj_CountObjects(handle);
+      for (let index = 0; index < childCount; index += 1) {
         addObject(wasmExports.FPDFFormObj_GetObject(handle, index), form);
       }
       return;
     }
     const box = intersectBoxes(readBounds(page, handle, parent.matrix), clipBox);
     const isPainted = !isTransparent && hasPaintingMode(page, handle, type);
-    objects.push({ handle, type, zIndex: objects.length, box, color, isPainted });
+    const isOptional = type === 'text' && hasOptionalContentMark(page, handle);
+    objects.push({ handle, type, zIndex: objects.length, box, color, isPainted, isOptional });
   }
 
   const root = { matrix: page.displayMatrix, clipBox: page.box, isTransparent: false };
@@ -82,6 +87,22 @@ function hasPaintingMode({ api, wasmExports, scratchPointer }, handle, type) {
     return api.pdfium.HEAP32[scratchPointer / 4] !== FPDF_FILLMODE_NONE;
   }
   return true;
+}
+
+function hasOptionalContentMark({ api, wasmExports, scratchPointer }, handle) {
+  const namePointer = scratchPointer + 4;
+  for (let index = wasmExports.FPDFPageObj_CountMarks(handle) - 1; index >= 0; index -= 1) {
+    const markHandle = wasmExports.FPDFPageObj_GetMark(handle, index);
+    const { length } = OPTIONAL_CONTENT_TAG;
+    wasmExports.FPDFPageObjMark_GetName(markHandle, namePointer, length, scratchPointer);
+    const nameLength = api.pdfium.HEAPU32[scratchPointer / 4];
+    if (
+      OPTIONAL_CONTENT_TAG.equals(api.pdfium.HEAPU8.subarray(namePointer, namePointer + nameLength))
+    ) {
+      return true;
+    }
+  }
+  return false;
 }
 
 function readClipBox(page, handle, { matrix, clipBox: parentClipBox }) {

@@ -1,5 +1,12 @@
 import { cropImage, measureEdgeDensity } from '../../grayImage.js';
-import { containsCenter, getArea, isEmptyBox } from '../geometry.js';
+import {
+  containsCenter,
+  expandBox,
+  getArea,
+  intersectBoxes,
+  isEmptyBox,
+  mergeBoxes,
+} from '../geometry.js';
 import { GENERATED_SPACE } from '../glyph.js';
 import {
   computeProbeScale,
@@ -13,6 +20,8 @@ const PAPER_COLOR = 0xffffff;
 const MAX_CHANNEL_DIFFERENCE = 8;
 // Bounds the comparisons per text object on a map or a chart.
 const MAX_BACKDROP_COUNT = 200;
+// In square points: about one letter.
+const MIN_BACKDROP_AREA = 40;
 const MIN_EDGE_CONTRAST = 8;
 const MIN_VISIBLE_EDGE_DENSITY = 0.005;
 
@@ -20,8 +29,8 @@ const MIN_VISIBLE_EDGE_DENSITY = 0.005;
 
 /**
  * Removes text that the page does not show: microscopic, outside the page or its clipping path,
- * transparent, covered, or in the colour of its background. Invisible text stays if the page has
- * ink at its position, because it is then the text layer of a scan or of handwriting.
+ * transparent, covered, in a hidden layer, or in the colour of its background. Invisible text stays
+ * if the page has ink at its position, because it is then the text layer of a scan or handwriting.
  *
  * @param {import('../loadPage.js').PdfPage} page
  * @param {object} content
@@ -42,6 +51,9 @@ export function removeHiddenGlyphs(page, { glyphs, objects, scanBoxes }) {
     findObjectsWithoutInk(page, candidates, textObjects, glyphs),
   );
   const clippedHandles = collectHandles(textObjects.filter((object) => isEmptyBox(object.box)));
+  if (hiddenHandles.size + clippedHandles.size === 0 && !glyphs.some(isMicroscopic)) {
+    return glyphs;
+  }
 
   const visibleGlyphs = [];
   let isInHiddenText = false;
@@ -71,20 +83,25 @@ function continuesWord(previous, visibleGlyphs) {
 }
 
 // A Type 3 font has a scale of its own, so `fontSize` alone is not sufficient.
-function isMicroscopic({ fontSize, left, right, text }) {
-  return fontSize < MIN_FONT_SIZE_POINTS && right - left < MIN_FONT_SIZE_POINTS * text.length;
+function isMicroscopic(glyph) {
+  return (
+    !glyph.isGenerated &&
+    glyph.fontSize < MIN_FONT_SIZE_POINTS &&
+    glyph.right - glyph.left < MIN_FONT_SIZE_POINTS * glyph.text.length
+  );
 }
 
 // Topmost first.
 function listBackdrops(objects) {
   return objects
     .filter((object) => object.type !== 'text' && object.isPainted)
+    .filter((object) => getArea(object.box) >= MIN_BACKDROP_AREA)
     .sort((first, second) => getArea(second.box) - getArea(first.box))
     .slice(0, MAX_BACKDROP_COUNT)
     .sort((first, second) => second.zIndex - first.zIndex);
 }
 
-function mayBeHidden({ box, isPainted, color, zIndex }, backdrops) {
+function mayBeHidden({ box, isPainted, isOptional, color, zIndex }, backdrops) {
   const area = getArea(box);
   // A space has no area.
   if (area === 0) {
@@ -93,7 +110,7 @@ function mayBeHidden({ box, isPainted, color, zIndex }, backdrops) {
   const backdrop = backdrops.find(
     (object) => containsCenter(object.box, box) && getArea(object.box) >= area,
   );
-  if (!isPainted || backdrop?.zIndex > zIndex) {
+  if (!isPainted || isOptional || backdrop?.zIndex > zIndex) {
     return true;
   }
   return backdrop
@@ -102,10 +119,9 @@ function mayBeHidden({ box, isPainted, color, zIndex }, backdrops) {
 }
 
 function isSimilarColor(first, second) {
-  return [0, 8, 16].every(
-    (shift) =>
-      Math.abs(((first >> shift) & 0xff) - ((second >> shift) & 0xff)) <= MAX_CHANNEL_DIFFERENCE,
-  );
+  const isSimilarChannel = (shift) =>
+    Math.abs(((first >> shift) & 0xff) - ((second >> shift) & 0xff)) <= MAX_CHANNEL_DIFFERENCE;
+  return isSimilarChannel(0) && isSimilarChannel(8) && isSimilarChannel(16);
 }
 
 function findObjectsWithoutInk(page, candidates, textObjects, glyphs) {
@@ -120,9 +136,11 @@ function findObjectsWithoutInk(page, candidates, textObjects, glyphs) {
     (object) => !candidateSet.has(object) && readHandles.has(object.handle),
   );
   const scale = computeProbeScale(page);
-  const image = withoutObjects(page, otherObjects, () => renderRegion(page, page.box, scale));
-  return candidates.filter(({ box }) => {
-    const region = cropImage(image, toPixelBox(box, { origin: page.box, scale, padding: 1 }));
+  const boxes = candidates.map(({ box }) => intersectBoxes(expandBox(box, 1 / scale), page.box));
+  const origin = boxes.reduce(mergeBoxes);
+  const image = withoutObjects(page, otherObjects, () => renderRegion(page, origin, scale));
+  return candidates.filter((_, index) => {
+    const region = cropImage(image, toPixelBox(boxes[index], origin, scale));
     return measureEdgeDensity(region, MIN_EDGE_CONTRAST) < MIN_VISIBLE_EDGE_DENSITY;
   });
 }

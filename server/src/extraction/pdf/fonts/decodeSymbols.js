@@ -92,11 +92,13 @@ export function findSymbolFont(fontName) {
  * @returns {string} The symbols that the page shows.
  */
 export function decodeSymbols(text, { encoding, rawCodePattern }, isUnmapped) {
-  return text.replace(/./gs, (character) => {
+  let decodedText = '';
+  for (const character of text) {
     // PDFium does not report code 0 as unmapped.
     const isRawCode = isUnmapped || character === '\0' || rawCodePattern.test(character);
-    return isRawCode ? (encoding[getCharacterCode(character)] ?? '') : character;
-  });
+    decodedText += isRawCode ? (encoding[getCharacterCode(character)] ?? '') : character;
+  }
+  return decodedText;
 }
 
 function getCharacterCode(character) {

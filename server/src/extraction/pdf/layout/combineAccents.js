@@ -20,6 +20,9 @@ const LAST_LETTER = /\p{L}$/u;
  * @returns {import('../glyph.js').Glyph[]}
  */
 export function combineAccents(glyphs) {
+  if (!glyphs.some(({ text }) => text.length === 1 && COMBINING_MARK_BY_ACCENT.has(text))) {
+    return glyphs;
+  }
   const combinedGlyphs = [];
   for (const glyph of glyphs) {
     const previous = combinedGlyphs.at(-1);

@@ -41,7 +41,8 @@ export function combineSymbols(glyphs) {
     if (text) {
       // This also removes the spaces and line breaks that PDFium inferred between the two.
       combinedGlyphs.length = previousIndex;
-      combinedGlyphs.push({ ...previous, text, right: Math.max(previous.right, glyph.right) });
+      const right = Math.max(previous.right, glyph.right);
+      combinedGlyphs.push({ ...glyph, text, left: previous.left, right });
     } else {
       combinedGlyphs.push(glyph);
     }
@@ -55,6 +56,14 @@ export function combineSymbols(glyphs) {
 function combinePair(first, second) {
   if (first.text === NEGATION_SLASH) {
     return `${second.text}${NEGATION_SLASH}`.normalize('NFC');
+  }
+  // A radical sign has a raised baseline, which would give it a line of its own.
+  if (
+    first.text === '√' &&
+    second.left - first.right <= first.fontSize / 2 &&
+    first.left < second.left
+  ) {
+    return first.text + second.text;
   }
   const maxGap = MAX_GAP_EM * first.fontSize;
   if (BAR_CHARACTERS.has(first.text)) {

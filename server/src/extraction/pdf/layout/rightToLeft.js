@@ -14,6 +14,8 @@ const LTR_PHRASE = String.raw`\p{N}*${LTR_LETTER}(?:[^${RTL_LETTER}]*[${LTR_LETT
 // The last bracket of f(x), which belongs to the phrase that opened it.
 const CLOSING_BRACKET = String.raw`(?<=\([^\(\)${RTL_LETTER}]*)[\(\)]`;
 
+// A superset of RTL_LETTER that is much faster to test.
+const RTL_BLOCKS = /[\u0590-\u08FF\uFB1D-\uFEFC]/;
 const RTL_LETTERS = new RegExp(RTL_LETTER, 'gv');
 const LTR_LETTERS = new RegExp(LTR_LETTER, 'gv');
 const RTL_WORD_CHARACTER = new RegExp(String.raw`[${RTL_LETTER}\p{M}\u200C]`, 'v');
@@ -27,7 +29,7 @@ const BRACKET_PAIRS = ['()', '[]', '{}', '«»'];
  * @returns {boolean}
  */
 export function hasRightToLeftLetter(text) {
-  return text.search(RTL_LETTERS) !== -1;
+  return RTL_BLOCKS.test(text) && text.search(RTL_LETTERS) !== -1;
 }
 
 /**

@@ -5,7 +5,7 @@ import {
   measureEdgeDensity,
   stackImages,
 } from '../../grayImage.js';
-import { containsCenter, getArea, getSize, intersectBoxes } from '../geometry.js';
+import { containsCenter, expandBox, getArea, getSize, intersectBoxes } from '../geometry.js';
 import { computeOcrScale, renderRegion, toPixelBox, withoutObjects } from './renderPage.js';
 
 const MAX_UPSCALE_FACTOR = 2;
@@ -80,7 +80,7 @@ function renderPicture(page, { box, scale, zIndex: pictureZIndex }, textObjects)
   for (const { box: textBox, isPainted, zIndex } of textObjects) {
     const isCovered = isPainted && zIndex < pictureZIndex;
     if (!isCovered && containsCenter(box, textBox) && getSize(textBox).height <= maxLineHeight) {
-      eraseRegion(image, toPixelBox(textBox, { origin: box, scale, padding: TEXT_PADDING_PIXELS }));
+      eraseRegion(image, toPixelBox(expandBox(textBox, TEXT_PADDING_PIXELS / scale), box, scale));
     }
   }
   return image;

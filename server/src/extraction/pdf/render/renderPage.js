@@ -86,15 +86,15 @@ export function withoutObjects({ wasmExports }, objects, render) {
 
 /**
  * @param {Box} box
- * @param {{ origin: Box, scale: number, padding: number }} region `origin` and `scale` are those
- *   of `renderRegion`. `padding` is in pixels.
+ * @param {Box} origin The `box` of `renderRegion`.
+ * @param {number} scale That of `renderRegion`.
  * @returns {import('../../grayImage.js').PixelBox} The position of `box` in that image.
  */
-export function toPixelBox(box, { origin, scale, padding }) {
+export function toPixelBox(box, origin, scale) {
   return {
-    left: Math.floor((box.left - origin.left) * scale - padding),
-    top: Math.floor((box.top - origin.top) * scale - padding),
-    right: Math.ceil((box.right - origin.left) * scale + padding),
-    bottom: Math.ceil((box.bottom - origin.top) * scale + padding),
+    left: Math.floor((box.left - origin.left) * scale),
+    top: Math.floor((box.top - origin.top) * scale),
+    right: Math.ceil((box.right - origin.left) * scale),
+    bottom: Math.ceil((box.bottom - origin.top) * scale),
   };
 }

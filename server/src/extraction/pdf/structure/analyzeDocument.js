@@ -1,11 +1,9 @@
 import { joinBlocks } from '../content/groupBlocks.js';
 import { buildOutline } from './buildOutline.js';
-import { findRunningBlocks } from './findRunningBlocks.js';
+import { findRunningBlocks, LONE_NUMBER } from './findRunningBlocks.js';
 import { measureTypography } from './measureTypography.js';
 import { groupOverlays, removeRepeatedPassages } from './overlays.js';
 import { selectPictures } from './selectPictures.js';
-
-const PAGE_NUMBER_ONLY = /^[\s\p{P}]*\d{1,4}[\s\p{P}]*$/u;
 
 /**
  * @typedef {import('../render/renderPageImages.js').RenderJob & {
@@ -49,15 +47,24 @@ function removeRunningBlocks(slides, typography) {
 }
 
 function analyzeSlide(pages, selectedPictures) {
-  const texts = pages.map((page) => joinBlocks(page.blocks).replace(PAGE_NUMBER_ONLY, ''));
+  const texts = pages.map((page) => joinBlocks(page.blocks).replace(LONE_NUMBER, ''));
   return removeRepeatedPassages(texts).map((text, index) => {
-    const { pageNumber, label, textLayer, commentText, hasDrawing } = pages[index];
+    const { pageNumber, textLayer, commentText } = pages[index];
     const pictures = pages[index].pictures.filter((picture) => selectedPictures.has(picture));
     const isRepeated = text === '' && texts[index] !== '';
-    // Pages with the same printed text can still differ in their handwriting.
-    const isLabelledOverlay = label !== '' && label === pages[index + 1]?.label;
-    const mayNeedOcr = textLayer !== 'dense' && (!isRepeated || (hasDrawing && !isLabelledOverlay));
-    const needsRendering = mayNeedOcr || pictures.length > 0;
+    const needsRendering =
+      mayNeedOcr(pages[index], pages[index + 1], isRepeated) || pictures.length > 0;
     return { pageNumber, text, commentText, isRepeated, textLayer, pictures, needsRendering };
   });
+}
+
+function mayNeedOcr({ textLayer, graphics, label }, nextPage, isRepeated) {
+  if (textLayer === 'dense' || textLayer === 'garbled') {
+    return textLayer === 'garbled';
+  }
+  if (!isRepeated) {
+    return graphics !== 'none';
+  }
+  // Unless they share a label, pages with the same printed text can differ in their handwriting.
+  return graphics === 'complex' && (label === '' || label !== nextPage.label);
 }

@@ -32,7 +32,7 @@ export function hasHeadingSize({ fontSize }, { bodyFontSize }) {
  * @returns {string | undefined}
  */
 export function findSlideTitle(page, typography) {
-  const candidates = listShortBlocks(page)
+  const candidates = listShortBlocks(page.blocks)
     .filter((block) => block.fontSize >= typography.bodyFontSize)
     .sort((first, second) => second.fontSize - first.fontSize || first.top - second.top);
   const title =
@@ -77,11 +77,11 @@ export function findHeadings(pages, typography) {
 
 function listPageHeadings(page, typography) {
   const minScanFontSize = MIN_SCAN_HEADING_SIZE_RATIO * typography.bodyFontSize;
-  const blocks = listShortBlocks(page).filter((block) =>
+  const blocks = page.blocks.filter((block) =>
     page.isScan ? block.fontSize >= minScanFontSize : hasHeadingSize(block, typography),
   );
   const headings = [];
-  for (const { text, fontSize } of blocks) {
+  for (const { text, fontSize } of listShortBlocks(blocks)) {
     const previous = headings.at(-1);
     // "Chapter 3" above the chapter's title, which is larger.
     if (previous && previous.fontSize < fontSize && CHAPTER_NUMBER.test(previous.title)) {
@@ -94,7 +94,7 @@ function listPageHeadings(page, typography) {
 }
 
 // Each line in a margin is a block, so the lines of a wrapped title are joined again.
-function listShortBlocks({ blocks }) {
+function listShortBlocks(blocks) {
   const mergedBlocks = [];
   for (const [index, block] of blocks.entries()) {
     if (index > 0 && isWrappedLine(block, blocks[index - 1])) {

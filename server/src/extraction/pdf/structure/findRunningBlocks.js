@@ -9,7 +9,10 @@ const MAX_RUNNING_LENGTH = 300;
 
 // Western, Arabic and Persian digits. The low four bits of each code are its value.
 const NUMBERS = /[0-9٠-٩۰-۹]{1,4}/g;
-const ENCLOSING_PUNCTUATION = /^[\s\p{P}]+|[\s\p{P}]+$/gu;
+const LONE_WORD = /^[\s\p{P}]{0,2}(\S{1,10}?)[\s\p{P}]{0,2}$/u;
+
+/** A number with no other text than punctuation, as in "- 12 -". */
+export const LONE_NUMBER = /^[\s\p{P}]*\d{1,4}[\s\p{P}]*$/u;
 
 /** @typedef {import('../content/groupBlocks.js').TextBlock} TextBlock */
 
@@ -45,7 +48,7 @@ function mayBeRunning(block, typography) {
   if (!margin || text.length > MAX_RUNNING_LENGTH) {
     return false;
   }
-  if (fontSize < typography.bodyFontSize || (margin.isSeparated && isNumber(text))) {
+  if (fontSize < typography.bodyFontSize || (margin.isSeparated && LONE_NUMBER.test(text))) {
     return true;
   }
   // On a slide, a line of the body's size is a title or a bullet.
@@ -83,14 +86,16 @@ function findRunningLines(row, minRowLineCount, typography) {
 
 // The first page of a chapter often has its number in another position than the other pages.
 function findPageNumbers(lines) {
-  const numberLines = lines.filter(({ block }) => block.margin.isSeparated && isNumber(block.text));
+  const numberLines = lines.filter(
+    ({ block }) => block.margin.isSeparated && LONE_NUMBER.test(block.text),
+  );
   const sequences = groupLines(numberLines, listNumberingKeys).filter(
     (group) => group.length >= MIN_REPEAT_COUNT && hasDistinctTexts(group),
   );
   const labelLines = lines.filter(
     ({ block, page }) =>
       block.margin.isSeparated &&
-      [page.label || null, String(page.pageNumber)].includes(trimPunctuation(block.text)),
+      [page.label, String(page.pageNumber)].includes(LONE_WORD.exec(block.text)?.[1]),
   );
   return [...sequences.flat(), ...labelLines];
 }
@@ -130,12 +135,4 @@ function countSlides(group) {
 // A header is on every page or on every second one.
 function isOnNearbyPages(group) {
   return group.at(-1).slideIndex - group[0].slideIndex < 3 * countSlides(group);
-}
-
-function isNumber(text) {
-  return /^\d{1,4}$/.test(trimPunctuation(text));
-}
-
-function trimPunctuation(text) {
-  return text.replace(ENCLOSING_PUNCTUATION, '');
 }

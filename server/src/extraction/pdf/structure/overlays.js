@@ -48,7 +48,7 @@ export function removeRepeatedPassages(texts) {
     if (uniqueTexts[index + 1] !== '') {
       laterTokens = `${tokenize(texts[index + 1])}\n${laterTokens}`.slice(0, 4 * MAX_SLIDE_LENGTH);
     }
-    if (isSubsequence(text.split(/\n+/), texts[index + 1].split(/\n+/))) {
+    if (includesLines(texts[index + 1], text)) {
       uniqueTexts[index] = '';
     } else if (text.length <= MAX_SLIDE_LENGTH) {
       uniqueTexts[index] = listUniquePassages(text, laterTokens).join('\n');
@@ -68,7 +68,7 @@ function isSameSlide(page, nextPage, typography) {
   if (text === '' || text.length > MAX_SLIDE_LENGTH) {
     return false;
   }
-  if (text.length <= nextText.length && isSubsequence(text.split(/\n+/), nextText.split(/\n+/))) {
+  if (includesLines(nextText, text)) {
     return true;
   }
   return (
@@ -78,12 +78,17 @@ function isSameSlide(page, nextPage, typography) {
   );
 }
 
-function isSubsequence(lines, laterLines) {
+// Tests whether `laterText` has every line of `text`, in the same order.
+function includesLines(laterText, text) {
+  const delimitedText = `\n${laterText}\n`;
   let index = -1;
-  return lines.every((line) => {
-    index = laterLines.indexOf(line, index + 1);
-    return index !== -1;
-  });
+  for (const [line] of text.matchAll(/.+/g)) {
+    index = delimitedText.indexOf(`\n${line}\n`, index + 1);
+    if (index === -1) {
+      return false;
+    }
+  }
+  return true;
 }
 
 function isMostlyRepeated(text, laterText) {
