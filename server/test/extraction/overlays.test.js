@@ -74,6 +74,17 @@ test('renders every page of a scan whose pages have the same watermark', async (
   expect(pages.map((page) => typeof page.imageBase64)).toEqual(['string', 'string']);
 });
 
+test('renders every drawn page of a notebook whose pages have the same footer', async () => {
+  const { pages } = await extractPdf(
+    [100, 150].map((size) => (page) => {
+      page.drawCircle({ x: 300, y: 400, size });
+      page.drawText('My notebook', { x: 72, y: 20, size: 9 });
+    }),
+  );
+
+  expect(pages.map((page) => typeof page.imageBase64)).toEqual(['string', 'string']);
+});
+
 describe('removeRepeatedPassages', () => {
   test.each([
     ['removes a line that the next overlay completes', 'The sum is', 'The sum is 12', ''],

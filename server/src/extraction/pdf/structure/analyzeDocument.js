@@ -62,9 +62,10 @@ function mayNeedOcr({ textLayer, graphics, label }, nextPage, isRepeated) {
   if (textLayer === 'dense' || textLayer === 'garbled') {
     return textLayer === 'garbled';
   }
-  if (!isRepeated) {
+  if (graphics === 'none' || !isRepeated) {
     return graphics !== 'none';
   }
-  // Unless they share a label, pages with the same printed text can differ in their handwriting.
-  return graphics === 'complex' && (label === '' || label !== nextPage.label);
+  // Without a shared label, the repeated text may be only a footer or the template of a notebook.
+  const isLabelledOverlay = label !== '' && label === nextPage.label;
+  return !isLabelledOverlay && (graphics === 'complex' || textLayer === 'empty');
 }
