@@ -1,4 +1,3 @@
-import { MASTERED_INTERVAL_DAYS } from './mastery';
 import { insertRows } from '../../platform/database/insertRows';
 import { linkItemMedia } from '../content/media/mediaRepository';
 
@@ -44,13 +43,6 @@ import { linkItemMedia } from '../content/media/mediaRepository';
 /** @typedef {NewItem & ReviewState & { courseTitle: string, language: string | null }} Item */
 
 /** @typedef {Pick<Item, 'id' | 'type' | 'difficulty' | 'contentFormat' | 'prompt' | 'answer' | 'dueDate' | 'intervalDays'>} ItemSummary */
-
-/**
- * @typedef {Record<
- *   'itemCount' | 'newCount' | 'masteredCount' | 'quizCount' | 'flashcardCount' | 'oralCount',
- *   number
- * >} ItemCounts
- */
 
 const OPTIONAL_COLUMN_DEFAULTS = Object.entries({
   sourceId: null,
@@ -159,24 +151,6 @@ export async function updateItemContent(connection, itemId, content) {
 export async function deleteItemRow(connection, itemId) {
   await recordRejectedItem(connection, itemId);
   await connection.runAsync('DELETE FROM items WHERE id = ?', [itemId]);
-}
-
-/**
- * @param {Connection} connection
- * @param {string} courseId
- * @returns {Promise<ItemCounts>}
- */
-export function countCourseItems(connection, courseId) {
-  return connection.getFirstAsync(
-    `SELECT COUNT(*) AS itemCount,
-       COUNT(*) - COUNT(dueDate) AS newCount,
-       COUNT(*) FILTER (WHERE intervalDays >= ?) AS masteredCount,
-       COUNT(*) FILTER (WHERE type = 'quiz') AS quizCount,
-       COUNT(*) FILTER (WHERE type = 'flashcard') AS flashcardCount,
-       COUNT(*) FILTER (WHERE type = 'oral') AS oralCount
-     FROM items WHERE courseId = ?`,
-    [MASTERED_INTERVAL_DAYS, courseId],
-  );
 }
 
 /**

@@ -42,7 +42,12 @@ export function EditorFooter({ form }) {
             onPress={() => form.applyMarkup(markupName)}
             style={styles.button}
           >
-            <StyledText variant="label" maxFontSizeMultiplier={1.3} style={[styles.symbol, style]}>
+            <StyledText
+              variant="label"
+              language="en"
+              maxFontSizeMultiplier={1.3}
+              style={[styles.symbol, style]}
+            >
               {symbol}
             </StyledText>
           </PressableScale>
@@ -86,6 +91,6 @@ const defineStyles = (palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  symbol: { fontSize: 18, writingDirection: 'ltr' },
+  symbol: { fontSize: 18 },
   saveButton: { flexGrow: 3, minWidth: MIN_SAVE_BUTTON_WIDTH },
 });

@@ -3,9 +3,21 @@ import { useContext } from 'react';
 import { ContentText } from './ContentText';
 import { ContentStyleContext } from './useContentStyle';
 import { WordFlow } from './WordFlow';
+import { getWritingDirection } from '../../../platform/i18n/languageTags';
 
 const LEADING_LATIN_PATTERN = /^\P{L}*[a-z]/iu;
 const RIGHT_TO_LEFT_MARK = '\u200F';
+const WORD_PATTERN = /\p{L}{4}/u;
+
+/** In a right-to-left course, a number, formula or abbreviation lines up with the text around it. */
+function getAlignment(spans, direction, { isCentered, language }) {
+  if (isCentered) {
+    return 'center';
+  }
+  const isOpposite = direction === 'ltr' && language && getWritingDirection(language) === 'rtl';
+  const hasWord = spans.some((span) => !span.formula && WORD_PATTERN.test(span.text));
+  return isOpposite && !hasWord ? 'right' : undefined;
+}
 
 /**
  * @param {{
@@ -15,10 +27,12 @@ const RIGHT_TO_LEFT_MARK = '\u200F';
  * }} props
  */
 export function Paragraph({ spans, direction, numberOfLines }) {
-  const { isCentered, language, role } = useContext(ContentStyleContext);
+  const contentStyle = useContext(ContentStyleContext);
+  const { language, role } = contentStyle;
+  const alignment = getAlignment(spans, direction, contentStyle);
 
   if (spans.some((span) => span.formula || span.reading || span.marks.script)) {
-    return <WordFlow spans={spans} direction={direction} isCentered={isCentered} />;
+    return <WordFlow spans={spans} direction={direction} alignment={alignment} />;
   }
   return (
     <ContentText
@@ -28,7 +42,7 @@ export function Paragraph({ spans, direction, numberOfLines }) {
       style={{
         direction,
         writingDirection: direction,
-        textAlign: isCentered ? 'center' : undefined,
+        textAlign: alignment,
       }}
     >
       {/* Android ignores `writingDirection`, and orders a paragraph by its first letter. */}

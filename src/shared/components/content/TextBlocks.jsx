@@ -17,7 +17,7 @@ import { useStyleSheet } from '../../theme/useStyleSheet';
 
 /** @param {BlockProps} props */
 export function FormulaBlock({ spans }) {
-  return <WordFlow spans={spans} direction="ltr" isCentered />;
+  return <WordFlow spans={spans} direction="ltr" alignment="center" />;
 }
 
 /** @param {BlockProps} props */

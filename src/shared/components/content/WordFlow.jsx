@@ -78,10 +78,10 @@ function WordView({ word: { fragments, hasTrailingSpace }, direction, alignItems
  * @param {{
  *   spans: import('../../../core/content/parseContent').Span[],
  *   direction: 'ltr' | 'rtl',
- *   isCentered: boolean,
+ *   alignment?: 'center' | 'right',
  * }} props
  */
-export function WordFlow({ spans, direction, isCentered }) {
+export function WordFlow({ spans, direction, alignment }) {
   const { language, role } = useContext(ContentStyleContext);
   const words = useMemo(() => splitIntoWords(spans, direction), [spans, direction]);
   const alignItems = spans.some((span) => span.reading) ? 'flex-end' : 'center';
@@ -92,7 +92,7 @@ export function WordFlow({ spans, direction, isCentered }) {
       role={role}
       aria-label={formatBlocks([{ type: 'paragraph', spans }], { isSpoken: true })}
       accessibilityLanguage={language ?? undefined}
-      style={[styles.paragraph, { direction, alignItems }, isCentered && styles.centered]}
+      style={[styles.paragraph, { direction, alignItems }, styles[alignment]]}
     >
       {words.map((word, wordIndex) => (
         <WordView key={wordIndex} word={word} direction={direction} alignItems={alignItems} />
@@ -103,7 +103,8 @@ export function WordFlow({ spans, direction, isCentered }) {
 
 const styles = StyleSheet.create({
   paragraph: { flexDirection: 'row', flexWrap: 'wrap' },
-  centered: { justifyContent: 'center' },
+  center: { justifyContent: 'center' },
+  right: { justifyContent: 'flex-end' },
   word: { flexDirection: 'row', maxWidth: '100%' },
   text: { flexShrink: 1, maxWidth: '100%' },
   ruby: { alignItems: 'center' },
