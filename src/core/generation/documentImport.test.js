@@ -87,11 +87,17 @@ describe('slides', () => {
     expect(await listCitedSlides()).toHaveLength(33);
   });
 
-  test('that are a title or an agenda get none', async () => {
+  test('that are a title, an agenda or references get none', async () => {
     const title = { text: 'Cell Biology, Lecture 3\nDepartment of Life Sciences' };
     const agenda = { text: 'Agenda\n• Membranes and transport\n• Ribosomes and proteins' };
 
-    await importSlides([title, agenda, ...createSlides(2), { text: 'Questions?' }]);
+    await importSlides([
+      title,
+      agenda,
+      ...createSlides(2),
+      { text: 'References\nhttps://example.org/cell-biology' },
+      { text: 'Questions?' },
+    ]);
 
     expect(await listCitedSlides()).toEqual([3, 4]);
   });

@@ -76,22 +76,43 @@ export function listSelectedPages(connection, { sourceId, status, maxCount = -1 
 }
 
 /**
+ * Finds the first run of read pages in each selected chapter. A failed, excluded or chunked page
+ * ends the run, so that no chunk joins the half sentences on its two sides.
+ *
  * @param {Connection} connection
  * @param {string} sourceId
  * @returns {Promise<{
  *   chapterId: string, firstPage: number, lastReadPage: number, firstUnreadPage: number | null,
- * }[]>} The selected chapters that have read pages, in order.
+ * }[]>} In chapter order.
  */
 export function listChaptersWithReadPages(connection, sourceId) {
-  const fromPages = `FROM source_pages
-    WHERE sourceId = chapters.sourceId AND pageNumber BETWEEN firstPage AND lastPage`;
+  const fromPages = 'FROM source_pages WHERE sourceId = $sourceId';
   return connection.getAllAsync(
-    `SELECT id AS chapterId, firstPage,
-       (SELECT MAX(pageNumber) ${fromPages} AND status = 'read') AS lastReadPage,
-       (SELECT MIN(pageNumber) ${fromPages} AND status IN ('unextracted', 'pending')) AS firstUnreadPage
-     FROM chapters WHERE sourceId = ? AND isSelected AND lastReadPage IS NOT NULL
-     ORDER BY chapterIndex`,
-    [sourceId],
+    `WITH read_chapters AS MATERIALIZED (
+       SELECT *, (
+         SELECT MIN(pageNumber) ${fromPages}
+           AND status = 'read' AND pageNumber BETWEEN firstPage AND lastPage
+       ) AS firstReadPage
+       FROM chapters WHERE sourceId = $sourceId AND isSelected
+     ), runs AS (
+       SELECT *, MIN((
+         SELECT COALESCE(MIN(pageNumber), lastPage) ${fromPages}
+           AND status IN ('failed', 'excluded') AND pageNumber BETWEEN firstReadPage AND lastPage
+       ), (
+         SELECT COALESCE(MIN(firstPage) - 1, read_chapters.lastPage) FROM source_chunks
+         WHERE chapterId = read_chapters.id AND firstPage > firstReadPage
+       )) AS endPage
+       FROM read_chapters WHERE firstReadPage IS NOT NULL
+     )
+     SELECT id AS chapterId, firstPage, (
+       SELECT MAX(pageNumber) ${fromPages}
+         AND status = 'read' AND pageNumber BETWEEN firstPage AND endPage
+     ) AS lastReadPage, (
+       SELECT MIN(pageNumber) ${fromPages}
+         AND status IN ('unextracted', 'pending') AND pageNumber BETWEEN firstPage AND endPage
+     ) AS firstUnreadPage
+     FROM runs ORDER BY chapterIndex`,
+    { $sourceId: sourceId },
   );
 }
 

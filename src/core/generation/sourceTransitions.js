@@ -22,14 +22,6 @@ export function isSourceQueued(source) {
 }
 
 /**
- * @param {Source} source
- * @returns {boolean} False for a deck, and while an import or an update is running.
- */
-export function canRegenerateSource(source) {
-  return source.type !== 'deck' && !isSourceQueued(source);
-}
-
-/**
  * @param {Connection} connection
  * @param {Source} source
  * @returns {Promise<void>}

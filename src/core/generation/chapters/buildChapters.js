@@ -9,6 +9,7 @@ const MIN_CHAPTER_PAGES = 6;
 const MIN_CHAPTER_LENGTH = 1500;
 /** Up to this length, the text under a heading only introduces the next heading. */
 const MAX_INTRODUCTION_LENGTH = 200;
+const MAX_INTRODUCTION_SLIDES = 2;
 const PAGES_PER_RANGE = 20;
 
 /** @typedef {{ title: string, level: number, pageNumber: number }} OutlineEntry */
@@ -85,13 +86,30 @@ function mergeShortRanges(ranges, isShort) {
   return groups.map(joinRanges);
 }
 
-function buildPagedChapters({ outline, pageCount }) {
+/** Removes the ranges that `isKept` refuses, apart from the last. Their pages join the next range. */
+function joinIntroductions(ranges, isKept) {
+  const keptRanges = ranges.filter((range) => range === ranges.at(-1) || isKept(range));
+  return keptRanges.map((range, index) => ({
+    ...range,
+    firstPage: (keptRanges[index - 1]?.lastPage ?? 0) + 1,
+  }));
+}
+
+/** A title, agenda or references slide is too short to be a chapter. */
+function buildPagedChapters({ outline, pageCount, isSlideDeck }) {
   if (pageCount < 2 * MIN_CHAPTER_PAGES) {
     return convertToRanges([], pageCount);
   }
-  const entries = selectChapterEntries(outline, pageCount);
+  const entries = selectChapterEntries(
+    outline.filter((entry) => !(isSlideDeck && hasLittleToLearn(entry))),
+    pageCount,
+  );
+  const ranges = convertToRanges(
+    entries.length > 1 ? entries : listPageRangeEntries(pageCount),
+    pageCount,
+  );
   return mergeShortRanges(
-    convertToRanges(entries.length > 1 ? entries : listPageRangeEntries(pageCount), pageCount),
+    joinIntroductions(ranges, ({ lastPage }) => !isSlideDeck || lastPage > MAX_INTRODUCTION_SLIDES),
     ({ firstPage, lastPage }) => lastPage - firstPage + 1 < MIN_CHAPTER_PAGES,
   );
 }
@@ -103,13 +121,12 @@ function buildHeadingChapters({ outline, pageCount, pages }) {
   const measureLength = ({ firstPage, lastPage }) =>
     lastPage <= pages.length ? textOffsets[lastPage] - textOffsets[firstPage - 1] : Infinity;
 
-  const ranges = convertToRanges(selectChapterEntries(outline, pageCount), pageCount).filter(
-    (range) =>
-      range.lastPage === pageCount ||
-      (range.title && measureLength(range) > MAX_INTRODUCTION_LENGTH),
-  );
+  const ranges = convertToRanges(selectChapterEntries(outline, pageCount), pageCount);
   return mergeShortRanges(
-    ranges.map((range, index) => ({ ...range, firstPage: (ranges[index - 1]?.lastPage ?? 0) + 1 })),
+    joinIntroductions(
+      ranges,
+      (range) => range.title && measureLength(range) > MAX_INTRODUCTION_LENGTH,
+    ),
     (range) => measureLength(range) < MIN_CHAPTER_LENGTH,
   );
 }
@@ -118,7 +135,7 @@ function buildHeadingChapters({ outline, pageCount, pages }) {
  * Divides a document by its outline, else, if it has page numbers, into ranges of about 20 pages.
  *
  * @param {{ type: string }} source
- * @param {{ outline: OutlineEntry[], pageCount: number, pages: { text: string }[] }} document
+ * @param {{ outline: OutlineEntry[], pageCount: number, pages: { text: string }[], isSlideDeck?: boolean }} document
  *   `outline` is in page order, and `pages` are the first pages.
  * @returns {ChapterRange[]} Every page is in exactly one.
  */

@@ -52,6 +52,21 @@ test('groups slides by at least six', () => {
   expect(describeChapters('pptx', { outline, pageCount: 13 })).toEqual(['A … F 1-6', 'G … M 7-13']);
 });
 
+test('gives title, agenda and references slides no chapter of their own', () => {
+  const outline = createOutline(
+    ['Lecture 3', 1],
+    ['Agenda', 2],
+    ['A', 3],
+    ['References', 10],
+    ['B', 11],
+  );
+
+  expect(describeChapters('pptx', { outline, pageCount: 20, isSlideDeck: true })).toEqual([
+    'A 1-10',
+    'B 11-20',
+  ]);
+});
+
 test('falls back to page ranges', () => {
   expect(describeChapters('pdf', { outline: [], pageCount: 45 })).toEqual([
     'null 1-20',

@@ -1,4 +1,5 @@
 import { classifyHeading } from './classifyHeading';
+import { RUN_RULES } from './nonContentRules';
 
 const MIN_STATEMENT_WEIGHT = 20;
 const MAX_HEADING_LENGTH = 60;
@@ -7,8 +8,8 @@ const CJK_CHARACTER_WEIGHT = 3;
 
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}=]/gu;
 const CJK_PATTERN = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/gu;
-/** A bullet, a definition, an equation or the end of a sentence. */
-const STATEMENT_MARK_PATTERN = /^[•◦▪‣*–-]|[:=\t]\s*\S|\p{Sentence_Terminal}\P{L}?$/u;
+const BULLET_OR_SENTENCE_PATTERN = /^[•◦▪‣*–-]|\p{Sentence_Terminal}\P{L}?$/mu;
+const DEFINITION_PATTERN = /[:=\t]\s*\S/;
 
 /** @typedef {{ start: number, end: number }} TextRange UTF-16 offsets; `end` is exclusive. */
 /** @typedef {{ sourceQuote: string | null }} CitingItem */
@@ -22,7 +23,10 @@ function computeWeight(text) {
 
 function isHeading(text) {
   return (
-    text.length <= MAX_HEADING_LENGTH && !text.includes('\n') && !STATEMENT_MARK_PATTERN.test(text)
+    text.length <= MAX_HEADING_LENGTH &&
+    !text.includes('\n') &&
+    !BULLET_OR_SENTENCE_PATTERN.test(text) &&
+    !DEFINITION_PATTERN.test(text)
   );
 }
 
@@ -68,8 +72,11 @@ function hasSlideContent(slideText, pageNumber) {
   const isTitleSlide =
     pageNumber === 1 &&
     slideText.length <= MAX_TITLE_SLIDE_LENGTH &&
-    bodyLines.every((line) => isHeading(line));
-  if (isTitleSlide || classifyHeading(title) === 'contents') {
+    !BULLET_OR_SENTENCE_PATTERN.test(bodyLines.join('\n'));
+  const titleKind = classifyHeading(title);
+  const listsReferences =
+    titleKind === 'references' && bodyLines.some(RUN_RULES.references.isEntry);
+  if (isTitleSlide || titleKind === 'contents' || listsReferences) {
     return false;
   }
   return computeWeight(slideText) >= MIN_STATEMENT_WEIGHT && !isHeading(slideText);
@@ -78,7 +85,8 @@ function hasSlideContent(slideText, pageNumber) {
 /**
  * @param {import('./pagedChunks').PagedChunk} chunk Of a slide deck.
  * @param {CitingItem[]} items
- * @returns {TextRange[]} Each slide that no item cites, without title, agenda and divider slides.
+ * @returns {TextRange[]} Each slide that no item cites, without title, agenda, divider and
+ *   references slides.
  */
 export function listUncitedSlides({ text, pageStarts }, items) {
   const citedRanges = listCitedRanges(text, items);
