@@ -29,7 +29,7 @@ test('has a 12-day streak', async () => {
 });
 
 test('has reviews due today', async () => {
-  expect((await loadSummary()).reviewCount).toBeGreaterThan(0);
+  expect((await loadSummary()).plan.reviewCount).toBeGreaterThan(0);
 });
 
 test('has a balance equal to the minutes earned less the minutes spent', async () => {
