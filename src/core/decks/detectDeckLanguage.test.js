@@ -6,13 +6,17 @@ test('detects the language of a deck', () => {
     back: 'L’énergie dont la cellule a besoin.',
   };
 
-  expect(detectDeckLanguage([card, card])).toBe('fr');
+  expect(detectDeckLanguage([{ cards: [card, card] }])).toBe('fr');
 });
 
 test('returns null for a few words in the Latin script', () => {
-  expect(detectDeckLanguage([{ front: 'chat et chien', back: 'cat and dog' }])).toBeNull();
+  expect(
+    detectDeckLanguage([{ cards: [{ front: 'chat et chien', back: 'cat and dog' }] }]),
+  ).toBeNull();
 });
 
 test('detects a few words in another script', () => {
-  expect(detectDeckLanguage([{ front: 'ありがとうございました', back: 'thank you' }])).toBe('ja');
+  expect(
+    detectDeckLanguage([{ cards: [{ front: 'ありがとうございました', back: 'thank you' }] }]),
+  ).toBe('ja');
 });

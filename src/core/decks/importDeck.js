@@ -1,66 +1,122 @@
-import { deleteCourseRow, insertCourse } from '../courses/courseRepository';
+import { createCardWriter } from './createCardWriter';
+import { createProgressReporter, scaleProgress } from './createProgressReporter';
+import { findCardChange, findPreviousImport } from './previousImport';
+import { insertCourse } from '../courses/courseRepository';
 import { normalizeCourseTitle } from '../courses/courseTitle';
-import { insertItems } from '../courses/itemRepository';
-import { insertSource } from '../generation/sourceRepository';
+import { assignContentToChapters } from '../generation/chapterRepository';
+import { findSource, insertSource } from '../generation/sourceRepository';
+import { syncReversedCards } from '../study/options/reversedCardRepository';
 
-export const CARDS_PER_BATCH = 1000;
-
-/** A deck does not rate its cards, so they earn the least until the student edits them. */
-const DECK_CARD_DIFFICULTY = 1;
+const CARDS_PER_BATCH = 100;
+/** For the progress bar: copying a card's media takes about as long as storing this many cards. */
+const MEDIA_CARD_WEIGHT = 10;
 
 /**
- * Stores `cards` as the flashcards of a new, ready course, in one transaction.
+ * @typedef {object} DeckImport
+ * @property {import('./readDeck').Deck} deck
+ * @property {string} title Of the new course, or of the new source in the course `courseId`.
+ * @property {string} language Of the new course.
+ * @property {string} [courseId]
+ * @property {number[]} [subdeckIndexes] Defaults to all.
+ * @property {boolean} [isSeparateCopy] Ignores an earlier import of the deck.
+ */
+
+/** @typedef {{ courseId: string, newCount: number, updatedCount: number }} DeckImportResult */
+
+function countCards(subdecks, isCounted = () => true) {
+  return subdecks.reduce((count, { cards }) => count + cards.filter(isCounted).length, 0);
+}
+
+async function storeMedia(subdecks, ankiPackage, mediaCount, reportProgress) {
+  const storedSubdecks = [];
+  let storedCount = 0;
+  for (const subdeck of subdecks) {
+    const cards = [];
+    for (const card of subdeck.cards) {
+      cards.push(await ankiPackage.storeCardMedia(card, reportProgress));
+      storedCount += card.unresolvedMedia ? 1 : 0;
+      await reportProgress(storedCount / mediaCount);
+    }
+    storedSubdecks.push({ ...subdeck, cards });
+  }
+  return storedSubdecks;
+}
+
+async function createSource(connection, createId, { title, language, courseId }, now) {
+  const columns = { title: normalizeCourseTitle(title), createdAt: now };
+  const source = { ...columns, id: createId(), courseId: courseId ?? createId() };
+  if (!courseId) {
+    await insertCourse(connection, { ...columns, id: source.courseId, language });
+  }
+  return insertSource(connection, { ...source, type: 'deck', status: 'ready' });
+}
+
+async function writeDeck(connection, deckImport, subdecks, { createId, now, reportProgress }) {
+  const { deck, courseId, isSeparateCopy } = deckImport;
+  const previousImport = isSeparateCopy
+    ? null
+    : await findPreviousImport(connection, deck, courseId, reportProgress);
+  const source = previousImport
+    ? await findSource(connection, previousImport.source.id)
+    : await createSource(connection, createId, deckImport, now);
+  const writeChanges = await createCardWriter(connection, { createId, deck, now, source });
+
+  const result = { courseId: source.courseId, newCount: 0, updatedCount: 0 };
+  const cardCount = countCards(subdecks);
+  let visitedCount = 0;
+  for (const { title, cards } of subdecks) {
+    for (let index = 0; index < cards.length; index += CARDS_PER_BATCH) {
+      const batch = cards.slice(index, index + CARDS_PER_BATCH);
+      const changes = batch.flatMap((card) => {
+        const change = findCardChange(card, previousImport);
+        return change ? [{ ...change, card }] : [];
+      });
+      await writeChanges(title, changes, reportProgress);
+      const newCount = changes.filter((change) => change.isNew).length;
+      result.newCount += newCount;
+      result.updatedCount += changes.length - newCount;
+      visitedCount += batch.length;
+      await reportProgress(visitedCount / cardCount);
+    }
+  }
+  await assignContentToChapters(connection, source.id);
+  await syncReversedCards(connection, source.courseId, now);
+  return result;
+}
+
+/**
+ * Stores a deck as flashcards, or updates its earlier import. Media is copied first and all rows
+ * are written in one transaction, so a failure or a kill leaves only files that cleanup deletes.
  *
  * @param {Pick<import('../createRuntime').Runtime, 'database' | 'createId'>} runtime
- * @param {{ title: string, language: string, cards: import('./parseDeck').DeckCard[] }} deck
- * @param {{ now: number, signal: AbortSignal, onProgress: (ratio: number) => void }} options
- * @returns {Promise<string | null>} The course's id; null, with nothing stored, if `signal` aborts.
+ * @param {DeckImport} deckImport
+ * @param {{ now: number, onProgress?: (ratio: number) => void }} options `onProgress` throws to cancel.
+ * @returns {Promise<DeckImportResult>}
  */
-export function importDeck({ database, createId }, deck, { now, signal, onProgress }) {
-  const { title, language, cards } = deck;
-  const courseId = createId();
-  const sourceId = createId();
+export async function importDeck({ database, createId }, deckImport, { now, onProgress }) {
+  const { ankiPackage, subdecks: allSubdecks } = deckImport.deck;
+  const subdecks = deckImport.subdeckIndexes?.map((index) => allSubdecks[index]) ?? allSubdecks;
+  const mediaCount = countCards(subdecks, (card) => card.unresolvedMedia);
+  const mediaWeight = mediaCount * MEDIA_CARD_WEIGHT;
+  const mediaShare = mediaWeight / (mediaWeight + countCards(subdecks));
+  const reportTotal = createProgressReporter(onProgress);
 
-  function createItem({ front, back }, sortOrder) {
-    return {
-      id: createId(),
-      courseId,
-      sourceId,
-      sortOrder,
-      type: 'flashcard',
-      origin: 'deck',
-      difficulty: DECK_CARD_DIFFICULTY,
-      prompt: front,
-      answer: back,
-    };
+  try {
+    const storedSubdecks =
+      mediaCount === 0
+        ? subdecks
+        : await storeMedia(
+            subdecks,
+            ankiPackage,
+            mediaCount,
+            scaleProgress(reportTotal, 0, mediaShare),
+          );
+    const reportProgress = scaleProgress(reportTotal, mediaShare, 1);
+    return await database.runTransaction((connection) =>
+      writeDeck(connection, deckImport, storedSubdecks, { createId, now, reportProgress }),
+    );
+  } catch (error) {
+    await ankiPackage?.releaseMedia();
+    throw error;
   }
-
-  return database.runTransaction(async (connection) => {
-    await insertCourse(connection, {
-      id: courseId,
-      title: normalizeCourseTitle(title),
-      language,
-      createdAt: now,
-    });
-    await insertSource(connection, {
-      id: sourceId,
-      courseId,
-      type: 'deck',
-      title: normalizeCourseTitle(title),
-      status: 'ready',
-      createdAt: now,
-    });
-    for (let startIndex = 0; startIndex < cards.length; startIndex += CARDS_PER_BATCH) {
-      const items = cards
-        .slice(startIndex, startIndex + CARDS_PER_BATCH)
-        .map((card, index) => createItem(card, startIndex + index));
-      await insertItems(connection, items);
-      if (signal.aborted) {
-        await deleteCourseRow(connection, courseId);
-        return null;
-      }
-      onProgress((startIndex + items.length) / cards.length);
-    }
-    return courseId;
-  });
 }

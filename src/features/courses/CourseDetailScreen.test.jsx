@@ -121,10 +121,12 @@ test('refuses an empty title', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Give your course a title.');
 });
 
-test('exports the course through the share sheet', async () => {
-  const { documents } = await openCourse({ items: [{}] });
+test('exports the course after saying what the file leaves out', async () => {
+  const { documents } = await openCourse({ items: [{ dueDate: '2027-03-10' }] });
 
   await chooseMenuOption(/Export for Anki/);
+  await screen.findByText('Your progress and due dates');
+  await pressButton('Export 1 card');
 
   expect(documents.sharedDocuments).toMatchObject([{ name: 'Cell-Biology.txt' }]);
 });

@@ -1,110 +1,59 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeckDiagnostics } from './components/DeckDiagnostics';
-import { DeckErrorNotice } from './components/DeckErrorNotice';
-import { DeckOptionFields } from './components/DeckOptionFields';
-import { DeckPreviewCard } from './components/DeckPreviewCard';
-import { DeckSourceFields } from './components/DeckSourceFields';
-import { ExportInstructions } from './components/ExportInstructions';
-import { useDeckImport } from './hooks/useDeckImport';
-import { useDeckPreview } from './hooks/useDeckPreview';
-import { useDeckSource } from './hooks/useDeckSource';
-import { suggestCourseTitle, validateCourseTitle } from '../../core/courses/courseTitle';
-import { CARDS_PER_BATCH } from '../../core/decks/importDeck';
-import { getBaseLanguage, getWritingDirection } from '../../platform/i18n/languageTags';
+import { DeckErrorMessage } from './components/DeckErrorMessage';
+import { DeckForm } from './components/DeckForm';
+import { ImportedMessage } from './components/ImportedMessage';
+import { ReadingProgress } from './components/ReadingProgress';
+import { useDeckReader } from './hooks/useDeckReader';
 import { AppButton } from '../../shared/components/buttons/AppButton';
-import { CourseTitleField } from '../../shared/components/forms/CourseTitleField';
-import { LanguageField } from '../../shared/components/forms/LanguageField';
 import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
 import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
-import { LinearProgress } from '../../shared/components/progress/LinearProgress';
 
-/** A few Latin-script words have no detected language, and must not be laid out right to left. */
-function getFallbackLanguage(interfaceLanguage) {
-  return getWritingDirection(interfaceLanguage) === 'rtl'
-    ? 'en'
-    : getBaseLanguage(interfaceLanguage);
-}
+/**
+ * @typedef {import('../../core/decks/readDeck').DeckSource & { title?: string, courseId?: string }}
+ *   DeckImportParams With `courseId`, the cards are added to that course.
+ */
 
-function DeckStatus({ source, preview, language }) {
-  if (source.text === null) {
-    return <ExportInstructions />;
+/**
+ * Previews and imports the deck that Add course hands over, without the server.
+ *
+ * @param {{ route: { params: DeckImportParams }, navigation: object }} props
+ */
+export function DeckImportScreen({ route: { params }, navigation }) {
+  const { t } = useTranslation();
+  const reader = useDeckReader(params);
+  const [result, setResult] = useState(null);
+  const fileName = params.document?.name;
+  const header = <ScreenHeader title={t('decks.title')} navigationButton="back" />;
+
+  if (result) {
+    return (
+      <ScreenLayout>
+        <ImportedMessage result={result} />
+      </ScreenLayout>
+    );
   }
-  if (preview.errorCode) {
-    return <DeckErrorNotice code={preview.errorCode} />;
+  if (reader.errorCode) {
+    const label = t(fileName ? 'decks.chooseAnother' : 'decks.editText');
+    return (
+      <ScreenLayout
+        header={header}
+        footer={<AppButton label={label} onPress={navigation.goBack} />}
+      >
+        <DeckErrorMessage code={reader.errorCode} fileName={fileName} />
+      </ScreenLayout>
+    );
   }
-  return <DeckPreviewCard preview={preview} language={language} />;
-}
-
-/** Imports flashcards from a file or from pasted text, without the server. */
-export function DeckImportScreen() {
-  const { t, i18n } = useTranslation();
-  const source = useDeckSource();
-  const preview = useDeckPreview(source.text, source.options);
-  const titleInputRef = useRef(null);
-  const [typedTitle, setTypedTitle] = useState(null);
-  const [languageOverride, setLanguageOverride] = useState(null);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const { startImport, isImporting, progressRatio } = useDeckImport(
-    Boolean(source.document || source.pastedText),
-  );
-
-  const { deck, detectedLanguage } = preview;
-  const cards = deck?.cards ?? [];
-  const document = source.sourceType === 'file' ? source.document : undefined;
-  const title = typedTitle ?? suggestCourseTitle(document?.name ?? '');
-  const titleErrorKey = validateCourseTitle(title);
-  const language = languageOverride ?? detectedLanguage ?? getFallbackLanguage(i18n.language);
-
-  function submitDeck() {
-    setHasSubmitted(true);
-    if (titleErrorKey) {
-      titleInputRef.current.focus();
-    } else {
-      startImport({ title, language, cards });
-    }
+  if (!reader.deck) {
+    const footer = (
+      <AppButton variant="tonal" label={t('common.cancel')} onPress={navigation.goBack} />
+    );
+    return (
+      <ScreenLayout header={header} footer={footer}>
+        <ReadingProgress fileName={fileName} progressStore={reader.progressStore} />
+      </ScreenLayout>
+    );
   }
-
-  const footer = (
-    <>
-      {isImporting && cards.length > CARDS_PER_BATCH && (
-        <LinearProgress ratio={progressRatio} label={t('decks.progress')} />
-      )}
-      <AppButton
-        icon="download-outline"
-        label={t(cards.length > 0 ? 'decks.importCards' : 'decks.import', { count: cards.length })}
-        disabled={cards.length === 0 || preview.isStale}
-        isLoading={isImporting}
-        onPress={submitDeck}
-      />
-    </>
-  );
-
-  return (
-    <ScreenLayout
-      header={<ScreenHeader title={t('decks.title')} navigationButton="close" />}
-      footer={footer}
-    >
-      <DeckSourceFields source={source} />
-      <DeckStatus source={source} preview={preview} language={language} />
-      {deck && (
-        <>
-          <DeckDiagnostics deck={deck} />
-          <DeckOptionFields key={document?.uri} deck={deck} source={source} />
-          <CourseTitleField
-            ref={titleInputRef}
-            value={title}
-            errorKey={hasSubmitted ? titleErrorKey : undefined}
-            onChangeText={setTypedTitle}
-          />
-          <LanguageField
-            value={languageOverride}
-            detectedLanguage={detectedLanguage}
-            onChange={setLanguageOverride}
-          />
-        </>
-      )}
-    </ScreenLayout>
-  );
+  return <DeckForm header={header} params={params} reader={reader} onImported={setResult} />;
 }

@@ -1,14 +1,18 @@
-import { collapseWhitespace } from '../../core/content/collapseWhitespace';
+import { truncateLine } from './truncateLine';
+import { getVisibleText } from '../../core/content/getVisibleText';
+import { sanitizeHtml } from '../../core/content/html/sanitizeHtml';
 
 const MAX_COLUMN_LABEL_LENGTH = 32;
 
 /**
- * @param {import('../../core/decks/parseDeck').ParsedDeck} deck
+ * @param {import('../../core/decks/text/detectLayout').DeckLayout} layout
  * @param {number} column From 1.
  * @returns {string} The column's label on one line, truncated.
  */
-export function getColumnLabel({ columnLabels }, column) {
-  const characters = [...collapseWhitespace(columnLabels[column - 1] ?? '')];
-  const ellipsis = characters.length > MAX_COLUMN_LABEL_LENGTH ? '…' : '';
-  return characters.slice(0, MAX_COLUMN_LABEL_LENGTH).join('') + ellipsis;
+export function getColumnLabel({ columnLabels, isHtml }, column) {
+  const cell = columnLabels[column - 1] ?? '';
+  return truncateLine(
+    isHtml ? getVisibleText(sanitizeHtml(cell), 'html') : cell,
+    MAX_COLUMN_LABEL_LENGTH,
+  );
 }

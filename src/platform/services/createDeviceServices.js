@@ -18,6 +18,7 @@ import { createLiveActivityService } from './liveActivityService';
 import { getLocalePreferences } from './localizationService';
 import { createMediaFileService } from './mediaFileService';
 import { createNotificationService } from './notificationService';
+import { createPackageFileService } from './packageFileService';
 import { createPhotoService } from './photoService';
 import { createScreenTimeService } from './screenTimeService';
 import { createSoundPlayerService } from './soundPlayerService';
@@ -59,6 +60,7 @@ export function createDeviceServices({ apiBaseUrl }) {
     mediaFiles: createMediaFileService(),
     notifications: createNotificationService(),
     openSqliteConnection,
+    packageFiles: createPackageFileService(),
     photos: createPhotoService(),
     screenTime: createScreenTimeService(DeviceActivity),
     soundPlayer: createSoundPlayerService(),

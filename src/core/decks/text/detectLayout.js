@@ -52,10 +52,11 @@ function detectSyntax(sample, options) {
   const ankiHeaders = cardSeparator === '\n' ? lineHeaders : null;
   const records = splitRecords(sample, cardSeparator).slice(0, MAX_SAMPLE_RECORD_COUNT);
   const hasMarkdownRule = !ankiHeaders && records.some(isMarkdownRule);
-  const delimiter =
-    options.delimiter ||
-    ankiHeaders?.delimiter ||
-    (hasMarkdownRule ? '|' : detectDelimiter(records));
+  // A spreadsheet that saves an Anki export with another delimiter keeps its `#separator` line.
+  const usesAnkiDelimiter =
+    ankiHeaders?.delimiter && records.some((record) => record.includes(ankiHeaders.delimiter));
+  const declaredDelimiter = usesAnkiDelimiter ? ankiHeaders.delimiter : hasMarkdownRule && '|';
+  const delimiter = options.delimiter || declaredDelimiter || detectDelimiter(records);
   const isMarkdownTable = hasMarkdownRule && delimiter === '|';
   const syntax = { ankiHeaders, cardSeparator, delimiter, isMarkdownTable };
 

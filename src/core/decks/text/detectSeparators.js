@@ -16,6 +16,8 @@ const DELIMITER_WEIGHTS = new Map([
 ]);
 /** Of a comma or a semicolon that is followed by a space, as in a sentence. */
 const PUNCTUATION_WEIGHT = 0.6;
+/** Keeps one tab inside a cell from outweighing the delimiter of a short table. */
+const STRAY_TAB_SCORE = 2.5;
 const QUOTED_CELL_PATTERN = /(?<=^|[\n\t,;|])"[^"]*(?:""[^"]*)*"(?=$|[\n\t,;|])/g;
 
 /**
@@ -28,7 +30,8 @@ export function hasUnspacedDelimiter(text, delimiter) {
 }
 
 function scoreLine(line, delimiter) {
-  if (!line.includes(delimiter) || (delimiter === ' ' && line.split(' ').length !== 2)) {
+  const hasTwoSides = line.split(delimiter).filter(Boolean).length >= 2;
+  if (!hasTwoSides || (delimiter === ' ' && line.split(' ').length !== 2)) {
     return 0;
   }
   const isPunctuation = ',;'.includes(delimiter) && !hasUnspacedDelimiter(line, delimiter);
@@ -51,7 +54,8 @@ export function detectDelimiter(records) {
     .map((line) => line.trim());
   let best = { delimiter: '\t', score: 0 };
   for (const delimiter of DELIMITER_WEIGHTS.keys()) {
-    const score = lines.reduce((sum, line) => sum + scoreLine(line, delimiter), 0);
+    const initialScore = delimiter === '\t' ? -STRAY_TAB_SCORE : 0;
+    const score = lines.reduce((sum, line) => sum + scoreLine(line, delimiter), initialScore);
     best = score > best.score ? { delimiter, score } : best;
   }
   return best.delimiter;

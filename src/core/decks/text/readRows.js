@@ -4,6 +4,8 @@ import { MAX_NOTE_LENGTH } from '../deckLimits';
 
 /** Bounds the search for the end of a quoted cell. */
 const MAX_RECORDS_PER_ROW = 1000;
+/** A code fence around a table that was copied from a chat, or Excel's `sep=;` line. */
+const WRAPPER_LINE_PATTERN = /^(?:```\w*|sep=.)\s*$/;
 const MARKDOWN_RULE_PATTERN = /^(?=.*\|)(?=.*--)[\s|:-]+$/;
 
 /**
@@ -71,6 +73,9 @@ function parseRow(records, index, syntax) {
   const record = records[index];
   if (record.length > MAX_NOTE_LENGTH) {
     return { cells: [record, ''], recordCount: 1 };
+  }
+  if (WRAPPER_LINE_PATTERN.test(record)) {
+    return { cells: [], recordCount: 1 };
   }
   if (syntax.isMarkdownTable) {
     return { cells: splitMarkdownRow(record), recordCount: 1 };

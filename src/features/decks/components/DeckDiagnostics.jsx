@@ -1,58 +1,58 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_FIELD_LENGTHS } from '../../../core/courses/itemValidation';
+import { MAX_CARD_SIDE_LENGTH } from '../../../core/courses/itemValidation';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { Callout } from '../../../shared/components/states/Callout';
+import { SPACING } from '../../../shared/theme/dimensions';
+import { truncateLine } from '../truncateLine';
 
-const LENGTH_LIMITS = { maxFront: MAX_FIELD_LENGTHS.prompt, maxBack: MAX_FIELD_LENGTHS.answer };
+const MAX_EXCERPT_LENGTH = 40;
 
-function groupByReason(diagnostics) {
-  const groups = new Map();
-  for (const { reason, lineNumber } of diagnostics) {
-    const group = groups.get(reason) ?? { reason, firstLineNumber: lineNumber, rowCount: 0 };
-    group.rowCount += 1;
-    groups.set(reason, group);
+function describeLocation(t, { count, excerpt, lineNumber }, layout) {
+  if (layout?.cardSeparator === '\n') {
+    const key = count === 1 ? 'decks.diagnostics.line' : 'decks.diagnostics.lineAndMore';
+    return t(key, { line: lineNumber, count: count - 1 });
   }
-  return [...groups.values()];
+  if (!excerpt) {
+    return t('decks.subdecks.cardCount', { count });
+  }
+  const key = count === 1 ? 'decks.diagnostics.card' : 'decks.diagnostics.cardAndMore';
+  return t(key, { excerpt: truncateLine(excerpt, MAX_EXCERPT_LENGTH), count: count - 1 });
 }
 
-function DiagnosticList({ diagnostics }) {
+function DiagnosticList({ diagnostics, layout }) {
   const { t } = useTranslation();
-  return groupByReason(diagnostics).map(({ reason, firstLineNumber, rowCount }) => (
-    <View key={reason} accessible style={styles.group}>
-      <StyledText>{t(`decks.reasons.${reason}`, LENGTH_LIMITS)}</StyledText>
+  return diagnostics.map((diagnostic) => (
+    <View key={diagnostic.reason} accessible style={styles.group}>
+      <StyledText>
+        {t(`decks.reasons.${diagnostic.reason}`, { maxLength: MAX_CARD_SIDE_LENGTH })}
+      </StyledText>
       <StyledText variant="caption" color="onSurfaceVariant">
-        {t(rowCount === 1 ? 'decks.diagnostics.line' : 'decks.diagnostics.lineAndMore', {
-          line: firstLineNumber,
-          count: rowCount - 1,
-        })}
+        {describeLocation(t, diagnostic, layout)}
       </StyledText>
     </View>
   ));
 }
 
 /**
- * Says which rows were left out and why, and which were ambiguous.
+ * Says what is left out and why, and what may differ from the original.
  *
- * @param {{ deck: import('../../../core/decks/parseDeck').ParsedDeck }} props
+ * @param {{ deck: import('../../../core/decks/readDeck').Deck }} props
  */
-export function DeckDiagnostics({ deck: { skippedRowCount, skippedRows, warnings } }) {
+export function DeckDiagnostics({ deck: { layout, skipped, skippedCount, warnings } }) {
   const { t } = useTranslation();
+  const titleKey = layout ? 'decks.diagnostics.skipped' : 'decks.diagnostics.skippedCards';
   return (
     <>
-      {skippedRowCount > 0 && (
-        <Callout
-          tone="warning"
-          icon="warning"
-          title={t('decks.diagnostics.skipped', { count: skippedRowCount })}
-        >
-          <DiagnosticList diagnostics={skippedRows} />
+      {skippedCount > 0 && (
+        <Callout tone="warning" icon="warning" title={t(titleKey, { count: skippedCount })}>
+          <DiagnosticList diagnostics={skipped} layout={layout} />
         </Callout>
       )}
       {warnings.length > 0 && (
         <Callout icon="information-circle" title={t('decks.diagnostics.warnings')}>
-          <DiagnosticList diagnostics={warnings} />
+          <DiagnosticList diagnostics={warnings} layout={layout} />
         </Callout>
       )}
     </>
@@ -60,5 +60,5 @@ export function DeckDiagnostics({ deck: { skippedRowCount, skippedRows, warnings
 }
 
 const styles = StyleSheet.create({
-  group: { paddingTop: 4 },
+  group: { paddingTop: SPACING.tiny },
 });

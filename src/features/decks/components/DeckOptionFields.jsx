@@ -1,124 +1,86 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { ColumnPickerRow } from './ColumnPickerRow';
-import { joinDetails } from '../../../platform/i18n/joinDetails';
-import { TextField } from '../../../shared/components/forms/TextField';
-import { ToggleSwitch } from '../../../shared/components/forms/ToggleSwitch';
+import { COLUMN_OPTION_NAMES, ColumnPickerRow } from './ColumnPickerRow';
+import { SeparatorField } from './SeparatorField';
+import { SwitchRow } from './SwitchRow';
 import { SectionHeading } from '../../../shared/components/labels/SectionHeading';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { ListGroup } from '../../../shared/components/layout/ListGroup';
 import { ListRow } from '../../../shared/components/layout/ListRow';
 import { MenuModal } from '../../../shared/components/overlays/MenuModal';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
-import { getColumnLabel } from '../getColumnLabel';
 
-const DELIMITER_NAMES = new Map([
-  ['\t', 'tab'],
-  [',', 'comma'],
-  [';', 'semicolon'],
-  ['|', 'pipe'],
-  [' - ', 'dash'],
-]);
-const CUSTOM_DELIMITER_VALUE = 'custom';
-const MAX_DELIMITER_LENGTH = 10;
-/** A right-to-left field would mirror a delimiter such as `=>`. */
-const DELIMITER_FIELD_LANGUAGE = 'en';
+const EXTRA_LINE_TARGETS = ['previous', 'next', 'none'];
+const EXTRA_LINE_REASONS = ['previousCardJoined', 'nextCardJoined', 'noDelimiter'];
 
-function formatHeaderRow(deck) {
-  const { frontColumn, backColumn } = deck.options;
-  return joinDetails([frontColumn, backColumn].map((column) => getColumnLabel(deck, column)));
+function ExtraLineRow({ value, onChange }) {
+  const { t } = useTranslation();
+  const { showModal } = useOverlays();
+  const title = t('decks.options.extraLine.title');
+  const getLabel = (target) => t(`decks.options.extraLine.${target}`);
+
+  async function pickTarget() {
+    const options = EXTRA_LINE_TARGETS.map((target) => ({
+      value: target,
+      title: getLabel(target),
+    }));
+    const extraLineTarget = await showModal(MenuModal, { title, options, selectedValue: value });
+    if (extraLineTarget) {
+      onChange({ extraLineTarget });
+    }
+  }
+
+  return <ListRow title={title} subtitle={getLabel(value)} onPress={pickTarget} />;
 }
 
 /**
- * The options of `parseDeck`. They show the values in effect, whether chosen or default.
+ * The options of a text deck. They show the values in effect, whether chosen or detected.
  *
- * @param {{
- *   deck: import('../../../core/decks/parseDeck').ParsedDeck,
- *   source: import('../hooks/useDeckSource').DeckSource,
- * }} props
+ * @param {{ reader: import('../hooks/useDeckReader').DeckReader }} props
  */
-export function DeckOptionFields({ deck, source: { options, changeOptions } }) {
+export function DeckOptionFields({ reader: { deck, options, changeOptions } }) {
   const { t } = useTranslation();
-  const { showModal } = useOverlays();
-  const { delimiter, hasHeaderRow } = { ...deck.options, ...options };
-  const [hasChosenCustom, setHasChosenCustom] = useState(false);
-  const isCustom = hasChosenCustom || !DELIMITER_NAMES.has(delimiter);
-  const selectedValue = isCustom ? CUSTOM_DELIMITER_VALUE : delimiter;
-
-  function getDelimiterLabel(value) {
-    return t(`decks.delimiters.${DELIMITER_NAMES.get(value) ?? CUSTOM_DELIMITER_VALUE}`);
-  }
-
-  function formatExampleRow(value) {
-    const sides = [t('decks.options.frontColumn'), t('decks.options.backColumn')];
-    return DELIMITER_NAMES.has(value)
-      ? sides.join(` ${value.replace('\t', '⇥').trim()} `)
-      : undefined;
-  }
-
-  async function pickDelimiter() {
-    const pickedValue = await showModal(MenuModal, {
-      title: t('decks.options.delimiter'),
-      options: [...DELIMITER_NAMES.keys(), CUSTOM_DELIMITER_VALUE].map((value) => ({
-        value,
-        title: getDelimiterLabel(value),
-        subtitle: formatExampleRow(value),
-      })),
-      selectedValue,
-    });
-    if (pickedValue !== undefined && pickedValue !== selectedValue) {
-      setHasChosenCustom(pickedValue === CUSTOM_DELIMITER_VALUE);
-      changeOptions({ delimiter: pickedValue === CUSTOM_DELIMITER_VALUE ? '' : pickedValue });
-    }
-  }
+  const layout = { ...deck.layout, ...options };
+  const { ankiHeaders, columnCount, extraColumn } = layout;
+  const hasExtraLines = [...deck.skipped, ...deck.warnings].some(({ reason }) =>
+    EXTRA_LINE_REASONS.includes(reason),
+  );
+  const unusedColumnCount =
+    columnCount - (extraColumn ? 3 : 2) - (ankiHeaders?.metadataColumns.length ?? 0);
 
   return (
     <>
       <SectionHeading title={t('decks.options.heading')} />
       <ListGroup>
-        <ListRow
-          title={t('decks.options.hasHeaderRow')}
-          subtitle={deck.options.hasHeaderRow ? formatHeaderRow(deck) : undefined}
-          accessory={
-            <ToggleSwitch
-              label={t('decks.options.hasHeaderRow')}
-              value={hasHeaderRow}
-              onValueChange={(value) => changeOptions({ hasHeaderRow: value })}
-            />
-          }
-        />
-        <ListRow
-          title={t('decks.options.delimiter')}
-          subtitle={getDelimiterLabel(selectedValue)}
-          onPress={pickDelimiter}
-        />
-        {isCustom && (
-          <TextField
-            label={t('decks.options.customDelimiter')}
-            autoCapitalize="none"
-            autoCorrect={false}
-            maxLength={MAX_DELIMITER_LENGTH}
-            value={delimiter}
-            // papaparse reserves the quotation mark, and would fall back to a comma.
-            onChangeText={(text) => changeOptions({ delimiter: text.replaceAll('"', '') })}
-            language={DELIMITER_FIELD_LANGUAGE}
-            style={styles.customField}
+        <SeparatorField optionName="delimiter" value={layout.delimiter} onChange={changeOptions} />
+        {!ankiHeaders && (
+          <SeparatorField
+            optionName="cardSeparator"
+            value={layout.cardSeparator}
+            onChange={changeOptions}
           />
         )}
-        <ColumnPickerRow deck={deck} optionName="frontColumn" onChange={changeOptions} />
-        <ColumnPickerRow deck={deck} optionName="backColumn" onChange={changeOptions} />
+        {hasExtraLines && <ExtraLineRow value={layout.extraLineTarget} onChange={changeOptions} />}
+        {COLUMN_OPTION_NAMES.slice(0, columnCount).map((optionName) => (
+          <ColumnPickerRow
+            key={optionName}
+            layout={layout}
+            optionName={optionName}
+            onChange={changeOptions}
+          />
+        ))}
+        <SwitchRow
+          title={t('decks.options.isHtml')}
+          subtitle={t('decks.options.isHtmlHint')}
+          value={layout.isHtml}
+          onChange={(isHtml) => changeOptions({ isHtml })}
+        />
       </ListGroup>
-      {deck.unusedColumnCount > 0 && (
+      {unusedColumnCount > 0 && (
         <StyledText variant="caption" color="onSurfaceVariant">
-          {t('decks.options.unusedColumns', { count: deck.unusedColumnCount })}
+          {t('decks.options.unusedColumns', { count: unusedColumnCount })}
         </StyledText>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  customField: { paddingVertical: 12 },
-});

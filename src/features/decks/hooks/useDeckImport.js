@@ -1,53 +1,49 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeckError } from '../../../core/decks/DeckError';
 import { importDeck } from '../../../core/decks/importDeck';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
-import { useDiscardConfirmation } from '../../../shared/hooks/useDiscardConfirmation';
-import { useOverlays } from '../../../shared/hooks/useOverlays';
+import { useProgressModal } from '../../../shared/hooks/useProgressModal';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
 /**
- * Imports a deck and opens its course. Closing the screen cancels the import.
+ * Imports a deck behind a progress modal that can cancel it.
  *
- * @param {boolean} hasUnsavedInput
+ * @param {{
+ *   onImported: (result: import('../../../core/decks/importDeck').DeckImportResult) => void,
+ *   onRefused: (errorCode: string) => void,
+ * }} callbacks A package's media is first read, and so can first be refused, during the import.
  * @returns {{
- *   startImport: (deck: Parameters<typeof importDeck>[1]) => Promise<void>,
+ *   startImport: (deckImport: import('../../../core/decks/importDeck').DeckImport) => Promise<void>,
  *   isImporting: boolean,
- *   progressRatio: number,
+ *   attemptCount: number,
  * }}
  */
-export function useDeckImport(hasUnsavedInput) {
+export function useDeckImport({ onImported, onRefused }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const runtime = useRuntime();
-  const { showSnackbar } = useOverlays();
-  const markSaved = useDiscardConfirmation(hasUnsavedInput);
-  const [progressRatio, setProgressRatio] = useState(0);
-  const abortControllerRef = useRef(null);
+  const runWithProgress = useProgressModal();
+  const [attemptCount, setAttemptCount] = useState(0);
 
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
-
-  const [startImport, isImporting] = useAsyncAction(async (deck) => {
-    abortControllerRef.current = new AbortController();
-    setProgressRatio(0);
-    const courseId = await importDeck(runtime, deck, {
-      now: Date.now(),
-      signal: abortControllerRef.current.signal,
-      onProgress: setProgressRatio,
-    });
-    if (courseId === null) {
-      return;
-    }
-    markSaved();
-    runtime.haptics.playSuccess();
-    showSnackbar({ message: t('decks.imported', { count: deck.cards.length }) });
-    // `replace` acts on the top screen, which a deep link may have changed in the meantime.
-    if (navigation.isFocused()) {
-      navigation.replace('CourseDetail', { courseId });
+  const [startImport, isImporting] = useAsyncAction(async (deckImport) => {
+    try {
+      const result = await runWithProgress(
+        { icon: 'albums', title: t('decks.progress') },
+        (onProgress) => importDeck(runtime, deckImport, { now: Date.now(), onProgress }),
+      );
+      if (result) {
+        onImported(result);
+      }
+    } catch (error) {
+      if (!(error instanceof DeckError)) {
+        throw error;
+      }
+      onRefused(error.code);
+    } finally {
+      setAttemptCount((count) => count + 1);
     }
   });
 
-  return { startImport, isImporting, progressRatio };
+  return { startImport, isImporting, attemptCount };
 }

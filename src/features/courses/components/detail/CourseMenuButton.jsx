@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { RenameCourseModal } from './RenameCourseModal';
 import { getLanguageName } from '../../../../core/content/language/getLanguageName';
-import { exportCourse } from '../../../../core/decks/exportCourse';
 import { SquareIconButton } from '../../../../shared/components/buttons/SquareIconButton';
 import { MenuModal } from '../../../../shared/components/overlays/MenuModal';
 import { useStudyOptionsEditor } from '../../../../shared/components/studyOptions/useStudyOptionsEditor';
 import { useAsyncAction } from '../../../../shared/hooks/useAsyncAction';
+import { useCourseExport } from '../../../../shared/hooks/useCourseExport';
 import { useOverlays } from '../../../../shared/hooks/useOverlays';
-import { useRuntime } from '../../../../shared/hooks/useRuntime';
 import { useCourseDeletion } from '../../hooks/useCourseDeletion';
 import { usePauseToggle } from '../../hooks/usePauseToggle';
 import { useRegeneration } from '../../hooks/useRegeneration';
@@ -25,7 +24,7 @@ export function CourseMenuButton({ detail }) {
   const openStudyOptions = useStudyOptionsEditor(course.id);
   const togglePause = usePauseToggle(course);
   const { canRegenerate, confirmAndRegenerate, changeLanguage } = useRegeneration(detail);
-  const runtime = useRuntime();
+  const shareCourse = useCourseExport();
   const confirmAndDelete = useCourseDeletion();
 
   const options = [
@@ -64,7 +63,7 @@ export function CourseMenuButton({ detail }) {
       icon: 'share-outline',
       title: t('courseDetail.menu.export'),
       subtitle: t('courseDetail.menu.exportHint'),
-      value: () => exportCourse(runtime, course),
+      value: () => shareCourse(course),
     },
     {
       icon: 'trash-outline',

@@ -1,0 +1,148 @@
+import { createTestRuntime, selectRows } from '../../../test/createTestRuntime';
+import { readNotes, readText, storeDeck } from '../../../test/deckHelpers';
+import { deleteItemRow } from '../courses/itemRepository';
+import { saveItem } from '../courses/saveItem';
+import { submitAnswer } from '../study/submitAnswer';
+
+const FIRST_REVIEW = { id: 1000 };
+const CAT_NOTE = {
+  guid: 'cat',
+  fields: ['chat', 'cat'],
+  cards: [{ type: 2, queue: 2, due: -400, ivl: 3, reviews: [FIRST_REVIEW] }],
+};
+const REVISED_NOTE = { ...CAT_NOTE, mod: 2, fields: ['le chat', 'the cat'] };
+const RESTUDIED_NOTE = {
+  ...CAT_NOTE,
+  cards: [{ type: 2, queue: 2, due: 50, ivl: 99, reviews: [FIRST_REVIEW, { id: 2000 }] }],
+};
+const DOG_NOTE = { guid: 'dog', fields: ['chien', 'dog'] };
+
+let runtime;
+
+async function importNotes(notes, choices) {
+  return storeDeck(runtime, await readNotes(runtime, notes), choices);
+}
+
+function listItems() {
+  return selectRows(runtime, 'SELECT * FROM items ORDER BY rowid');
+}
+
+beforeEach(async () => {
+  runtime = await createTestRuntime();
+});
+
+describe('importing a package again', () => {
+  let item;
+
+  beforeEach(async () => {
+    await importNotes([CAT_NOTE]);
+    [item] = await listItems();
+  });
+
+  test('changes nothing if the package is the same', async () => {
+    expect(await importNotes([CAT_NOTE])).toEqual({
+      courseId: item.courseId,
+      newCount: 0,
+      updatedCount: 0,
+    });
+    expect(await listItems()).toEqual([item]);
+  });
+
+  test('adds a new note to the same source, although the numeric ids changed', async () => {
+    await importNotes([DOG_NOTE, CAT_NOTE]);
+
+    expect(await listItems()).toMatchObject([item, { prompt: 'chien', sourceId: item.sourceId }]);
+  });
+
+  test('takes the content of a newer note', async () => {
+    await importNotes([REVISED_NOTE]);
+
+    expect(await listItems()).toMatchObject([{ id: item.id, prompt: 'le chat', isEdited: 0 }]);
+  });
+
+  test('ignores the content of an older note', async () => {
+    await importNotes([REVISED_NOTE]);
+
+    await importNotes([CAT_NOTE]);
+
+    expect(await listItems()).toMatchObject([{ prompt: 'le chat' }]);
+  });
+
+  test('keeps an edit', async () => {
+    await saveItem(
+      runtime,
+      { courseId: item.courseId, itemId: item.id },
+      { ...item, answer: 'tomcat' },
+    );
+
+    await importNotes([REVISED_NOTE]);
+
+    expect(await listItems()).toMatchObject([{ prompt: 'chat', answer: 'tomcat' }]);
+  });
+
+  test('keeps a deletion', async () => {
+    await runtime.database.runTransaction((connection) => deleteItemRow(connection, item.id));
+
+    await importNotes([REVISED_NOTE]);
+
+    expect(await listItems()).toEqual([]);
+  });
+
+  test('keeps the schedule of a card that was answered in the app', async () => {
+    const session = { id: 'session', kind: 'study', startedAt: Date.now() };
+    await submitAnswer(
+      runtime,
+      { itemId: item.id, session, grade: 1, studySeconds: 5 },
+      Date.now(),
+    );
+    const expectedItems = await listItems();
+
+    await importNotes([
+      { ...RESTUDIED_NOTE, cards: [{ type: 2, ivl: 99, reviews: [{ id: Date.now() + 1000 }] }] },
+    ]);
+
+    expect(await listItems()).toEqual(expectedItems);
+  });
+
+  test('takes the later reviews of a card that was answered only in Anki', async () => {
+    await importNotes([RESTUDIED_NOTE]);
+
+    expect(await listItems()).toMatchObject([{ intervalDays: 99 }]);
+    expect(await selectRows(runtime, 'SELECT answeredAt FROM attempts')).toEqual([
+      { answeredAt: 1000 },
+      { answeredAt: 2000 },
+    ]);
+  });
+
+  test('makes a second course on request', async () => {
+    const { courseId } = await importNotes([CAT_NOTE], { isSeparateCopy: true });
+
+    expect(courseId).not.toBe(item.courseId);
+  });
+
+  test('starts afresh after its course is deleted', async () => {
+    await runtime.generationQueue.deleteCourse(item.courseId);
+
+    expect(await importNotes([CAT_NOTE])).toMatchObject({ newCount: 1 });
+  });
+});
+
+describe('after a text deck', () => {
+  let courseId;
+
+  beforeEach(async () => {
+    ({ courseId } = await storeDeck(runtime, await readText('chat\tcat\nchien\tdog')));
+  });
+
+  test('a longer version adds only its new rows', async () => {
+    const deck = await readText('chat,cat\nvache,cow\nchien,dog');
+
+    expect(await storeDeck(runtime, deck)).toEqual({ courseId, newCount: 1, updatedCount: 0 });
+  });
+
+  test('a deck with half of its cards in common is imported whole', async () => {
+    const deck = await readText('chat\tcat\nlion\tlion');
+
+    expect(await storeDeck(runtime, deck)).toMatchObject({ newCount: 2 });
+  });
+});
