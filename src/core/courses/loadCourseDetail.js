@@ -1,5 +1,5 @@
-import { countHiddenItems, countItemsByCourse } from './courseItemRepository';
 import { findCourse } from './courseRepository';
+import { countItemsByCourse } from './itemCountRepository';
 import { loadCourseMaterial } from './loadCourseMaterial';
 import { countCoverage } from './loadOmittedParts';
 import { loadUnfinishedSources } from './loadUnfinishedSources';
@@ -9,8 +9,7 @@ import { loadDailyPlan } from '../study/plan/loadDailyPlan';
 /**
  * @typedef {object} CourseDetail
  * @property {import('./courseRepository').Course} course
- * @property {import('./courseItemRepository').ItemCounts} counts
- * @property {number} hiddenCount
+ * @property {import('./itemCountRepository').ItemCounts} counts
  * @property {import('./loadCourseMaterial').MaterialEntry[]} material
  * @property {import('./loadOmittedParts').Coverage} coverage
  * @property {import('./loadUnfinishedSources').SourceProgress[]} unfinishedSources
@@ -32,7 +31,6 @@ export async function loadCourseDetail(connection, options) {
   return {
     course,
     counts: (await countItemsByCourse(connection, [courseId])).get(courseId),
-    hiddenCount: await countHiddenItems(connection, courseId),
     material: await loadCourseMaterial(connection, courseId),
     coverage: await countCoverage(connection, courseId),
     unfinishedSources: await loadUnfinishedSources(connection, [courseId]),

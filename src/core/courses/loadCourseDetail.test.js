@@ -30,9 +30,8 @@ test('counts neither hidden items nor those that are set aside', async () => {
   const items = [{}, { isSuspended: 1 }, { isSetAside: 1 }, { isSuspended: 1, isSetAside: 1 }];
 
   expect(await loadSeededDetail({ courses: [{ id: 'course', items }] })).toMatchObject({
-    counts: { itemCount: 1 },
+    counts: { itemCount: 1, hiddenCount: 1 },
     material: [{ counts: { itemCount: 1 } }],
-    hiddenCount: 1,
   });
 });
 

@@ -1,5 +1,5 @@
-import { countItemsByCourse } from './courseItemRepository';
 import { listCourses } from './courseRepository';
+import { countItemsByCourse } from './itemCountRepository';
 import { loadUnfinishedSources } from './loadUnfinishedSources';
 import { countDaysBetween, getLocalDate } from '../../platform/time/localDate';
 import { countDueItemsByCourse } from '../study/plan/studyQueueRepository';
@@ -7,7 +7,7 @@ import { countDueItemsByCourse } from '../study/plan/studyQueueRepository';
 /**
  * @typedef {object} CourseListEntry
  * @property {import('./courseRepository').Course} course
- * @property {import('./courseItemRepository').ItemCounts} counts
+ * @property {import('./itemCountRepository').ItemCounts} counts
  * @property {number} dueCount The reviews in today's plan.
  * @property {number | null} daysUntilExam Null without an exam today or later.
  * @property {import('./loadUnfinishedSources').SourceProgress[]} unfinishedSources

@@ -1,5 +1,4 @@
-import { MASTERED_INTERVAL_DAYS } from './mastery';
-import { sumProperty } from '../../platform/sumProperty';
+import { countItemsByChapter, sumStageRows } from './itemCountRepository';
 import { listCourseSources } from '../generation/sourceRepository';
 
 /** Among several sources, one with fewer pages is listed without its chapters. */
@@ -18,32 +17,12 @@ const MIN_LONG_SOURCE_PAGE_COUNT = 80;
  * @property {boolean} hasChapterEntries Whether the source's selected chapters follow its entry.
  */
 
-function countItemsByChapter(connection, courseId) {
-  return connection.getAllAsync(
-    `SELECT sourceId, chapterId, COUNT(*) AS itemCount, COUNT(*) - COUNT(dueDate) AS newCount,
-       COUNT(*) FILTER (WHERE intervalDays >= ?) AS masteredCount
-     FROM items
-     WHERE sourceId IN (SELECT id FROM sources WHERE courseId = ?)
-       AND NOT isSuspended AND NOT isSetAside
-     GROUP BY sourceId, chapterId`,
-    [MASTERED_INTERVAL_DAYS, courseId],
-  );
-}
-
 function listCourseChapters(connection, courseId) {
   return connection.getAllAsync(
     `SELECT * FROM chapters WHERE sourceId IN (SELECT id FROM sources WHERE courseId = ?)
      ORDER BY chapterIndex`,
     [courseId],
   );
-}
-
-function sumStageCounts(countRows) {
-  return {
-    itemCount: sumProperty(countRows, 'itemCount'),
-    newCount: sumProperty(countRows, 'newCount'),
-    masteredCount: sumProperty(countRows, 'masteredCount'),
-  };
 }
 
 function createSourceEntries({ source, chapters, countRows, isOnlySource }) {
@@ -53,7 +32,7 @@ function createSourceEntries({ source, chapters, countRows, isOnlySource }) {
   const sourceEntry = {
     id: source.id,
     source,
-    counts: sumStageCounts(countRows),
+    counts: sumStageRows(countRows),
     chapterCount: chapters.length,
     selectedChapterCount: selectedChapters.length,
     hasChapterEntries: isLong && chapters.length > 1,
@@ -66,7 +45,7 @@ function createSourceEntries({ source, chapters, countRows, isOnlySource }) {
     ...sourceEntry,
     id: chapter.id,
     chapter,
-    counts: sumStageCounts(rowsByChapterId.get(chapter.id) ?? []),
+    counts: sumStageRows(rowsByChapterId.get(chapter.id) ?? []),
   }));
   return [sourceEntry, ...chapterEntries];
 }

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { CourseItemRow } from './components/questions/CourseItemRow';
 import { useRowLimit } from './hooks/useRowLimit';
-import { listItemSummaries } from '../../core/courses/courseItemRepository';
+import { listItemSummaries } from '../../core/courses/itemSummaryRepository';
 import { ListGroupCell } from '../../shared/components/layout/ListGroupCell';
 import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
 import { SCREEN_CONTENT_STYLE, ScreenLayout } from '../../shared/components/layout/ScreenLayout';

@@ -12,6 +12,7 @@ import { CREATE_ITEM_MEDIA } from './migrations/010CreateItemMedia';
 import { CREATE_CHAPTERS } from './migrations/011CreateChapters';
 import { CREATE_DECK_CARDS } from './migrations/012CreateDeckCards';
 import { ADD_STUDY_OPTIONS } from './migrations/013AddStudyOptions';
+import { INDEX_ITEM_STAGES } from './migrations/014IndexItemStages';
 
 /** Append only: `PRAGMA user_version` is the number of migrations applied. */
 export const MIGRATIONS = [
@@ -28,6 +29,7 @@ export const MIGRATIONS = [
   CREATE_CHAPTERS,
   CREATE_DECK_CARDS,
   ADD_STUDY_OPTIONS,
+  INDEX_ITEM_STAGES,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useRowLimit } from './useRowLimit';
-import { findItemSummaries, listItemSummaries } from '../../../core/courses/courseItemRepository';
+import { findItemSummaries, listItemSummaries } from '../../../core/courses/itemSummaryRepository';
 import { useAndroidBackHandler } from '../../../shared/hooks/useAndroidBackHandler';
 import { useDatabaseQuery } from '../../../shared/hooks/useDatabaseQuery';
 import { useItemSearch } from '../../../shared/hooks/useItemSearch';

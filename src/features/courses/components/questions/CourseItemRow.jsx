@@ -93,7 +93,7 @@ function ItemRow({ item, language, today }) {
  * One item of a list. A reload of the list renders only the rows that changed.
  *
  * @type {import('react').ComponentType<{
- *   item: import('../../../../core/courses/courseItemRepository').ItemSummary,
+ *   item: import('../../../../core/courses/itemSummaryRepository').ItemSummary,
  *   language: string | null,
  *   today?: string,
  * }>} A hidden item needs no `today`.

@@ -20,7 +20,7 @@ const BUTTON_SIZE = 50;
  *   questions: import('../../hooks/useQuestionList').QuestionList,
  * }} props
  */
-export function QuestionListHeader({ detail: { course, hiddenCount }, questions }) {
+export function QuestionListHeader({ detail: { course, counts }, questions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: courseId, language } = course;
@@ -51,12 +51,12 @@ export function QuestionListHeader({ detail: { course, hiddenCount }, questions 
         />
         <SquareIconButton {...buttonProps} style={styles.button} />
       </View>
-      {hiddenCount > 0 && !questions.isSearchOpen && (
+      {counts.hiddenCount > 0 && !questions.isSearchOpen && (
         <ListGroup>
           <ListRow
             icon="eye-off"
             tone="neutral"
-            title={t('courseDetail.hidden.count', { count: hiddenCount })}
+            title={t('courseDetail.hidden.count', { count: counts.hiddenCount })}
             onPress={() => navigation.navigate('HiddenItems', { courseId, language })}
           />
         </ListGroup>
