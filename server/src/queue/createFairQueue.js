@@ -31,30 +31,35 @@ function isSamePosition(first, second) {
   );
 }
 
+function hasBindingCall({ isCalled = false, policy }) {
+  return isCalled && !policy.isDisplaceable;
+}
+
 /**
- * Creates a queue in front of `slotCount` slots. It is ordered by priority, then called clients
- * first, then by the fewest slots that a client holds, then by `joinedAt`. An entry is a `task` that
- * waits for a slot, a `poll` that waits to be called, or a `reservation` for a client that is
- * between two requests.
+ * Creates a queue in front of `slotCount` slots. It is ordered by priority, binding call, the fewest
+ * slots that a client holds, and `joinedAt`. An entry is a `task` that waits for a slot, a `poll`
+ * that waits to be called, or a `reservation` for a client that is between two requests.
  *
  * @param {number} slotCount
  * @returns {FairQueue}
  */
 export function createFairQueue(slotCount) {
   const runningClientIds = [];
-  const entries = new Set();
+  const entries = [];
 
-  function listEntriesInOrder() {
+  // In place, so that each call sorts a nearly sorted array in linear time.
+  function sortEntries() {
     const heldCounts = new Map();
     for (const clientId of runningClientIds) {
       heldCounts.set(clientId, (heldCounts.get(clientId) ?? 0) + 1);
     }
-    return [...entries].sort(
+    return entries.sort(
       ({ position: first }, { position: second }) =>
         second.policy.priority - first.policy.priority ||
-        Boolean(second.isCalled) - Boolean(first.isCalled) ||
+        hasBindingCall(second) - hasBindingCall(first) ||
         (heldCounts.get(first.clientId) ?? 0) - (heldCounts.get(second.clientId) ?? 0) ||
-        first.joinedAt - second.joinedAt,
+        first.joinedAt - second.joinedAt ||
+        (first.clientId > second.clientId) - (first.clientId < second.clientId),
     );
   }
 
@@ -69,7 +74,7 @@ export function createFairQueue(slotCount) {
 
   function dispatchEntries() {
     let entry;
-    while ((entry = listEntriesInOrder().find(isGrantable))) {
+    while ((entry = sortEntries().find(isGrantable))) {
       entry.settle('granted');
     }
   }
@@ -81,7 +86,7 @@ export function createFairQueue(slotCount) {
     function settle(outcome) {
       clearTimeout(timer);
       signal?.removeEventListener('abort', expire);
-      entries.delete(entry);
+      entries.splice(entries.indexOf(entry), 1);
       if (type === 'task' && outcome === 'granted') {
         runningClientIds.push(position.clientId);
       } else if (type !== 'reservation' && outcome !== 'full') {
@@ -101,12 +106,12 @@ export function createFairQueue(slotCount) {
     }
 
     signal?.addEventListener('abort', expire);
-    entries.add(entry);
+    entries.push(entry);
     return entry;
   }
 
   function removeReservation(position, isCalled) {
-    const reservation = [...entries].find(
+    const reservation = entries.find(
       (entry) =>
         entry.type === 'reservation' && isSamePosition(entry.position, { ...position, isCalled }),
     );
@@ -118,9 +123,11 @@ export function createFairQueue(slotCount) {
     return new Promise((resolve) => {
       waitOptions.signal.throwIfAborted();
       removeReservation(position, false);
-      const isCalled = (type === 'task' && removeReservation(position, true)) || position.isCalled;
-      const entry = addEntry(type, { ...position, isCalled }, { ...waitOptions, resolve });
-      if (listEntriesInOrder().indexOf(entry) > maxIndex) {
+      if (type === 'task') {
+        removeReservation(position, true);
+      }
+      const entry = addEntry(type, position, { ...waitOptions, resolve });
+      if (sortEntries().indexOf(entry) > maxIndex) {
         entry.settle('full');
       }
       dispatchEntries();
@@ -146,7 +153,7 @@ export function createFairQueue(slotCount) {
       }
     },
     endPolls() {
-      [...entries].filter(({ type }) => type === 'poll').forEach(({ settle }) => settle('timeout'));
+      entries.filter(({ type }) => type === 'poll').forEach(({ settle }) => settle('timeout'));
     },
   };
 }

@@ -54,7 +54,9 @@ export function createTaskScheduler({ slotCounts, secret }) {
         const nextPolicy = TASK_POLICIES[claims.taskType];
         queues[nextPolicy.queueName].holdTurn({ policy: nextPolicy, clientId, joinedAt }, signal);
       }
-      const position = { policy, clientId, joinedAt, isCalled: isRepeated };
+      // A client sends its ticket once it is called, possibly by another instance.
+      const isCalled = isRepeated || claims?.taskType === taskType;
+      const position = { policy, clientId, joinedAt, isCalled };
       const startTime = performance.now();
       const maxWaitMs = Math.max(0, policy.maxWaitMs - waitedMs);
       if ((await queue.acquireSlot(position, signal, maxWaitMs)) !== 'granted') {

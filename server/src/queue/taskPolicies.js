@@ -8,6 +8,8 @@
  *   no slot idles during an upload. A standby that waits past `maxWaitMs` must upload again.
  * @property {number} reservationMs How long a position is kept for a client that is sending again.
  *   Less than `maxWaitMs`, so that a late client outwaits the reservation that replaced its own.
+ * @property {boolean} [isDisplaceable] A called client still yields to an earlier one. That keeps the
+ *   order across instances, and suits a request that is cheap to send again.
  * @property {string} [nextTaskType] The task that can follow in the same request.
  */
 
@@ -33,6 +35,7 @@ export const TASK_POLICIES = {
     maxWaitMs: 10_000,
     standbyPerSlot: 0.25,
     reservationMs: 2000,
+    isDisplaceable: true,
   },
   transcription: {
     queueName: 'speech',

@@ -168,7 +168,18 @@ describe('a poll', () => {
     expect(startedClientIds).toEqual(['running', 'photo', 'text']);
   });
 
-  test('that was called is not displaced by an earlier ticket', async () => {
+  test('for generation is called although a later ticket was called before', async () => {
+    sendTask('running', { durationMs: HOUR_MS });
+    const earlyTicket = await obtainTicket('early');
+    startPoll('called', await obtainTicket('called'));
+
+    const reply = startPoll('early', earlyTicket);
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(reply.isReady).toBe(true);
+  });
+
+  test('for a page image that was called is not displaced by an earlier ticket', async () => {
     sendTask('running', { durationMs: 90_000 });
     const earlyTicket = await obtainTicket('early', 'vision');
     startPoll('called', await obtainTicket('called', 'vision'));
