@@ -3,8 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import { createSessionRecorder } from './createSessionRecorder';
 import { createStepLoader } from './createStepLoader';
 import {
+  applyItemEdit,
   applyResult,
-  getAnswerKey,
   INITIAL_SESSION_DATA,
   moveOralEntriesFirst,
   needsFeedbackPanel,
@@ -79,16 +79,9 @@ export async function createSessionStore(runtime, { entries, kind, omitsOral, un
       const mistakes = replaceMistakeItem(getState(), content?.item ?? null);
       if (content?.item.type !== step.item.type) {
         await advanceSession({ mistakes }, skipsOral);
-      } else if (step.result || step.question.answerMode === 'flip') {
-        const hasChangedKey =
-          step.hasChangedKey || getAnswerKey(content.item) !== getAnswerKey(step.item);
-        const isChecked = ['choose', 'type'].includes(step.question.answerMode);
-        setState({
-          mistakes,
-          step: { ...step, item: content.item, hasChangedKey: isChecked && hasChangedKey },
-        });
+      } else {
+        setState({ mistakes, step: applyItemEdit(step, content.item) });
       }
-      setState({ balanceMinutes: await runtime.database.runRead(getBalanceMinutes) });
     }
 
     async function answerItem(response, skipsOral) {

@@ -110,6 +110,26 @@ export function getAnswerKey({ type, choices, correctIndex, answer }) {
 }
 
 /**
+ * The question stays as it was asked, and the item keeps the reward that it had then.
+ *
+ * @param {SessionStep} step
+ * @param {StudyItem} editedItem
+ * @returns {SessionStep}
+ */
+export function applyItemEdit(step, editedItem) {
+  const { dueDate, lastEarnedAt, authoredAt, difficulty } = step.item;
+  const isChecked = ['choose', 'type'].includes(step.question.answerMode);
+  return {
+    ...step,
+    item: step.result
+      ? { ...editedItem, dueDate, lastEarnedAt, authoredAt, difficulty }
+      : editedItem,
+    hasChangedKey:
+      step.hasChangedKey || (isChecked && getAnswerKey(editedItem) !== getAnswerKey(step.item)),
+  };
+}
+
+/**
  * @param {SessionData} state
  * @param {StudyItem | null} item The current item after an edit; null if it is deleted or hidden.
  * @returns {SessionData['mistakes']}

@@ -51,6 +51,7 @@ function Verdict({ step, coversChoices }) {
         icon={result.isCorrect ? 'checkmark-circle' : 'close-circle'}
         color={result.isCorrect ? 'success' : 'error'}
         outcome={result}
+        isBrief={result.reachesUnlock}
         announcedDetail={choice && t('study.quiz.correctChoice', { choice })}
       />
       {showsAnswer && <ExpectedAnswer step={step} />}
@@ -82,7 +83,7 @@ export function FeedbackPanel({ step, actions, coversChoices = false, style, ...
         {explanation ? (
           <ItemContent text={explanation} contentFormat={contentFormat} language={language} />
         ) : null}
-        <SourceCitation item={step.item} />
+        {!step.result.reachesUnlock && <SourceCitation item={step.item} />}
       </ScrollView>
       <View style={styles.actions}>
         <FeedbackActions step={step} actions={actions} />

@@ -17,9 +17,10 @@ import { describeOutcome } from '../describeOutcome';
  *   icon?: import('../../../shared/components/labels/Icon').IconName,
  *   color?: import('../../../shared/theme/colorPalettes').ColorRole,
  *   announcedDetail?: string | false,
- * }} props `announcedDetail` is spoken after the title.
+ *   isBrief?: boolean,
+ * }} props `announcedDetail` is spoken after the title. `isBrief` shows only the title.
  */
-export function OutcomeHeading({ title, outcome, icon, color, announcedDetail }) {
+export function OutcomeHeading({ title, outcome, icon, color, announcedDetail, isBrief = false }) {
   const { t } = useTranslation();
   const description = describeOutcome(t, outcome);
   const minutesLabel =
@@ -35,11 +36,15 @@ export function OutcomeHeading({ title, outcome, icon, color, announcedDetail })
             {title}
           </StyledText>
         </View>
-        {minutesLabel && <EarnedMinutesPill minutes={outcome.minutesEarned} label={minutesLabel} />}
+        {!isBrief && minutesLabel && (
+          <EarnedMinutesPill minutes={outcome.minutesEarned} label={minutesLabel} />
+        )}
       </View>
-      <StyledText variant="caption" color="onSurfaceVariant">
-        {description}
-      </StyledText>
+      {!isBrief && (
+        <StyledText variant="caption" color="onSurfaceVariant">
+          {description}
+        </StyledText>
+      )}
     </View>
   );
 }

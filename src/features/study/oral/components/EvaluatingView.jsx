@@ -7,11 +7,13 @@ import {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import { LevelMeter } from './LevelMeter';
 import { LEVEL_HISTORY_LENGTH } from '../../../../core/study/oral/createOralStore';
 import { AppButton } from '../../../../shared/components/buttons/AppButton';
 import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
+import { useRuntime } from '../../../../shared/hooks/useRuntime';
 import { StatusMessage } from '../../components/StatusMessage';
 
 const WAVE_PERIOD_MS = 1400;
@@ -27,6 +29,10 @@ export function EvaluatingStatus({ store }) {
   const title = t(
     store.getState().isTyped ? 'oral.evaluating.typedTitle' : 'oral.evaluating.title',
   );
+  const isWaiting = useStore(
+    useRuntime().requestScheduler.waitReasonStore,
+    (state) => 'oral' in state,
+  );
   const phase = useSharedValue(0);
   const levelRatios = useDerivedValue(() =>
     PHASE_OFFSETS.map((offset) => 0.5 + 0.4 * Math.cos(phase.get() - offset)),
@@ -39,7 +45,10 @@ export function EvaluatingStatus({ store }) {
   }, [phase]);
 
   return (
-    <StatusMessage title={title} message={t('oral.evaluating.message')}>
+    <StatusMessage
+      title={title}
+      message={t(isWaiting ? 'oral.evaluating.waiting' : 'oral.evaluating.message')}
+    >
       <LevelMeter levelRatios={levelRatios} color="primary" />
     </StatusMessage>
   );
