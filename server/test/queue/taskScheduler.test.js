@@ -234,10 +234,11 @@ describe('a poll', () => {
   test('past the limit on polls is refused with its ticket', async () => {
     sendTask('running', { durationMs: HOUR_MS });
     const ticket = await obtainTicket('photo', 'vision');
+    const lateTicket = await obtainTicket('late', 'vision');
     Array.from({ length: 1000 }, (_, index) => startPoll(`phone ${index}`, ticket));
 
     await expect(
-      scheduler.waitForTurn({ ticket, signal: new AbortController().signal }),
+      scheduler.waitForTurn({ ticket: lateTicket, signal: new AbortController().signal }),
     ).rejects.toMatchObject({ code: 'server_busy', ticket: expect.any(String) });
   });
 });
