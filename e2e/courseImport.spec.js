@@ -1,3 +1,4 @@
+import { strToU8, zipSync } from 'fflate';
 import { PDFDocument } from 'pdf-lib';
 
 import { expect, test } from './support/fixtures';
@@ -10,6 +11,20 @@ async function createPdfFile(name, pageCount) {
     pdf.addPage().drawText(text, { x: 50, y: 780, size: 12, lineHeight: 18, maxWidth: 490 });
   }
   return { name, mimeType: 'application/pdf', buffer: Buffer.from(await pdf.save()) };
+}
+
+function createWordFile(name, text) {
+  const schemaUrl = 'http://schemas.openxmlformats.org';
+  const bytes = zipSync({
+    '_rels/.rels': strToU8(`<Relationships xmlns="${schemaUrl}/package/2006/relationships">
+      <Relationship Id="main" Target="word/document.xml"
+        Type="${schemaUrl}/officeDocument/2006/relationships/officeDocument"/>
+    </Relationships>`),
+    'word/document.xml': strToU8(`<w:document xmlns:w="${schemaUrl}/wordprocessingml/2006/main">
+      <w:body><w:p><w:r><w:t>${text}</w:t></w:r></w:p></w:body>
+    </w:document>`),
+  });
+  return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) };
 }
 
 async function chooseFile(page, button, file) {
@@ -112,11 +127,7 @@ test('a course takes a second file, and notices the same file again', async ({
   app,
   launchApp,
 }) => {
-  const file = {
-    name: 'week-2.md',
-    mimeType: 'text/markdown',
-    buffer: Buffer.from(createLectureNotes(900)),
-  };
+  const file = createWordFile('week-2.docx', createLectureNotes(900));
   async function chooseMaterial() {
     await app.getByRole('button', { name: 'Add material' }).click();
     await chooseFile(page, app.getByRole('button', { name: 'Choose a file' }), file);

@@ -31,7 +31,7 @@ function createFileSource({ file, password }, text) {
   const { type, document, fingerprint } = file;
   const title = suggestCourseTitle(document.name);
   return file.text === undefined
-    ? { type, title, fingerprint, uris: [document.uri], password }
+    ? { type, title, fingerprint, uris: [document.uri], password: password || undefined }
     : { type, title, text };
 }
 

@@ -15,7 +15,7 @@ export function CourseDetailFooter({ detail: { course, counts, plan } }) {
   const planMessages = describePlan(plan);
   return (
     <>
-      {hasItems && (
+      {hasItems && !course.isPaused && (
         <StyledText variant="caption" color="onSurfaceVariant" isCentered>
           {plan.status === 'due'
             ? t('courseDetail.today', { counts: planMessages.detail })

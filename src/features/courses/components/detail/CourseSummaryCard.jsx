@@ -16,6 +16,7 @@ import { Icon } from '../../../../shared/components/labels/Icon';
 import { StyledText } from '../../../../shared/components/labels/StyledText';
 import { HeroCard } from '../../../../shared/components/layout/HeroCard';
 import { useExamEditor } from '../../../../shared/hooks/useExamEditor';
+import { useIsNarrowWindow } from '../../../../shared/hooks/useIsNarrowWindow';
 import { ON_COURSE_FILL } from '../../../../shared/theme/courseColors';
 import { CORNER_RADII, GAP, MIN_TOUCH_TARGET, SPACING } from '../../../../shared/theme/dimensions';
 import { useCourseColors } from '../../../../shared/theme/useCourseColors';
@@ -64,12 +65,13 @@ function describeMainFigure(t, counts) {
  */
 export function CourseSummaryCard({ detail: { course, counts, plan, today }, showsTitle }) {
   const { t } = useTranslation();
+  const titleVariant = useIsNarrowWindow() ? 'label' : 'heading';
   const { fill } = useCourseColors(course);
   const hasItems = counts.itemCount > 0;
   const figure = describeMainFigure(t, counts);
   const statusText = joinDetails([
     counts.masteredCount === 0 && t('courseList.mastered', { percentage: formatPercentage(0) }),
-    plan.nextExam && describeExamStatus(plan.nextExam),
+    plan.nextExam && !course.isPaused && describeExamStatus(plan.nextExam),
   ]);
   const typeCounts = ITEM_TYPES.map((type) => {
     const count = counts[`${type}Count`];
@@ -79,7 +81,12 @@ export function CourseSummaryCard({ detail: { course, counts, plan, today }, sho
   return (
     <HeroCard color={fill} style={styles.card}>
       {showsTitle && (
-        <StyledText role="heading" variant="heading" color="onBrand" language={course.language}>
+        <StyledText
+          role="heading"
+          variant={titleVariant}
+          color="onBrand"
+          language={course.language}
+        >
           {course.title}
         </StyledText>
       )}
