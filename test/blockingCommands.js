@@ -58,6 +58,13 @@ export const BLOCKING_COMMANDS = {
     argument: fc.constantFrom('startRun', 'skipRunPhase', 'pauseRun', 'resumeRun', 'stopRun'),
     applyCommand: ({ pomodoro }, methodName) => pomodoro[methodName](),
   },
+  startBreak: {
+    weight: 2,
+    async applyCommand({ pomodoro }) {
+      await pomodoro.startRun();
+      await pomodoro.skipRunPhase();
+    },
+  },
   setStrictMode: {
     weight: 1,
     argument: fc.boolean(),

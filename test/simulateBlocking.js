@@ -39,7 +39,10 @@ const STEP_ARBITRARY = fc.record({
 });
 
 async function createInterceptedRuntime({ interceptMethods, interceptAsyncMethods }) {
-  const runtime = await createBlockedRuntime({ balanceMinutes: 60 });
+  const runtime = await createBlockedRuntime({
+    balanceMinutes: 60,
+    settings: { isFocusLockEnabled: true },
+  });
   const connection = interceptAsyncMethods(await runtime.openSqliteConnection(), ['runAsync']);
   const library = interceptMethods(runtime.deviceActivityLibrary, LIBRARY_WRITE_METHODS);
   return createRuntime({

@@ -1,19 +1,9 @@
 /** @typedef {import('./createBlockingController').BlockingContext} BlockingContext */
 
 /**
- * Marks the selection as one that iOS no longer honors. Its shield stays until the apps are chosen
- * again, so that a mark that was set in error opens no app.
- *
- * @param {BlockingContext} context
- * @returns {Promise<void>}
- */
-export function invalidateSelection({ configStore }) {
-  return configStore.saveState({ isSelectionInvalid: true });
-}
-
-/**
  * Probes for Screen Time access, and invalidates the selection if there is none: a revocation
- * invalidates every token that the picker has issued.
+ * invalidates every token that the picker has issued. The shield stays until the apps are chosen
+ * again, so that a probe that fails for another reason opens no app.
  *
  * @param {BlockingContext} context
  * @returns {Promise<boolean>} Whether iOS accepts monitors.
@@ -27,7 +17,7 @@ export async function verifyAuthorization(context) {
   }
   const isAuthorized = await screenTime.probeAuthorization();
   if (hasValidSelection && !isAuthorized) {
-    await invalidateSelection(context);
+    await configStore.saveState({ isSelectionInvalid: true });
   }
   return isAuthorized;
 }

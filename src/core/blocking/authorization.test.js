@@ -2,6 +2,7 @@ import { createSelectionToken } from '../../../dev/fakes/deviceActivity/fakeSele
 import {
   createBlockedRuntime,
   readBalanceMinutes,
+  refuseMonitors,
   relaunchBlocking,
   shiftClock,
 } from '../../../test/blockingHelpers';
@@ -159,8 +160,10 @@ test('one refused probe does not invalidate the selection', async () => {
   expect(getStatus()).toBe('blocked');
 });
 
-test('an invalidated selection keeps its shield until apps are chosen again', async () => {
-  await runtime.blocking.invalidateSelection();
+test('a probe that keeps failing despite access leaves the shield in place', async () => {
+  refuseMonitors(library, /^probe/);
+
+  await runtime.blocking.reconcileShield();
 
   expect(library.listShieldedApps()).toEqual(['Clips']);
 });

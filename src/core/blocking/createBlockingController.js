@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { invalidateSelection, requestScreenTimeAccess, verifyAuthorization } from './authorization';
+import { requestScreenTimeAccess, verifyAuthorization } from './authorization';
 import { loadBlockingConfigStore } from './blockingConfigStore';
 import { buildUnlockActivityContent, UNLOCK_END_NOTIFICATION_ID } from './blockingMessages';
 import { resetBlocking, saveBlockingEnabled, saveSelection } from './blockingSetup';
@@ -40,7 +40,6 @@ import { subscribeToForeground } from '../../platform/services/subscribeToForegr
  * @property {(minutes: number) => Promise<void>} startUnlock Shortens the unlock so that it ends
  *   before the next lock. Does nothing unless `blocked` and at least a minute is available.
  * @property {() => Promise<void>} endUnlock
- * @property {() => Promise<void>} invalidateSelection
  * @property {() => Promise<void>} resetBlocking
  * @property {(listener: () => void) => () => void} subscribeToShieldTaps
  * @property {(replaceData: () => Promise<void>) => Promise<void>} runWhileSuspended Runs no other
@@ -155,7 +154,6 @@ export async function createBlockingController(dependencies) {
     setEnabled: (isEnabled) => runOperation(() => saveBlockingEnabled(context, isEnabled)),
     startUnlock: (minutes) => runOperation(() => startUnlockIfAllowed(minutes)),
     endUnlock: () => runOperation(lockApps),
-    invalidateSelection: () => runOperation(() => invalidateSelection(context)),
     resetBlocking: () => runOperation(() => resetBlocking(context, Date.now())),
     subscribeToShieldTaps: subscribeToTaps,
     runWhileSuspended: (replaceData) =>

@@ -5,6 +5,7 @@ import {
   StrictModeError,
 } from './strictMode';
 import { createSelectionToken } from '../../../dev/fakes/deviceActivity/fakeSelections';
+import { restoreBackupText, writeBackupText } from '../../../test/backupHelpers';
 import { createBlockedRuntime, createPeriod, shiftClock } from '../../../test/blockingHelpers';
 import { selectRows } from '../../../test/createTestRuntime';
 import { deleteAllData } from '../backup/deleteAllData';
@@ -114,5 +115,17 @@ describe('after it is turned off', () => {
     shiftClock(30);
 
     expect(isOn()).toBe(false);
+  });
+});
+
+test('a backup carries the periods and the focus rule to another phone, but not strict mode', async () => {
+  const otherRuntime = await createBlockedRuntime();
+
+  await restoreBackupText(otherRuntime, await writeBackupText(runtime));
+
+  expect(otherRuntime.settingsStore.getState()).toMatchObject({
+    isFocusLockEnabled: true,
+    isStrictModeEnabled: false,
+    lockPeriods: [BEDTIME],
   });
 });

@@ -39,15 +39,15 @@ export function ViewCoursesButton(props) {
 export function StudyButton({ unlockMinutes, ...buttonProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return (
-    <AppButton
-      label={t('blocking.studyNow')}
-      onPress={() =>
-        navigation.navigate('Study', { isFromGate: true, unlockMinutes }, RESUME_OPTIONS)
-      }
-      {...buttonProps}
-    />
-  );
+
+  function openSession() {
+    // Any other session has a queue of its own, for which the gate's count would not hold.
+    const openRoute = navigation.getState().routes.findLast(({ name }) => name === 'Study');
+    const options = openRoute?.params?.isFromGate ? RESUME_OPTIONS : undefined;
+    navigation.navigate('Study', { isFromGate: true, unlockMinutes }, options);
+  }
+
+  return <AppButton label={t('blocking.studyNow')} onPress={openSession} {...buttonProps} />;
 }
 
 /**
