@@ -90,7 +90,8 @@ export function FakeSelectionSheet({
               />
             ))}
           </ScrollView>
-          <AppButton label="Done" onPress={dismissSheet} />
+          {/* The native sheet is outside the app's double-tap guard. */}
+          <AppButton label="Done" isRepeatable onPress={dismissSheet} />
         </SurfaceCard>
       </View>
     </Modal>

@@ -1,5 +1,6 @@
 import { DARK_PALETTE, LIGHT_PALETTE, TONE_ROLES } from './colorPalettes';
 import { getCourseColors } from './courseColors';
+import { IMMERSIVE_PALETTES } from './immersivePalettes';
 import { COURSE_COLOR_COUNT } from '../../core/courses/courseIdentity';
 
 const MIN_TEXT_CONTRAST = 4.5;
@@ -81,6 +82,18 @@ describe.each([
   test.each(GRAPHIC_PAIRS)('a %s graphic on %s meets WCAG AA', (foreground, background) => {
     expect(computeContrastRatio(palette[foreground], palette[background])).toBeGreaterThanOrEqual(
       MIN_GRAPHIC_CONTRAST,
+    );
+  });
+});
+
+describe.each(Object.entries(IMMERSIVE_PALETTES))('the immersive %s palette', (_, palette) => {
+  test.each([
+    ...combineRoles(['onSurface', 'onSurfaceVariant'], ['background', 'surface']),
+    ['onPrimary', 'primary'],
+    ['error', 'errorContainer'],
+  ])('%s text on %s meets WCAG AA', (foreground, background) => {
+    expect(computeContrastRatio(palette[foreground], palette[background])).toBeGreaterThanOrEqual(
+      MIN_TEXT_CONTRAST,
     );
   });
 });

@@ -1,7 +1,12 @@
 import { listExtraNewEntries } from './listNewEntries';
 import { loadExams } from './loadExams';
 import { listPlannedEntries, sumEarnableMinutes } from './plannedEntries';
-import { listDueEntries, listEarningTimes, listPracticeEntries } from './studyQueueRepository';
+import {
+  hasEarningItem,
+  listDueEntries,
+  listEarningTimes,
+  listPracticeEntries,
+} from './studyQueueRepository';
 import { isStrictModeOn } from '../../blocking/strictMode';
 import { EARNING_COOLDOWN_MS } from '../../ledger/earning';
 import { filterCheckableEntries } from '../questions/checkableItems';
@@ -67,6 +72,10 @@ async function listEarningGroup(connection, options, exams) {
  * @returns {Promise<import('./studyQueueRepository').QueueEntry[]>}
  */
 export async function listEarningEntries(connection, options) {
+  // On the day of a large deck's import in strict mode, each group would read every item in vain.
+  if (!(await hasEarningItem(connection, options))) {
+    return [];
+  }
   const exams = await loadExams(connection, options);
   const listGroup = (typeOptions) =>
     listCheckableItems(

@@ -199,16 +199,31 @@ export function listFinalPassEntries(connection, options, maxCount) {
  * @returns {Promise<{ id: string, type: string, difficulty: number, earnableAt: number }[]>} The
  *   items that can earn soonest. `earnableAt` is in epoch milliseconds, and at least `options.now`.
  */
-export function listEarningTimes(connection, options, maxCount) {
-  return selectQueueRows(
+export async function listEarningTimes(connection, options, maxCount) {
+  const rows = await selectQueueRows(
     connection,
     `SELECT id, type, difficulty,
        MAX($now, ${buildEarningStart(options)}, IIF(dueDate <= $today, ${REVIEW_START}, ${FAILURE_COOLDOWN_END}))
          AS earnableAt
-     FROM items WHERE ${buildItemCondition(options)} AND earnableAt IS NOT NULL
-     ORDER BY earnableAt LIMIT $maxCount`,
+     FROM items WHERE ${buildItemCondition(options)} ORDER BY earnableAt NULLS LAST LIMIT $maxCount`,
     { ...options, maxCount },
   );
+  return rows.filter(({ earnableAt }) => earnableAt !== null);
+}
+
+/**
+ * @param {Connection} connection
+ * @param {QueueOptions} options
+ * @returns {Promise<boolean>} Whether the earning rules let any item earn now.
+ */
+export async function hasEarningItem(connection, options) {
+  const condition = buildItemCondition({ ...options, isEarningOnly: true });
+  const rows = await selectQueueRows(
+    connection,
+    `SELECT 1 FROM items WHERE ${condition} LIMIT 1`,
+    options,
+  );
+  return rows.length > 0;
 }
 
 /**
