@@ -13,7 +13,9 @@ export async function readDiagrams(officePackage, part, element) {
   let text = '';
   for (const { attributes } of findDescendants(element, 'relIds', 'chart')) {
     const partName = part.findTargetById(attributes['r:dm'] ?? attributes['r:id']);
-    text += readText((await officePackage.readPart(partName)).root);
+    if (officePackage.hasPart(partName)) {
+      text += readText((await officePackage.readPart(partName)).root);
+    }
   }
   return text;
 }

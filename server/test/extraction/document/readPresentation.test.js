@@ -92,3 +92,9 @@ test('omits the cropped part of a picture', async () => {
 
   expect((await sharp(Buffer.from(page.figureImageBase64, 'base64')).metadata()).width).toBe(150);
 });
+
+test('reads a slide whose diagram part is missing', async () => {
+  const shapes = `${createShape('Body')}<dgm:relIds r:dm="r0"/>`;
+
+  expect((await readFirstSlide([{ shapes }])).text).toBe('Body');
+});
