@@ -1,5 +1,6 @@
 // Importing this module loads MathJax, so only `typesetFormula` does, on first use.
 import { liteAdaptor } from 'mathjax-full/js/adaptors/liteAdaptor';
+import { MmlFactory } from 'mathjax-full/js/core/MmlTree/MmlFactory';
 import { RegisterHTMLHandler } from 'mathjax-full/js/handlers/html';
 import { TeX } from 'mathjax-full/js/input/tex';
 import 'mathjax-full/js/input/tex/ams/AmsConfiguration';
@@ -41,9 +42,26 @@ const MACROS = {
 };
 
 const LITERAL_TEXT_PATTERN = /\\text\{[^{}$\\]*\}/g;
+/** `alignat` allocates as many columns as its argument says. */
+const EXCESSIVE_COLUMNS_PATTERN = /at\*?\}[^{]*\{\s*\d{3}/;
+const MAX_NODE_COUNT = 3000;
+
+/** Bounds the work for one formula: macros can expand a short one into millions of nodes. */
+class BoundedMmlFactory extends MmlFactory {
+  nodeCount = 0;
+
+  create(...nodeArguments) {
+    this.nodeCount += 1;
+    if (this.nodeCount > MAX_NODE_COUNT) {
+      throw new RangeError(`A formula must have at most ${MAX_NODE_COUNT} nodes`);
+    }
+    return super.create(...nodeArguments);
+  }
+}
 
 RegisterHTMLHandler(liteAdaptor());
 
+const mmlFactory = new BoundedMmlFactory();
 const texInput = new TeX({
   packages: PACKAGE_NAMES.split(' '),
   macros: MACROS,
@@ -52,6 +70,7 @@ const texInput = new TeX({
   },
 });
 const mathDocument = mathjax.document('', {
+  MmlFactory: mmlFactory,
   InputJax: texInput,
   OutputJax: new SVG({ fontCache: 'none' }),
 });
@@ -66,9 +85,13 @@ function escapeLiteralText(tex) {
 /**
  * @param {{ tex: string, isDisplay: boolean }} formula
  * @returns {SvgElement} The `svg` element, in thousandths of an em.
- * @throws {SyntaxError} If `tex` is invalid.
+ * @throws {SyntaxError | RangeError} If `tex` is invalid or too complex.
  */
 export function convertTexToSvg({ tex, isDisplay }) {
+  if (EXCESSIVE_COLUMNS_PATTERN.test(tex)) {
+    throw new RangeError('An alignment must have fewer than 100 column pairs');
+  }
+  mmlFactory.nodeCount = 0;
   // Forgets the labels of earlier formulas, which would otherwise count as duplicates.
   texInput.reset();
   const source = escapeLiteralText(tex.replaceAll('\u00A0', ' '));

@@ -25,6 +25,8 @@ test.each([
   ['a link', '\\href{https://example.com}{a}'],
   ['a request for a package', '\\require{html}'],
   ['a recursive macro', '\\def\\loop{\\loop}\\loop'],
+  ['an exponential expansion', `${'\\pmb{'.repeat(20)}x${'}'.repeat(20)}`],
+  ['millions of columns', '\\begin{alignat}{9999999} a \\end{alignat}'],
   ['a huge rule', '\\rule{9999em}{9999em}'],
 ])('returns null for %s', (_, tex) => {
   expect(typesetDisplayed(tex)).toBeNull();
