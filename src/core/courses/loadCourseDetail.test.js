@@ -53,3 +53,31 @@ test('lists the chapters of a long source only, among several', async () => {
 
   expect(material.map(({ id }) => id)).toEqual(['course', 'book', 'book-0', 'book-1']);
 });
+
+test.each([
+  ['pending', { stage: 'reading', completedCount: 1, totalCount: 2 }],
+  ['read', { stage: 'reading', completedCount: 2, totalCount: 2 }],
+  ['empty', { stage: 'writing', completedCount: 0, totalCount: 1 }],
+])(
+  'reports the progress of the selected pages while the last is %s',
+  async (status, expectedProgress) => {
+    const sourceId = 'course';
+
+    const { unfinishedSources } = await loadSeededDetail({
+      courses: [{ id: 'course', sourceType: 'pdf', status: 'processing', pageCount: 3 }],
+      rows: {
+        chapters: [
+          { id: 'first', sourceId, chapterIndex: 0, firstPage: 1, lastPage: 2, isSelected: 1 },
+          { id: 'second', sourceId, chapterIndex: 1, firstPage: 3, lastPage: 3, isSelected: 0 },
+        ],
+        source_pages: [
+          { sourceId, pageNumber: 2, status },
+          { sourceId, pageNumber: 3, status: 'unextracted' },
+        ],
+        source_chunks: [{ id: 'chunk', sourceId, chunkIndex: 0, status: 'pending', text: 'ATP' }],
+      },
+    });
+
+    expect(unfinishedSources).toMatchObject([expectedProgress]);
+  },
+);

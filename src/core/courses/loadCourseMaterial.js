@@ -1,8 +1,9 @@
 import { countItemsByChapter, sumStageRows } from './itemCountRepository';
 import { listCourseSources } from '../generation/sourceRepository';
 
-/** Among several sources, one with fewer pages is listed without its chapters. */
+/** Among several sources, one below both of these is listed without its chapters. */
 const MIN_LONG_SOURCE_PAGE_COUNT = 80;
+const MIN_LONG_SOURCE_ITEM_COUNT = 200;
 
 /**
  * A source or, with `chapter`, one of its chapters.
@@ -27,12 +28,16 @@ function listCourseChapters(connection, courseId) {
 
 function createSourceEntries({ source, chapters, countRows, isOnlySource }) {
   const selectedChapters = chapters.filter((chapter) => chapter.isSelected);
+  const counts = sumStageRows(countRows);
   const isLong =
-    isOnlySource || source.type === 'deck' || source.pageCount >= MIN_LONG_SOURCE_PAGE_COUNT;
+    isOnlySource ||
+    source.type === 'deck' ||
+    source.pageCount >= MIN_LONG_SOURCE_PAGE_COUNT ||
+    counts.itemCount >= MIN_LONG_SOURCE_ITEM_COUNT;
   const sourceEntry = {
     id: source.id,
     source,
-    counts: sumStageRows(countRows),
+    counts,
     chapterCount: chapters.length,
     selectedChapterCount: selectedChapters.length,
     hasChapterEntries: isLong && chapters.length > 1,

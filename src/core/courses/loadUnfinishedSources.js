@@ -50,7 +50,8 @@ function computeStage(source, pages, { completedCount, totalCount }) {
   if (source.status === 'ready') {
     return { stage: 'updating', completedCount, totalCount };
   }
-  if (pages.pendingCount === 0 && totalCount > 0) {
+  // The number of sections is final only once every page has been read and chunked.
+  if (pages.pendingCount + pages.readCount === 0 && totalCount > 0) {
     return { stage: 'writing', completedCount, totalCount };
   }
   return {

@@ -7,20 +7,22 @@ import { Callout } from '../../../shared/components/states/Callout';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { SPACING } from '../../../shared/theme/dimensions';
 
-/** @param {{ course: { id: string, title: string } }} props The course that has the material. */
-export function DuplicateNotice({ course }) {
+/** @param {{ course: { id: string, title: string }, canOpen: boolean }} props `course` has the material. */
+export function DuplicateNotice({ course, canOpen }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = t('import.duplicate.title', { title: course.title });
   useAnnouncement(title);
   return (
     <Callout tone="warning" icon="copy" title={title} message={t('import.duplicate.message')}>
-      <AppButton
-        label={t('import.duplicate.open')}
-        isCompact
-        onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
-        style={styles.button}
-      />
+      {canOpen && (
+        <AppButton
+          label={t('import.duplicate.open')}
+          isCompact
+          onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
+          style={styles.button}
+        />
+      )}
     </Callout>
   );
 }

@@ -93,7 +93,9 @@ export function SourceForm({
         onReplaceFile={fileRouting.pickFile}
       />
       {form.canBeCards && <TextUsageField value={form.textUsage} onChange={form.setTextUsage} />}
-      {isNotes && duplicateCourse && <DuplicateNotice course={duplicateCourse} />}
+      {isNotes && duplicateCourse && (
+        <DuplicateNotice course={duplicateCourse} canOpen={isNewCourse} />
+      )}
       {isNotes && isNewCourse && (
         <>
           <CourseTitleField

@@ -34,7 +34,7 @@ const MAX_PAGE_TEXT_LENGTH = 200;
 export function ChapterSelector({
   source,
   chapters,
-  language,
+  language = null,
   purpose,
   isSubmitting,
   onSubmit,

@@ -25,7 +25,7 @@ export function MaterialMenuModal({ course, entry, onClose }) {
   const { source, counts, chapterCount, selectedChapterCount } = entry;
   const { title, summary } = describeMaterial(entry);
   const hasItems = counts.itemCount > 0;
-  const canAddQuestions = source.type !== 'deck' && source.status === 'ready';
+  const canAddQuestions = hasItems && source.type !== 'deck' && source.status === 'ready';
   const hasChoice =
     chapterCount > 1 ||
     selectedChapterCount === 0 ||

@@ -30,34 +30,34 @@ function MaterialEntryRow({ course, entry }) {
   const isChapterHeading = entry.hasChapterEntries && !chapter;
   const hasProgress = !isChapterHeading && counts.itemCount > 0;
   const isMastered = counts.masteredCount === counts.itemCount;
+  const itemCount = hasProgress && (
+    <StyledText variant="caption" color={isMastered ? 'success' : 'onSurfaceVariant'}>
+      {describeItemCount(t, counts)}
+    </StyledText>
+  );
 
   return (
     <PressableScale onPress={openMenu} style={styles.row}>
       {!chapter && !isNarrow && <IconSquare {...SOURCE_ICONS[source.type]} size={40} />}
       <View style={styles.textColumn}>
-        <StyledText
-          variant={isChapterHeading ? 'label' : 'bodyStrong'}
-          language={(chapter ?? source).title && course.language}
-          style={styles.title}
-        >
-          {title}
-        </StyledText>
-        <View style={styles.captionRow}>
-          {summary ? (
-            <StyledText variant="caption" color="onSurfaceVariant" style={styles.caption}>
+        <View style={styles.textRow}>
+          <StyledText
+            variant={isChapterHeading ? 'label' : 'bodyStrong'}
+            language={(chapter ?? source).title && course.language}
+            style={styles.text}
+          >
+            {title}
+          </StyledText>
+          {!summary && itemCount}
+        </View>
+        {summary ? (
+          <View style={styles.textRow}>
+            <StyledText variant="caption" color="onSurfaceVariant" style={styles.text}>
               {summary}
             </StyledText>
-          ) : null}
-          {hasProgress && (
-            <StyledText
-              variant="caption"
-              color={isMastered ? 'success' : 'onSurfaceVariant'}
-              style={styles.itemCount}
-            >
-              {describeItemCount(t, counts)}
-            </StyledText>
-          )}
-        </View>
+            {itemCount}
+          </View>
+        ) : null}
         {hasProgress && (
           <StageProgressBar course={course} counts={counts} height={6} style={styles.bar} />
         )}
@@ -80,13 +80,13 @@ export const MaterialRow = memo(MaterialEntryRow, isDeepEqual);
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP, paddingVertical: GAP },
   textColumn: { flex: 1 },
-  title: { alignSelf: 'flex-start', maxWidth: '100%' },
-  captionRow: {
+  textRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
     columnGap: GAP,
   },
-  caption: { flexShrink: 1 },
-  itemCount: { flexShrink: 1, marginStart: 'auto' },
+  text: { flexShrink: 1 },
   bar: { marginTop: SPACING.compact },
 });
