@@ -1,7 +1,14 @@
-import { deserializeDatabaseAsync } from 'expo-sqlite';
+import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 async function readBlobBytes(blob) {
   return new Uint8Array(await blob.arrayBuffer());
+}
+
+/** In a browser a BLOB is a view of memory that the next row overwrites, unless rows come singly. */
+async function selectRows(database, sql, parameters) {
+  const rows = await database.getAllAsync(sql, parameters);
+  const hasBlob = Object.values(rows[0] ?? {}).some((value) => value instanceof Uint8Array);
+  return hasBlob ? Array.fromAsync(database.getEachAsync(sql, parameters)) : rows;
 }
 
 /**
@@ -24,7 +31,17 @@ export function createBrowserPackageFileService() {
         parts.push(chunk);
       }
       const bytes = await readBlobBytes(new Blob(parts));
-      return deserializeDatabaseAsync(bytes, { useNewConnection: true });
+      // In a browser a deserialized database cannot be written, so it is copied.
+      const sourceDatabase = await deserializeDatabaseAsync(bytes);
+      const destDatabase = await openDatabaseAsync(':memory:', { useNewConnection: true });
+      // A file that is no database gives an empty copy, which the reader refuses as damaged.
+      await Promise.allSettled([backupDatabaseAsync({ sourceDatabase, destDatabase })]);
+      await sourceDatabase.closeAsync();
+      return {
+        execAsync: (sql) => destDatabase.execAsync(sql),
+        getAllAsync: (sql, parameters) => selectRows(destDatabase, sql, parameters),
+        closeAsync: () => destDatabase.closeAsync(),
+      };
     },
   };
 }
