@@ -70,6 +70,9 @@ function findEdgeEntries(extents, height) {
     }
     if (isAtEdge) {
       edgeCount = index + 1;
+    } else if (separatedCount > index) {
+      // Any further gap is within the body.
+      break;
     }
   }
   return extents

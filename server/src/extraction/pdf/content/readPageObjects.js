@@ -5,6 +5,8 @@ import { readScratchFloats } from '../wasmMemory.js';
 const OBJECT_TYPES = ['unknown', 'text', 'path', 'image', 'shading', 'form'];
 const INVISIBLE_TEXT_RENDER_MODES = [3, 7];
 const FPDF_FILLMODE_NONE = 0;
+const BLACK = 0x000000;
+const TRANSPARENT = -1;
 const OPTIONAL_CONTENT_TAG = Buffer.from('OC\0', 'utf16le');
 // A clipping path is read once per object, so a longer one is ignored.
 const MAX_CLIP_SEGMENT_COUNT = 32;
@@ -15,7 +17,7 @@ const MAX_CLIP_SEGMENT_COUNT = 32;
  * @property {'text' | 'path' | 'image' | 'shading'} type
  * @property {number} zIndex An object is painted over those with a lower index.
  * @property {import('../geometry.js').Box} box Within the page and the clipping path. May be empty.
- * @property {number} color The fill colour as 0xRRGGBB.
+ * @property {number} color The fill colour as 0xRRGGBB, or TRANSPARENT.
  * @property {boolean} isPainted False at opacity 0, for invisible text and for an unfilled path.
  * @property {boolean} isOptional Text in an optional content group, which a viewer may hide.
  */
@@ -34,8 +36,8 @@ export function readPageObjects(page) {
     const type = OBJECT_TYPES[wasmExports.FPDFPageObj_GetType(handle)];
     // A drawing has thousands of paths, and their unclipped boxes are sufficient.
     const clipBox = type === 'path' ? parent.clipBox : readClipBox(page, handle, parent);
-    const { color, alpha } = readFill(page, handle);
-    const isTransparent = parent.isTransparent || alpha === 0;
+    const color = readFillColor(page, handle);
+    const isTransparent = parent.isTransparent || color === TRANSPARENT;
     if (type === 'form') {
       wasmExports.FPDFPageObj_GetMatrix(handle, scratchPointer);
       const matrix = multiplyMatrices(readScratchFloats(page, 6), parent.matrix);
@@ -66,16 +68,16 @@ function readBounds(page, handle, matrix) {
   return transformRectangle(readScratchFloats(page, 4), matrix);
 }
 
-function readFill({ api, wasmExports, scratchPointer: pointer }, handle) {
+function readFillColor({ api, wasmExports, scratchPointer: pointer }, handle) {
   if (
     !wasmExports.FPDFPageObj_GetFillColor(handle, pointer, pointer + 4, pointer + 8, pointer + 12)
   ) {
-    return { color: 0, alpha: 255 };
+    return BLACK;
   }
   const values = api.pdfium.HEAPU32;
   const index = pointer / 4;
   const color = (values[index] << 16) | (values[index + 1] << 8) | values[index + 2];
-  return { color, alpha: values[index + 3] };
+  return values[index + 3] === 0 ? TRANSPARENT : color;
 }
 
 function hasPaintingMode({ api, wasmExports, scratchPointer }, handle, type) {
