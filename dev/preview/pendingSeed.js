@@ -1,7 +1,8 @@
-import { backupDatabaseAsync, deserializeDatabaseAsync } from 'expo-sqlite';
+import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { deleteAllData } from '../../src/core/backup/deleteAllData';
 import { createRuntime } from '../../src/core/createRuntime';
+import { DATABASE_NAME } from '../../src/platform/services/sqliteService';
 import { loadSampleStudent } from '../sampleStudent/loadSampleStudent';
 import { applySeed } from '../seeds/applySeed';
 
@@ -14,13 +15,13 @@ const PENDING_SEED_KEY = 'preview.pendingSeed';
  * }} PreviewSeed The sample student, or the SQLite file at `databaseUrl`, first replaces all rows.
  */
 
-async function replaceDatabase(services, databaseUrl) {
+async function replaceDatabase(databaseUrl) {
   const response = await fetch(databaseUrl);
   const bytes = new Uint8Array(await response.arrayBuffer());
   const sourceDatabase = await deserializeDatabaseAsync(bytes);
   await backupDatabaseAsync({
     sourceDatabase,
-    destDatabase: await services.openSqliteConnection(),
+    destDatabase: await openDatabaseAsync(DATABASE_NAME),
   });
   await sourceDatabase.closeAsync();
 }
@@ -47,7 +48,7 @@ export async function applyPendingSeed(services) {
   }
   sessionStorage.removeItem(PENDING_SEED_KEY);
   if (seed.databaseUrl) {
-    await replaceDatabase(services, seed.databaseUrl);
+    await replaceDatabase(seed.databaseUrl);
   }
   const runtime = await createRuntime(services);
   if (seed.hasSampleStudent) {
