@@ -13,6 +13,7 @@ import { useAnimatedRatio } from '../../../shared/hooks/useAnimatedRatio';
 import { GAP, MIN_TOUCH_TARGET, SPACING } from '../../../shared/theme/dimensions';
 import { SourceCitation } from '../components/SourceCitation';
 import { useItemMenu } from '../hooks/useItemMenu';
+import { useShouldPremountAnswer } from '../hooks/useShouldPremountAnswer';
 
 const PERSPECTIVE = 2400;
 const MAX_FULL_PROMPT_LENGTH = 120;
@@ -57,7 +58,7 @@ function PromptReminder({ item: { prompt, contentFormat, language } }) {
 }
 
 /**
- * A flashcard that flips in 3D on a tap. The answer is not mounted until `isRevealed`.
+ * A flashcard that flips in 3D on a tap.
  *
  * @param {import('../components/ActiveSession').StepProps & {
  *   isRevealed: boolean,
@@ -70,6 +71,7 @@ export function TwoSidedCard({ step, actions, isRevealed, isBackVisible, onPress
   const flipRatio = useAnimatedRatio(Number(isBackVisible));
   const openMenu = useItemMenu({ step, actions });
   const { item, result } = step;
+  const shouldPremountAnswer = useShouldPremountAnswer(item);
   const menuButton = !result && (
     <PressableScale aria-label={t('study.menu.title')} onPress={openMenu} style={styles.menuButton}>
       <Icon name="ellipsis-horizontal" color="onSurfaceVariant" />
@@ -82,7 +84,7 @@ export function TwoSidedCard({ step, actions, isRevealed, isBackVisible, onPress
       <RotatingFace flipRatio={flipRatio} offsetDegrees={0} isVisible={!isBackVisible}>
         <CardFace step={step} side="prompt" headerAccessory={menuButton} onPress={onPress} />
       </RotatingFace>
-      {isRevealed && (
+      {(isRevealed || shouldPremountAnswer) && (
         <RotatingFace flipRatio={flipRatio} offsetDegrees={-180} isVisible={isBackVisible}>
           <CardFace
             step={step}
