@@ -66,10 +66,11 @@ export function createFairQueue(slotCount) {
   function isGrantable({ type, position }, index) {
     const freeCount = slotCount - runningClientIds.length;
     const standbyCount = Math.ceil(slotCount * position.policy.standbyPerSlot);
-    return (
-      (type === 'task' && index < freeCount) ||
-      (type === 'poll' && index < freeCount + standbyCount)
-    );
+    if (type === 'poll') {
+      return index < freeCount + standbyCount;
+    }
+    // Granting ends a reservation. A free slot waits only for a client that was called.
+    return index < freeCount && (type === 'task' || !position.isCalled);
   }
 
   function dispatchEntries() {

@@ -242,3 +242,14 @@ describe('a poll', () => {
     ).rejects.toMatchObject({ code: 'server_busy', ticket: expect.any(String) });
   });
 });
+
+test('a free slot does not wait for a refused client that was not called', async () => {
+  sendTask('running', { durationMs: maxWaitMs + 1 });
+  sendTask('refused');
+  await vi.advanceTimersByTimeAsync(maxWaitMs);
+  sendTask('waiting');
+
+  await vi.advanceTimersByTimeAsync(1);
+
+  expect(startedClientIds).toEqual(['running', 'waiting']);
+});
