@@ -65,6 +65,7 @@ describe('the notification of the shield over a form with unsaved input', () => 
   beforeEach(async () => {
     await renderApp(runtime);
     await pressButton('Import your first course');
+    await pressButton(/Paste text/);
     fireEvent.changeText(await screen.findByLabelText('Title'), 'Genetics');
     await act(tapShieldNotification);
     await findGateHeading();
@@ -138,4 +139,38 @@ test('a link does not skip onboarding', async () => {
   await renderApp(runtime);
 
   expect(screen.getByRole('heading', { name: 'Block your distractions' })).toBeOnTheScreen();
+});
+
+describe('after a tap on the shield with notifications off', () => {
+  const findUnlockButton = () => screen.findByRole('button', { name: 'Unlock for 15 min' });
+
+  async function returnToForeground() {
+    await act(async () => runtime.foregroundStore.setState({ isForeground: false }));
+    await act(async () => runtime.foregroundStore.setState({ isForeground: true }));
+  }
+
+  beforeEach(async () => {
+    runtime = await createBlockedRuntime();
+    runtime.notifications.store.setState({ permissionStatus: 'denied' });
+  });
+
+  test('a launch opens the gate', async () => {
+    runtime.deviceActivityLibrary.pressShieldButton('primary');
+
+    await renderApp(runtime);
+
+    expect(await findUnlockButton()).toBeOnTheScreen();
+  });
+
+  test('only the first return to the foreground opens the gate', async () => {
+    await renderApp(runtime);
+    runtime.deviceActivityLibrary.pressShieldButton('primary');
+    await returnToForeground();
+    await findUnlockButton();
+    await pressButton('Close');
+
+    await returnToForeground();
+
+    expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
 });

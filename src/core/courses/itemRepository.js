@@ -125,20 +125,17 @@ function recordRejectedItem(connection, itemId) {
  * @param {Connection} connection
  * @param {string} itemId
  * @param {import('./itemValidation').ItemContent & Pick<NewItem, 'authoredAt'>} content
- * @returns {Promise<boolean>} Whether the item exists.
+ * @returns {Promise<void>}
  */
 export async function updateItemContent(connection, itemId, content) {
   await recordRejectedItem(connection, itemId);
   const columns = serializeContent(content);
   const assignments = Object.keys(columns).map((columnName) => `${columnName} = ?`);
-  const { changes } = await connection.runAsync(
+  await connection.runAsync(
     `UPDATE items SET ${assignments.join(', ')}, isEdited = 1 WHERE id = ?`,
     [...Object.values(columns), itemId],
   );
-  if (changes > 0) {
-    await linkItemMedia(connection, [{ ...content, id: itemId }]);
-  }
-  return changes > 0;
+  await linkItemMedia(connection, [{ ...content, id: itemId }]);
 }
 
 /**

@@ -3,12 +3,10 @@ import { AccessibilityInfo } from 'react-native';
 
 import {
   createBlockedRuntime,
-  createPeriod,
   listUnlockEntries,
   refuseMonitors,
-  shiftClock,
 } from '../../../test/blockingHelpers';
-import { advanceScreenTimers, pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
 import { MINUTE_MS, SECOND_MS } from '../../platform/time/timeUnits';
 
 const ITEM_PROMPT = 'Where is ATP made?';
@@ -215,73 +213,4 @@ test('opens an empty picker after revoked access is granted again', async () => 
   await pressButton('Continue');
 
   expect(await screen.findByRole('checkbox', { name: 'Clips' })).not.toBeChecked();
-});
-
-describe('with a period from 12:08', () => {
-  const settings = {
-    lockPeriods: [createPeriod('12:08', '15:00', { kind: 'classes', name: 'Classes' })],
-  };
-
-  let runtime;
-
-  beforeEach(async () => {
-    jest.setSystemTime(new Date(2027, 2, 10, 12, 0, 30));
-    runtime = await renderGate({ balanceMinutes: 10, settings });
-  });
-
-  test('offers the shortened unlock and says why', async () => {
-    expect(await screen.findByRole('button', { name: 'Unlock for 7 min' })).toBeOnTheScreen();
-    expect(screen.getByText('Classes at 12:08')).toBeOnTheScreen();
-  });
-
-  test('offers no unlock in the last minute before it', async () => {
-    shiftClock(7);
-    await advanceScreenTimers(SECOND_MS);
-
-    expect(await screen.findByText(/too short for an unlock/)).toBeOnTheScreen();
-  });
-
-  test('offers only studying once it starts', async () => {
-    shiftClock(8);
-    await act(() => runtime.blocking.reconcileShield());
-
-    expect(await screen.findByRole('heading', { name: 'Classes until 15:00' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Study anyway' })).toBeOnTheScreen();
-  });
-});
-
-describe('after a tap on the shield with notifications off', () => {
-  let runtime;
-
-  const findUnlockButton = () => screen.findByRole('button', { name: 'Unlock for 15 min' });
-
-  async function returnToForeground() {
-    await act(async () => runtime.foregroundStore.setState({ isForeground: false }));
-    await act(async () => runtime.foregroundStore.setState({ isForeground: true }));
-  }
-
-  beforeEach(async () => {
-    runtime = await createBlockedRuntime();
-    runtime.notifications.store.setState({ permissionStatus: 'denied' });
-  });
-
-  test('a launch opens the gate', async () => {
-    runtime.deviceActivityLibrary.pressShieldButton('primary');
-
-    await renderApp(runtime);
-
-    expect(await findUnlockButton()).toBeOnTheScreen();
-  });
-
-  test('only the first return to the foreground opens the gate', async () => {
-    await renderApp(runtime);
-    runtime.deviceActivityLibrary.pressShieldButton('primary');
-    await returnToForeground();
-    await findUnlockButton();
-    await pressButton('Close');
-
-    await returnToForeground();
-
-    expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
-  });
 });

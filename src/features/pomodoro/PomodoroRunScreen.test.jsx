@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { createBlockedRuntime } from '../../../test/blockingHelpers';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { advanceMinutes } from '../../../test/pomodoroHelpers';
 import { pressButton, pressControl, renderApp, tapButtonAt } from '../../../test/renderApp';
@@ -143,4 +144,20 @@ test('re-renders only the countdown on a tick', async () => {
     '14:58',
     'Break at 10:25',
   ]);
+});
+
+test('turning the focus rule on and starting focus ends an unlock', async () => {
+  const blockedRuntime = await createBlockedRuntime();
+  await blockedRuntime.blocking.startUnlock(15);
+  await renderApp(blockedRuntime);
+  await pressControl('tab', 'Timer');
+  await fireEventAsync(
+    screen.getByRole('switch', { name: 'No unlocks during focus' }),
+    'valueChange',
+    true,
+  );
+
+  await pressButton('Start');
+
+  expect(blockedRuntime.deviceActivityLibrary.listShieldedApps()).toEqual(['Clips']);
 });

@@ -4,7 +4,7 @@ import { GateIllustration } from './GateIllustration';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { CARD_PADDING } from '../../../shared/theme/dimensions';
 
-const MAX_TEXT_WIDTH = 300;
+const MAX_TEXT_WIDTH = 336;
 
 /**
  * The illustration, title and message of a state of the gate. `children` follow the title.

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { formatDecimal } from '../../../platform/i18n/formatters';
 import { MINUTE_MS } from '../../../platform/time/timeUnits';
+import { IconSquare } from '../../../shared/components/labels/IconSquare';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { SlideInView } from '../../../shared/components/layout/SlideInView';
 import { SummaryRing } from '../../../shared/components/progress/SummaryRing';
@@ -18,12 +19,16 @@ export function FinishedRunSummary({ run: { workedMs, workMinutes, cycleCount } 
   const workedMinutes = Math.round(workedMs / MINUTE_MS);
   return (
     <SlideInView style={styles.summary}>
-      <SummaryRing
-        value={workedMinutes}
-        formatValue={formatDecimal}
-        caption={t('pomodoro.finished.workTime')}
-        ratio={workedMinutes / (workMinutes * cycleCount)}
-      />
+      {workedMinutes === 0 ? (
+        <IconSquare icon="timer" size={104} isRound />
+      ) : (
+        <SummaryRing
+          value={workedMinutes}
+          formatValue={formatDecimal}
+          caption={t('pomodoro.finished.workTime')}
+          ratio={workedMinutes / (workMinutes * cycleCount)}
+        />
+      )}
       <StyledText role="heading" variant="title" isCentered style={styles.title}>
         {t('pomodoro.finished.title')}
       </StyledText>

@@ -26,9 +26,9 @@ export function SummaryRing({ value, formatValue, caption, ratio }) {
   const ringSize = (useIsShortWindow() ? 176 : 200) * Math.min(fontScale, MAX_RING_SCALE);
   return (
     <View accessible aria-label={`${formatValue(value)} ${caption}`}>
-      {value > 0 && <ParticleBurst ringSize={ringSize} />}
+      <ParticleBurst ringSize={ringSize} />
       <CircularProgress ratio={ratio} size={ringSize} strokeWidth={14} color="success">
-        <StyledText variant="figure" color={value > 0 ? 'success' : 'onSurfaceVariant'}>
+        <StyledText variant="figure" color="success">
           {formatValue(displayedValue)}
         </StyledText>
         <StyledText
