@@ -46,7 +46,7 @@ export function useFileRouting(form, { courseId, incomingUrl }) {
       form.setInputKind('file');
       form.setTextUsage(null);
       form.setTypedTitle(form.typedTitle || null);
-      if (text && classifyText(text) === 'deck') {
+      if (type === 'text' && classifyText(text) === 'deck') {
         openDeck({ document });
       }
     }
