@@ -31,6 +31,21 @@ test('a double tap on Unlock apps in Study spends no minutes', async ({
   expect(await selectRows(SELECT_SPENDING)).toEqual([]);
 });
 
+test('a double tap on Turn on blocking at the gate spends no minutes', async ({
+  page,
+  app,
+  launchApp,
+  selectRows,
+}) => {
+  await launchApp({ blocking: { applicationCount: 1, isEnabled: false }, balanceMinutes: 20 });
+  await page.evaluate(() => window.unlatchServices.linking.emitUrl('unlatch://unlock'));
+
+  await tapTwice(page, app.getByRole('button', { name: 'Turn on blocking' }));
+
+  await expect(app.getByRole('button', { name: 'Unlock for 15 min' })).toBeVisible();
+  expect(await selectRows(SELECT_SPENDING)).toEqual([]);
+});
+
 test('a double tap on a switch leaves its confirmation open', async ({ page, app, launchApp }) => {
   await launchApp({ blocking: { applicationCount: 1 } });
   await app.getByRole('tab', { name: 'Blocking' }).click();

@@ -30,7 +30,7 @@ async function loadCheckedQuestion(connection, item) {
     return FLIP_QUESTION;
   }
   const candidates = listCandidates(await listNearbyCards(connection, item));
-  const otherAnswers = candidates.map(({ answer }) => answer.text);
+  const otherAnswers = candidates.flatMap(({ answer }) => (answer.isTypable ? [answer.text] : []));
   const typedQuestion = target.answer.isTypable && {
     answerMode: 'type',
     expected: target.answer.text,

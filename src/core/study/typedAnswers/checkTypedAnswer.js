@@ -27,16 +27,20 @@ function compareMatches(left, right) {
   return MATCH_KINDS.indexOf(left.matchKind) - MATCH_KINDS.indexOf(right.matchKind);
 }
 
-function findBestMatch(input, answers, language) {
+/** Returns a function that finds the answer that an input matches best. */
+function createMatcher(answers, language) {
   const foldText = (text) => foldAnswer(removeDigitGrouping(text, language), language);
-  const typed = foldText(input);
-  const matches = answers.map((answer) => {
-    // An answer such as "?" consists only of what folding removes.
-    const literalKind = input.trim() !== '' && input.trim() === answer.trim() ? 'exact' : 'none';
-    const matchKind = typed.length > 0 ? getMatchKind(typed, foldText(answer)) : literalKind;
-    return { input, answer, matchKind };
-  });
-  return matches.sort(compareMatches)[0];
+  const foldedAnswers = answers.map(foldText);
+  return function findBestMatch(input) {
+    const typed = foldText(input);
+    const matches = answers.map((answer, index) => {
+      // An answer such as "?" consists only of what folding removes.
+      const literalKind = input.trim() !== '' && input.trim() === answer.trim() ? 'exact' : 'none';
+      const matchKind = typed.length > 0 ? getMatchKind(typed, foldedAnswers[index]) : literalKind;
+      return { input, answer, matchKind };
+    });
+    return matches.sort(compareMatches)[0];
+  };
 }
 
 /**
@@ -53,16 +57,13 @@ function findBestMatch(input, answers, language) {
  * @returns {TypedAnswerCheck}
  */
 export function checkTypedAnswer({ input, expected, language, otherAnswers = [] }) {
-  const answers = listAcceptedAnswers(expected);
-  const worstEntryMatch = splitSynonyms(input)
-    .map((entry) => findBestMatch(entry, answers, language))
-    .sort(compareMatches)
-    .at(-1);
-  const [match] = [findBestMatch(input, answers, language), worstEntryMatch].sort(compareMatches);
+  const findBestMatch = createMatcher(listAcceptedAnswers(expected), language);
+  const worstEntryMatch = splitSynonyms(input).map(findBestMatch).sort(compareMatches).at(-1);
+  const [match] = [findBestMatch(input), worstEntryMatch].sort(compareMatches);
 
   const isOtherTerm =
     match.matchKind === 'typo' &&
-    otherAnswers.some((answer) => answer.toLowerCase() === input.trim().toLowerCase());
+    createMatcher(otherAnswers, language)(match.input)?.matchKind === 'exact';
   const matchKind = isOtherTerm ? 'none' : match.matchKind;
   const compared = matchKind === 'none' ? { input, answer: expected } : match;
   return {

@@ -160,7 +160,7 @@ describe.each(
 });
 
 test('refuses a typo that is the answer of another card', () => {
-  const options = { input: 'nitrite', expected: 'nitrate', otherAnswers: ['Nitrite'] };
+  const options = { input: 'nitrite', expected: 'nitrate', otherAnswers: ['Nitrite.'] };
 
   expect(checkTypedAnswer(options).isCorrect).toBe(false);
 });

@@ -114,13 +114,22 @@ export function splitClusters(text) {
  * @returns {FoldedCharacter[]}
  */
 export function foldAnswer(text, language) {
+  const partsByCluster = new Map();
   const characters = splitClusters(text).flatMap((cluster, sourceIndex, clusters) => {
     // NFKC alone would turn 10² into 102.
     const startsExponent =
       SUPERSCRIPT_PATTERN.test(cluster) &&
       !SUPERSCRIPT_PATTERN.test(clusters[sourceIndex - 1] ?? '');
-    const foldedText = (startsExponent ? '^' : '') + foldCluster(cluster, language);
-    return splitClusters(foldedText).map((part) => ({ ...separateAccents(part), sourceIndex }));
+    if (!partsByCluster.has(cluster)) {
+      partsByCluster.set(
+        cluster,
+        splitClusters(foldCluster(cluster, language)).map(separateAccents),
+      );
+    }
+    const parts = partsByCluster.get(cluster);
+    return (startsExponent ? [{ base: '^', accents: '' }, ...parts] : parts).map(
+      ({ base, accents }) => ({ base, accents, sourceIndex }),
+    );
   });
 
   const classes = characters.map(getCharacterClass).join('');

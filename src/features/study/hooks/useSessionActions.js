@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { setItemHidden } from '../../../core/study/setItemHidden';
-import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useExclusiveAction } from '../../../shared/hooks/useExclusiveAction';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 
@@ -29,7 +29,7 @@ export function useSessionActions({ sessionStore, oralMode }) {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { showSnackbar } = useOverlays();
-  const [runAction] = useAsyncAction((performAction) => performAction());
+  const runAction = useExclusiveAction((performAction) => performAction());
   const session = sessionStore.getState();
   const skipsOral = oralMode.skipReason !== null;
 
