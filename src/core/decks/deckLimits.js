@@ -10,5 +10,5 @@ export const MAX_TOTAL_MEDIA_BYTES = 2048 * MEGABYTE;
 /** Of the ZIP directory, and of the media list. */
 export const MAX_INDEX_BYTES = 32 * MEGABYTE;
 
-/** Characters of a note's fields, markup included. A note is converted without yielding. */
+/** Characters of a note's fields, markup included. Its template is rendered without yielding. */
 export const MAX_NOTE_LENGTH = 100_000;

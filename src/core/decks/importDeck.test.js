@@ -4,6 +4,7 @@ import { createTestRuntime, selectRows } from '../../../test/createTestRuntime';
 import { readNotes, readText, storeDeck } from '../../../test/deckHelpers';
 import { StorageFullError } from '../../platform/errors';
 import { listMediaNames } from '../content/media/mediaNames';
+import { createRuntime } from '../createRuntime';
 import { computeNextSchedule } from '../study/scheduling';
 
 const REVIEW_CARD = { type: 2, queue: 2, due: 10, ivl: 30, factor: 2300, lapses: 2 };
@@ -197,6 +198,26 @@ describe('leaves no row and no file', () => {
       .mockRejectedValue(new StorageFullError());
 
     await expect(storeDeck(runtime, deck)).rejects.toThrow(StorageFullError);
+
+    await expectNothingStored();
+  });
+
+  test('after a kill and the next launch', async () => {
+    const deck = await readNotes(runtime, PICTURE_NOTES, { media: PICTURES });
+    const { writeFile } = runtime.mediaFiles;
+    await new Promise((resolve) => {
+      // The second write never settles, as in a killed process.
+      jest
+        .spyOn(runtime.mediaFiles, 'writeFile')
+        .mockImplementationOnce(writeFile)
+        .mockImplementationOnce(() => new Promise(() => resolve()));
+      storeDeck(runtime, deck);
+    });
+    jest.useFakeTimers();
+
+    runtime = await createRuntime(runtime);
+    runtime.media.startCleanup();
+    await jest.advanceTimersByTimeAsync(5000);
 
     await expectNothingStored();
   });

@@ -1,3 +1,4 @@
+import { restoreBackupText, writeBackupText } from '../../../test/backupHelpers';
 import { createTestRuntime, selectRows } from '../../../test/createTestRuntime';
 import { readNotes, readText, storeDeck } from '../../../test/deckHelpers';
 import { deleteItemRow } from '../courses/itemRepository';
@@ -112,6 +113,14 @@ describe('importing a package again', () => {
       { answeredAt: 1000 },
       { answeredAt: 2000 },
     ]);
+  });
+
+  test('is recognized after a backup is restored on another phone', async () => {
+    const backupText = await writeBackupText(runtime);
+    runtime = await createTestRuntime();
+    await restoreBackupText(runtime, backupText);
+
+    expect(await importNotes([CAT_NOTE])).toMatchObject({ courseId: item.courseId, newCount: 0 });
   });
 
   test('makes a second course on request', async () => {

@@ -13,10 +13,12 @@ const PACKAGE_NAME_PATTERN = /\.(apkg|colpkg)$/i;
 /** @typedef {import('./createDeckBuilder').DeckCard} DeckCard */
 
 /**
- * `layout` is set for a text deck, and `ankiPackage` for a package, which the caller must close.
+ * A text deck has `layout` and `hasHtmlSyntax`. A package has `ankiPackage`, which the caller must
+ * close.
  *
  * @typedef {import('./createDeckBuilder').DeckContent & {
  *   layout?: import('./text/detectLayout').DeckLayout,
+ *   hasHtmlSyntax?: boolean,
  *   ankiPackage?: import('./package/readPackage').AnkiPackage,
  * }} Deck
  */

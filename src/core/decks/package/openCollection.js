@@ -34,7 +34,7 @@ async function* disableWriteAheadLog(chunks) {
     );
     chunkOffset += chunk.length;
     yield indexes.length > 0
-      ? Uint8Array.from(chunk).fill(1, indexes[0], indexes.at(-1) + 1)
+      ? new Uint8Array(chunk).fill(1, indexes[0], indexes.at(-1) + 1)
       : chunk;
   }
 }

@@ -7,7 +7,11 @@ import { assertDeckLimit, DeckError, decodePackagePart } from '../DeckError';
 
 const READ_BYTES = 64 * 1024;
 /** A decompressor returns only after all of its input, which a collection expands 10 to 100 times. */
-const DECOMPRESSOR_INPUT_BYTES = 4 * 1024;
+const DEFLATE_CODEC = { Decompressor: Inflate, inputBytes: 4096 };
+const ZSTD_CODEC = { Decompressor: Decompress, inputBytes: 1024 };
+/** The limit of zstd's own decoder. fzstd would allocate a window of up to 2 GB. */
+const MAX_WINDOW_BYTES = 2 ** 27;
+const SINGLE_SEGMENT_FLAG = 0x20;
 
 /**
  * @typedef {object} Archive
@@ -35,15 +39,15 @@ async function* readStoredChunks(handle, entry, reportProgress) {
   }
 }
 
-async function* decompressChunks(chunks, Decompressor, entry, reportProgress) {
+async function* decompressChunks(chunks, { Decompressor, inputBytes }, entry, reportProgress) {
   const outputChunks = [];
   const decompressor = new Decompressor((chunk) => outputChunks.push(chunk));
   const pushInput = (bytes, isFinal) =>
     decodePackagePart(entry.name, () => decompressor.push(bytes, isFinal));
 
   for await (const chunk of chunks) {
-    for (let offset = 0; offset < chunk.length; offset += DECOMPRESSOR_INPUT_BYTES) {
-      pushInput(chunk.subarray(offset, offset + DECOMPRESSOR_INPUT_BYTES), false);
+    for (let offset = 0; offset < chunk.length; offset += inputBytes) {
+      pushInput(chunk.subarray(offset, offset + inputBytes), false);
       yield* outputChunks.splice(0);
       await reportProgress();
     }
@@ -64,6 +68,19 @@ async function* verifyChecksum(chunks, entry) {
   }
 }
 
+/** Bytes 4 and 5 of a frame are its header and window descriptors. */
+async function* verifyWindowSize(chunks) {
+  let byteCount = 0;
+  for await (const chunk of chunks) {
+    if (byteCount === 0 && !(chunk[4] & SINGLE_SEGMENT_FLAG)) {
+      const windowBytes = 2 ** (10 + (chunk[5] >> 3));
+      assertDeckLimit('packageTooLarge', 'windowBytes', windowBytes, MAX_WINDOW_BYTES);
+    }
+    byteCount += chunk.length;
+    yield chunk;
+  }
+}
+
 /**
  * Streams the decompressed content of an entry. A zstd frame need not state its size, so the limit
  * is enforced on the output.
@@ -78,11 +95,11 @@ export async function* readEntryChunks(archive, entryName, { maxByteCount, repor
   const entry = archive.entries.get(entryName);
   let chunks = readStoredChunks(archive.handle, entry, reportProgress);
   if (entry.isDeflated) {
-    chunks = decompressChunks(chunks, Inflate, entry, reportProgress);
+    chunks = decompressChunks(chunks, DEFLATE_CODEC, entry, reportProgress);
   }
   chunks = verifyChecksum(chunks, entry);
   if (archive.usesZstd) {
-    chunks = decompressChunks(chunks, Decompress, entry, reportProgress);
+    chunks = decompressChunks(verifyWindowSize(chunks), ZSTD_CODEC, entry, reportProgress);
   }
   let byteCount = 0;
   for await (const chunk of chunks) {

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { encodeMessage, REVERSED_NOTE_TYPE } from '../../../../test/createAnkiCollection';
 import { createAnkiPackage, encodeZeroFrame } from '../../../../test/createAnkiPackage';
@@ -10,6 +12,7 @@ import { MAX_DECK_CARD_COUNT, MAX_INDEX_BYTES, MAX_PACKAGE_BYTES } from '../deck
 import { readDeck } from '../readDeck';
 
 const CAT_NOTE = { fields: ['chat', 'cat'] };
+const GIGABYTE_WINDOW_DESCRIPTOR = 20 << 3;
 
 let runtime;
 
@@ -53,6 +56,15 @@ describe.each(['anki2', 'anki21', 'anki21b'])('the format %s', (format) => {
   });
 });
 
+test('reads a ZIP64 archive', async () => {
+  // The entries of a package with CAT_NOTE, archived with `zip -fz`.
+  const bytes = readFileSync(path.join(__dirname, 'fixtures/zip64.apkg'));
+
+  expect(listCardSides(await readDeckFile(runtime, 'deck.apkg', bytes))).toEqual([
+    { front: 'chat', back: 'cat' },
+  ]);
+});
+
 test('orders new cards by their position', async () => {
   const deck = await readNotes(runtime, [
     { fields: ['second', '2'], cards: [{ due: 2_000_000_000 }] },
@@ -84,6 +96,11 @@ describe('refuses', () => {
 
   test.each([
     ['damaged', 'anki21', { 'collection.anki21': new Uint8Array(5000).fill(7) }],
+    [
+      'packageTooLarge',
+      'anki21b',
+      { media: encodeZeroFrame(0).fill(GIGABYTE_WINDOW_DESCRIPTOR, 5, 6) },
+    ],
     ['newerFormat', 'anki21b', { meta: encodeMessage([[1, 4]]) }],
     ['packageTooLarge', 'anki21b', { media: encodeZeroFrame(MAX_INDEX_BYTES) }],
   ])('with the code %s, and leaves nothing open', async (code, format, entries) => {

@@ -1,8 +1,7 @@
 import { assertDeckLimit, DeckError, decodePackagePart } from '../DeckError';
 import { MAX_INDEX_BYTES } from '../deckLimits';
 
-// Offsets follow PKWARE's APPNOTE, sections 4.3.7 to 4.3.16. fflate reads a directory only from an
-// archive that is wholly in memory.
+// fflate reads a ZIP directory only from an archive that is wholly in memory.
 const END_RECORD = { signature: 0x06054b50, byteCount: 22 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, byteCount: 20 };
 const ZIP64_END_RECORD_BYTES = 56;

@@ -15,6 +15,7 @@ import { MAX_DECK_CARD_COUNT } from '../deckLimits';
 /** Leaves room for blank lines, and for cards of many lines. */
 const MAX_RECORD_COUNT = 20 * MAX_DECK_CARD_COUNT;
 const DECODING_SHARE = 0.1;
+const HTML_SYNTAX_PATTERN = /<[a-z]|&#?\w{1,30};|\[sound:/i;
 
 /** Punctuation can be detected in place of the real delimiter, which then remains in the fronts. */
 function hasCompetingDelimiter({ delimiter, frontColumn, sampleRows }) {
@@ -59,12 +60,14 @@ async function convertRecords(records, layout, reportProgress) {
   addLayoutWarnings(builder, layout);
   const assembler = createNoteAssembler(layout, builder);
   const addIfComplete = (note) => note && addNote(builder, note, layout, reportProgress);
+  let hasHtmlSyntax = false;
   for (const row of readRows(records, layout)) {
+    hasHtmlSyntax ||= row.cells.some((cell) => HTML_SYNTAX_PATTERN.test(cell));
     await addIfComplete(assembler.appendRow(row));
     await reportProgress(row.lineNumber / records.length);
   }
   await addIfComplete(assembler.getLastNote());
-  return { ...builder.buildContent(), layout };
+  return { ...builder.buildContent(), layout, hasHtmlSyntax };
 }
 
 async function readSample(chunks) {

@@ -34,7 +34,8 @@ function ExtraLineRow({ value, onChange }) {
 }
 
 /**
- * The options of a text deck. They show the values in effect, whether chosen or detected.
+ * The options of a text deck. They show the values in effect, whether chosen or detected. An option
+ * that cannot apply to the deck is not shown.
  *
  * @param {{ reader: import('../hooks/useDeckReader').DeckReader }} props
  */
@@ -45,6 +46,12 @@ export function DeckOptionFields({ reader: { deck, options, changeOptions } }) {
   const hasExtraLines = [...deck.skipped, ...deck.warnings].some(({ reason }) =>
     EXTRA_LINE_REASONS.includes(reason),
   );
+  const isOneCardPerLine =
+    layout.cardSeparator === '\n' &&
+    deck.cardCount > 1 &&
+    deck.skippedCount + deck.warnings.length === 0;
+  const mayHaveCardSeparator = !ankiHeaders && (!isOneCardPerLine || 'cardSeparator' in options);
+  const mayHaveHtml = deck.hasHtmlSyntax || 'isHtml' in options;
   const unusedColumnCount =
     columnCount - (extraColumn ? 3 : 2) - (ankiHeaders?.metadataColumns.length ?? 0);
 
@@ -53,7 +60,7 @@ export function DeckOptionFields({ reader: { deck, options, changeOptions } }) {
       <SectionHeading title={t('decks.options.heading')} />
       <ListGroup>
         <SeparatorField optionName="delimiter" value={layout.delimiter} onChange={changeOptions} />
-        {!ankiHeaders && (
+        {mayHaveCardSeparator && (
           <SeparatorField
             optionName="cardSeparator"
             value={layout.cardSeparator}
@@ -69,12 +76,14 @@ export function DeckOptionFields({ reader: { deck, options, changeOptions } }) {
             onChange={changeOptions}
           />
         ))}
-        <SwitchRow
-          title={t('decks.options.isHtml')}
-          subtitle={t('decks.options.isHtmlHint')}
-          value={layout.isHtml}
-          onChange={(isHtml) => changeOptions({ isHtml })}
-        />
+        {mayHaveHtml && (
+          <SwitchRow
+            title={t('decks.options.isHtml')}
+            subtitle={t('decks.options.isHtmlHint')}
+            value={layout.isHtml}
+            onChange={(isHtml) => changeOptions({ isHtml })}
+          />
+        )}
       </ListGroup>
       {unusedColumnCount > 0 && (
         <StyledText variant="caption" color="onSurfaceVariant">

@@ -63,7 +63,11 @@ export function DeckSummaryCard({ counts, fileName, reader: { deck, progressStor
         <View style={styles.textColumn}>
           <StyledText variant="label">{title}</StyledText>
           {subtitle ? (
-            <StyledText variant="caption" color="onSurfaceVariant">
+            <StyledText
+              variant="caption"
+              color="onSurfaceVariant"
+              numberOfLines={subtitle === fileName ? 2 : undefined}
+            >
               {subtitle}
             </StyledText>
           ) : null}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SubdeckModal } from './SubdeckModal';
 import { ListGroup } from '../../../shared/components/layout/ListGroup';
 import { ListRow } from '../../../shared/components/layout/ListRow';
+import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 
 /**
@@ -15,6 +16,7 @@ import { useOverlays } from '../../../shared/hooks/useOverlays';
 export function SubdeckRow({ subdecks, selectedIndexes, onChange }) {
   const { t } = useTranslation();
   const { showModal } = useOverlays();
+  const isNarrowWindow = useIsNarrowWindow();
 
   async function chooseSubdecks() {
     const indexes = await showModal(SubdeckModal, { subdecks, selectedIndexes });
@@ -26,7 +28,7 @@ export function SubdeckRow({ subdecks, selectedIndexes, onChange }) {
   return (
     <ListGroup>
       <ListRow
-        icon="list"
+        icon={isNarrowWindow ? undefined : 'list'}
         title={t('decks.subdecks.title')}
         subtitle={t('decks.subdecks.summary', {
           selected: selectedIndexes.length,
