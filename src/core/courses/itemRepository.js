@@ -42,8 +42,6 @@ import { linkItemMedia } from '../content/media/mediaRepository';
 
 /** @typedef {NewItem & ReviewState & { courseTitle: string, language: string | null }} Item */
 
-/** @typedef {Pick<Item, 'id' | 'type' | 'difficulty' | 'contentFormat' | 'prompt' | 'answer' | 'dueDate' | 'intervalDays'>} ItemSummary */
-
 const OPTIONAL_COLUMN_DEFAULTS = Object.entries({
   sourceId: null,
   chapterId: null,
@@ -148,18 +146,4 @@ export async function updateItemContent(connection, itemId, content) {
 export async function deleteItemRow(connection, itemId) {
   await recordRejectedItem(connection, itemId);
   await connection.runAsync('DELETE FROM items WHERE id = ?', [itemId]);
-}
-
-/**
- * @param {Connection} connection
- * @param {string} courseId
- * @param {number} [maxCount] Defaults to no limit.
- * @returns {Promise<ItemSummary[]>} In course order.
- */
-export function listCourseItems(connection, courseId, maxCount = -1) {
-  return connection.getAllAsync(
-    `SELECT id, type, difficulty, contentFormat, prompt, answer, dueDate, intervalDays
-     FROM items WHERE courseId = ? ORDER BY sortOrder, rowid LIMIT ?`,
-    [courseId, maxCount],
-  );
 }

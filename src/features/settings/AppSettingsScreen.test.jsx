@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { writeBackupText } from '../../../test/backupHelpers';
 import { createTestRuntime, selectRows } from '../../../test/createTestRuntime';
-import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl, renderApp, tapButtonAt } from '../../../test/renderApp';
 import { loadSettingsStore } from '../../core/settings/settingsStore';
 
 let runtime;
@@ -154,10 +154,10 @@ test('names the cause of a refused file', async () => {
   expect(await screen.findByText('This backup is incomplete')).toBeOnTheScreen();
 });
 
-test('ignores a confirmation that immediately follows "Delete all data"', async () => {
-  await pressButton('Delete all data');
+test('a double tap on "Delete all data" does not confirm', async () => {
+  await tapButtonAt('Delete all data', 700);
 
-  await pressButton('Delete everything');
+  await tapButtonAt('Delete everything', 700);
 
   expect(await listCourseTitles()).toEqual(['Current']);
 });

@@ -10,17 +10,23 @@ const VIEW_WIDTH = 1000;
 const STROKE_WIDTH = 7;
 const LABEL_FONT_SIZE = 44;
 
+/** Keeps an outline visible on a picture of its own color. */
+function addHalo(mask) {
+  return mask.state === 'revealed' ? [{ ...mask, state: 'halo' }, mask] : mask;
+}
+
 function MaskShape({ mask, viewHeight }) {
   const palette = useColorPalette();
   const [x, width] = [mask.left * VIEW_WIDTH, mask.width * VIEW_WIDTH];
   const [y, height] = [mask.top * viewHeight, mask.height * viewHeight];
   const paint = {
-    active: { fill: palette.brand },
+    active: { fill: palette.brand, stroke: palette.onBrand, strokeWidth: STROKE_WIDTH },
     inactive: {
       fill: palette.inactiveMask,
       stroke: palette.inputOutline,
       strokeWidth: STROKE_WIDTH / 3,
     },
+    halo: { fill: 'none', stroke: palette.onBrand, strokeWidth: 2 * STROKE_WIDTH },
     revealed: { fill: 'none', stroke: palette.brand, strokeWidth: STROKE_WIDTH },
   }[mask.state];
 
@@ -95,7 +101,7 @@ export function MaskedImage({ uri, aspectRatio, masks, overlayName, ...imageProp
           viewBox={`0 0 ${VIEW_WIDTH} ${viewHeight}`}
           style={StyleSheet.absoluteFill}
         >
-          {masks.map((mask, maskIndex) => (
+          {masks.flatMap(addHalo).map((mask, maskIndex) => (
             <MaskShape key={maskIndex} mask={mask} viewHeight={viewHeight} />
           ))}
         </Svg>
