@@ -63,6 +63,17 @@ describe('a book of three chapters', () => {
     expect(await screen.findByText(/^Nothing is left to ask/)).toBeOnTheScreen();
   });
 
+  test('says when the model finds nothing in the sentences that are left', async () => {
+    runtime.apiClient.setDelayMs(1000);
+    const emptyResponse = { items: [], isNothingToLearn: true };
+    runtime.apiClient.enqueueResponse('generateItems', emptyResponse);
+    runtime.apiClient.enqueueResponse('generateItems', emptyResponse);
+
+    await pressButtons(/^Organelles/, /^More questions/);
+
+    expect(await screen.findByText(/^Nothing is left to ask/)).toBeOnTheScreen();
+  });
+
   test('removes a chapter only after confirmation', async () => {
     await pressButtons(/^Organelles/, 'Remove');
     expect(await countItems()).toBe(30);

@@ -24,6 +24,22 @@ const ACTIVATION_DISTANCE = 12;
 /** A released row opens or closes by where its velocity would take it in this time. */
 const PROJECTION_SECONDS = 0.1;
 
+function DeleteAction({ width, distance, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyleSheet(defineStyles);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: distance.get() / (width + BUTTON_GAP) }));
+  return (
+    <Animated.View style={[styles.action, { width }, fadeStyle]}>
+      <PressableScale onPress={onPress} style={styles.button}>
+        <Icon name="trash" size={22} color="onPrimary" />
+        <StyledText variant="labelSmall" color="onPrimary">
+          {t('common.delete')}
+        </StyledText>
+      </PressableScale>
+    </Animated.View>
+  );
+}
+
 /**
  * Reveals a Delete button at the trailing edge of a row. `ReanimatedSwipeable` cannot do so in a
  * right-to-left layout: its empty right-hand layer covers the left-hand actions and takes their taps.
@@ -31,8 +47,6 @@ const PROJECTION_SECONDS = 0.1;
  * @param {{ onDelete: () => void, renderRow: (isOpen: boolean) => import('react').ReactNode }} props
  */
 export function SwipeToDelete({ onDelete, renderRow }) {
-  const { t } = useTranslation();
-  const styles = useStyleSheet(defineStyles);
   const openingSign = useLayoutDirection() === 'rtl' ? 1 : -1;
   const width = BUTTON_WIDTH * clamp(useWindowDimensions().fontScale, 1, 2);
   const openDistance = width + BUTTON_GAP;
@@ -64,18 +78,10 @@ export function SwipeToDelete({ onDelete, renderRow }) {
   const rowStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: openingSign * distance.get() }],
   }));
-  const actionStyle = useAnimatedStyle(() => ({ opacity: distance.get() / openDistance }));
 
   return (
     <View>
-      <Animated.View aria-hidden={!isOpen} style={[styles.action, { width }, actionStyle]}>
-        <PressableScale disabled={!isOpen} onPress={requestDeletion} style={styles.button}>
-          <Icon name="trash" size={22} color="onPrimary" />
-          <StyledText variant="labelSmall" color="onPrimary">
-            {t('common.delete')}
-          </StyledText>
-        </PressableScale>
-      </Animated.View>
+      {isOpen && <DeleteAction width={width} distance={distance} onPress={requestDeletion} />}
       <GestureDetector gesture={panGesture} touchAction="pan-y">
         <Animated.View style={rowStyle}>
           {renderRow(isOpen)}
