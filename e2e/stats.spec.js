@@ -28,11 +28,12 @@ test('three study days make a streak of 3, and a missed day resets it to 0', asy
 
   await relaunchAt(page, '2027-03-11T18:00:00');
   await app.getByRole('tab', { name: 'Stats' }).click();
-  await expect(app.getByLabel('Day streak, 3, best 3')).toBeVisible();
+  await expect(app.getByText('3 days in a row')).toBeVisible();
 
   await relaunchAt(page, '2027-03-12T08:00:00');
   await app.getByRole('tab', { name: 'Stats' }).click();
-  await expect(app.getByLabel('Day streak, 0, best 3')).toBeVisible();
+  await expect(app.getByText('0 days in a row')).toBeVisible();
+  await expect(app.getByText('Best 3')).toBeVisible();
 });
 
 test('a deleted course leaves Study and the mastery list', async ({ app, launchApp }) => {
@@ -51,7 +52,7 @@ test('a deleted course leaves Study and the mastery list', async ({ app, launchA
   await app.getByRole('dialog').getByRole('button', { name: 'Delete course' }).click();
 
   await app.getByRole('tab', { name: 'Stats' }).click();
-  await expect(masteryRows).toHaveText([/^French Revolution/]);
+  await expect(masteryRows).toHaveText([/French Revolution/]);
   await app.getByRole('tab', { name: 'Home' }).click();
   await app.getByRole('button', { name: 'Study', exact: true }).click();
   await expect(app.getByRole('progressbar', { name: '0 of 1 answered' })).toBeVisible();
@@ -63,7 +64,7 @@ test('a drag across the 30-day chart selects the day on which it ends', async ({
   launchApp,
   page,
 }) => {
-  const chart = app.getByRole('group', { name: 'Minutes' });
+  const chart = app.getByRole('group', { name: 'Screen time earned' });
   await page.clock.setFixedTime('2027-03-10T12:00:00');
   await launchApp({ dailyActivity: { '2027-03-01': { attemptCount: 1, minutesEarned: 12 } } });
   await app.getByRole('tab', { name: 'Stats' }).click();

@@ -13,7 +13,7 @@ export function SampleDataPanel() {
         Sample data
       </StyledText>
       <StyledText variant="caption" color="onSurfaceVariant" language="en">
-        Five courses and a month of history, in place of everything in this preview.
+        Six courses and a month of history, in place of everything in this preview.
       </StyledText>
       <AppButton
         variant="tonal"

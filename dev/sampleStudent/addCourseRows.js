@@ -2,6 +2,13 @@ import { getItemSortOrder } from '../../src/core/generation/sourceRepository';
 import { isDocument } from '../../src/core/generation/sourceTypes';
 import { createItemRow } from '../seeds/createItemRow';
 
+const DEFAULT_COURSE_COLUMNS = {
+  isPaused: 0,
+  answerMode: 'flip',
+  frontLanguage: null,
+  backLanguage: null,
+};
+
 /**
  * One chunk, and in a document also one chapter. The sections share the source's pages equally.
  *
@@ -18,7 +25,8 @@ import { createItemRow } from '../seeds/createItemRow';
  * @property {(Partial<import('../../src/core/generation/sourceRepository').Source> & {
  *   sections?: SampleSection[],
  *   cards?: { prompt: string, answer: string }[],
- * })[]} sources `cards` are the items of a deck.
+ *   contentFormat?: 'html',
+ * })[]} sources `cards` are the items of a deck, in `contentFormat`.
  */
 
 function addItemRow({ rows, createId }, { id: sourceId, courseId }, item) {
@@ -61,32 +69,36 @@ function addSectionRows(simulation, source, section, { chunkIndex, pageCount }) 
  * @param {import('./loadSampleStudent').Simulation} simulation
  * @param {SampleCourse} sampleCourse
  * @param {{ createdAt: number, examDate: string | null }} dates
- * @returns {void}
+ * @returns {object} The row of the course.
  */
 export function addCourseRows(simulation, { course, sources }, dates) {
   const { rows, createId } = simulation;
   const courseId = createId();
-  rows.courses.push({ id: courseId, colorIndex: rows.courses.length, ...course, ...dates });
+  const colorIndex = rows.courses.length;
+  rows.courses.push({ id: courseId, colorIndex, ...DEFAULT_COURSE_COLUMNS, ...course, ...dates });
 
-  sources.forEach(({ sections = [], cards = [], ...columns }, sourceIndex) => {
-    const source = {
-      id: createId(),
-      courseId,
-      sourceIndex,
-      title: null,
-      pageCount: null,
-      status: 'ready',
-      createdAt: dates.createdAt,
-      ...columns,
-    };
-    rows.sources.push(source);
-    cards.forEach((card, cardIndex) => {
-      const sortOrder = getItemSortOrder(source, cardIndex);
-      addItemRow(simulation, source, { ...card, origin: 'deck', sortOrder });
-    });
-    sections.forEach((section, chunkIndex) => {
-      const pageCount = source.pageCount / sections.length;
-      addSectionRows(simulation, source, section, { chunkIndex, pageCount });
-    });
-  });
+  sources.forEach(
+    ({ sections = [], cards = [], contentFormat = 'plain', ...columns }, sourceIndex) => {
+      const source = {
+        id: createId(),
+        courseId,
+        sourceIndex,
+        title: null,
+        pageCount: null,
+        status: 'ready',
+        createdAt: dates.createdAt,
+        ...columns,
+      };
+      rows.sources.push(source);
+      cards.forEach((card, cardIndex) => {
+        const sortOrder = getItemSortOrder(source, cardIndex);
+        addItemRow(simulation, source, { ...card, origin: 'deck', contentFormat, sortOrder });
+      });
+      sections.forEach((section, chunkIndex) => {
+        const pageCount = source.pageCount / sections.length;
+        addSectionRows(simulation, source, section, { chunkIndex, pageCount });
+      });
+    },
+  );
+  return rows.courses.at(-1);
 }

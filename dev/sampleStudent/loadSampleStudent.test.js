@@ -21,15 +21,22 @@ test('adds only valid items', async () => {
 
   const errors = rows.map((row) => validateItem({ ...row, choices: JSON.parse(row.choices) }));
 
-  expect(errors).toEqual(Array(58).fill({}));
+  expect(errors).toEqual(Array(98).fill({}));
 });
 
 test('has a 12-day streak', async () => {
-  expect((await loadSummary()).streakDayCount).toBe(12);
+  expect((await loadSummary()).streak.dayCount).toBe(12);
 });
 
-test('has reviews due today', async () => {
-  expect((await loadSummary()).plan.reviewCount).toBeGreaterThan(0);
+test.each(['reviewCount', 'newCount'])(
+  'has a plan for today with a %s of at least 5',
+  async (countName) => {
+    expect((await loadSummary()).plan[countName]).toBeGreaterThanOrEqual(5);
+  },
+);
+
+test('is on track for an exam', async () => {
+  expect((await loadSummary()).plan.nextExam.status).toBe('onTrack');
 });
 
 test('has a balance equal to the minutes earned less the minutes spent', async () => {

@@ -12,7 +12,8 @@ import { MINUTE_MS, SECOND_MS } from '../../src/platform/time/timeUnits';
 
 const STUDY_SECONDS_BY_TYPE = { quiz: 35, flashcard: 20, oral: 110 };
 const POMODORO_SECONDS = 25 * 60;
-const MIN_SESSION_ITEM_COUNT = 9;
+const NEW_ITEMS_PER_COURSE = 2;
+const MIN_SESSION_ITEM_COUNT = 14;
 const MIN_BALANCE_MINUTES = 15;
 
 /** Answers cycle through these self-assessments. */
@@ -78,6 +79,8 @@ function simulateAnswer(simulation, session, item) {
   }
 
   Object.assign(item, computeNextSchedule(item, response.grade, activity.localDate));
+  item.firstAnsweredAt ??= now;
+  item.lastReviewedAt = now;
   if (!isCorrect) {
     item.lastFailedAt = now;
   }
@@ -88,7 +91,7 @@ function simulateAnswer(simulation, session, item) {
 }
 
 /**
- * Answers the due and new items, then practices those that earned longest ago if they are few.
+ * Answers the due items and a few new ones, then practices those that earned longest ago if they are few.
  *
  * @param {Simulation} simulation
  * @param {'study' | 'unlockStudy'} kind
@@ -96,8 +99,15 @@ function simulateAnswer(simulation, session, item) {
  * @returns {void}
  */
 export function simulateStudySession(simulation, kind, startedAt) {
-  const { items } = simulation.rows;
+  const { courses, items: allItems } = simulation.rows;
   const today = getLocalDate(startedAt);
+  const items = courses
+    .filter((course) => !course.isPaused)
+    .flatMap((course) => {
+      const courseItems = allItems.filter((item) => item.courseId === course.id);
+      const answeredCount = courseItems.filter((item) => item.dueDate !== null).length;
+      return courseItems.slice(0, answeredCount + NEW_ITEMS_PER_COURSE);
+    });
   const scheduledItems = items.filter((item) => !isPractice(item, today));
   const practiceItems = items
     .filter((item) => isPractice(item, today))

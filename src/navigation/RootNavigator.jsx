@@ -33,7 +33,7 @@ function TabNavigator() {
 /** Shows onboarding until it is completed, then the tabs and the screens pushed over them. */
 export function RootNavigator() {
   const { background } = useColorPalette();
-  const { dismissModal } = useOverlays();
+  const { dismissScreenOverlays } = useOverlays();
   const { settingsStore } = useRuntime();
   const hasCompletedOnboarding = useStore(settingsStore, (state) => state.hasCompletedOnboarding);
   const navigationRef = useNavigationContainerRef();
@@ -54,7 +54,7 @@ export function RootNavigator() {
       theme={theme}
       direction={useLayoutDirection()}
       documentTitle={{ enabled: false }}
-      onStateChange={dismissModal}
+      onStateChange={dismissScreenOverlays}
     >
       <Stack.Navigator>
         {routes.map((route) => (

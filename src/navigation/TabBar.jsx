@@ -4,6 +4,7 @@ import { Platform, View } from 'react-native';
 import { PressableScale } from '../shared/components/buttons/PressableScale';
 import { Icon } from '../shared/components/labels/Icon';
 import { StyledText } from '../shared/components/labels/StyledText';
+import { SPACING } from '../shared/theme/dimensions';
 import { useStyleSheet } from '../shared/theme/useStyleSheet';
 
 // VoiceOver calls the children of a `tabbar` tabs; iOS has no trait for `tablist` or `tab`.
@@ -59,5 +60,11 @@ const defineStyles = (palette) => ({
     borderTopColor: palette.outline,
     backgroundColor: palette.surface,
   },
-  tab: { flex: 1, minHeight: 54, alignItems: 'center', justifyContent: 'center', paddingTop: 3 },
+  tab: {
+    flex: 1,
+    minHeight: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: SPACING.tiny,
+  },
 });

@@ -17,7 +17,7 @@ async function submitAnswersAt(localTimes) {
 
 function loadSummaryAt(localTime) {
   return runtime.database.runRead((connection) =>
-    loadStatsSummary(connection, { now: Date.parse(localTime), includesOral: true }),
+    loadStatsSummary(connection, Date.parse(localTime)),
   );
 }
 
@@ -57,8 +57,7 @@ test('keeps the streak across the end of DST in Paris, then in New York', async 
   ]);
 
   expect(await loadSummaryAt('2027-11-08T12:00')).toMatchObject({
-    streakDayCount: 10,
-    bestStreakDayCount: 10,
+    streak: { dayCount: 10, bestDayCount: 10 },
   });
 });
 
@@ -70,7 +69,7 @@ test.each([
 
   await submitAnswersAt(localTimes);
 
-  expect(await loadSummaryAt(localTimes.at(-1))).toMatchObject({ streakDayCount: 3 });
+  expect(await loadSummaryAt(localTimes.at(-1))).toMatchObject({ streak: { dayCount: 3 } });
 });
 
 test('splits timer work at the midnight that ends a 25-hour day', async () => {

@@ -1,5 +1,4 @@
-import { getStreakDayCount, listDailyActivity } from './dailyActivityRepository';
-import { getLocalDate, shiftLocalDate } from '../../platform/time/localDate';
+import { loadStreak } from './loadStreak';
 import { countCourses, findCourse } from '../courses/courseRepository';
 import { getBalanceMinutes } from '../ledger/ledgerRepository';
 import { loadDailyPlan } from '../study/plan/loadDailyPlan';
@@ -13,9 +12,7 @@ import { hasAnyItem } from '../study/plan/studyQueueRepository';
  * @property {number} courseCount
  * @property {number} failedCount Courses with a failed import.
  * @property {number} balanceMinutes
- * @property {number} streakDayCount
- * @property {string} today
- * @property {string[]} studyDates Those of the last seven days that had an attempt.
+ * @property {import('./loadStreak').Streak} streak
  */
 
 /**
@@ -24,8 +21,6 @@ import { hasAnyItem } from '../study/plan/studyQueueRepository';
  * @returns {Promise<HomeSummary>}
  */
 export async function loadHomeSummary(connection, options) {
-  const today = getLocalDate(options.now);
-  const recentDays = await listDailyActivity(connection, shiftLocalDate(today, -6), today);
   const plan = await loadDailyPlan(connection, options);
   return {
     plan,
@@ -33,8 +28,6 @@ export async function loadHomeSummary(connection, options) {
     hasItems: await hasAnyItem(connection),
     ...(await countCourses(connection)),
     balanceMinutes: await getBalanceMinutes(connection),
-    streakDayCount: await getStreakDayCount(connection, today),
-    today,
-    studyDates: recentDays.filter((day) => day.attemptCount > 0).map((day) => day.localDate),
+    streak: await loadStreak(connection, options.now),
   };
 }

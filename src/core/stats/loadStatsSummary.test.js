@@ -3,9 +3,9 @@ import { createTestRuntime } from '../../../test/createTestRuntime';
 
 const NOW = new Date(2027, 2, 10, 12).getTime();
 
-async function loadSeededSummary(seed, { includesOral = true } = {}) {
+async function loadSeededSummary(seed) {
   const { database } = await createTestRuntime(seed);
-  return database.runRead((connection) => loadStatsSummary(connection, { now: NOW, includesOral }));
+  return database.runRead((connection) => loadStatsSummary(connection, NOW));
 }
 
 test('lists each of the last 30 days, with zeros for a day without activity', async () => {
@@ -20,53 +20,23 @@ test('lists each of the last 30 days, with zeros for a day without activity', as
   expect(activityDays.map((day) => day.minutesEarned)).toEqual([4, ...Array(28).fill(0), 7]);
 });
 
-test('forecasts seven days of reviews, with overdue items on the first', async () => {
-  const dueDates = [null, '2027-03-01', '2027-03-10', '2027-03-11', '2027-03-16', '2027-03-17'];
-  const items = dueDates.map((dueDate) => ({ dueDate }));
-
-  const { forecastDays } = await loadSeededSummary({ courses: [{ items }] });
-
-  expect(forecastDays.map((day) => day.reviewCount)).toEqual([2, 1, 0, 0, 0, 0, 1]);
+test.each([
+  ['no activity', {}, false],
+  ['only timer work', { '2027-03-09': { studySeconds: 1500 } }, true],
+  ['only an answer older than 30 days', { '2027-01-05': { attemptCount: 1 } }, true],
+])('sets hasHistory after %s', async (_, dailyActivity, expectedHasHistory) => {
+  expect((await loadSeededSummary({ dailyActivity })).hasHistory).toBe(expectedHasHistory);
 });
 
-test('omits oral items from today only when includesOral is false', async () => {
-  const items = ['2027-03-10', '2027-03-13'].map((dueDate) => ({ dueDate, type: 'oral' }));
+test('lists the days of the last seven with an attempt as study dates', async () => {
+  const { streak } = await loadSeededSummary({
+    dailyActivity: {
+      '2027-03-03': { attemptCount: 1 },
+      '2027-03-04': { attemptCount: 1 },
+      '2027-03-09': { studySeconds: 1500 },
+      '2027-03-10': { attemptCount: 1 },
+    },
+  });
 
-  const { forecastDays } = await loadSeededSummary(
-    { courses: [{ items }] },
-    { includesOral: false },
-  );
-
-  expect(forecastDays.map((day) => day.reviewCount)).toEqual([0, 0, 0, 1, 0, 0, 0]);
-});
-
-test('counts an item as mastered from an interval of 21 days', async () => {
-  const items = [
-    {},
-    { dueDate: '2027-03-20', intervalDays: 20 },
-    { dueDate: '2027-03-20', intervalDays: 21 },
-  ];
-
-  const { courses } = await loadSeededSummary({ courses: [{ items }] });
-
-  expect(courses).toMatchObject([{ itemCount: 3, newCount: 1, masteredCount: 1 }]);
-});
-
-test('omits a course without items', async () => {
-  const { courses } = await loadSeededSummary({ courses: [{ items: [] }] });
-
-  expect(courses).toEqual([]);
-});
-
-test('lists the five latest sessions, newest first', async () => {
-  const sessions = [3, 1, 6, 2, 5, 4].map((startedAt) => ({
-    id: `session-${startedAt}`,
-    kind: 'study',
-    startedAt,
-    endedAt: startedAt,
-  }));
-
-  const { recentSessions } = await loadSeededSummary({ rows: { sessions } });
-
-  expect(recentSessions.map((session) => session.startedAt)).toEqual([6, 5, 4, 3, 2]);
+  expect(streak.studyDates).toEqual(['2027-03-04', '2027-03-10']);
 });

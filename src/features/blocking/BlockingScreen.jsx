@@ -5,16 +5,18 @@ import { BlockingOptionList } from './components/BlockingOptionList';
 import { BlockingStatusCard } from './components/BlockingStatusCard';
 import { NotificationsOffNotice } from './components/NotificationsOffNotice';
 import { SetupButtons } from './components/SetupButtons';
-import { StatusMessage } from './components/StatusMessage';
 import { PeriodList } from './hours/PeriodList';
+import { STATUS_ICONS } from './statusIcons';
 import { StrictModeRow } from './strictMode/StrictModeRow';
 import { useIsStrictModeOn } from './strictMode/useIsStrictModeOn';
 import { FocusLockRow } from '../../shared/components/blocking/FocusLockRow';
+import { BlockedAppsIllustration } from '../../shared/components/illustrations/BlockedAppsIllustration';
 import { IconCaption } from '../../shared/components/labels/IconCaption';
 import { SectionHeading } from '../../shared/components/labels/SectionHeading';
 import { ListGroup } from '../../shared/components/layout/ListGroup';
 import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
 import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
+import { EmptyListMessage } from '../../shared/components/states/EmptyListMessage';
 import { useRuntime } from '../../shared/hooks/useRuntime';
 import { useSelectionEditor } from '../../shared/hooks/useSelectionEditor';
 
@@ -48,11 +50,16 @@ function BlockingRules({ state, onChooseApps }) {
 }
 
 function SetupStep({ status }) {
+  const { t } = useTranslation();
   // Strict mode also refuses a restore and a deletion, so it stays reachable without access.
   const isStrict = useIsStrictModeOn();
   return (
     <>
-      <StatusMessage status={status} />
+      <EmptyListMessage
+        {...(STATUS_ICONS[status] ?? { Illustration: BlockedAppsIllustration })}
+        title={t(`blocking.status.${status}.title`)}
+        message={t(`blocking.status.${status}.message`)}
+      />
       {isStrict && (
         <ListGroup>
           <StrictModeRow />

@@ -9,6 +9,7 @@ import { FirstCourseCard } from './components/FirstCourseCard';
 import { NextExamCard } from './components/NextExamCard';
 import { ShortcutRow } from './components/ShortcutRow';
 import { loadHomeSummary } from '../../core/stats/loadHomeSummary';
+import { formatDecimal } from '../../platform/i18n/formatters';
 import { SquareIconButton } from '../../shared/components/buttons/SquareIconButton';
 import { TonePill } from '../../shared/components/labels/TonePill';
 import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
@@ -16,6 +17,7 @@ import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
 import { QueryFallback } from '../../shared/components/states/QueryFallback';
 import { useCanStudyOral } from '../../shared/hooks/useCanStudyOral';
 import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
+import { useIsNarrowWindow } from '../../shared/hooks/useIsNarrowWindow';
 import { useSettings } from '../../shared/hooks/useSettings';
 
 function HomeCards({ summary }) {
@@ -39,6 +41,7 @@ function HomeCards({ summary }) {
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   const settings = useSettings();
   const includesOral = useCanStudyOral();
   const query = useDatabaseQuery(
@@ -47,7 +50,7 @@ export function HomeScreen() {
       [settings, includesOral],
     ),
   );
-  const streakDayCount = query.data?.streakDayCount ?? 0;
+  const streakDayCount = query.data?.streak.dayCount ?? 0;
 
   const header = (
     <ScreenHeader title={t('home.title')}>
@@ -57,7 +60,11 @@ export function HomeScreen() {
           aria-label={t('home.streakLabel', { count: streakDayCount })}
           tone="streak"
           icon="flame"
-          label={t('home.streak', { count: streakDayCount })}
+          label={
+            isNarrowWindow
+              ? formatDecimal(streakDayCount)
+              : t('home.streak', { count: streakDayCount })
+          }
         />
       )}
       <SquareIconButton

@@ -9,7 +9,7 @@ import { ListGroup } from '../../shared/components/layout/ListGroup';
 import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
 import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
 import { Callout } from '../../shared/components/states/Callout';
-import { GAP } from '../../shared/theme/dimensions';
+import { CARD_PADDING, GAP, SPACING } from '../../shared/theme/dimensions';
 
 const DISCLOSURE_SECTIONS = [
   {
@@ -74,6 +74,6 @@ export function DataDisclosureScreen() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: GAP, paddingVertical: 14 },
-  textColumn: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', gap: GAP, paddingVertical: CARD_PADDING },
+  textColumn: { flex: 1, gap: SPACING.hairline },
 });

@@ -1,60 +1,55 @@
-import { useCallback, useState } from 'react';
+import { Fragment, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActivityCharts } from './components/ActivityCharts';
-import { CourseMasteryCard } from './components/CourseMasteryCard';
-import { EmptyHistoryMessage } from './components/EmptyHistoryMessage';
-import { PeriodMetrics } from './components/PeriodMetrics';
-import { RecentSessionList } from './components/RecentSessionList';
-import { ReviewForecastChart } from './components/ReviewForecastChart';
+import { AccuracyCard } from './components/AccuracyCard';
+import { DetailSections } from './components/DetailSections';
+import { EmptyPeriodMessage } from './components/EmptyPeriodMessage';
+import { MinutesCard } from './components/MinutesCard';
+import { StudyTimeCard } from './components/StudyTimeCard';
 import { loadStatsSummary, PERIOD_DAY_COUNTS } from '../../core/stats/loadStatsSummary';
 import { SegmentedControl } from '../../shared/components/forms/SegmentedControl';
 import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
 import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
+import { StreakCard } from '../../shared/components/progress/StreakCard';
 import { QueryFallback } from '../../shared/components/states/QueryFallback';
-import { useCanStudyOral } from '../../shared/hooks/useCanStudyOral';
 import { useDatabaseQuery } from '../../shared/hooks/useDatabaseQuery';
 
-function hasStudyHistory({ bestStreakDayCount, recentSessions }) {
-  return bestStreakDayCount > 0 || recentSessions.length > 0;
-}
+function StatisticsCards({
+  summary: { activityDays, hasHistory, hasItems, streak },
+  periodDayCount,
+}) {
+  // The first render holds only the cards at the top of the screen.
+  const showsAllCards = useDeferredValue(true, false);
+  const days = activityDays.slice(-periodDayCount);
+  const chartProps = { days, today: streak.today };
+  const hasCounter = (counterName) => days.some((day) => day[counterName] > 0);
 
-function StatisticsCards({ summary, periodDayCount }) {
-  const { today, courses, forecastDays, recentSessions } = summary;
-  const days = summary.activityDays.slice(-periodDayCount);
-  const hasAnsweredItems = courses.some((course) => course.newCount < course.itemCount);
   return (
     <>
-      {hasStudyHistory(summary) ? (
-        <>
-          <PeriodMetrics summary={summary} days={days} />
-          <ActivityCharts key={periodDayCount} days={days} today={today} />
-        </>
-      ) : (
-        <EmptyHistoryMessage hasCourses={courses.length > 0} />
-      )}
-      {courses.length > 0 && <CourseMasteryCard courses={courses} />}
-      {hasAnsweredItems && <ReviewForecastChart days={forecastDays} today={today} />}
-      {recentSessions.length > 0 && <RecentSessionList sessions={recentSessions} today={today} />}
+      <Fragment key={periodDayCount}>
+        {hasCounter('minutesEarned') || hasCounter('minutesSpent') ? (
+          <MinutesCard {...chartProps} />
+        ) : (
+          <EmptyPeriodMessage hasHistory={hasHistory} hasItems={hasItems} />
+        )}
+        {streak.bestDayCount > 0 && <StreakCard streak={streak} />}
+        {showsAllCards && hasCounter('attemptCount') && <AccuracyCard {...chartProps} />}
+        {showsAllCards && hasCounter('studySeconds') && <StudyTimeCard {...chartProps} />}
+      </Fragment>
+      {showsAllCards && <DetailSections today={streak.today} />}
     </>
   );
 }
 
-/** The Stats tab: the last 7 or 30 days, mastery, upcoming reviews and recent sessions. */
+/** The Stats tab: the last 7 or 30 days, the streak, mastery, upcoming reviews and recent sessions. */
 export function StatisticsScreen() {
   const { t } = useTranslation();
   const [periodDayCount, setPeriodDayCount] = useState(PERIOD_DAY_COUNTS[0]);
-  const includesOral = useCanStudyOral();
-  const query = useDatabaseQuery(
-    useCallback(
-      (connection, now) => loadStatsSummary(connection, { now, includesOral }),
-      [includesOral],
-    ),
-  );
+  const query = useDatabaseQuery(loadStatsSummary);
 
   const header = (
     <ScreenHeader title={t('common.tabs.Stats')}>
-      {query.data && hasStudyHistory(query.data) && (
+      {query.data?.hasHistory && (
         <SegmentedControl
           label={t('stats.periodLabel')}
           options={PERIOD_DAY_COUNTS.map((dayCount) => ({

@@ -26,7 +26,8 @@ async function openStats(seed) {
   await pressControl('tab', 'Stats');
 }
 
-const getMinutesChart = () => within(screen.getByLabelText('Minutes'));
+const getChart = (title) => within(screen.getByLabelText(title));
+const getMinutesChart = () => getChart('Screen time earned');
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 2, 10, 12) });
@@ -47,10 +48,23 @@ test('offers to study when there is a course but no history', async () => {
 test('summarizes the last 7 days', async () => {
   await openStats({ dailyActivity: DAILY_ACTIVITY });
 
-  expect(await screen.findByLabelText('Day streak, 2, best 2')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Accuracy, 80%')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Study time, 1h, 10 min')).toBeOnTheScreen();
-  expect(screen.getByText('10 min a day')).toBeOnTheScreen();
+  expect(await screen.findByText('35 min per study day')).toBeOnTheScreen();
+  expect(getChart('Study time').getByText('1h 10')).toBeOnTheScreen();
+  expect(getChart('Accuracy').getByText('80%')).toBeOnTheScreen();
+});
+
+test('asks for an answer today while the streak ends yesterday', async () => {
+  await openStats({ dailyActivity: DAILY_ACTIVITY });
+
+  expect(await screen.findByText('2 days in a row')).toBeOnTheScreen();
+  expect(screen.getByText('One answer today keeps it going')).toBeOnTheScreen();
+});
+
+test('shows no chart of a period without activity', async () => {
+  await openStats({ dailyActivity: { '2027-02-20': DAILY_ACTIVITY['2027-02-20'] } });
+
+  expect(await screen.findByText('Ready when you are')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^(Screen time earned|Accuracy|Study time)$/)).toBeNull();
 });
 
 test('includes older days in the 30-day period', async () => {
@@ -91,16 +105,16 @@ test('counts the mastered, learning and new items of a course', async () => {
 
   await openStats({ courses: [{ items }] });
 
-  const name = 'Cell Biology, 25%, 1 mastered, 1 learning, 2 new';
+  const name = 'Cell Biology, 25% mastered · 1 learning · 2 new';
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
 test('expands the mastery list to every course', async () => {
   await openStats({ courses: Array(7).fill({ items: [{}] }) });
 
-  await pressButton('Show all courses');
+  await pressButton('Show more courses');
 
-  expect(screen.getAllByRole('button', { name: /^Cell Biology/ })).toHaveLength(7);
+  expect(await screen.findAllByRole('button', { name: /^Cell Biology/ })).toHaveLength(7);
 });
 
 test('describes study sessions by their answers and timer sessions by their length', async () => {

@@ -4,20 +4,13 @@ import { formatDecimal } from './formatters';
 
 /**
  * @param {number} totalSeconds
- * @returns {{ hours: number, minutes: number }} Rounded to the nearest minute.
- */
-export function splitTimeSpan(totalSeconds) {
-  const totalMinutes = Math.round(totalSeconds / 60);
-  return { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 };
-}
-
-/**
- * @param {number} totalSeconds
  * @returns {string} The nearest whole minute, such as "29 min", "3h 20" or "2h".
  */
 export function formatTimeSpan(totalSeconds) {
-  const { hours, minutes } = splitTimeSpan(totalSeconds);
-  if (totalSeconds > 0 && hours === 0 && minutes === 0) {
+  const totalMinutes = Math.round(totalSeconds / 60);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (totalSeconds > 0 && totalMinutes === 0) {
     return i18next.t('pomodoro.duration.underMinute');
   }
   if (hours === 0) {

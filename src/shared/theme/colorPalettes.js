@@ -5,7 +5,7 @@ const FIXED_COLORS = {
   ...BRAND_COLORS,
   brandHighlight: '#5B53E7',
   accent: '#F59E0B',
-  chartSpent: '#EA6C13',
+  chartOrange: '#EA6C13',
   imageBackground: '#FFFFFF',
   inactiveMask: '#E2E8F0',
   transparent: 'transparent',

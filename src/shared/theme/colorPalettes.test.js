@@ -30,7 +30,7 @@ const TEXT_PAIRS = [
 const GRAPHIC_PAIRS = [
   ...combineRoles(['inputOutline'], ['background', 'surface']),
   ...combineRoles(['primary', 'success'], ['outline']),
-  ['chartSpent', 'surface'],
+  ['chartOrange', 'surface'],
 ];
 
 function combineRoles(foregrounds, backgrounds) {

@@ -1,17 +1,11 @@
-import { getLocalDate, shiftLocalDate } from '../../../platform/time/localDate';
 import { getBalanceMinutes } from '../../ledger/ledgerRepository';
-import {
-  getBestStreakDayCount,
-  getStreakDayCount,
-  listDailyActivity,
-} from '../../stats/dailyActivityRepository';
+import { loadStreak } from '../../stats/loadStreak';
 import { loadAvailableQueues } from '../plan/loadAvailableQueues';
 
 /**
  * @typedef {object} SessionSummaryData
  * @property {number} balanceMinutes
- * @property {{ dayCount: number, bestDayCount: number, today: string, studyDates: string[] }} streak
- *   `studyDates` covers the last seven days.
+ * @property {import('../../stats/loadStreak').Streak} streak
  * @property {import('../plan/loadAvailableQueues').AvailableQueues} offers
  */
 
@@ -21,16 +15,9 @@ import { loadAvailableQueues } from '../plan/loadAvailableQueues';
  * @returns {Promise<SessionSummaryData>}
  */
 export async function loadSessionSummary(connection, options) {
-  const today = getLocalDate(options.now);
-  const recentDays = await listDailyActivity(connection, shiftLocalDate(today, -6), today);
   return {
     balanceMinutes: await getBalanceMinutes(connection),
-    streak: {
-      dayCount: await getStreakDayCount(connection, today),
-      bestDayCount: await getBestStreakDayCount(connection),
-      today,
-      studyDates: recentDays.filter((day) => day.attemptCount > 0).map((day) => day.localDate),
-    },
+    streak: await loadStreak(connection, options.now),
     offers: await loadAvailableQueues(connection, options),
   };
 }

@@ -11,6 +11,7 @@ import { listUnlockDurations, selectUnlockMinutes } from '../../../core/blocking
 import { formatClockTime, formatDecimal } from '../../../platform/i18n/formatters';
 import { MINUTE_MS } from '../../../platform/time/timeUnits';
 import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { MinuteFigure } from '../../../shared/components/labels/MinuteFigure';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { Callout } from '../../../shared/components/states/Callout';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
@@ -24,14 +25,11 @@ import { LOCK_ICONS } from '../lockIcons';
 function BalanceFigure({ balanceMinutes }) {
   const { t } = useTranslation();
   return (
-    <View accessible>
+    <View accessible style={styles.figure}>
       <StyledText variant="overline" color="onSurfaceVariant" isCentered>
         {t('blocking.gate.balance')}
       </StyledText>
-      <View style={styles.figureRow}>
-        <StyledText variant="figure">{formatDecimal(balanceMinutes)}</StyledText>
-        <StyledText variant="heading">{t('common.minuteUnit')}</StyledText>
-      </View>
+      <MinuteFigure text={formatDecimal(balanceMinutes)} />
     </View>
   );
 }
@@ -120,11 +118,6 @@ export function DurationGate({ limitingLock, maxMinutes, summary }) {
 
 const styles = StyleSheet.create({
   balance: { alignSelf: 'stretch', gap: SPACING.compact },
-  figureRow: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    justifyContent: 'center',
-    gap: SPACING.compact,
-  },
+  figure: { alignItems: 'center' },
   notice: { alignSelf: 'stretch' },
 });

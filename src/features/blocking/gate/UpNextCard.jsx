@@ -14,7 +14,7 @@ export function UpNextCard({ upNext: { course, itemCount, earnableMinutes } }) {
     <View accessible style={styles.card}>
       <CourseBadge course={course} />
       <View style={styles.textColumn}>
-        <StyledText variant="bodyStrong" numberOfLines={2}>
+        <StyledText variant="bodyStrong">
           {t('blocking.gate.upNext', { title: course.title })}
         </StyledText>
         <StyledText variant="caption" color="onSurfaceVariant">

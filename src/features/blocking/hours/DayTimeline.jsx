@@ -10,7 +10,7 @@ import { CARD_PADDING, CORNER_RADII, SPACING } from '../../../shared/theme/dimen
 import { useColorPalette } from '../../../shared/theme/useColorPalette';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 
-const SEGMENT_COLOR_ROLES = { bedtime: 'primary', classes: 'chartSpent', custom: 'inputOutline' };
+const SEGMENT_COLOR_ROLES = { bedtime: 'primary', classes: 'chartOrange', custom: 'inputOutline' };
 const MARKER_WIDTH = 6;
 
 const formatDayShare = (minutes) => `${(100 * minutes) / MINUTES_PER_DAY}%`;

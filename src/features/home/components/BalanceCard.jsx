@@ -8,6 +8,7 @@ import { formatCountdown, formatDecimal } from '../../../platform/i18n/formatter
 import { AppButton } from '../../../shared/components/buttons/AppButton';
 import { PressableScale } from '../../../shared/components/buttons/PressableScale';
 import { Icon } from '../../../shared/components/labels/Icon';
+import { MinuteFigure } from '../../../shared/components/labels/MinuteFigure';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { HeroCard } from '../../../shared/components/layout/HeroCard';
 import { useClockValue } from '../../../shared/hooks/useClockValue';
@@ -60,14 +61,7 @@ export function BalanceCard({ balanceMinutes }) {
             </StyledText>
             <Icon name="chevron-forward" size={13} color="onBrandVariant" />
           </View>
-          <View style={styles.figureRow}>
-            <StyledText variant="figure" color="onBrand">
-              {formatDecimal(balanceMinutes)}
-            </StyledText>
-            <StyledText variant="heading" color="onBrand">
-              {t('common.minuteUnit')}
-            </StyledText>
-          </View>
+          <MinuteFigure text={formatDecimal(balanceMinutes)} />
         </PressableScale>
         {blockingState.status === 'blocked' && (
           <AppButton
@@ -94,7 +88,6 @@ const styles = StyleSheet.create({
     columnGap: GAP,
     rowGap: SPACING.compact,
   },
-  figureRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.tiny },
   inlineRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.compact },
   shrinkable: { flexShrink: 1 },
   unlockButton: { marginBottom: GAP },

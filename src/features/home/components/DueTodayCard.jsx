@@ -35,7 +35,7 @@ export function DueTodayCard({ summary }) {
           />
         )}
       </View>
-      <StudyDayRow today={summary.today} studyDates={summary.studyDates} />
+      <StudyDayRow streak={summary.streak} />
       <AppButton
         icon="play"
         label={t('home.study')}

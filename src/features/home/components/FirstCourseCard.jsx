@@ -8,6 +8,7 @@ import { StyledText } from '../../../shared/components/labels/StyledText';
 import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useBackupRestore } from '../../../shared/hooks/useBackupRestore';
+import { SPACING } from '../../../shared/theme/dimensions';
 
 /** The empty state of Home. */
 export function FirstCourseCard() {
@@ -42,6 +43,6 @@ export function FirstCourseCard() {
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: 6, paddingVertical: 4 },
-  title: { marginTop: 6 },
+  introduction: { alignItems: 'center', gap: SPACING.compact, paddingVertical: SPACING.tiny },
+  title: { marginTop: SPACING.compact },
 });

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatClockTime, formatLocalDate } from '../../../platform/i18n/formatters';
+import { formatDayName } from '../../../platform/i18n/formatDayName';
+import { formatClockTime } from '../../../platform/i18n/formatters';
 import { SectionHeading } from '../../../shared/components/labels/SectionHeading';
 import { TonePill } from '../../../shared/components/labels/TonePill';
 import { ListGroup } from '../../../shared/components/layout/ListGroup';
@@ -32,13 +33,11 @@ function BalanceChangeRow({ reason, delta, entryCount, balanceAfter, createdAt }
   );
 }
 
-/** @param {{ localDate: string, changes: import('../../../core/ledger/loadMinuteHistory').BalanceChange[] }} props */
-export function LedgerDayGroup({ localDate, changes }) {
+/** @param {{ localDate: string, today: string, changes: import('../../../core/ledger/loadMinuteHistory').BalanceChange[] }} props */
+export function LedgerDayGroup({ localDate, today, changes }) {
   return (
     <View style={styles.group}>
-      <SectionHeading
-        title={formatLocalDate(localDate, { weekday: 'long', month: 'short', day: 'numeric' })}
-      />
+      <SectionHeading title={formatDayName(localDate, today)} />
       <ListGroup>
         {changes.map((change) => (
           <BalanceChangeRow key={change.id} {...change} />

@@ -31,7 +31,7 @@ export function NextExamCard({ exam, course }) {
       <View style={styles.row}>
         <CourseBadge course={course} />
         <View style={styles.textColumn}>
-          <StyledText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+          <StyledText variant="caption" color="onSurfaceVariant">
             {course.title}
           </StyledText>
           <StyledText variant="label">{dateText}</StyledText>

@@ -10,7 +10,7 @@ import { FieldFrame } from '../../../shared/components/forms/FieldFrame';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { Callout } from '../../../shared/components/states/Callout';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-import { GAP } from '../../../shared/theme/dimensions';
+import { GAP, GUTTER, SPACING } from '../../../shared/theme/dimensions';
 
 const ORIGIN_ICONS = { camera: 'camera', library: 'images' };
 
@@ -78,6 +78,6 @@ export function PhotoSourceInput({ selection, errorMessage }) {
 
 const styles = StyleSheet.create({
   pickers: { flexDirection: 'row', gap: GAP },
-  picker: { flex: 1, paddingHorizontal: 8, paddingVertical: 18 },
-  settingsButton: { alignSelf: 'flex-start', marginTop: 8 },
+  picker: { flex: 1, paddingHorizontal: SPACING.small, paddingVertical: GUTTER },
+  settingsButton: { alignSelf: 'flex-start', marginTop: SPACING.small },
 });

@@ -9,7 +9,7 @@ import { FieldFrame } from '../../../shared/components/forms/FieldFrame';
 import { Icon } from '../../../shared/components/labels/Icon';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
-import { CORNER_RADII, MIN_TOUCH_TARGET } from '../../../shared/theme/dimensions';
+import { CORNER_RADII, MIN_TOUCH_TARGET, SPACING } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 
 const CELL_PADDING = 4;
@@ -90,7 +90,7 @@ const defineStyles = (palette) => ({
     position: 'absolute',
     start: 5,
     bottom: 5,
-    paddingHorizontal: 4,
+    paddingHorizontal: SPACING.tiny,
     backgroundColor: palette.brand,
   },
   removeBadge: {

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
+import { GAP, GUTTER, SPACING } from '../../../shared/theme/dimensions';
 
 /**
  * @param {{
@@ -34,8 +35,8 @@ export function IntroPanel({ Illustration, overline, title, message, children })
 }
 
 const styles = StyleSheet.create({
-  panel: { alignItems: 'center', gap: 36 },
-  compactPanel: { gap: 18 },
-  text: { alignSelf: 'stretch', alignItems: 'center', gap: 10 },
+  panel: { alignItems: 'center', gap: SPACING.panel },
+  compactPanel: { gap: GUTTER },
+  text: { alignSelf: 'stretch', alignItems: 'center', gap: GAP },
   message: { maxWidth: 320 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, interpolateColor, useAnimatedStyle } from 'react-native-reanimated';
 
 import { useAnimatedRatio } from '../../../shared/hooks/useAnimatedRatio';
-import { GAP } from '../../../shared/theme/dimensions';
+import { CORNER_RADII, GAP, SPACING } from '../../../shared/theme/dimensions';
 import { useColorPalette } from '../../../shared/theme/useColorPalette';
 
 const DOT_SIZE = 8;
@@ -34,6 +34,6 @@ export function PageIndicator({ pageIndex, pageCount }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', gap: DOT_SIZE, marginBottom: GAP },
-  dot: { height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.small, marginBottom: GAP },
+  dot: { height: DOT_SIZE, borderRadius: CORNER_RADII.pill },
 });

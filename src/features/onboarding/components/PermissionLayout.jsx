@@ -6,6 +6,7 @@ import { ScreenHeader } from '../../../shared/components/layout/ScreenHeader';
 import { ScreenLayout } from '../../../shared/components/layout/ScreenLayout';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
+import { SPACING } from '../../../shared/theme/dimensions';
 
 /**
  * A permission step: why it is requested, or what came of the request.
@@ -58,8 +59,8 @@ export function PermissionLayout({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: 20 },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.large },
   icon: { alignItems: 'center' },
-  text: { alignItems: 'center', gap: 8 },
+  text: { alignItems: 'center', gap: SPACING.small },
   message: { maxWidth: 320 },
 });

@@ -43,6 +43,8 @@ export function ReminderPreferences() {
     <>
       <ListGroup>
         <ListRow
+          icon="notifications"
+          tone="streak"
           title={t('plan.reminder.label')}
           subtitle={t('plan.reminder.hint')}
           accessory={
@@ -55,8 +57,9 @@ export function ReminderPreferences() {
         />
         {isEnabled && (
           <ListRow
+            icon="time"
             title={t('plan.reminder.time')}
-            accessory={<TonePill icon="time-outline" label={formatDayMinute(reminderMinute)} />}
+            accessory={<TonePill label={formatDayMinute(reminderMinute)} />}
             onPress={editTime}
           />
         )}

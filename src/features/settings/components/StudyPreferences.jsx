@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { NewItemLimitModal } from './NewItemLimitModal';
-import { SectionFootnote } from './SectionFootnote';
 import { saveSettings } from '../../../core/settings/saveSettings';
 import { setDifficultyMinutes } from '../../../core/settings/setDifficultyMinutes';
 import {
@@ -11,15 +10,21 @@ import {
 } from '../../../core/settings/settingsLimits';
 import { NumberStepper } from '../../../shared/components/forms/NumberStepper';
 import { SegmentedControl } from '../../../shared/components/forms/SegmentedControl';
+import { SectionFootnote } from '../../../shared/components/labels/SectionFootnote';
 import { SectionHeading } from '../../../shared/components/labels/SectionHeading';
 import { ListGroup } from '../../../shared/components/layout/ListGroup';
 import { ListRow } from '../../../shared/components/layout/ListRow';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { useSettings } from '../../../shared/hooks/useSettings';
 
-const DIFFICULTIES = [1, 2, 3];
+const DIFFICULTY_ROWS = [
+  { difficulty: 1, icon: 'leaf', tone: 'success' },
+  { difficulty: 2, icon: 'flash', tone: 'streak' },
+  { difficulty: 3, icon: 'barbell', tone: 'error' },
+];
 const NEW_ITEM_STEP = 5;
 
 /** The default unlock length, the minutes per difficulty and the daily new-item limit. */
@@ -28,6 +33,8 @@ export function StudyPreferences() {
   const { showModal } = useOverlays();
   const { defaultUnlockMinutes, minutesByDifficulty, newItemsPerDay } = useSettings();
   const runtime = useRuntime();
+  // In a narrow window, a row has no room for both an icon and a stepper.
+  const hasIcons = !useIsNarrowWindow();
   const [saveChanges] = useAsyncAction((changes) => saveSettings(runtime, changes));
 
   function saveMinutes(difficulty, minutes) {
@@ -51,9 +58,11 @@ export function StudyPreferences() {
 
       <SectionHeading title={t('settings.minutes.heading')} />
       <ListGroup>
-        {DIFFICULTIES.map((difficulty) => (
+        {DIFFICULTY_ROWS.map(({ difficulty, icon, tone }) => (
           <ListRow
             key={difficulty}
+            icon={hasIcons ? icon : undefined}
+            tone={tone}
             title={t(`common.difficulty.${difficulty}`)}
             accessory={
               <NumberStepper
@@ -71,6 +80,7 @@ export function StudyPreferences() {
       <SectionHeading title={t('settings.newItems.heading')} />
       <ListGroup>
         <ListRow
+          icon={hasIcons ? 'sparkles' : undefined}
           title={t('settings.newItems.title')}
           accessory={
             <NumberStepper

@@ -7,7 +7,7 @@ import { SectionHeading } from '../../../shared/components/labels/SectionHeading
 import { TonePill } from '../../../shared/components/labels/TonePill';
 import { ListGroup } from '../../../shared/components/layout/ListGroup';
 import { ListRow } from '../../../shared/components/layout/ListRow';
-import { formatDayName } from '../formatDayName';
+import { formatDayName } from '../../../platform/i18n/formatDayName';
 
 const KIND_APPEARANCES = {
   study: { icon: 'school', tone: 'primary' },
@@ -21,7 +21,7 @@ function RecentSessionRow({ session, today }) {
   const title =
     kind === 'pomodoro'
       ? t('stats.sessions.pomodoro', { duration: formatTimeSpan(studySeconds) })
-      : t('stats.sessions.study', { correctCount, attemptCount: itemsAnswered });
+      : t('stats.accuracy.detail', { correctCount, attemptCount: itemsAnswered });
 
   return (
     <ListRow

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { PulseView } from './PulseView';
+import { PulseView } from '../../../shared/components/layout/PulseView';
 import { TonePill } from '../../../shared/components/labels/TonePill';
 import { useCountUp } from '../../../shared/hooks/useCountUp';
 

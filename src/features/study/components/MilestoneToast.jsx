@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { PulseView } from './PulseView';
+import { PulseView } from '../../../shared/components/layout/PulseView';
 import { ParticleBurst } from '../../../shared/components/illustrations/ParticleBurst';
 import { Icon } from '../../../shared/components/labels/Icon';
 import { StyledText } from '../../../shared/components/labels/StyledText';

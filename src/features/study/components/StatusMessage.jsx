@@ -5,6 +5,7 @@ import { StyledText } from '../../../shared/components/labels/StyledText';
 import { SlideInView } from '../../../shared/components/layout/SlideInView';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
 import { TONE_ROLES } from '../../../shared/theme/colorPalettes';
+import { SPACING } from '../../../shared/theme/dimensions';
 
 /**
  * A message centered in the space that other content leaves.
@@ -54,7 +55,7 @@ export function StatusMessage({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 4 },
-  title: { marginTop: 8 },
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.tiny },
+  title: { marginTop: SPACING.small },
   message: { maxWidth: 280 },
 });

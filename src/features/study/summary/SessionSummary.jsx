@@ -1,20 +1,21 @@
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MistakeList } from './MistakeList';
-import { StreakCard } from './StreakCard';
 import { SummaryActions } from './SummaryActions';
 import { computeAccuracyRatio } from '../../../core/stats/accuracy';
 import { loadSessionSummary } from '../../../core/study/session/loadSessionSummary';
 import { formatPercentage } from '../../../platform/i18n/formatters';
 import { joinDetails } from '../../../platform/i18n/joinDetails';
 import { ParticleBurst } from '../../../shared/components/illustrations/ParticleBurst';
+import { MinuteFigure } from '../../../shared/components/labels/MinuteFigure';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { HeroCard } from '../../../shared/components/layout/HeroCard';
 import { ScreenHeader } from '../../../shared/components/layout/ScreenHeader';
 import { ScreenLayout } from '../../../shared/components/layout/ScreenLayout';
 import { SlideInView } from '../../../shared/components/layout/SlideInView';
+import { StreakCard } from '../../../shared/components/progress/StreakCard';
 import { Callout } from '../../../shared/components/states/Callout';
 import { QueryFallback } from '../../../shared/components/states/QueryFallback';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
@@ -56,14 +57,11 @@ function EarningsCard({ session: { totals, previousResult }, balanceMinutes }) {
       <StyledText role="heading" variant="overline" color="onBrandVariant" isCentered>
         {title}
       </StyledText>
-      <View accessible aria-label={earnings} style={styles.figureRow}>
-        <StyledText variant="figure" color="onBrand">
-          {t('study.summary.figure', { minutes: displayedMinutes })}
-        </StyledText>
-        <StyledText variant="heading" color="onBrand">
-          {t('common.minuteUnit')}
-        </StyledText>
-      </View>
+      <MinuteFigure
+        accessible
+        aria-label={earnings}
+        text={t('study.summary.figure', { minutes: displayedMinutes })}
+      />
       <StyledText variant="caption" color="onBrandVariant" isCentered>
         {details}
       </StyledText>
@@ -131,5 +129,4 @@ export function SessionSummary(props) {
 const styles = StyleSheet.create({
   content: { gap: GAP, paddingTop: GAP },
   earnings: { alignItems: 'center', paddingVertical: SPACING.section },
-  figureRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.tiny },
 });

@@ -4,6 +4,7 @@ const STAGE = `CASE WHEN isSetAside THEN 'setAside' WHEN isSuspended THEN 'hidde
 export const INDEX_ITEM_STAGES = `
   -- Each count on a progress bar is the size of one range of these.
   CREATE INDEX items_by_stage ON items (courseId, ${STAGE}, type);
+  DROP INDEX items_progress;
   DROP INDEX items_by_source;
   CREATE INDEX items_by_source ON items (sourceId, chapterId, ${STAGE});
 `;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatDecimal } from '../../../platform/i18n/formatters';
+import { SPACING } from '../../theme/dimensions';
 import { StyledText } from '../labels/StyledText';
 import { ListGroup } from '../layout/ListGroup';
 
@@ -67,13 +68,18 @@ export function CollectionSummaryTable({ columns }) {
 }
 
 const singleLineStyles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 6 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.tiny,
+    paddingVertical: SPACING.compact,
+  },
   label: { flex: 1 },
   cell: { width: '29%' },
 });
 
 const stackedStyles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: SPACING.compact },
   label: { width: '100%', textAlign: 'center' },
   cell: { flexGrow: 1, width: '50%' },
 });

@@ -1,7 +1,14 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { PressableScale } from './PressableScale';
-import { BUTTON_HEIGHT, CORNER_RADII, MIN_TOUCH_TARGET } from '../../theme/dimensions';
+import {
+  BUTTON_HEIGHT,
+  CARD_PADDING,
+  CORNER_RADII,
+  GUTTER,
+  MIN_TOUCH_TARGET,
+  SPACING,
+} from '../../theme/dimensions';
 import { useColorPalette } from '../../theme/useColorPalette';
 import { Icon } from '../labels/Icon';
 import { StyledText } from '../labels/StyledText';
@@ -69,14 +76,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
-    paddingHorizontal: 18,
-    paddingVertical: 8,
+    gap: SPACING.small,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACING.small,
     borderRadius: CORNER_RADII.button,
   },
   compactButton: {
     minHeight: MIN_TOUCH_TARGET,
-    paddingHorizontal: 16,
+    paddingHorizontal: CARD_PADDING,
     borderRadius: CORNER_RADII.input,
   },
   label: { flexShrink: 1 },

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from './AppButton';
+import { SPACING } from '../../theme/dimensions';
 
 /**
  * Secondary buttons that share a row, and wrap if their labels do not fit.
@@ -18,6 +19,6 @@ export function TonalButtonRow({ buttons }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
   button: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { CARD_PADDING, CORNER_RADII } from '../../theme/dimensions';
+import { CARD_PADDING, CORNER_RADII, SPACING } from '../../theme/dimensions';
 import { useColorPalette } from '../../theme/useColorPalette';
 import { useStyleSheet } from '../../theme/useStyleSheet';
 import { PressableScale } from '../buttons/PressableScale';
@@ -61,9 +61,9 @@ export function DocumentPickerCard({
 const defineStyles = (palette) => ({
   card: {
     alignItems: 'center',
-    gap: 4,
+    gap: SPACING.tiny,
     paddingHorizontal: CARD_PADDING,
-    paddingVertical: 26,
+    paddingVertical: SPACING.section,
     borderRadius: CORNER_RADII.card,
     borderWidth: 1,
     borderStyle: 'dashed',
@@ -75,7 +75,7 @@ const defineStyles = (palette) => ({
     height: 56,
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: 4,
+    marginBottom: SPACING.tiny,
     borderRadius: CORNER_RADII.pill,
     borderWidth: 1,
     borderColor: palette.outline,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { SPACING } from '../../theme/dimensions';
 import { StyledText } from '../labels/StyledText';
 
 /**
@@ -39,12 +40,12 @@ export function FieldFrame({ label, hint, errorMessage, children, style }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: 6 },
+  frame: { gap: SPACING.compact },
   labelRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
-    columnGap: 8,
+    columnGap: SPACING.small,
   },
 });

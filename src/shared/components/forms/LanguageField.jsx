@@ -4,7 +4,7 @@ import { FieldFrame } from './FieldFrame';
 import { LanguagePickerModal } from './LanguagePickerModal';
 import { getLanguageName } from '../../../core/content/language/getLanguageName';
 import { useOverlays } from '../../hooks/useOverlays';
-import { CORNER_RADII } from '../../theme/dimensions';
+import { CARD_PADDING, CORNER_RADII, SPACING } from '../../theme/dimensions';
 import { useStyleSheet } from '../../theme/useStyleSheet';
 import { PressableScale } from '../buttons/PressableScale';
 import { Icon } from '../labels/Icon';
@@ -52,9 +52,9 @@ const defineStyles = (palette) => ({
     minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 14,
-    paddingVertical: 8,
+    gap: SPACING.small,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: SPACING.small,
     borderRadius: CORNER_RADII.input,
     borderWidth: 1,
     borderColor: palette.inputOutline,

@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { formatDecimal } from '../../../platform/i18n/formatters';
 import { useRuntime } from '../../hooks/useRuntime';
-import { MIN_TOUCH_TARGET } from '../../theme/dimensions';
+import { CORNER_RADII, MIN_TOUCH_TARGET, SPACING } from '../../theme/dimensions';
 import { useStyleSheet } from '../../theme/useStyleSheet';
 import { PressableScale } from '../buttons/PressableScale';
 import { IconSquare } from '../labels/IconSquare';
@@ -86,7 +86,7 @@ export function NumberStepper({ label, value, min, max, step = 1, onChange, onVa
 }
 
 const defineStyles = (palette) => ({
-  stepper: { flexDirection: 'row', alignItems: 'center', marginEnd: -6 },
+  stepper: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACING.compact },
   button: {
     minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
@@ -95,9 +95,9 @@ const defineStyles = (palette) => ({
   },
   value: { minWidth: 32, fontVariant: ['tabular-nums'] },
   valueField: {
-    paddingHorizontal: 8,
-    paddingVertical: 5,
-    borderRadius: 10,
+    paddingHorizontal: SPACING.small,
+    paddingVertical: SPACING.tiny,
+    borderRadius: CORNER_RADII.small,
     borderWidth: 1,
     borderColor: palette.inputOutline,
   },

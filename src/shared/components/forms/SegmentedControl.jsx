@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useRuntime } from '../../hooks/useRuntime';
-import { CORNER_RADII, MIN_TOUCH_TARGET } from '../../theme/dimensions';
+import { CORNER_RADII, GAP, MIN_TOUCH_TARGET, SPACING } from '../../theme/dimensions';
 import { useStyleSheet } from '../../theme/useStyleSheet';
 import { PressableScale } from '../buttons/PressableScale';
 import { Icon } from '../labels/Icon';
@@ -56,7 +56,7 @@ const defineStyles = (palette) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    padding: 2,
+    padding: SPACING.hairline,
     borderRadius: CORNER_RADII.button,
     borderWidth: 1,
     borderColor: palette.outline,
@@ -68,8 +68,8 @@ const defineStyles = (palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: 10,
+    gap: SPACING.compact,
+    paddingHorizontal: GAP,
     borderRadius: CORNER_RADII.input,
   },
   selectedSegment: {

@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { FieldFrame } from './FieldFrame';
 import { preventLigatures } from '../../../core/content/preventLigatures';
 import { useTextStyle } from '../../hooks/useTextStyle';
-import { CORNER_RADII } from '../../theme/dimensions';
+import { CARD_PADDING, CORNER_RADII, GAP, SPACING } from '../../theme/dimensions';
 import { TEXT_VARIANTS } from '../../theme/textVariants';
 import { useColorPalette } from '../../theme/useColorPalette';
 import { useStyleSheet } from '../../theme/useStyleSheet';
@@ -84,8 +84,8 @@ const defineStyles = (palette) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 14,
+    gap: SPACING.small,
+    paddingHorizontal: CARD_PADDING,
     borderRadius: CORNER_RADII.input,
     borderWidth: 1,
     borderColor: palette.inputOutline,
@@ -98,7 +98,7 @@ const defineStyles = (palette) => ({
     flex: 1,
     minWidth: 0,
     minHeight: 48,
-    paddingVertical: 12,
+    paddingVertical: GAP,
     color: palette.onSurface,
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { CORNER_RADII } from '../../theme/dimensions';
 import { useColorPalette } from '../../theme/useColorPalette';
 
 const DURATION_MS = 1800;
@@ -16,9 +17,9 @@ const FALL_DISTANCE = 12;
 const COLOR_ROLES = ['primary', 'success', 'accent', 'primaryMuted'];
 const DISTANCE_RATIOS = [1.7, 1.35, 1.55, 1.25, 1.45];
 const SHAPES = [
-  { width: 7, height: 14, borderRadius: 3 },
-  { width: 9, height: 9, borderRadius: 5 },
-  { width: 8, height: 8, borderRadius: 2 },
+  { width: 7, height: 14, borderRadius: CORNER_RADII.bar },
+  { width: 9, height: 9, borderRadius: CORNER_RADII.pill },
+  { width: 8, height: 8 },
 ];
 
 function Particle({ index, angle, radius, progress }) {

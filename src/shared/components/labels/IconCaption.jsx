@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { StyledText } from './StyledText';
+import { SPACING } from '../../theme/dimensions';
 
 /**
  * @param {{
@@ -22,6 +23,6 @@ export function IconCaption({ icon, text, style }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   text: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { StyledText } from './StyledText';
+import { SPACING } from '../../theme/dimensions';
 
 /** @param {{ title: string }} props */
 export function SectionHeading({ title }) {
@@ -12,5 +13,5 @@ export function SectionHeading({ title }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: 6, marginBottom: -4 },
+  heading: { marginTop: SPACING.compact, marginBottom: -SPACING.tiny },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { StyledText } from './StyledText';
 import { TONE_ROLES } from '../../theme/colorPalettes';
-import { CORNER_RADII } from '../../theme/dimensions';
+import { CORNER_RADII, GAP, SPACING } from '../../theme/dimensions';
 import { useColorPalette } from '../../theme/useColorPalette';
 
 /**
@@ -45,11 +45,12 @@ export function TonePill({
 const styles = StyleSheet.create({
   pill: {
     maxWidth: '100%',
+    minHeight: 28,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 5,
-    paddingHorizontal: 11,
-    paddingVertical: 5,
+    gap: SPACING.tiny,
+    paddingHorizontal: GAP,
+    paddingVertical: SPACING.tiny,
     borderRadius: CORNER_RADII.button,
   },
   label: { flexShrink: 1 },

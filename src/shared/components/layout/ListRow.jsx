@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { GAP } from '../../theme/dimensions';
+import { GAP, SPACING } from '../../theme/dimensions';
 import { PressableScale } from '../buttons/PressableScale';
 import { Icon } from '../labels/Icon';
 import { IconSquare } from '../labels/IconSquare';
@@ -54,12 +54,12 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 58,
+    minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
     columnGap: GAP,
-    paddingVertical: 7,
+    paddingVertical: SPACING.compact,
   },
   wrappingRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
-  textColumn: { flexGrow: 1, flexShrink: 1, paddingVertical: 4 },
+  textColumn: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.tiny },
 });

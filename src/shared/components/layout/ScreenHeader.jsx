@@ -24,7 +24,9 @@ const NAVIGATION_ICONS = { back: 'chevron-back', close: 'close' };
 export function ScreenHeader({ title, language, navigationButton, onNavigationPress, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const pushedTitleVariant = useIsNarrowWindow() ? 'label' : 'heading';
+  const [tabTitleVariant, pushedTitleVariant] = useIsNarrowWindow()
+    ? ['heading', 'label']
+    : ['title', 'heading'];
 
   return (
     <View style={[styles.header, !navigationButton && styles.tabHeader]}>
@@ -39,7 +41,7 @@ export function ScreenHeader({ title, language, navigationButton, onNavigationPr
         <View style={styles.titleContainer}>
           <StyledText
             role="heading"
-            variant={navigationButton ? pushedTitleVariant : 'title'}
+            variant={navigationButton ? pushedTitleVariant : tabTitleVariant}
             language={language}
             numberOfLines={2}
             maxFontSizeMultiplier={TEXT_VARIANTS.title.maxScale}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GAP, GUTTER } from '../../theme/dimensions';
+import { GAP, GUTTER, HEADER_HEIGHT, SPACING } from '../../theme/dimensions';
 import { useStyleSheet } from '../../theme/useStyleSheet';
 
 /** Space kept between the caret and the footer, enough for a field's error message. */
@@ -15,7 +15,7 @@ export const SCREEN_CONTENT_STYLE = {
   flexGrow: 1,
   gap: GAP,
   paddingHorizontal: GUTTER,
-  paddingTop: 4,
+  paddingTop: SPACING.tiny,
   paddingBottom: GUTTER,
 };
 
@@ -70,16 +70,16 @@ export function ScreenLayout({ header, footer, isScrollable = true, scrollRef, c
 const defineStyles = (palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   header: {
-    minHeight: 64,
+    minHeight: HEADER_HEIGHT,
     justifyContent: 'center',
     paddingHorizontal: GUTTER,
-    paddingVertical: 7,
+    paddingVertical: SPACING.compact,
   },
   content: { flex: 1 },
   footer: {
-    gap: 8,
+    gap: SPACING.small,
     paddingHorizontal: GUTTER,
-    paddingTop: 8,
+    paddingTop: SPACING.small,
     paddingBottom: GAP,
     backgroundColor: palette.background,
   },

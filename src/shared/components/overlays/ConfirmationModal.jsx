@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ModalSheet } from './ModalSheet';
+import { SPACING } from '../../theme/dimensions';
 import { AppButton } from '../buttons/AppButton';
 import { IconSquare } from '../labels/IconSquare';
 import { StyledText } from '../labels/StyledText';
@@ -63,7 +64,7 @@ export function ConfirmationModal({
 }
 
 const styles = StyleSheet.create({
-  question: { alignItems: 'center', gap: 8, paddingBottom: 6 },
+  question: { alignItems: 'center', gap: SPACING.small, paddingBottom: SPACING.compact },
   text: { alignSelf: 'stretch' },
-  buttons: { gap: 8 },
+  buttons: { gap: SPACING.small },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { GAP, GUTTER } from '../../theme/dimensions';
+import { GAP, GUTTER, SPACING } from '../../theme/dimensions';
 import { SquareIconButton } from '../buttons/SquareIconButton';
 import { StyledText } from '../labels/StyledText';
 
@@ -48,9 +48,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: GAP,
     paddingHorizontal: GUTTER,
-    paddingBottom: 8,
+    paddingBottom: SPACING.small,
   },
   title: { flex: 1, minWidth: 0 },
-  body: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GAP },
+  body: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: SPACING.tiny, paddingBottom: GAP },
   fixedBody: { flexShrink: 1 },
 });

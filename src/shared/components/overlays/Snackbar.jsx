@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { CORNER_RADII, GAP, GUTTER } from '../../theme/dimensions';
+import { CORNER_RADII, GAP, GUTTER, HEADER_HEIGHT, SPACING } from '../../theme/dimensions';
 import { useStyleSheet } from '../../theme/useStyleSheet';
 import { IconSquare } from '../labels/IconSquare';
 import { StyledText } from '../labels/StyledText';
@@ -14,8 +14,8 @@ const TONE_OPTIONS = {
 };
 
 /**
- * A transient message. It sits at the top, clear of the keyboard and the main action, and lets
- * touches through.
+ * A transient message. It sits under the header, clear of its buttons, the keyboard and the main
+ * action, and lets touches through.
  *
  * @param {{ message: string, tone?: 'success' | 'error', onTimeout: () => void }} props
  */
@@ -31,7 +31,11 @@ export function Snackbar({ message, tone = 'success', onTimeout }) {
   }, [onTimeout, durationMs]);
 
   return (
-    <SlideInView role="alert" distance={-24} style={[styles.snackbar, { top: insets.top + 6 }]}>
+    <SlideInView
+      role="alert"
+      distance={-GAP}
+      style={[styles.snackbar, { top: insets.top + HEADER_HEIGHT + SPACING.large }]}
+    >
       <IconSquare icon={icon} tone={tone} size={36} isRound />
       <StyledText variant="bodyStrong" style={styles.message}>
         {message}
@@ -48,7 +52,7 @@ const defineStyles = (palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,
-    padding: 10,
+    padding: GAP,
     borderRadius: CORNER_RADII.card,
     borderWidth: 1,
     borderColor: palette.outline,

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { ModalSheet } from './ModalSheet';
 import { formatPercentage } from '../../../platform/i18n/formatters';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { GAP } from '../../theme/dimensions';
+import { GAP, SPACING } from '../../theme/dimensions';
 import { AppButton } from '../buttons/AppButton';
 import { IconSquare } from '../labels/IconSquare';
 import { StyledText } from '../labels/StyledText';
@@ -47,7 +47,7 @@ export function TaskProgressModal({ icon, title, progressStore, onCancel }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: GAP, paddingBottom: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP, paddingBottom: SPACING.compact },
   flexible: { flex: 1 },
   percentage: { minWidth: 52, fontVariant: ['tabular-nums'] },
 });

@@ -1,5 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
+/** A navigation this soon after a snackbar is part of the same action, such as saving and closing. */
+const NAVIGATION_GRACE_MS = 400;
+
 /**
  * Holds the open modal, the progress of a task and the visible snackbar. There is at most one of each.
  *
@@ -12,6 +15,8 @@ import { createStore } from 'zustand/vanilla';
  */
 export function createOverlayStore() {
   let nextKey = 0;
+  let isSnackbarNew = false;
+  let graceTimeoutId;
 
   return createStore((setState, getState) => {
     function dismissModal() {
@@ -37,12 +42,27 @@ export function createOverlayStore() {
       return () => setState({ progress: null });
     }
 
+    function hideSnackbar() {
+      setState({ snackbar: null });
+    }
+
     function showSnackbar(props) {
-      const hideSnackbar = () => setState({ snackbar: null });
+      isSnackbarNew = true;
+      clearTimeout(graceTimeoutId);
+      graceTimeoutId = setTimeout(() => {
+        isSnackbarNew = false;
+      }, NAVIGATION_GRACE_MS);
       setState({ snackbar: { key: nextKey++, props: { ...props, onTimeout: hideSnackbar } } });
     }
 
-    const actions = { showModal, dismissModal, showProgress, showSnackbar };
+    function dismissScreenOverlays() {
+      dismissModal();
+      if (getState().snackbar && !isSnackbarNew) {
+        hideSnackbar();
+      }
+    }
+
+    const actions = { showModal, dismissModal, dismissScreenOverlays, showProgress, showSnackbar };
     return { modal: null, progress: null, snackbar: null, actions };
   });
 }

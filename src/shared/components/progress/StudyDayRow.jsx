@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatLocalDate } from '../../../platform/i18n/formatters';
 import { listWeekDates } from '../../../platform/time/localDate';
 import { useRuntime } from '../../hooks/useRuntime';
-import { CORNER_RADII } from '../../theme/dimensions';
+import { CORNER_RADII, SPACING } from '../../theme/dimensions';
 import { useStyleSheet } from '../../theme/useStyleSheet';
 import { Icon } from '../labels/Icon';
 import { StyledText } from '../labels/StyledText';
@@ -12,9 +12,9 @@ import { StyledText } from '../labels/StyledText';
 /**
  * The days of this week, with a flame on each one that had an attempt.
  *
- * @param {{ today: string, studyDates: string[] }} props Local dates.
+ * @param {{ streak: import('../../../core/stats/loadStreak').Streak }} props
  */
-export function StudyDayRow({ today, studyDates }) {
+export function StudyDayRow({ streak: { today, studyDates } }) {
   const { t } = useTranslation();
   const styles = useStyleSheet(defineStyles);
   const { firstWeekday } = useRuntime().getLocalePreferences();
@@ -54,7 +54,7 @@ export function StudyDayRow({ today, studyDates }) {
 
 const defineStyles = (palette) => ({
   week: { flexDirection: 'row', justifyContent: 'space-between' },
-  day: { alignItems: 'center', gap: 3 },
+  day: { alignItems: 'center', gap: SPACING.tiny },
   marker: {
     width: 32,
     height: 32,

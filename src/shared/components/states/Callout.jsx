@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { TONE_ROLES } from '../../theme/colorPalettes';
-import { CORNER_RADII } from '../../theme/dimensions';
+import { CARD_PADDING, CORNER_RADII, GAP, SPACING } from '../../theme/dimensions';
 import { useColorPalette } from '../../theme/useColorPalette';
 import { Icon } from '../labels/Icon';
 import { StyledText } from '../labels/StyledText';
@@ -34,6 +34,12 @@ export function Callout({ tone = 'primary', icon, title, message, children, styl
 }
 
 const styles = StyleSheet.create({
-  callout: { flexDirection: 'row', gap: 10, padding: 14, borderRadius: CORNER_RADII.button },
-  content: { flex: 1, gap: 2 },
+  callout: {
+    flexDirection: 'row',
+    gap: SPACING.small,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: GAP,
+    borderRadius: CORNER_RADII.button,
+  },
+  content: { flex: 1, gap: SPACING.hairline },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { GAP } from '../../theme/dimensions';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { GAP, SPACING } from '../../theme/dimensions';
 import { IconSquare } from '../labels/IconSquare';
 import { StyledText } from '../labels/StyledText';
 
@@ -9,17 +10,23 @@ import { StyledText } from '../labels/StyledText';
  * next step.
  *
  * @param {{
- *   icon: import('../labels/Icon').IconName,
+ *   Illustration?: import('react').ComponentType<{ size: number }>,
+ *   icon?: import('../labels/Icon').IconName,
  *   tone?: import('../../theme/colorPalettes').Tone,
  *   title: string,
  *   message: string,
  *   children?: import('react').ReactNode,
- * }} props
+ * }} props `Illustration` replaces `icon`.
  */
-export function EmptyListMessage({ icon, tone, title, message, children }) {
+export function EmptyListMessage({ Illustration, icon, tone, title, message, children }) {
+  const illustrationSize = useIsShortWindow() ? 140 : 200;
   return (
     <View style={styles.container}>
-      <IconSquare icon={icon} tone={tone} size={96} isRound />
+      {Illustration ? (
+        <Illustration size={illustrationSize} />
+      ) : (
+        <IconSquare icon={icon} tone={tone} size={96} isRound />
+      )}
       <StyledText role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </StyledText>
@@ -36,8 +43,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
-    paddingVertical: 24,
+    gap: SPACING.small,
+    paddingVertical: SPACING.section,
   },
   title: { marginTop: GAP },
   message: { maxWidth: 320, marginBottom: GAP },

@@ -15,7 +15,7 @@ import { PressableScale } from '../../../../shared/components/buttons/PressableS
 import { Icon } from '../../../../shared/components/labels/Icon';
 import { StyledText } from '../../../../shared/components/labels/StyledText';
 import { useLayoutDirection } from '../../../../shared/hooks/useLayoutDirection';
-import { ANIMATION_DURATIONS_MS, CORNER_RADII } from '../../../../shared/theme/dimensions';
+import { ANIMATION_DURATIONS_MS, CORNER_RADII, SPACING } from '../../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../../shared/theme/useStyleSheet';
 
 const BUTTON_WIDTH = 96;
@@ -104,7 +104,7 @@ const defineStyles = (palette) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
+    gap: SPACING.hairline,
     borderRadius: CORNER_RADII.card,
     backgroundColor: palette.error,
   },

@@ -2,21 +2,21 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { findColumnIndex } from './findColumnIndex';
 import { GuardedPressable } from '../../../shared/components/buttons/GuardedPressable';
 import { useLayoutDirection } from '../../../shared/hooks/useLayoutDirection';
+import { CORNER_RADII } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
-import { findColumnIndex } from '../findColumnIndex';
 
 /** A touch that first moves this far sideways selects days; one that moves vertically scrolls. */
 const DRAG_THRESHOLD = 8;
 
 /**
  * @typedef {object} DaySelection
- * @property {{
- *   dayName: string,
- *   entries: import('./ChartLegend').LegendEntry[],
+ * @property {(import('./DailyChart').ChartSummary & {
+ *   title: string,
  *   accessibleLabel: string,
- * }[]} dayDescriptions
+ * })[]} dayDescriptions
  * @property {number | null} selectedIndex
  * @property {(dayIndex: number | null) => void} onSelect
  */
@@ -53,12 +53,12 @@ export function DaySelectionLayer({ dayDescriptions, selectedIndex, onSelect, ch
     <GestureDetector gesture={dragGesture}>
       <View collapsable={false} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         <View style={styles.columns}>
-          {dayDescriptions.map(({ dayName, accessibleLabel }, dayIndex) => {
+          {dayDescriptions.map(({ title, accessibleLabel }, dayIndex) => {
             const isSelected = dayIndex === selectedIndex;
             return (
               <GuardedPressable
                 isRepeatable
-                key={dayName}
+                key={title}
                 role="button"
                 aria-label={accessibleLabel}
                 aria-selected={isSelected}
@@ -81,7 +81,7 @@ export function DaySelectionLayer({ dayDescriptions, selectedIndex, onSelect, ch
 
 const defineStyles = (palette) => ({
   columns: { position: 'absolute', inset: 0, flexDirection: 'row' },
-  column: { flex: 1, borderRadius: 8 },
-  selectedColumn: { backgroundColor: palette.primaryMuted, opacity: 0.6 },
+  column: { flex: 1, borderRadius: CORNER_RADII.small },
+  selectedColumn: { backgroundColor: palette.primary, opacity: 0.2 },
   drawing: { pointerEvents: 'none' },
 });

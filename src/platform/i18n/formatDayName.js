@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 
-import { formatLocalDate } from '../../platform/i18n/formatters';
-import { countDaysBetween } from '../../platform/time/localDate';
+import { formatLocalDate } from './formatters';
+import { countDaysBetween } from '../time/localDate';
 
 const RELATIVE_DAY_KEYS = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 

@@ -2,8 +2,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatLocalDate } from '../../../platform/i18n/formatters';
 import { StyledText } from '../../../shared/components/labels/StyledText';
+import { SPACING } from '../../../shared/theme/dimensions';
 
 const MAX_WEEKDAY_LABEL_COUNT = 7;
+/** Longer names, such as the Arabic ones, would touch each other. */
+const MAX_WEEKDAY_NAME_LENGTH = 4;
+
+function selectWeekdayFormat(localDates) {
+  const names = localDates.map((localDate) => formatLocalDate(localDate, { weekday: 'short' }));
+  return {
+    weekday: names.every((name) => name.length <= MAX_WEEKDAY_NAME_LENGTH) ? 'short' : 'narrow',
+  };
+}
 
 /**
  * Labels every day of a week, or the first, middle and last day of a longer period.
@@ -16,6 +26,7 @@ export function DateAxis({ localDates, today }) {
   const labeledDates = isWeek
     ? localDates
     : [localDates[0], localDates[middleIndex], localDates.at(-1)];
+  const dateFormat = isWeek ? selectWeekdayFormat(localDates) : undefined;
 
   return (
     <View style={styles.axis}>
@@ -23,11 +34,11 @@ export function DateAxis({ localDates, today }) {
         <StyledText
           key={localDate}
           variant="tab"
-          color={localDate === today ? 'onPrimaryContainer' : 'onSurfaceVariant'}
+          color={localDate === today ? 'onSurface' : 'onSurfaceVariant'}
           isCentered
           style={isWeek && styles.weekday}
         >
-          {formatLocalDate(localDate, isWeek ? { weekday: 'short' } : undefined)}
+          {formatLocalDate(localDate, dateFormat)}
         </StyledText>
       ))}
     </View>
@@ -35,6 +46,11 @@ export function DateAxis({ localDates, today }) {
 }
 
 const styles = StyleSheet.create({
-  axis: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: 6, paddingBottom: 3 },
+  axis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingTop: SPACING.compact,
+    paddingBottom: SPACING.tiny,
+  },
   weekday: { flex: 1 },
 });

@@ -1,16 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useAnimatedRatio } from '../../../shared/hooks/useAnimatedRatio';
+import { CORNER_RADII, SPACING } from '../../../shared/theme/dimensions';
 import { useColorPalette } from '../../../shared/theme/useColorPalette';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 
 const DEFAULT_PLOT_HEIGHT = 56;
-const MIN_BAR_HEIGHT = 3;
-/** The share of a column's width that its bars fill. */
-const BAR_GROUP_PERCENTAGE = 72;
+const MIN_BAR_HEIGHT = 4;
+/** The share of a column's width that its track fills. */
+const TRACK_PERCENTAGE = 66;
 
 /**
  * @typedef {object} ChartSeries
@@ -19,7 +19,7 @@ const BAR_GROUP_PERCENTAGE = 72;
  */
 
 /**
- * Draws one bar per series and day, under a gridline at `scaleMax` or else the highest value.
+ * Draws one bar per series and day, on a track as high as `scaleMax` or else the highest value.
  *
  * @param {{
  *   days: { localDate: string }[],
@@ -36,43 +36,28 @@ export function DailyBarPlot({
   scaleMax,
   formatValue,
 }) {
-  const { t } = useTranslation();
   const palette = useColorPalette();
   const styles = useStyleSheet(defineStyles);
   const growthRatio = useAnimatedRatio(1);
   const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: growthRatio.get() }] }));
-  const maxValue = Math.max(...series.flatMap(({ getValue }) => days.map(getValue)));
-  const gridlineValue = scaleMax ?? maxValue;
+  const topValue = scaleMax ?? Math.max(...series.flatMap(({ getValue }) => days.map(getValue)));
 
   function getBarStyle(value, color) {
-    return {
-      width: `${BAR_GROUP_PERCENTAGE / series.length}%`,
-      height: value > 0 ? (value / gridlineValue) * plotHeight : 0,
-      backgroundColor: palette[value > 0 ? color : 'outline'],
-    };
+    const height = Math.max(MIN_BAR_HEIGHT, (value / topValue) * plotHeight);
+    return value > 0 && { height, backgroundColor: palette[color] };
   }
 
   return (
     <>
-      {maxValue > 0 ? (
-        <View style={styles.scale}>
-          <StyledText variant="tab" color="onSurfaceVariant">
-            {formatValue(gridlineValue)}
-          </StyledText>
-        </View>
-      ) : (
-        <StyledText
-          variant="caption"
-          color="onSurfaceVariant"
-          isCentered
-          style={[styles.emptyMessage, { top: plotHeight / 4 }]}
-        >
-          {t('stats.chart.noValues')}
-        </StyledText>
-      )}
+      <StyledText variant="tab" color="onSurfaceVariant" style={styles.scale}>
+        {formatValue(topValue)}
+      </StyledText>
       <Animated.View style={[styles.columns, { height: plotHeight }, growthStyle]}>
         {days.map((day) => (
-          <View key={day.localDate} style={styles.column}>
+          <View
+            key={day.localDate}
+            style={[styles.track, { width: `${TRACK_PERCENTAGE / days.length}%` }]}
+          >
             {series.map(({ color, getValue }) => (
               <View key={color} style={[styles.bar, getBarStyle(getValue(day), color)]} />
             ))}
@@ -84,9 +69,18 @@ export function DailyBarPlot({
 }
 
 const defineStyles = (palette) => ({
-  scale: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: palette.outline },
-  emptyMessage: { position: 'absolute', width: '100%' },
-  columns: { flexDirection: 'row', transformOrigin: 'bottom' },
-  column: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
-  bar: { minHeight: MIN_BAR_HEIGHT, marginHorizontal: '2%', borderRadius: 6 },
+  scale: { alignSelf: 'flex-end', marginBottom: SPACING.hairline, marginEnd: SPACING.tiny },
+  columns: { flexDirection: 'row', justifyContent: 'space-around', transformOrigin: 'bottom' },
+  track: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: CORNER_RADII.chart,
+    backgroundColor: palette.surfaceContainer,
+  },
+  bar: {
+    flex: 1,
+    borderTopLeftRadius: CORNER_RADII.chart,
+    borderTopRightRadius: CORNER_RADII.chart,
+  },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { StyledText } from '../../../shared/components/labels/StyledText';
+import { StyledText } from './StyledText';
+import { SPACING } from '../../theme/dimensions';
 
 /** @param {{ text: string }} props */
 export function SectionFootnote({ text }) {
@@ -12,5 +13,5 @@ export function SectionFootnote({ text }) {
 }
 
 const styles = StyleSheet.create({
-  footnote: { marginTop: -4 },
+  footnote: { marginTop: -SPACING.tiny },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { StyledText } from '../../../shared/components/labels/StyledText';
-import { CORNER_RADII, GAP } from '../../../shared/theme/dimensions';
+import { CORNER_RADII, GAP, SPACING } from '../../../shared/theme/dimensions';
 import { useColorPalette } from '../../../shared/theme/useColorPalette';
 
 /**
@@ -10,20 +10,15 @@ import { useColorPalette } from '../../../shared/theme/useColorPalette';
  * @property {import('../../../shared/theme/colorPalettes').ColorRole} [color] Adds a swatch.
  */
 
-/** @param {{ entries: LegendEntry[], isCentered?: boolean }} props */
-export function ChartLegend({ entries, isCentered = false }) {
+/** @param {{ entries: LegendEntry[] }} props */
+export function ChartLegend({ entries }) {
   const palette = useColorPalette();
   return (
-    <View style={[styles.legend, isCentered && styles.centeredLegend]}>
+    <View style={styles.legend}>
       {entries.map(({ label, color }) => (
         <View key={label} style={styles.entry}>
           {color && <View style={[styles.swatch, { backgroundColor: palette[color] }]} />}
-          <StyledText
-            variant="caption"
-            color="onSurfaceVariant"
-            isCentered={isCentered}
-            style={styles.label}
-          >
+          <StyledText variant="caption" color="onSurfaceVariant" style={styles.label}>
             {label}
           </StyledText>
         </View>
@@ -34,8 +29,7 @@ export function ChartLegend({ entries, isCentered = false }) {
 
 const styles = StyleSheet.create({
   legend: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP },
-  centeredLegend: { justifyContent: 'center' },
-  entry: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 4 },
+  entry: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
   swatch: { width: 9, height: 9, borderRadius: CORNER_RADII.pill },
   label: { flexShrink: 1 },
 });

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { ANIMATION_DURATIONS_MS } from '../../../shared/theme/dimensions';
+import { ANIMATION_DURATIONS_MS } from '../../theme/dimensions';
 
 const PEAK_SCALE = 1.2;
 
