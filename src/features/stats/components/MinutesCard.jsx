@@ -36,7 +36,7 @@ export function MinutesCard({ days, today }) {
           title={t('stats.minutes.title')}
           days={days}
           today={today}
-          series={SERIES}
+          series={SERIES.filter(({ getValue }) => days.some(getValue))}
           plotHeight={84}
           formatValue={(minutes) => t('common.minutes', { count: minutes })}
           describeDays={describeMinutes}
