@@ -52,6 +52,12 @@ const RESTRICTED_SYNTAX = [
     message: 'Development and browser behavior belongs in dev/.',
   },
 ];
+const SPACING_PROPERTY =
+  'Property[key.name=/^(padding|margin|gap|rowGap|columnGap|border.*Radius)/]';
+const LITERAL_SPACING = {
+  selector: `:matches(${SPACING_PROPERTY}, ${SPACING_PROPERTY} > :matches(UnaryExpression, ConditionalExpression)) > Literal[value>0]`,
+  message: 'Take spacing and corner radii from shared/theme/dimensions.js.',
+};
 
 module.exports = defineConfig([
   globalIgnores(['server', '**/dist', '**/.expo', 'ios', 'android', '**/targets', '**/*.d.ts']),
@@ -113,6 +119,11 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
     },
+  },
+  {
+    files: ['src/*.jsx', 'src/{features,navigation,shared}/**/*.{js,jsx}'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX, LITERAL_SPACING] },
   },
   {
     files: ['src/core/**/*.js'],

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatDayName } from '../../../platform/i18n/formatDayName';
 import { formatClockTime } from '../../../platform/i18n/formatters';
 import { formatTimeSpan } from '../../../platform/i18n/formatTimeSpan';
 import { getLocalDate } from '../../../platform/time/localDate';
@@ -7,7 +8,6 @@ import { SectionHeading } from '../../../shared/components/labels/SectionHeading
 import { TonePill } from '../../../shared/components/labels/TonePill';
 import { ListGroup } from '../../../shared/components/layout/ListGroup';
 import { ListRow } from '../../../shared/components/layout/ListRow';
-import { formatDayName } from '../../../platform/i18n/formatDayName';
 
 const KIND_APPEARANCES = {
   study: { icon: 'school', tone: 'primary' },

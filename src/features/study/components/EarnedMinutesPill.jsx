@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { PulseView } from '../../../shared/components/layout/PulseView';
 import { TonePill } from '../../../shared/components/labels/TonePill';
+import { PulseView } from '../../../shared/components/layout/PulseView';
 import { useCountUp } from '../../../shared/hooks/useCountUp';
 
 /**

@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { PulseView } from '../../../shared/components/layout/PulseView';
 import { ParticleBurst } from '../../../shared/components/illustrations/ParticleBurst';
 import { Icon } from '../../../shared/components/labels/Icon';
 import { StyledText } from '../../../shared/components/labels/StyledText';
+import { PulseView } from '../../../shared/components/layout/PulseView';
 import { SlideInView } from '../../../shared/components/layout/SlideInView';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
 import { TONE_ROLES } from '../../../shared/theme/colorPalettes';
