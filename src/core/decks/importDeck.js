@@ -23,8 +23,13 @@ const MEDIA_CARD_WEIGHT = 10;
 
 /** @typedef {{ courseId: string, newCount: number, updatedCount: number }} DeckImportResult */
 
-function countCards(subdecks, isCounted = () => true) {
-  return subdecks.reduce((count, { cards }) => count + cards.filter(isCounted).length, 0);
+function countCards(subdecks) {
+  return subdecks.reduce((count, { cards }) => count + cards.length, 0);
+}
+
+function countMediaCards(subdecks) {
+  const hasMedia = (card) => card.unresolvedMedia !== undefined;
+  return subdecks.reduce((count, { cards }) => count + cards.filter(hasMedia).length, 0);
 }
 
 async function storeMedia(subdecks, ankiPackage, mediaCount, reportProgress) {
@@ -96,7 +101,7 @@ async function writeDeck(connection, deckImport, subdecks, { createId, now, repo
 export async function importDeck({ database, createId }, deckImport, { now, onProgress }) {
   const { ankiPackage, subdecks: allSubdecks } = deckImport.deck;
   const subdecks = deckImport.subdeckIndexes?.map((index) => allSubdecks[index]) ?? allSubdecks;
-  const mediaCount = countCards(subdecks, (card) => card.unresolvedMedia);
+  const mediaCount = ankiPackage ? countMediaCards(subdecks) : 0;
   const mediaWeight = mediaCount * MEDIA_CARD_WEIGHT;
   const mediaShare = mediaWeight / (mediaWeight + countCards(subdecks));
   const reportTotal = createProgressReporter(onProgress);

@@ -23,11 +23,7 @@ const PACKAGE_NAME_PATTERN = /\.(apkg|colpkg)$/i;
  * }} Deck
  */
 
-/**
- * @param {DeckSource} source
- * @returns {boolean}
- */
-export function isAnkiPackage({ document }) {
+function isAnkiPackage({ document }) {
   return PACKAGE_NAME_PATTERN.test(document?.name ?? '');
 }
 

@@ -51,13 +51,15 @@ export async function summarizeDeck({ database }, deck, { courseId, onProgress }
   const previousImport = await database.runRead((connection) =>
     findPreviousImport(connection, deck, courseId, reportProgress),
   );
+  // Detection cannot yield, so it starts a block instead of ending one.
+  const detectedLanguage = detectDeckLanguage(deck.subdecks);
   const subdeckCounts = [];
   for (const { cards } of deck.subdecks) {
     subdeckCounts.push(await countCards(cards, previousImport, reportProgress));
   }
   return {
     subdeckCounts,
-    detectedLanguage: detectDeckLanguage(deck.subdecks),
+    detectedLanguage,
     previousSource: previousImport?.source ?? null,
   };
 }
