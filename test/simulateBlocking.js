@@ -11,7 +11,7 @@ import { createScreenTimeService } from '../src/platform/services/screenTimeServ
 
 const MAX_STEP_COUNT = 40;
 /** High enough to reach every intercepted call of an unlock, the longest operation. */
-const MAX_FAULT_CALL_INDEX = 24;
+const MAX_FAULT_CALL_INDEX = 26;
 const EXPECTED_ERROR_PATTERN =
   /Injected failure|balanceAfter >= 0|strict mode|registered no monitor/;
 const LIBRARY_WRITE_METHODS = [
@@ -23,6 +23,7 @@ const LIBRARY_WRITE_METHODS = [
   'stopMonitoring',
   'unblockSelection',
   'updateShield',
+  'userDefaultsSet',
 ];
 
 const STEP_ARBITRARY = fc.record({

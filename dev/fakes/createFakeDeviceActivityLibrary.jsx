@@ -10,6 +10,7 @@ import { listSelectedApps } from './deviceActivity/fakeSelections';
 /** What the library keeps in the app group's UserDefaults. */
 const EMPTY_USER_DEFAULTS = {
   blocklist: [],
+  isUnlockPending: null,
   lastBlockUpdate: null,
   monitorActions: {},
   selectionTokens: {},
@@ -57,6 +58,7 @@ export function createFakeDeviceActivityLibrary({ deviceStorage, notifications }
     isAvailable: () => store.getState().isAvailable,
     isShieldActive: () => getCurrentState().blocklist.length > 0,
     userDefaultsGet: (key) => getCurrentState()[key] ?? undefined,
+    userDefaultsSet: (key, value) => store.setState({ [key]: value }),
     userDefaultsRemove: (key) => store.setState({ [key]: EMPTY_USER_DEFAULTS[key] }),
     userDefaultsClear: () => store.setState(EMPTY_USER_DEFAULTS),
     DeviceActivitySelectionSheetViewPersisted(props) {

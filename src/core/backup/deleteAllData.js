@@ -1,4 +1,5 @@
 import { deleteAllRows } from './collectionRepository';
+import { assertStrictModeOff } from '../blocking/strictMode';
 
 /**
  * Returns the app to a fresh install. Every step is idempotent. Settings are reset last, because
@@ -10,6 +11,7 @@ import { deleteAllRows } from './collectionRepository';
 export async function deleteAllData(runtime) {
   const { database } = runtime;
 
+  assertStrictModeOff(runtime.settingsStore.getState(), Date.now(), 'deleteAllData');
   await runtime.blocking.resetBlocking();
   await runtime.pomodoro.resetPomodoro();
   await runtime.audioRecorder.deleteAllRecordings();

@@ -43,6 +43,12 @@ function findEndedUnlock(snapshot) {
   return previousCount % 2 === 1 && refund ? { debit, refund } : null;
 }
 
+/** Whether the step ended an unlock whose own step left the shield in place. */
+function endsUnopenedUnlock(snapshot) {
+  const unlock = findEndedUnlock(snapshot);
+  return unlock && listSnapshotsSince(unlock.debit, snapshot)[0].device.blocklist.length > 0;
+}
+
 function isInDailyPeriod({ startMinute, endMinute }, timestamp) {
   const dayMinute = new Date(timestamp).getHours() * 60 + new Date(timestamp).getMinutes();
   return startMinute < endMinute
@@ -161,8 +167,18 @@ test('a refund returns every whole minute that the clock has not reached', () =>
   );
 });
 
-test('a refund returns no minute that a reconciliation saw pass', () => {
-  assertWhere(findEndedUnlock, (snapshot) => {
+test('an unlock that opened no app is refunded in full', () => {
+  assertWhere(endsUnopenedUnlock, (snapshot) => {
+    const { debit, refund } = findEndedUnlock(snapshot);
+
+    expect(refund.delta).toBe(-debit.delta);
+  });
+});
+
+test('a refund returns no minute that a reconciliation saw pass with the apps open', () => {
+  const endsOpenedUnlock = (snapshot) => findEndedUnlock(snapshot) && !endsUnopenedUnlock(snapshot);
+
+  assertWhere(endsOpenedUnlock, (snapshot) => {
     const { debit, refund } = findEndedUnlock(snapshot);
     const seenTimes = listSnapshotsSince(debit, snapshot)
       .filter(({ isReconciled }) => isReconciled)

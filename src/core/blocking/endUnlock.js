@@ -24,6 +24,26 @@ export async function settleUnlock(connection, { unlock, now, id }) {
   await incrementDailyActivity(connection, unlock.localDate, { minutesSpent: -refundMinutes });
 }
 
+/**
+ * Refunds an unlock in full if `startUnlock` was interrupted between its debit and the removal of
+ * the shield. Call it before any change to the shield.
+ *
+ * @param {import('./createBlockingController').BlockingContext} context
+ * @returns {Promise<void>}
+ */
+export async function settlePendingUnlock({ createId, database, screenTime }) {
+  if (!screenTime.isUnlockPending()) {
+    return;
+  }
+  const unlock = screenTime.isShieldActive() && (await database.runRead(findActiveUnlock));
+  if (unlock) {
+    await database.runTransaction((connection) =>
+      settleUnlock(connection, { unlock, now: unlock.startedAt, id: createId() }),
+    );
+  }
+  screenTime.setUnlockPending(false);
+}
+
 function restoreShield({ configStore, screenTime }) {
   const { isEnabled, isSelectionInvalid, selectionToken } = configStore.getState();
   if (!isEnabled) {
@@ -49,6 +69,7 @@ function restoreShield({ configStore, screenTime }) {
  */
 export async function endUnlock(context, now) {
   const { createId, database, notifications, screenTime } = context;
+  await settlePendingUnlock(context);
   restoreShield(context);
 
   const unlock = await database.runRead(findActiveUnlock);

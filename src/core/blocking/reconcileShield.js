@@ -1,4 +1,4 @@
-import { endUnlock } from './endUnlock';
+import { endUnlock, settlePendingUnlock } from './endUnlock';
 import { getLocks, getUnlockDeadline } from './locks';
 import { findActiveUnlock, updateUnlockLastSeenAt } from './unlockRepository';
 import { isWithinUnlock } from './unlockRules';
@@ -20,14 +20,15 @@ function canContinueUnlock({ configStore, screenTime, settingsStore }, { unlock,
 
 /**
  * Makes iOS agree with the stored configuration and unlock. An unlock that iOS disagrees with, or
- * that would run into a lock, is ended and refunded, so
- * this never removes the shield while blocking is on.
+ * that would run into a lock, is ended and refunded, so this never removes the shield while
+ * blocking is on.
  *
  * @param {import('./createBlockingController').BlockingContext} context
  * @returns {Promise<void>}
  */
 export async function reconcileShield(context) {
   const { configStore, database, screenTime } = context;
+  await settlePendingUnlock(context);
   const unlock = await database.runRead(findActiveUnlock);
   const run = await database.runRead(findPomodoroRun);
   // iOS can suspend the app at any await. An earlier time would refund minutes that were used.

@@ -2,9 +2,12 @@ import { buildUnlockEndNotification, dismissBlockingNotifications } from './bloc
 import { endUnlock } from './endUnlock';
 import { insertActiveUnlock } from './unlockRepository';
 import { getLocalDate } from '../../platform/time/localDate';
-import { MINUTE_MS } from '../../platform/time/timeUnits';
+import { MINUTE_MS, SECOND_MS } from '../../platform/time/timeUnits';
 import { appendLedgerEntry } from '../ledger/ledgerRepository';
 import { incrementDailyActivity } from '../stats/dailyActivityRepository';
+
+/** iOS can suspend the app at any await. After a longer delay, a paid minute would be lost. */
+const MAX_START_DELAY_MS = 30 * SECOND_MS;
 
 /**
  * Spends `minutes` and removes the shield. The order fails closed: the re-block is scheduled before
@@ -29,16 +32,18 @@ export async function startUnlock(context, minutes, now) {
   try {
     screenTime.setReblockSelection(configStore.getState().selectionToken);
     await screenTime.scheduleReblock(unlock);
+    screenTime.setUnlockPending(true);
     await database.runTransaction(async (connection) => {
       await appendLedgerEntry(connection, debit);
       await insertActiveUnlock(connection, unlock);
       await incrementDailyActivity(connection, unlock.localDate, { minutesSpent: minutes });
     });
-    // iOS can suspend the app at any await, and the monitors do not fire a second time.
-    if (Date.now() >= unlock.unlockUntil) {
-      throw new RangeError(`unlockUntil must be in the future, received ${unlock.unlockUntil}`);
+    const delayMs = Date.now() - now;
+    if (delayMs > MAX_START_DELAY_MS) {
+      throw new RangeError(`delayMs must be at most ${MAX_START_DELAY_MS}, received ${delayMs}`);
     }
     screenTime.removeShield();
+    screenTime.setUnlockPending(false);
   } catch (error) {
     await endUnlock(context, now);
     throw error;

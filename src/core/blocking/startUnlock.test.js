@@ -3,6 +3,7 @@ import {
   listUnlockEntries,
   readBalanceMinutes,
   refuseMonitors,
+  relaunchBlocking,
   shiftClock,
 } from '../../../test/blockingHelpers';
 
@@ -91,6 +92,34 @@ describe('with the app killed', () => {
   });
 });
 
+describe('after a kill between the debit and the removal of the shield', () => {
+  beforeEach(async () => {
+    const { runTransaction } = runtime.database;
+    jest
+      .spyOn(runtime.database, 'runTransaction')
+      .mockImplementationOnce((write) => runTransaction(write).then(() => new Promise(() => {})));
+    runtime.blocking.startUnlock(15);
+    await jest.advanceTimersByTimeAsync(0);
+    library.pressShieldButton('primary');
+  });
+
+  test.each([3, 60])('a launch %i minutes later refunds every minute', async (delayMinutes) => {
+    shiftClock(delayMinutes);
+
+    runtime = await relaunchBlocking(runtime);
+
+    expect((await listUnlockEntries(runtime)).map(({ delta }) => delta)).toEqual([-15, 15]);
+  });
+
+  test('the unlock continues if the shield was already removed', async () => {
+    library.resetBlocks();
+
+    runtime = await relaunchBlocking(runtime);
+
+    expect(runtime.blocking.store.getState().status).toBe('unlocked');
+  });
+});
+
 describe.each([
   {
     cause: 'iOS accepts no monitor',
@@ -106,12 +135,11 @@ describe.each([
     injectFailure: () => jest.spyOn(library, 'resetBlocks').mockReturnValueOnce(),
   },
   {
-    cause: 'the app is suspended until the unlock is over',
+    cause: 'the app is suspended for a minute after the debit',
     injectFailure() {
       const unsubscribe = runtime.database.subscribeToCommits(() => {
         unsubscribe();
-        shiftClock(6);
-        library.fireDueCallbacks();
+        shiftClock(1);
       });
     },
   },

@@ -5,6 +5,7 @@ import { buildShieldActions, buildShieldConfiguration } from './screenTime/shiel
 
 /** The library stores here what triggered the last change to the shield. */
 const LAST_BLOCK_UPDATE_KEY = 'lastBlockUpdate';
+const UNLOCK_PENDING_KEY = 'isUnlockPending';
 
 /** @typedef {'unsupported' | 'notDetermined' | 'denied' | 'approved'} AuthorizationStatus */
 
@@ -22,6 +23,9 @@ const LAST_BLOCK_UPDATE_KEY = 'lastBlockUpdate';
  * @property {(selectionToken: string) => void} applyShield Shields exactly this selection. Throws if
  *   it is empty.
  * @property {() => void} removeShield Throws if a shield remains.
+ * @property {(isPending: boolean) => void} setUnlockPending Stores a flag that outlasts a kill.
+ *   Unlike a database write it is synchronous, so no await separates it from `removeShield`.
+ * @property {() => boolean} isUnlockPending
  * @property {() => boolean} consumeShieldTap Returns true once after a tap on the shield's primary
  *   button, unless the shield has changed since.
  * @property {() => void} clearStoredData Clears what the library keeps in the app group.
@@ -103,6 +107,8 @@ export function createScreenTimeService(library) {
     isShieldActive: () => library.isShieldActive(),
     applyShield,
     removeShield,
+    setUnlockPending: (isPending) => library.userDefaultsSet(UNLOCK_PENDING_KEY, isPending),
+    isUnlockPending: () => Boolean(library.userDefaultsGet(UNLOCK_PENDING_KEY)),
     consumeShieldTap,
     clearStoredData: () => library.userDefaultsClear(),
   };
