@@ -57,7 +57,7 @@ function isInDailyPeriod({ startMinute, endMinute }, timestamp) {
 }
 
 beforeAll(async () => {
-  snapshots = await simulateBlocking({ runCount: 120, seed: 16 });
+  snapshots = await simulateBlocking({ runCount: 135, seed: 16 });
 }, 300_000);
 
 describe('after reconciliation', () => {
