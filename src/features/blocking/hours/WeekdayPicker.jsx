@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatWeekday } from '../../../platform/i18n/formatters';
 import { PressableScale } from '../../../shared/components/buttons/PressableScale';
@@ -9,6 +9,8 @@ import { CORNER_RADII, MIN_TOUCH_TARGET, SPACING } from '../../../shared/theme/d
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 
 const MAX_LABEL_SCALE = 1.4;
+/** In a narrower window, seven buttons in one row would be under `MIN_TOUCH_TARGET` wide. */
+const MIN_SINGLE_ROW_WINDOW_WIDTH = 370;
 
 /**
  * @param {{ label: string, weekdays: number[], onChange: (weekdays: number[]) => void }} props
@@ -17,6 +19,7 @@ const MAX_LABEL_SCALE = 1.4;
 export function WeekdayPicker({ label, weekdays, onChange }) {
   const { getLocalePreferences, haptics } = useRuntime();
   const styles = useStyleSheet(defineStyles);
+  const hasTwoRows = useWindowDimensions().width < MIN_SINGLE_ROW_WINDOW_WIDTH;
   const { firstWeekday } = getLocalePreferences();
   const orderedWeekdays = Array.from({ length: 7 }, (_, dayIndex) => (firstWeekday + dayIndex) % 7);
 
@@ -42,15 +45,22 @@ export function WeekdayPicker({ label, weekdays, onChange }) {
               aria-checked={isSelected}
               aria-label={formatWeekday(weekday, 'long')}
               onPress={() => toggleWeekday(weekday)}
-              style={styles.touchTarget}
+              style={[styles.touchTarget, hasTwoRows && styles.wideTouchTarget]}
             >
-              <View style={[styles.circle, isSelected && styles.selectedCircle]}>
+              <View
+                style={[
+                  styles.day,
+                  hasTwoRows ? styles.pill : styles.circle,
+                  isSelected && styles.selectedDay,
+                ]}
+              >
                 <StyledText
-                  variant="label"
+                  variant={hasTwoRows ? 'labelSmall' : 'label'}
+                  numberOfLines={1}
                   color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
                   maxFontSizeMultiplier={MAX_LABEL_SCALE}
                 >
-                  {formatWeekday(weekday, 'narrow')}
+                  {formatWeekday(weekday, hasTwoRows ? 'short' : 'narrow')}
                 </StyledText>
               </View>
             </PressableScale>
@@ -62,19 +72,27 @@ export function WeekdayPicker({ label, weekdays, onChange }) {
 }
 
 const defineStyles = (palette) => ({
-  row: { flexDirection: 'row', marginHorizontal: -SPACING.small },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginHorizontal: -SPACING.small,
+  },
   touchTarget: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
     padding: SPACING.hairline,
   },
-  circle: {
-    aspectRatio: 1,
+  wideTouchTarget: { flexGrow: 0, flexBasis: '25%' },
+  day: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER_RADII.pill,
     backgroundColor: palette.surfaceContainer,
   },
-  selectedCircle: { backgroundColor: palette.primary },
+  circle: { aspectRatio: 1 },
+  pill: { minHeight: MIN_TOUCH_TARGET },
+  selectedDay: { backgroundColor: palette.primary },
 });
