@@ -1,8 +1,8 @@
 const MAX_SYNONYM_WORD_COUNT = 4;
 
-/** A remark such as "(season)" or "(v.t.)", but not "f(x)", "(aq)" or "iron (III) oxide". */
+/** A remark such as "(season)" or "(v.t.)", but not "(a-b)", "[Ar]", "(aq)" or "iron (III) oxide". */
 const REMARK_PATTERN =
-  /(?<=^|[\s\p{Lo}])[(（[](?![IVX]+\)|aq\))[\p{L}\p{M}\s.,;'’-]{2,}[)）\]](?![\p{Ll}\p{Lu}\p{N}])/gu;
+  /(?<=^|[\s\p{Lo}])[(（[](?![IVX]+\)|aq\))(?=[^)）\]]*(?:\p{Ll}{2}|\p{Lu}{2}|\p{Lo}|\.))[\p{L}\p{M}\s.,;'’-]{2,}[)）\]](?![\p{Ll}\p{Lu}\p{N}])/gu;
 /** A slash separates words, but not the units of km/h. */
 const SEPARATOR_PATTERN = /[,;，；、،؛]|(?<=\p{L}{3} ?|\p{Lo} ?)[/／](?= ?\p{L}{3}| ?\p{Lo})/u;
 const SYNONYM_PATTERN = /^(?![\p{Ll}\p{Lu}]$)[\p{L}\p{M}\s'’¡¿!?~～〜-]+$/u;
@@ -22,6 +22,7 @@ function isSentence(parts) {
  */
 export function splitSynonyms(text) {
   const parts = text
+    .replace(/^(\p{Ll}.*)\.$/u, '$1')
     .split(SEPARATOR_PATTERN)
     .map((part) => part.trim())
     .filter(Boolean);

@@ -6,6 +6,7 @@ import { foldAnswer } from './foldAnswer';
 /** From best to worst. */
 const MATCH_KINDS = ['exact', 'accent', 'typo', 'none'];
 const GROUPED_NUMBER_PATTERN = /(?<![\d.,])[1-9]\d{0,2}([\s.,])\d{3}(?:\1\d{3})*(?!\d)/g;
+const SENTENCE_DASH_PATTERN = /(?<=\p{L}{2} ?)[—―](?= ?\p{L}{2})/gu;
 
 /**
  * @typedef {object} TypedAnswerCheck
@@ -23,13 +24,19 @@ function removeDigitGrouping(text, language) {
   });
 }
 
+/** Folding drops the hyphen of "well-known", but keeps the minus of "revenue - cost". */
+function padDashes(text) {
+  return text.replace(/[\p{Pd}−]/gu, ' - ');
+}
+
 function compareMatches(left, right) {
   return MATCH_KINDS.indexOf(left.matchKind) - MATCH_KINDS.indexOf(right.matchKind);
 }
 
 /** Returns a function that finds the answer that an input matches best. */
 function createMatcher(answers, language) {
-  const foldText = (text) => foldAnswer(removeDigitGrouping(text, language), language);
+  const foldText = (text) =>
+    foldAnswer(removeDigitGrouping(text, language).replace(SENTENCE_DASH_PATTERN, ' '), language);
   const foldedAnswers = answers.map(foldText);
   return function findBestMatch(input) {
     const typed = foldText(input);
@@ -59,7 +66,8 @@ function createMatcher(answers, language) {
 export function checkTypedAnswer({ input, expected, language, otherAnswers = [] }) {
   const findBestMatch = createMatcher(listAcceptedAnswers(expected), language);
   const worstEntryMatch = splitSynonyms(input).map(findBestMatch).sort(compareMatches).at(-1);
-  const [match] = [findBestMatch(input), worstEntryMatch].sort(compareMatches);
+  const paddedMatch = createMatcher([padDashes(expected)], language)(padDashes(input));
+  const [match] = [findBestMatch(input), worstEntryMatch, paddedMatch].sort(compareMatches);
 
   const isOtherTerm =
     match.matchKind === 'typo' &&

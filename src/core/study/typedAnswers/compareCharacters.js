@@ -1,12 +1,15 @@
 /** @typedef {import('./foldAnswer').FoldedCharacter} FoldedCharacter */
 
 const MIN_TYPO_WORD_LENGTH = 6;
+/** Another first letter often makes another word: million and billion, afferent and efferent. */
+const MIN_INITIAL_TYPO_WORD_LENGTH = 11;
 
 /** An ideograph or a Hangul syllable can be a whole word or a number. */
 const TYPO_LETTER_PATTERN = /^(?![\p{Script=Han}\p{Script=Hangul}])\p{L}/u;
 const OPTIONAL_VOWEL_PATTERN = /^[\u0591-\u05C7\u064B-\u0652]+$/;
 /** Roman numerals, and number words that are one letter away from another number. */
-const NUMBER_WORD_PATTERN = /^[mdclxvi]+$|^(seven|eigh)t[yh]$|^se[st]enta$|^де[вс]ят/;
+const NUMBER_WORD_PATTERN =
+  /^[mdclxvi]+$|^(seven|eigh)t[yh]$|^se[st]enta$|^де[вс]ят|^dzie[sw]ie|illion|じゅう|สิบ/;
 
 function hasSameBase(left, right) {
   // "1, 2" equals both "1,2" and "1 2".
@@ -50,23 +53,38 @@ function findMismatch(typed, expected) {
   };
 }
 
-function isTypo(typed, expected, { startIndex, added, removed }) {
+/** The letters of CH3COOCH3 are symbols. */
+function touchesDigit(word, characters) {
+  const neighborIndices = [word[0].sourceIndex - 1, word.at(-1).sourceIndex + 1];
+  return characters.some(
+    ({ base, sourceIndex }) => neighborIndices.includes(sourceIndex) && /\d/.test(base),
+  );
+}
+
+function isSingleEdit(typed, { startIndex, added, removed }) {
+  if (removed.length === 0) {
+    // An extra letter before a word or apart from it makes another term: atypical, vitamin D.
+    return added.length === 1 && typed[startIndex].wordIndex === typed[startIndex - 1]?.wordIndex;
+  }
   const isTransposition =
     added.length === 2 &&
     removed.length === 2 &&
     countAcceptedPrefix([added[1], added[0]], removed) === 2;
-  // A changed first letter usually makes another word: million and billion, typical and atypical.
-  const editedText = removed.length > 0 ? expected : typed;
-  const isInsideWord = editedText[startIndex].wordIndex === editedText[startIndex - 1]?.wordIndex;
-  if (!isTransposition && !(added.length <= 1 && removed.length <= 1 && isInsideWord)) {
+  return isTransposition || (removed.length === 1 && added.length <= 1);
+}
+
+function isTypo(typed, expected, mismatch) {
+  if (!isSingleEdit(typed, mismatch)) {
     return false;
   }
+  const { startIndex, added, removed } = mismatch;
   const { wordIndex } = removed[0] ?? expected[startIndex - 1];
   const word = expected.filter((character) => character.wordIndex === wordIndex);
   return (
-    word.length >= MIN_TYPO_WORD_LENGTH &&
-    [...added, ...removed].every(({ base }) => TYPO_LETTER_PATTERN.test(base)) &&
-    !NUMBER_WORD_PATTERN.test(word.map(({ base }) => base).join(''))
+    word.length >= (removed[0] === word[0] ? MIN_INITIAL_TYPO_WORD_LENGTH : MIN_TYPO_WORD_LENGTH) &&
+    [...word, ...added, ...removed].every(({ base }) => TYPO_LETTER_PATTERN.test(base)) &&
+    !NUMBER_WORD_PATTERN.test(word.map(({ base }) => base).join('')) &&
+    !touchesDigit(word, expected)
   );
 }
 

@@ -13,33 +13,39 @@
 const CLUSTER_PATTERN = /[^][\p{M}\uFF9E\uFF9F]*/gu;
 const INVISIBLE_PATTERN = /\p{Cf}|\p{Variation_Selector}|\u0640/gu;
 const SUPERSCRIPT_PATTERN = /^[²³¹\u2070-\u207F]/;
+const FRACTION_PATTERN = /[¼-¾⅐-⅞]/;
 const DIGIT_PATTERN = /\p{Nd}/u;
 
 /** In other scripts, such as Devanagari, Thai and kana, a mark makes a different letter. */
 const ACCENTED_LETTER_PATTERN =
   /^(?!и\u0306)([\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\p{Script=Arabic}\p{Script=Hebrew}])(\p{M}+)$/u;
 
-/** A hat, bar or arrow that composes with no letter, as in x̄. */
-const MATH_ACCENT_PATTERN = /\u0302|\u0304|\u0305|\u20D7/;
+/** A hat, bar, dot or arrow on a variable, as in x̄. */
+const MATH_ACCENT_PATTERN = /\u0302|\u0304|\u0305|\u20D7|[ẋẍẏȳŷẑ]/;
 
 const DOTLESS_I_LANGUAGE_PATTERN = /^(tr|az)\b/;
 
 /** Variants that Unicode normalization keeps apart. U+0335 makes a stroke count as an accent. */
 const REPLACEMENTS = [
   [/\s/g, ' '],
-  [/[\u2010-\u2015\u2212]/g, '-'],
-  [/[‘’‚ʼ`′׳]/g, "'"],
-  [/[“”„«»「」『』״]/g, '"'],
-  [/[。۔।٫]/g, '.'],
+  [/[\u05BE\u2010-\u2015\u2212]/g, '-'],
+  [/[‘’‚ʻʼ`′׳]/g, "'"],
+  [/[“”„«»「」『』《》״]/g, '"'],
+  [/[。۔।॥։።။។٫]/g, '.'],
   [/[、،٬・]/g, ','],
   [/؛/g, ';'],
   [/[؟¿¡]/g, '?'],
   [/⁄/g, '/'],
+  [/×/g, '*'],
   [/〜/g, '~'],
   [/ß/g, 'ss'],
   [/œ/g, 'oe'],
   [/æ/g, 'ae'],
   [/ς/g, 'σ'],
+  [/ş/g, 'ș'],
+  [/ţ/g, 'ț'],
+  [/ک/g, 'ك'],
+  [/ی/g, 'ي'],
   [/ø/g, 'o\u0335'],
   [/ł/g, 'l\u0335'],
   [/đ/g, 'd\u0335'],
@@ -50,16 +56,17 @@ const REPLACEMENTS = [
  * What carries no meaning, as patterns over the character classes of a text: `a` is a letter, `0`
  * a digit, and `#` any other character outside ASCII. What remains is compared exactly: the point
  * of 3.14 and .5, the colon of 1:2, the space of 1 1/2, the minus of a-b, the prime of f'(x),
- * the factorial of n!.
+ * the factorial of n!. The caret before an ion's charge, as in Ca^2+, is optional.
  */
 const IGNORED_PATTERNS = [
   / (?!0)|(?<!0[.,; ]{0,4}) /g,
   /[.,;](?!0)|(?<=a)[.,;]/g,
   /(?<=aa ?):(?= )|:$/g,
   /(?<=(a'?a|[?"]) ?)!+(?!=)/g,
-  /\?|(?<!0)"/g,
+  /\?|(?<!0|\ba)"|(?<=(^| )"[^"]+)"/g,
   /(?<=a)'(?=a)|(?<=aa)'|(?<![a0')])'(?=a)/g,
-  /(?<=aaa)-(?=a)|(?<=a)-(?=aaa)|(?<=aa)-(?=aa)/g,
+  /((?<=aaa)-(?=a)|(?<=a)-(?=aaa))(?<![=+^].*)(?!.*[=+^])/g,
+  /\^(?=0?[+-]($|[ ,]))/g,
 ];
 
 function getDigitValue(digit) {
@@ -72,7 +79,12 @@ function getDigitValue(digit) {
 }
 
 function foldCluster(cluster, language) {
-  const composed = cluster.replace(INVISIBLE_PATTERN, '').normalize('NFKC').replace('İ', 'i');
+  // NFKC alone would turn 1½ into 11/2.
+  const composed = cluster
+    .replace(FRACTION_PATTERN, ' $&')
+    .replace(INVISIBLE_PATTERN, '')
+    .normalize('NFKC')
+    .replace('İ', 'i');
   const cased = DOTLESS_I_LANGUAGE_PATTERN.test(language) ? composed.replace('I', 'ı') : composed;
   return REPLACEMENTS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
@@ -91,8 +103,8 @@ function getCharacterClass({ base }, index, characters) {
   if (/^\p{L}/u.test(base)) {
     return 'a';
   }
-  // One ideograph is a word, so the mark after it is no factorial.
-  if (base === '!' && /^\p{Lo}/u.test(characters[index - 1]?.base ?? '')) {
+  // One ideograph is a word, so the mark after it is no factorial or double prime.
+  if (['!', '"'].includes(base) && /^\p{Lo}/u.test(characters[index - 1]?.base ?? '')) {
     return '?';
   }
   return /^[ -~]$/.test(base) ? base.replace(/\d/, '0') : '#';
