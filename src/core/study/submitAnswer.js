@@ -43,6 +43,10 @@ import { appendLedgerEntry } from '../ledger/ledgerRepository';
  * @property {import('./undoAnswer').UndoRecord} undoRecord
  */
 
+function isCheckedAnswer({ answerMode }, { type }) {
+  return answerMode ? answerMode !== 'flip' : type !== 'flashcard';
+}
+
 function createAttempt({ createId }, { answer, earnableMinutes, item, nextSchedule }, now) {
   const scheduledKind = nextSchedule ? 'review' : 'practice';
   return {
@@ -109,7 +113,7 @@ export function submitAnswer(runtime, answer, now) {
     const nextSchedule = answer.isRelearning
       ? null
       : computeNextSchedule(item, answer.grade, today);
-    const earningState = { ...item, isCheckable: answer.answerMode !== 'flip' };
+    const earningState = { ...item, isCheckable: isCheckedAnswer(answer, item) };
     const earnableMinutes = getEarnableMinutes(earningState, settings, now);
     const attempt = createAttempt(runtime, { answer, earnableMinutes, item, nextSchedule }, now);
     const totals = createTotals(answer, item, attempt);

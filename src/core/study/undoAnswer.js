@@ -10,20 +10,21 @@ import { deleteUnspentCredit } from '../ledger/ledgerRepository';
  */
 
 /**
- * Reverses all that `submitAnswer` stored for the latest answer of an item.
+ * Reverses all that `submitAnswer` stored for a self-grade.
  *
  * @param {Pick<import('../createRuntime').Runtime, 'database'>} runtime
  * @param {UndoRecord} undoRecord
- * @returns {Promise<boolean>} False, with nothing changed, if its minutes have been spent or it is
- *   no longer the item's latest answer.
+ * @returns {Promise<boolean>} False, with nothing changed, if the answer was checked, its minutes
+ *   have been spent or it is no longer the item's latest.
  */
 export function undoAnswer({ database }, { attemptId, item, totals }) {
   return database.runTransaction(async (connection) => {
     const attempt = await connection.getFirstAsync(
-      'SELECT rowid AS rowId, id, minutesEarned FROM attempts WHERE itemId = ? ORDER BY rowid DESC',
+      `SELECT rowid AS rowId, id, answerMode, minutesEarned FROM attempts
+       WHERE itemId = ? ORDER BY rowid DESC`,
       [item.id],
     );
-    if (attempt?.id !== attemptId) {
+    if (attempt?.id !== attemptId || attempt.answerMode !== 'flip') {
       return false;
     }
     if (attempt.minutesEarned > 0 && !(await deleteUnspentCredit(connection, attemptId))) {

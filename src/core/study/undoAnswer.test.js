@@ -16,9 +16,9 @@ function createRuntimeWithItem(balanceMinutes) {
   });
 }
 
-async function answerItem(runtime, grade, now = NOW) {
+async function answerItem(runtime, grade, now = NOW, answerMode = 'flip') {
   const session = { id: `session${now}`, kind: 'study', startedAt: now };
-  const answer = { itemId: 'item', session, grade, answerMode: 'flip', studySeconds: 7 };
+  const answer = { itemId: 'item', session, grade, answerMode, studySeconds: 7 };
   return (await submitAnswer(runtime, answer, now)).undoRecord;
 }
 
@@ -78,4 +78,10 @@ test('refuses to undo an answer twice', async () => {
   await undoAnswer(runtime, undoRecord);
 
   expect(await undoAnswer(runtime, undoRecord)).toBe(false);
+});
+
+test('refuses to undo a checked answer', async () => {
+  const runtime = await createRuntimeWithItem(0);
+
+  expect(await undoAnswer(runtime, await answerItem(runtime, 1, NOW, 'type'))).toBe(false);
 });

@@ -22,7 +22,8 @@ import { getBalanceMinutes } from '../../ledger/ledgerRepository';
  * @property {(response: import('./sessionState').ItemResponse, skipsOral: boolean) =>
  *   Promise<import('./sessionState').ItemResult | null>} answerItem Null if the item was deleted.
  * @property {() => Promise<boolean>} undoLastAnswer Resolves to false if it was refused.
- * @property {(skipsOral: boolean) => Promise<void>} reloadItem Follows an edit of the current item.
+ * @property {(skipsOral: boolean) => Promise<void>} reloadItem Follows an edit of the current item,
+ *   and an unlock that was bought meanwhile.
  * @property {() => Promise<void>} showOralItems Moves the skipped ones before the current item.
  * @property {(skipsOral: boolean) => Promise<void>} startRelearning
  * @property {() => void} stopRelearning
@@ -76,11 +77,14 @@ export async function createSessionStore(runtime, { entries, kind, omitsOral, un
     async function reloadItem(skipsOral) {
       const { step } = getState();
       const content = await loader.reloadContent(step.item.id);
-      const mistakes = replaceMistakeItem(getState(), content?.item ?? null);
+      const changes = {
+        mistakes: replaceMistakeItem(getState(), content?.item ?? null),
+        balanceMinutes: await runtime.database.runRead(getBalanceMinutes),
+      };
       if (content?.item.type !== step.item.type) {
-        await advanceSession({ mistakes }, skipsOral);
+        await advanceSession(changes, skipsOral);
       } else {
-        setState({ mistakes, step: applyItemEdit(step, content.item) });
+        setState({ ...changes, step: applyItemEdit(step, content.item) });
       }
     }
 

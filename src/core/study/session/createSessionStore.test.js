@@ -1,5 +1,6 @@
 import { createSessionStore } from './createSessionStore';
 import { createTestRuntime, selectRows } from '../../../../test/createTestRuntime';
+import { appendLedgerEntry } from '../../ledger/ledgerRepository';
 
 /** Starts a session on its first item. The ids are `item0`, `item1` and so on. */
 async function startSession(itemTypes, { unlockMinutes } = {}) {
@@ -61,6 +62,17 @@ test('pauses only on the self-graded card that reaches the unlock', async () => 
   await getState().answerItem({ grade: 4 }, false);
 
   expect(getState().step).toMatchObject({ item: { id: 'item1' }, result: { reachesUnlock: true } });
+});
+
+test('follows the balance after an unlock on another screen', async () => {
+  const { runtime, getState, answerItems } = await startSession(['quiz', 'quiz']);
+  await answerItems(4);
+  const debit = { id: 'debit', delta: -1, reason: 'unlock', createdAt: 0 };
+  await runtime.database.runTransaction((connection) => appendLedgerEntry(connection, debit));
+
+  await getState().reloadItem(false);
+
+  expect(getState().balanceMinutes).toBe(0);
 });
 
 describe('relearning', () => {
