@@ -1,7 +1,7 @@
 import { countCourses, findCourse } from '../courses/courseRepository';
 import { getBalanceMinutes } from '../ledger/ledgerRepository';
+import { sumEarnableMinutes } from '../study/plan/earnableMinutes';
 import { loadEarningQueue } from '../study/plan/loadEarningQueue';
-import { sumEarnableMinutes } from '../study/plan/plannedEntries';
 import { hasAnyItem } from '../study/plan/studyQueueRepository';
 
 /**

@@ -1,10 +1,14 @@
 import fc from 'fast-check';
 
-import { StrictModeError } from './strictMode';
+import { scheduleStrictModeEnd, StrictModeError } from './strictMode';
 import { readBalanceMinutes } from '../../../test/blockingHelpers';
 import { createTestRuntime } from '../../../test/createTestRuntime';
-import { MINUTE_MS, SECOND_MS } from '../../platform/time/timeUnits';
+import { runPlanQuery } from '../../../test/planHelpers';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../platform/time/timeUnits';
+import { insertItems } from '../courses/itemRepository';
+import { saveItem } from '../courses/saveItem';
 import { createRuntime } from '../createRuntime';
+import { loadDailyPlan } from '../study/plan/loadDailyPlan';
 import { loadEarningQueue } from '../study/plan/loadEarningQueue';
 import { loadQuestion } from '../study/questions/loadQuestion';
 import { findStudyItem } from '../study/questions/studyItemRepository';
@@ -12,8 +16,17 @@ import { submitAnswer } from '../study/submitAnswer';
 
 const NOON = new Date(2027, 2, 10, 12).getTime();
 const MIDNIGHT = new Date(2027, 2, 11).getTime();
+const TODAY = '2027-03-10';
+const PICTURE_CARD = {
+  type: 'flashcard',
+  difficulty: 1,
+  contentFormat: 'html',
+  prompt: 'Flag of Peru',
+  answer: '<img src="flag.png">',
+  explanation: '',
+};
 const QUIZ = { id: 'quiz', type: 'quiz', difficulty: 3 };
-/** Too long to type, and too short for SQL to rule out choices. */
+/** Too long to type, and short enough to be a choice. */
 const SENTENCE = 'The membrane lets small molecules pass and keeps the others out';
 
 let runtime;
@@ -21,7 +34,7 @@ let runtime;
 async function createStrictRuntime(...courseItems) {
   runtime = await createTestRuntime({
     settings: { isStrictModeEnabled: true },
-    courses: courseItems.map((items) => ({ items })),
+    courses: courseItems.map((items, index) => ({ id: `course${index}`, items })),
   });
 }
 
@@ -38,14 +51,34 @@ function loadQueue(missingMinutes, now = NOON) {
   );
 }
 
-test('a self-graded answer earns nothing', async () => {
-  await createStrictRuntime([{ id: 'card' }]);
+/** Stores due cards whose back is a picture, as a deck import does. */
+function insertPictureCards(cardCount) {
+  const cards = Array.from({ length: cardCount }, (_, index) => ({
+    ...PICTURE_CARD,
+    id: `picture${index}`,
+    courseId: 'course0',
+    origin: 'deck',
+    sortOrder: index,
+    dueDate: TODAY,
+  }));
+  return runtime.database.runTransaction((connection) => insertItems(connection, cards));
+}
 
-  expect(await answerItem({ itemId: 'card', answerMode: 'flip' })).toMatchObject({
-    minutesEarned: 0,
-    strictRestriction: 'selfGraded',
-  });
-});
+async function loadPlanMinutes(now = NOON) {
+  return (await runPlanQuery(runtime, loadDailyPlan, { now })).earnableMinutes;
+}
+
+test.each(['flip', undefined])(
+  'a flashcard with answerMode %s earns nothing',
+  async (answerMode) => {
+    await createStrictRuntime([{ id: 'card' }]);
+
+    expect(await answerItem({ itemId: 'card', answerMode })).toMatchObject({
+      minutesEarned: 0,
+      strictRestriction: 'selfGraded',
+    });
+  },
+);
 
 test.each([
   { time: '23:59', now: MIDNIGHT - MINUTE_MS, expected: 0 },
@@ -81,7 +114,57 @@ test('a self-graded "Again" starts no hold', async () => {
   ).toBeNull();
 });
 
+describe("the plan's minutes", () => {
+  test('leave out a card that has no distractors', async () => {
+    await createStrictRuntime([{ answer: SENTENCE, dueDate: TODAY }, { answer: SENTENCE }, QUIZ]);
+
+    expect(await loadPlanMinutes()).toBe(3);
+  });
+
+  test('include a card whose only distractors are its neighbors', async () => {
+    const sentences = ['red', 'green', 'blue', 'gray'].map((color) => `${SENTENCE} in ${color}`);
+    await createStrictRuntime([
+      ...Array(30).fill({ dueDate: '2027-04-01' }),
+      ...sentences.map((answer) => ({ answer })),
+    ]);
+
+    expect(await loadPlanMinutes()).toBe(4);
+  });
+
+  test('leave out a large deck of pictures', async () => {
+    await createStrictRuntime([QUIZ]);
+    await insertPictureCards(300);
+
+    expect(await loadPlanMinutes()).toBe(3);
+  });
+
+  test('include a picture card on the day after it is given a text', async () => {
+    jest.useFakeTimers({ now: NOON });
+    await createStrictRuntime([]);
+    await insertPictureCards(1);
+
+    const target = { courseId: 'course0', itemId: 'picture0' };
+    await saveItem(runtime, target, { ...PICTURE_CARD, answer: 'Red and white' });
+
+    expect([await loadPlanMinutes(NOON), await loadPlanMinutes(MIDNIGHT)]).toEqual([0, 1]);
+  });
+});
+
 describe('the earning queue', () => {
+  test('reaches an item behind a large deck of pictures', async () => {
+    await createStrictRuntime([QUIZ]);
+    await insertPictureCards(300);
+
+    expect((await loadQueue(3)).requiredAnswerCount).toBe(1);
+  });
+
+  test('gives the scheduled end of strict mode as the time at which a new deck earns', async () => {
+    await createStrictRuntime([{ authoredAt: NOON }]);
+    await scheduleStrictModeEnd(runtime, NOON);
+
+    expect((await loadQueue(1)).earnableAt).toBe(NOON + HOUR_MS);
+  });
+
   test('holds only items that earn', async () => {
     await createStrictRuntime([
       { authoredAt: NOON },

@@ -1,5 +1,6 @@
 import { insertRows } from '../../platform/database/insertRows';
 import { linkItemMedia } from '../content/media/mediaRepository';
+import { hasCheckableAnswer } from '../study/questions/getCardAnswer';
 
 /** @typedef {import('../../platform/database/openDatabase').Connection} Connection */
 
@@ -69,6 +70,7 @@ function serializeContent(item) {
     correctIndex: item.correctIndex ?? null,
     explanation: item.explanation ?? '',
     authoredAt: item.authoredAt ?? null,
+    isCheckable: Number(item.type !== 'flashcard' || hasCheckableAnswer(item)),
   };
 }
 

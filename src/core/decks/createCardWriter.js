@@ -6,6 +6,7 @@ import { insertItems } from '../courses/itemRepository';
 import { insertChapters, listChapters } from '../generation/chapterRepository';
 import { getItemSortOrder } from '../generation/sourceRepository';
 import { FLASHCARD_GRADES, isPassingGrade } from '../study/grades';
+import { hasCheckableAnswer } from '../study/questions/getCardAnswer';
 
 /** A deck does not rate its cards, so they earn the least until the student edits them. */
 const DECK_CARD_DIFFICULTY = 1;
@@ -85,7 +86,12 @@ export async function createCardWriter(connection, { createId, deck, now, source
   async function updateCard({ card, storedCard, itemId, hasNewContent, hasNewProgress }) {
     if (hasNewContent) {
       const content = getContentColumns(card);
-      await updateRows(connection, 'items', { id: itemId }, { ...content, authoredAt: now });
+      const columns = {
+        ...content,
+        authoredAt: now,
+        isCheckable: Number(hasCheckableAnswer(content)),
+      };
+      await updateRows(connection, 'items', { id: itemId }, columns);
       await linkItemMedia(connection, [{ ...content, id: itemId }]);
       const { cardKey, sourceId } = storedCard;
       await updateRows(

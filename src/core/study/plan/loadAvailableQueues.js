@@ -1,7 +1,7 @@
+import { sumEarnableMinutes, sumUncheckableMinutes } from './earnableMinutes';
 import { listExtraNewEntries } from './listNewEntries';
 import { loadDailyPlan, MAX_SESSION_ITEM_COUNT } from './loadDailyPlan';
 import { findEarningTime, listEarningEntries } from './loadEarningQueue';
-import { sumEarnableMinutes } from './plannedEntries';
 import { listPracticeEntries } from './studyQueueRepository';
 
 /**
@@ -25,22 +25,30 @@ import { listPracticeEntries } from './studyQueueRepository';
  */
 
 async function listQueues(connection, options, plan) {
-  const createQueue = (kind, entries) => ({
+  const createQueue = async (kind, entries) => ({
     kind,
     entries,
-    earnableMinutes: sumEarnableMinutes(entries, options),
+    earnableMinutes:
+      sumEarnableMinutes(entries, options) -
+      (await sumUncheckableMinutes(connection, entries, options)),
   });
-  const scheduledQueue = createQueue('scheduled', plan.entries);
+  const scheduledQueue = await createQueue('scheduled', plan.entries);
   const defaultQueue = options.isFromGate
-    ? createQueue('earning', await listEarningEntries(connection, options))
+    ? await createQueue('earning', await listEarningEntries(connection, options))
     : scheduledQueue;
   if (defaultQueue.entries.length > 0) {
     return { defaultQueue, queues: [] };
   }
   const queues = [
     scheduledQueue,
-    createQueue('practice', await listPracticeEntries(connection, options, MAX_SESSION_ITEM_COUNT)),
-    createQueue('extraNew', await listExtraNewEntries(connection, options, MAX_SESSION_ITEM_COUNT)),
+    await createQueue(
+      'practice',
+      await listPracticeEntries(connection, options, MAX_SESSION_ITEM_COUNT),
+    ),
+    await createQueue(
+      'extraNew',
+      await listExtraNewEntries(connection, options, MAX_SESSION_ITEM_COUNT),
+    ),
   ];
   return { defaultQueue: null, queues: queues.filter((queue) => queue.entries.length > 0) };
 }

@@ -1,6 +1,11 @@
+import {
+  MAX_VERIFIED_ENTRY_COUNT,
+  sumEarnableMinutes,
+  sumUncheckableMinutes,
+} from './earnableMinutes';
 import { loadExams } from './loadExams';
 import { loadIdleStatus } from './loadIdleStatus';
-import { listPlannedEntries, sumEarnableMinutes } from './plannedEntries';
+import { listPlannedEntries } from './plannedEntries';
 import { listDueEntries, summarizeDueItems } from './studyQueueRepository';
 
 export const MAX_SESSION_ITEM_COUNT = 20;
@@ -51,10 +56,11 @@ export async function loadDailyPlan(connection, options) {
   const dueEntries = await listDueEntries(
     connection,
     options,
-    Math.min(due.itemCount, MAX_SESSION_ITEM_COUNT),
+    Math.min(due.itemCount, MAX_VERIFIED_ENTRY_COUNT),
   );
   const { newEntries, finalPassEntries } = await listPlannedEntries(connection, options, exams);
   const plannedEntries = [...newEntries, ...finalPassEntries];
+  const entries = [...dueEntries, ...plannedEntries];
   const counts = {
     itemCount: due.itemCount + plannedEntries.length,
     reviewCount: due.itemCount,
@@ -65,8 +71,11 @@ export async function loadDailyPlan(connection, options) {
   return {
     ...counts,
     ...(await loadStatus(connection, options, counts)),
-    earnableMinutes: due.earnableMinutes + sumEarnableMinutes(plannedEntries, options),
-    entries: [...dueEntries, ...plannedEntries].slice(0, MAX_SESSION_ITEM_COUNT),
+    earnableMinutes:
+      due.earnableMinutes +
+      sumEarnableMinutes(plannedEntries, options) -
+      (await sumUncheckableMinutes(connection, entries, options)),
+    entries: entries.slice(0, MAX_SESSION_ITEM_COUNT),
     nextExam: exams.find((exam) => !courseId || exam.courseId === courseId) ?? null,
   };
 }

@@ -1,12 +1,9 @@
+import { sumEarnableMinutes } from './earnableMinutes';
+import { listEarningCourseIds, listEarningTimes } from './earningRepository';
 import { listExtraNewEntries } from './listNewEntries';
 import { loadExams } from './loadExams';
-import { listPlannedEntries, sumEarnableMinutes } from './plannedEntries';
-import {
-  hasEarningItem,
-  listDueEntries,
-  listEarningTimes,
-  listPracticeEntries,
-} from './studyQueueRepository';
+import { listPlannedEntries } from './plannedEntries';
+import { listDueEntries, listPracticeEntries } from './studyQueueRepository';
 import { isStrictModeOn } from '../../blocking/strictMode';
 import { EARNING_COOLDOWN_MS } from '../../ledger/earning';
 import { filterCheckableEntries } from '../questions/checkableItems';
@@ -28,10 +25,7 @@ const MAX_REFILL_COUNT = 3;
  * @property {number | null} earnableAt With no `requiredAnswerCount`: see `findEarningTime`.
  */
 
-/**
- * SQL cannot tell every card that strict mode is unable to check. Those that it lets through are
- * removed here, and the list is read again without them.
- */
+/** In strict mode, reads the list again without the cards that have too few distractors. */
 async function listCheckableItems(connection, options, listItems) {
   let items = await listItems(options);
   if (!isStrictModeOn(options.settings, options.now)) {
@@ -72,17 +66,21 @@ async function listEarningGroup(connection, options, exams) {
  * @returns {Promise<import('./studyQueueRepository').QueueEntry[]>}
  */
 export async function listEarningEntries(connection, options) {
-  // On the day of a large deck's import in strict mode, each group would read every item in vain.
-  if (!(await hasEarningItem(connection, options))) {
-    return [];
-  }
   const exams = await loadExams(connection, options);
-  const listGroup = (typeOptions) =>
-    listCheckableItems(
+
+  async function listGroup(typeOptions) {
+    const earningOptions = { ...options, ...typeOptions, isEarningOnly: true };
+    const courseIds = await listEarningCourseIds(connection, earningOptions);
+    if (courseIds.length === 0) {
+      return [];
+    }
+    return listCheckableItems(
       connection,
-      { ...options, ...typeOptions, isEarningOnly: true },
+      { ...earningOptions, courseIdsJson: JSON.stringify(courseIds) },
       (groupOptions) => listEarningGroup(connection, groupOptions, exams),
     );
+  }
+
   const entries = await listGroup({ includesOral: false });
   const needsOrals = options.includesOral && entries.length < MAX_ENTRY_COUNT;
   const oralEntries = needsOrals ? await listGroup({ isOralOnly: true }) : [];
@@ -98,18 +96,11 @@ function findTargetIndex(payments, targetMinutes, { minutesByDifficulty }) {
   });
 }
 
-/**
- * @param {Connection} connection
- * @param {PlanOptions} options
- * @param {number} targetMinutes At least 1.
- * @returns {Promise<number | null>} Epoch milliseconds at which `targetMinutes` are earned, if each
- *   item is answered as soon as it can earn; null if no item ever can.
- */
-export async function findEarningTime(connection, options, targetMinutes) {
-  // An answer pays at least a minute, so `targetMinutes` bounds both the items and the days.
+async function findTimeUnderCurrentRules(connection, options, targetMinutes) {
   const items = await listCheckableItems(connection, options, (timeOptions) =>
-    listEarningTimes(connection, timeOptions, targetMinutes),
+    listEarningTimes(connection, timeOptions, MAX_ENTRY_COUNT),
   );
+  // An answer pays at least a minute, so `targetMinutes` bounds the days.
   const payments = items
     .flatMap(({ difficulty, earnableAt }) =>
       Array.from({ length: targetMinutes }, (_, dayIndex) => ({
@@ -119,6 +110,25 @@ export async function findEarningTime(connection, options, targetMinutes) {
     )
     .sort((first, second) => first.earnableAt - second.earnableAt);
   return payments[findTargetIndex(payments, targetMinutes, options.settings)]?.earnableAt ?? null;
+}
+
+/**
+ * @param {Connection} connection
+ * @param {PlanOptions} options
+ * @param {number} targetMinutes At least 1.
+ * @returns {Promise<number | null>} Epoch milliseconds at which `targetMinutes` are earned, if each
+ *   item is answered as soon as it can earn; null if no item ever can.
+ */
+export async function findEarningTime(connection, options, targetMinutes) {
+  const { strictModeEndsAt } = options.settings;
+  const earnableAt = await findTimeUnderCurrentRules(connection, options, targetMinutes);
+  const endsStrictModeFirst =
+    strictModeEndsAt !== null &&
+    strictModeEndsAt > options.now &&
+    strictModeEndsAt < (earnableAt ?? Infinity);
+  return endsStrictModeFirst
+    ? findTimeUnderCurrentRules(connection, { ...options, now: strictModeEndsAt }, targetMinutes)
+    : earnableAt;
 }
 
 /**

@@ -3,7 +3,6 @@ import { listNewEntries } from './listNewEntries';
 import { listCourseRotation, listFinalPassEntries } from './studyQueueRepository';
 import { sumProperty } from '../../../platform/sumProperty';
 import { getLocalDate } from '../../../platform/time/localDate';
-import { getEarnableMinutes } from '../../ledger/earning';
 import { listDailyActivity } from '../../stats/dailyActivityRepository';
 
 /** @typedef {import('../../../platform/database/openDatabase').Connection} Connection */
@@ -49,13 +48,4 @@ export async function listPlannedEntries(connection, options, exams) {
     newEntries: [...shares.flat(), ...(await listDailyLimitEntries(connection, options, exams))],
     finalPassEntries: finalPasses.flat(),
   };
-}
-
-/**
- * @param {QueueEntry[]} entries
- * @param {QueueOptions} options
- * @returns {number} The most that `entries` can earn.
- */
-export function sumEarnableMinutes(entries, { now, settings }) {
-  return entries.reduce((total, entry) => total + getEarnableMinutes(entry, settings, now), 0);
 }

@@ -2,7 +2,6 @@ import { getLocalDate, getLocalDateStart } from '../../../platform/time/localDat
 import { HOUR_MS, MINUTE_MS } from '../../../platform/time/timeUnits';
 import { isStrictModeOn } from '../../blocking/strictMode';
 import { EARNING_COOLDOWN_MS } from '../../ledger/earning';
-import { IS_CHECKABLE_SQL } from '../questions/studyItemRepository';
 
 /**
  * @typedef {object} PlanOptions
@@ -15,8 +14,13 @@ import { IS_CHECKABLE_SQL } from '../questions/studyItemRepository';
  */
 
 /**
- * @typedef {PlanOptions & { isOralOnly?: boolean, isEarningOnly?: boolean, excludedIdsJson?: string }}
- *   QueueOptions `excludedIdsJson` is a JSON array of item ids.
+ * @typedef {PlanOptions & {
+ *   isOralOnly?: boolean,
+ *   isEarningOnly?: boolean,
+ *   courseIdsJson?: string,
+ *   excludedIdsJson?: string,
+ * }} QueueOptions The last two are JSON arrays: the only courses in scope that can have a matching
+ *   item, and ids of items to leave out.
  */
 
 /** An item stays out of every queue for this long after a wrong answer. */
@@ -42,13 +46,14 @@ export const WAS_LAST_CORRECT =
  * @param {QueueOptions} options
  * @returns {string} An SQL condition on `courses`.
  */
-export function buildCourseCondition({ courseId }) {
+export function buildCourseCondition({ courseId, courseIdsJson }) {
+  if (courseIdsJson) {
+    return 'courses.id IN (SELECT value FROM json_each($courseIdsJson))';
+  }
   return courseId ? 'courses.id = $courseId' : 'NOT courses.isPaused';
 }
 
 /**
- * The SQL form of `getEarnableMinutes`.
- *
  * @param {QueueOptions} options
  * @returns {string} An SQL expression on `items`: the time from which the item can earn, or NULL if
  *   it cannot while strict mode is on.
@@ -57,16 +62,22 @@ export function buildEarningStart({ settings, now }) {
   if (!isStrictModeOn(settings, now)) {
     return EARNING_COOLDOWN_END;
   }
-  return `IIF(${IS_CHECKABLE_SQL},
+  return `IIF(isCheckable,
     MAX(${EARNING_COOLDOWN_END}, IIF(authoredAt >= $todayStart, $tomorrowStart, 0)), NULL)`;
 }
 
 /**
+ * The SQL form of `getEarnableMinutes`. SQLite tests each term that an index covers before it reads
+ * the row.
+ *
  * @param {QueueOptions} options
  * @returns {string} An SQL condition on `items` that is 1 or 0, never NULL.
  */
-export function buildCanEarnCondition(options) {
-  return `IFNULL(${buildEarningStart(options)} <= $now, 0)`;
+export function buildCanEarnCondition({ settings, now }) {
+  const isPastCooldown = `${EARNING_COOLDOWN_END} <= $now`;
+  return isStrictModeOn(settings, now)
+    ? `(${isPastCooldown} AND isCheckable = 1 AND IFNULL(authoredAt, 0) < $todayStart)`
+    : `(${isPastCooldown})`;
 }
 
 /**
@@ -80,7 +91,7 @@ export function buildItemCondition(options) {
     IS_ACTIVE,
     ...SCOPE_COLUMNS.map((column) => options[column] && `${column} = $${column}`),
     !options.courseId && 'courseId NOT IN (SELECT id FROM courses WHERE isPaused)',
-    !options.includesOral && `type <> 'oral'`,
+    !options.includesOral && `type IN ('quiz', 'flashcard')`,
     options.isOralOnly && `type = 'oral'`,
     options.isEarningOnly && buildCanEarnCondition(options),
     options.excludedIdsJson && 'items.id NOT IN (SELECT value FROM json_each($excludedIdsJson))',

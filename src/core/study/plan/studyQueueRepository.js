@@ -1,18 +1,14 @@
 import {
   buildCanEarnCondition,
   buildCourseCondition,
-  buildEarningStart,
   buildItemCondition,
-  FAILURE_COOLDOWN_END,
   IS_ACTIVE,
   IS_DUE,
   IS_PRACTICE,
   IS_STALE,
-  REVIEW_START,
   selectQueueRows,
   WAS_LAST_CORRECT,
 } from './queueConditions';
-import { IS_CHECKABLE_SQL } from '../questions/studyItemRepository';
 
 /** @typedef {import('../../../platform/database/openDatabase').Connection} Connection */
 /** @typedef {import('./queueConditions').QueueOptions} QueueOptions */
@@ -22,8 +18,7 @@ import { IS_CHECKABLE_SQL } from '../questions/studyItemRepository';
  *   'id' | 'courseId' | 'type' | 'difficulty'> & import('../../ledger/earning').EarningState} QueueEntry
  */
 
-const ENTRY_COLUMNS = `id, courseId, type, difficulty, lastEarnedAt, authoredAt,
-  ${IS_CHECKABLE_SQL} AS isCheckable`;
+const ENTRY_COLUMNS = 'id, courseId, type, difficulty, lastEarnedAt, authoredAt, isCheckable';
 
 /** A sibling was introduced today, or is new and precedes the item. */
 const FOLLOWS_SIBLING = `EXISTS (
@@ -61,7 +56,8 @@ export async function listDueEntries(connection, options, maxCount) {
       { ...options, canEarn, maxCount: groupMaxCount },
     );
   const earningEntries = await listGroup(true, maxCount);
-  return [...earningEntries, ...(await listGroup(false, maxCount - earningEntries.length))];
+  const otherCount = options.isEarningOnly ? 0 : maxCount - earningEntries.length;
+  return [...earningEntries, ...(await listGroup(false, otherCount))];
 }
 
 /**
@@ -147,7 +143,8 @@ export async function listCourseRotation(connection, options) {
     `SELECT id FROM courses
      WHERE ${buildCourseCondition(options)} AND EXISTS (
        SELECT 1 FROM items INDEXED BY items_new
-       WHERE courseId = courses.id AND dueDate IS NULL AND ${buildItemCondition(options)}
+       WHERE courseId = courses.id AND dueDate IS NULL
+         AND ${buildItemCondition({ ...options, isEarningOnly: false })}
      )
      ORDER BY (
        SELECT MAX(firstAnsweredAt) FROM items INDEXED BY items_by_first_answer
@@ -190,40 +187,6 @@ export function listFinalPassEntries(connection, options, maxCount) {
      ORDER BY (${WAS_LAST_CORRECT}), ease, lapses DESC, intervalDays, sortOrder, rowid`,
     { ...options, maxCount },
   );
-}
-
-/**
- * @param {Connection} connection
- * @param {QueueOptions} options
- * @param {number} maxCount
- * @returns {Promise<{ id: string, type: string, difficulty: number, earnableAt: number }[]>} The
- *   items that can earn soonest. `earnableAt` is in epoch milliseconds, and at least `options.now`.
- */
-export async function listEarningTimes(connection, options, maxCount) {
-  const rows = await selectQueueRows(
-    connection,
-    `SELECT id, type, difficulty,
-       MAX($now, ${buildEarningStart(options)}, IIF(dueDate <= $today, ${REVIEW_START}, ${FAILURE_COOLDOWN_END}))
-         AS earnableAt
-     FROM items WHERE ${buildItemCondition(options)} ORDER BY earnableAt NULLS LAST LIMIT $maxCount`,
-    { ...options, maxCount },
-  );
-  return rows.filter(({ earnableAt }) => earnableAt !== null);
-}
-
-/**
- * @param {Connection} connection
- * @param {QueueOptions} options
- * @returns {Promise<boolean>} Whether the earning rules let any item earn now.
- */
-export async function hasEarningItem(connection, options) {
-  const condition = buildItemCondition({ ...options, isEarningOnly: true });
-  const rows = await selectQueueRows(
-    connection,
-    `SELECT 1 FROM items WHERE ${condition} LIMIT 1`,
-    options,
-  );
-  return rows.length > 0;
 }
 
 /**

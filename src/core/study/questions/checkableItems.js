@@ -1,9 +1,14 @@
 import { DISTRACTOR_COUNT, listCandidates, selectDistractors } from './selectDistractors';
-import { listCheckableCards, listSampleCards } from './studyItemRepository';
+import { listCards, listNearbyCards, listSampleCards } from './studyItemRepository';
+import { createTimeSlicer } from '../../../platform/time/createTimeSlicer';
+
+function hasDistractors(target, candidates) {
+  return selectDistractors(target, candidates).length === DISTRACTOR_COUNT;
+}
 
 /**
- * Keeps the entries whose answer `loadQuestion` is certain to check with `requiresCheck`: quizzes,
- * orals, and the flashcards that can be typed or have distractors among their course's first cards.
+ * Removes the flashcards that `loadQuestion` flips even with `requiresCheck`. `items.isCheckable`
+ * cannot tell them all, because distractors depend on the rest of the course.
  *
  * @template {{ id: string, type: string }} Entry
  * @param {import('../../../platform/database/openDatabase').Connection} connection
@@ -12,25 +17,32 @@ import { listCheckableCards, listSampleCards } from './studyItemRepository';
  */
 export async function filterCheckableEntries(connection, entries) {
   const cardIds = entries.filter(({ type }) => type === 'flashcard').map(({ id }) => id);
-  const candidatesByCourseId = new Map();
+  const samplesByCourseId = new Map();
+  const yieldIfNeeded = createTimeSlicer();
 
-  async function hasDistractors(target) {
-    const { courseId } = target.card;
-    if (!candidatesByCourseId.has(courseId)) {
-      candidatesByCourseId.set(
-        courseId,
-        listCandidates(await listSampleCards(connection, courseId)),
-      );
+  async function loadSample(courseId) {
+    if (!samplesByCourseId.has(courseId)) {
+      samplesByCourseId.set(courseId, listCandidates(await listSampleCards(connection, courseId)));
     }
-    const distractors = selectDistractors(target, candidatesByCourseId.get(courseId), () => 0);
-    return distractors.length === DISTRACTOR_COUNT;
+    return samplesByCourseId.get(courseId);
+  }
+
+  /** The course's sample serves most cards, and saves reading their neighbors. */
+  async function isCheckable(target) {
+    return (
+      target.answer.isTypable ||
+      hasDistractors(target, await loadSample(target.card.courseId)) ||
+      hasDistractors(target, listCandidates(await listNearbyCards(connection, target.card)))
+    );
   }
 
   const checkableIds = new Set();
-  for (const target of listCandidates(await listCheckableCards(connection, cardIds))) {
-    if (target.answer.isTypable || (await hasDistractors(target))) {
-      checkableIds.add(target.card.id);
+  for (const card of await listCards(connection, cardIds)) {
+    const [target] = listCandidates([card]);
+    if (target && (await isCheckable(target))) {
+      checkableIds.add(card.id);
     }
+    await yieldIfNeeded();
   }
   return entries.filter(({ id, type }) => type !== 'flashcard' || checkableIds.has(id));
 }

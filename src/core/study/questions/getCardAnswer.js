@@ -2,7 +2,9 @@ import { formatBlocks, getSpokenText } from '../../content/getVisibleText';
 import { flattenBlocks, parseContent } from '../../content/parseContent';
 import { listAcceptedAnswers } from '../typedAnswers/acceptedAnswers';
 
-export const MAX_CHOICE_LENGTH = 160;
+const MAX_CHOICE_LENGTH = 160;
+/** A longer back is not parsed. */
+const MAX_MARKUP_LENGTH = 1500;
 const MAX_TYPED_LENGTH = 32;
 const MAX_TYPED_WORD_COUNT = 4;
 /** An ideograph stands for about a word. */
@@ -46,13 +48,10 @@ export function hasGap({ prompt, contentFormat }) {
   return contentFormat === 'html' && CLOZE_GAP_PATTERN.test(prompt);
 }
 
-/**
- * Returns what a checked answer is compared with: the back of a card, or the gaps of a cloze.
- *
- * @param {Card} card
- * @returns {CardAnswer | null} Null if it is long, has no text, or repeats the front.
- */
-export function getCardAnswer({ prompt, answer, contentFormat }) {
+function parseAnswer({ prompt, answer, contentFormat }) {
+  if (answer.length > MAX_MARKUP_LENGTH) {
+    return null;
+  }
   const backBlocks = parseContent(answer, contentFormat);
   const blocks = hasGap({ prompt, contentFormat }) ? listClozeBlocks(backBlocks) : backBlocks;
   const hasFormula = flattenBlocks(blocks).some(({ spans }) => spans?.some((span) => span.formula));
@@ -66,6 +65,32 @@ export function getCardAnswer({ prompt, answer, contentFormat }) {
   ) {
     return null;
   }
+  return { text, hasFormula };
+}
+
+/**
+ * Computes `items.isCheckable`, by which the queues skip a whole deck that can only be flipped.
+ *
+ * @param {Card} card
+ * @returns {boolean} Whether `getCardAnswer` has a result.
+ */
+export function hasCheckableAnswer(card) {
+  const isOneLine = card.contentFormat !== 'html' && !card.answer.includes('\n');
+  return isOneLine ? card.answer.length <= MAX_CHOICE_LENGTH : parseAnswer(card) !== null;
+}
+
+/**
+ * Returns what a checked answer is compared with: the back of a card, or the gaps of a cloze.
+ *
+ * @param {Card} card
+ * @returns {CardAnswer | null} Null if it is long, has no text, or repeats the front.
+ */
+export function getCardAnswer(card) {
+  const parsedAnswer = parseAnswer(card);
+  if (!parsedAnswer) {
+    return null;
+  }
+  const { text, hasFormula } = parsedAnswer;
   return {
     text,
     contentFormat: hasFormula ? 'tex' : 'plain',

@@ -25,7 +25,7 @@ function createChoiceQuestion(choices, correctIndex) {
 }
 
 async function loadCheckedQuestion(connection, item) {
-  const [target] = listCandidates(item.isCheckable ? [item] : []);
+  const [target] = listCandidates([item]);
   if (!target) {
     return FLIP_QUESTION;
   }

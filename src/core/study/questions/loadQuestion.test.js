@@ -4,6 +4,7 @@ import { filterCheckableEntries } from './checkableItems';
 import { loadQuestion } from './loadQuestion';
 import { findStudyItem } from './studyItemRepository';
 import { createTestRuntime } from '../../../../test/createTestRuntime';
+import { answerEntry } from '../../../../test/planHelpers';
 
 const WORDS = [
   ['perro', 'dog'],
@@ -120,6 +121,29 @@ test('prefers verbs as the distractors of a verb', async () => {
     'to run',
     'to see',
   ]);
+});
+
+describe('in a deck of similar cards', () => {
+  const cards = Array.from({ length: 20 }, (_, index) => [`n${index}`, String(100 + index)]);
+
+  async function listSortedChoices(runtime) {
+    return (await askCard(runtime, '0')).choices.map(({ text }) => text).sort();
+  }
+
+  test('an unanswered question keeps its distractors', async () => {
+    const runtime = await createDeck(cards, 'choose');
+
+    expect(await listSortedChoices(runtime)).toEqual(await listSortedChoices(runtime));
+  });
+
+  test('an answer changes the distractors', async () => {
+    const runtime = await createDeck(cards, 'choose');
+    const previousChoices = await listSortedChoices(runtime);
+
+    await answerEntry(runtime, { id: '0' }, { now: Date.UTC(2027, 2, 10) + 7 });
+
+    expect(await listSortedChoices(runtime)).not.toEqual(previousChoices);
+  });
 });
 
 test('filterCheckableEntries agrees with loadQuestion on a small deck', async () => {

@@ -7,13 +7,29 @@ export const DISTRACTOR_COUNT = 3;
 /** Lengths are compared after adding this, so that all short answers count as similar. */
 const LENGTH_OFFSET = 12;
 const MAX_LENGTH_RATIO = 2.5;
+/** Less than the distance of one differing trait. */
+const MAX_RANK_OFFSET = 0.5;
 
 /**
  * @typedef {object} Candidate
  * @property {import('./studyItemRepository').CardRow} card
  * @property {import('./getCardAnswer').CardAnswer} answer
  * @property {string} form
+ * @property {unknown[]} traits
  */
+
+/** The plan compares many targets with the same candidates. */
+const meaningsByCandidate = new WeakMap();
+
+/** A shared first word ("to", "la"), capital, kanji or full stop makes two answers look alike. */
+function listTraits(text) {
+  return [
+    /^\S{1,3} /.exec(text)?.[0],
+    /^\p{Lu}/u.test(text),
+    /\p{Script=Han}/u.test(text),
+    /[.。]$/.test(text),
+  ];
+}
 
 /**
  * @param {import('./studyItemRepository').CardRow[]} cards
@@ -22,7 +38,9 @@ const MAX_LENGTH_RATIO = 2.5;
 export function listCandidates(cards) {
   return cards.flatMap((card) => {
     const answer = getCardAnswer(card);
-    return answer ? [{ card, answer, form: getTextForm(answer.text) }] : [];
+    return answer
+      ? [{ card, answer, form: getTextForm(answer.text), traits: listTraits(answer.text) }]
+      : [];
   });
 }
 
@@ -42,6 +60,13 @@ function describeMeaning({ card, answer }) {
   };
 }
 
+function getMeaning(candidate) {
+  if (!meaningsByCandidate.has(candidate)) {
+    meaningsByCandidate.set(candidate, describeMeaning(candidate));
+  }
+  return meaningsByCandidate.get(candidate);
+}
+
 /** "The nucleus" overlaps "nucleus", and "a + b" overlaps "a+b". */
 function hasOverlap(leftKeys, rightKeys) {
   const isOverlap = (left, right) =>
@@ -56,16 +81,18 @@ function computeLengthRatio(left, right) {
   return Math.max(...lengths) / Math.min(...lengths);
 }
 
-/** A shared first word ("to", "la"), capital, kanji or full stop makes two answers look alike. */
 function computeDistance(target, candidate) {
-  const [targetTraits, candidateTraits] = [target, candidate].map(({ answer: { text } }) => [
-    /^\S{1,3} /.exec(text)?.[0],
-    /^\p{Lu}/u.test(text),
-    /\p{Script=Han}/u.test(text),
-    /[.。]$/.test(text),
-  ]);
-  const differences = targetTraits.filter((trait, index) => trait !== candidateTraits[index]);
+  const differences = target.traits.filter((trait, index) => trait !== candidate.traits[index]);
   return computeLengthRatio(target, candidate) + differences.length;
+}
+
+/**
+ * Varies the selection among similar candidates, but only once the card is answered. Otherwise
+ * reopening a question would reveal its answer as the one choice that stays.
+ */
+function computeRankOffset({ lastReviewedAt, sortOrder }, candidateIndex, candidateCount) {
+  const rotation = Math.abs(lastReviewedAt ?? sortOrder * DISTRACTOR_COUNT);
+  return (MAX_RANK_OFFSET * ((candidateIndex + rotation) % candidateCount)) / candidateCount;
 }
 
 /**
@@ -74,11 +101,10 @@ function computeDistance(target, candidate) {
  *
  * @param {Candidate} target
  * @param {Candidate[]} candidates
- * @param {() => number} [getRandomRatio] Varies the selection among similar candidates.
  * @returns {import('./getCardAnswer').CardAnswer[]} At most `DISTRACTOR_COUNT`.
  */
-export function selectDistractors(target, candidates, getRandomRatio = Math.random) {
-  const { promptKeys, answerKeys } = describeMeaning(target);
+export function selectDistractors(target, candidates) {
+  const { promptKeys, answerKeys } = getMeaning(target);
   const usedKeys = [
     ...answerKeys,
     ...candidates
@@ -88,15 +114,15 @@ export function selectDistractors(target, candidates, getRandomRatio = Math.rand
   const rankedCandidates = candidates
     .filter(({ form, card }) => form === target.form && card.isReversed === target.card.isReversed)
     .filter((candidate) => computeLengthRatio(target, candidate) <= MAX_LENGTH_RATIO)
-    .map((candidate) => ({
+    .map((candidate, index, { length }) => ({
       candidate,
-      rank: computeDistance(target, candidate) + getRandomRatio() / 2,
+      rank: computeDistance(target, candidate) + computeRankOffset(target.card, index, length),
     }))
     .sort((left, right) => left.rank - right.rank);
 
   const distractors = [];
   for (const { candidate } of rankedCandidates) {
-    const meaning = describeMeaning(candidate);
+    const meaning = getMeaning(candidate);
     const sharesPrompt = [...meaning.promptKeys, ...meaning.answerKeys].some((key) =>
       promptKeys.includes(key),
     );

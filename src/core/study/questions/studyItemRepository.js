@@ -1,18 +1,12 @@
-import { MAX_CHOICE_LENGTH } from './getCardAnswer';
 import { IS_REVERSED_SQL } from '../options/reversedCardRepository';
 
-const MAX_CHECKABLE_HTML_LENGTH = 1500;
 const NEIGHBOR_COUNT = 15;
 const COURSE_SAMPLE_COUNT = 25;
 
-/** False for a flashcard that can only be flipped. `filterCheckableEntries` decides the others. */
-export const IS_CHECKABLE_SQL = `(items.type <> 'flashcard' OR (
-  length(items.answer) <= IIF(items.contentFormat = 'html', ${MAX_CHECKABLE_HTML_LENGTH}, ${MAX_CHOICE_LENGTH})
-  AND NOT instr(items.prompt, 'data-masks=')))`;
-
-const CARD_COLUMNS = `id, courseId, prompt, answer, contentFormat, ${IS_REVERSED_SQL} AS isReversed`;
+const CARD_COLUMNS = `id, courseId, sortOrder, lastReviewedAt, prompt, answer, contentFormat,
+  ${IS_REVERSED_SQL} AS isReversed`;
 const COURSE_CARDS = `SELECT ${CARD_COLUMNS} FROM items INDEXED BY items_by_course
-  WHERE courseId = $courseId AND type = 'flashcard' AND NOT isSuspended AND ${IS_CHECKABLE_SQL}`;
+  WHERE courseId = $courseId AND type = 'flashcard' AND NOT isSuspended AND isCheckable`;
 const COURSE_SAMPLE = `${COURSE_CARDS} ORDER BY sortOrder LIMIT ${COURSE_SAMPLE_COUNT}`;
 
 /** @typedef {import('../../../platform/database/openDatabase').Connection} Connection */
@@ -26,7 +20,10 @@ const COURSE_SAMPLE = `${COURSE_CARDS} ORDER BY sortOrder LIMIT ${COURSE_SAMPLE_
  * }} StudyItem
  */
 
-/** @typedef {Pick<StudyItem, 'id' | 'courseId' | 'prompt' | 'answer' | 'contentFormat' | 'isReversed'>} CardRow */
+/**
+ * @typedef {Pick<StudyItem, 'id' | 'courseId' | 'sortOrder' | 'lastReviewedAt' | 'prompt' | 'answer'
+ *   | 'contentFormat' | 'isReversed'>} CardRow
+ */
 
 /**
  * @param {Connection} connection
@@ -36,8 +33,7 @@ const COURSE_SAMPLE = `${COURSE_CARDS} ORDER BY sortOrder LIMIT ${COURSE_SAMPLE_
 export async function findStudyItem(connection, itemId) {
   const row = await connection.getFirstAsync(
     `SELECT items.*, courses.title AS courseTitle, courses.language, courses.colorIndex,
-       courses.answerMode AS courseAnswerMode, ${IS_REVERSED_SQL} AS isReversed,
-       ${IS_CHECKABLE_SQL} AS isCheckable
+       courses.answerMode AS courseAnswerMode, ${IS_REVERSED_SQL} AS isReversed
      FROM items JOIN courses ON courses.id = items.courseId
      WHERE items.id = ? AND NOT items.isSuspended`,
     [itemId],
@@ -48,12 +44,11 @@ export async function findStudyItem(connection, itemId) {
 /**
  * @param {Connection} connection
  * @param {string[]} itemIds
- * @returns {Promise<CardRow[]>} Those that satisfy `IS_CHECKABLE_SQL`.
+ * @returns {Promise<CardRow[]>}
  */
-export function listCheckableCards(connection, itemIds) {
+export function listCards(connection, itemIds) {
   return connection.getAllAsync(
-    `SELECT ${CARD_COLUMNS} FROM items
-     WHERE id IN (SELECT value FROM json_each(?)) AND ${IS_CHECKABLE_SQL}`,
+    `SELECT ${CARD_COLUMNS} FROM items WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(itemIds)],
   );
 }
@@ -69,8 +64,8 @@ export function listSampleCards(connection, courseId) {
 
 /**
  * @param {Connection} connection
- * @param {StudyItem} item
- * @returns {Promise<CardRow[]>} The flashcards around `item` and those of `listSampleCards`.
+ * @param {CardRow} card
+ * @returns {Promise<CardRow[]>} The flashcards around `card` and those of `listSampleCards`.
  */
 export function listNearbyCards(connection, { courseId, sortOrder }) {
   const selections = [

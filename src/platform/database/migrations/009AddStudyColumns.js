@@ -19,6 +19,8 @@ export const ADD_STUDY_COLUMNS = `
     SET (firstAnsweredAt, lastReviewedAt) =
       (SELECT MIN(answeredAt), MAX(answeredAt) FROM attempts WHERE itemId = items.id)
     WHERE dueDate IS NOT NULL;
+  ALTER TABLE items ADD COLUMN isCheckable INTEGER NOT NULL DEFAULT 1; -- 0 if it can only be flipped
+  UPDATE items SET isCheckable = 0 WHERE type = 'flashcard' AND length(answer) > 160;
 
   CREATE INDEX items_by_note ON items (noteKey, courseId) WHERE noteKey IS NOT NULL;
 
@@ -26,16 +28,19 @@ export const ADD_STUDY_COLUMNS = `
   DROP INDEX items_new;
   DROP INDEX items_due;
   DROP INDEX items_answered;
-  CREATE INDEX items_new ON items (courseId, sortOrder)
+  CREATE INDEX items_new ON items (courseId, sortOrder, type, authoredAt, isCheckable)
     WHERE dueDate IS NULL AND isSuspended = 0 AND isSetAside = 0;
   CREATE INDEX items_due
     ON items (dueDate, courseId, sortOrder, type, difficulty, lastFailedAt, lastEarnedAt,
-      lastReviewedAt, isSuspended, isSetAside)
+      lastReviewedAt, authoredAt, isCheckable, isSuspended, isSetAside)
     WHERE dueDate IS NOT NULL AND isSuspended = 0 AND isSetAside = 0;
-  CREATE INDEX items_answered ON items (lastEarnedAt, dueDate, courseId, sortOrder, type, lastFailedAt)
+  CREATE INDEX items_answered
+    ON items (lastEarnedAt, dueDate, courseId, sortOrder, type, lastFailedAt, authoredAt, isCheckable)
     WHERE dueDate IS NOT NULL AND isSuspended = 0 AND isSetAside = 0;
+  CREATE INDEX items_by_earning ON items (courseId, type, isCheckable, IFNULL(authoredAt, 0))
+    WHERE isSuspended = 0 AND isSetAside = 0;
   CREATE INDEX items_by_first_answer
-    ON items (courseId, firstAnsweredAt, dueDate, intervalDays, type, lastFailedAt,
-      lastReviewedAt, isSuspended, isSetAside)
+    ON items (courseId, firstAnsweredAt, dueDate, intervalDays, type, lastFailedAt, lastEarnedAt,
+      lastReviewedAt, authoredAt, isCheckable, isSuspended, isSetAside)
     WHERE isSuspended = 0 AND isSetAside = 0;
 `;
