@@ -34,10 +34,14 @@ export function CourseListScreen() {
     ),
   );
 
-  // Brings a course that was just added into view.
+  // Brings a course that was just added into view. The first result needs no scroll.
   const newestCourseId = query.data?.[0]?.course.id;
+  const hadCoursesRef = useRef(false);
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (hadCoursesRef.current) {
+      listRef.current.scrollToOffset({ offset: 0, animated: false });
+    }
+    hadCoursesRef.current = newestCourseId !== undefined;
   }, [newestCourseId]);
 
   const isEmpty = query.data?.length === 0;
