@@ -74,8 +74,7 @@ function addSectionRows(simulation, source, section, { chunkIndex, pageCount }) 
 export function addCourseRows(simulation, { course, sources }, dates) {
   const { rows, createId } = simulation;
   const courseId = createId();
-  const colorIndex = rows.courses.length;
-  rows.courses.push({ id: courseId, colorIndex, ...DEFAULT_COURSE_COLUMNS, ...course, ...dates });
+  rows.courses.push({ id: courseId, ...DEFAULT_COURSE_COLUMNS, ...course, ...dates });
 
   sources.forEach(
     ({ sections = [], cards = [], contentFormat = 'plain', ...columns }, sourceIndex) => {

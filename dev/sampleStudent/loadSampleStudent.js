@@ -28,12 +28,12 @@ const TABLE_NAMES = [
 const HISTORY_DAY_COUNT = 32;
 const MISSED_DAYS_AGO = [13, 14, 30];
 const COURSE_IMPORTS = [
-  { sampleCourse: frenchRevolution, daysAgo: 32, pausedDaysAgo: 6 },
-  { sampleCourse: lawsOfMotion, daysAgo: 31 },
-  { sampleCourse: spanishVocabulary, daysAgo: 27 },
-  { sampleCourse: cellBiology, daysAgo: 25, daysUntilExam: 12 },
+  { sampleCourse: lawsOfMotion, daysAgo: 32 },
+  { sampleCourse: frenchRevolution, daysAgo: 31, pausedDaysAgo: 3 },
+  { sampleCourse: cellBiology, daysAgo: 29 },
+  { sampleCourse: spanishVocabulary, daysAgo: 26 },
   { sampleCourse: japaneseVocabulary, daysAgo: 10 },
-  { sampleCourse: microeconomics, daysAgo: 5 },
+  { sampleCourse: microeconomics, daysAgo: 5, daysUntilExam: 12 },
 ];
 
 /**

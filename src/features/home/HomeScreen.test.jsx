@@ -33,6 +33,14 @@ test('keeps Study enabled when nothing is due', async () => {
   expect(screen.getByRole('button', { name: 'Study' })).toBeEnabled();
 });
 
+test('leads to Courses while every course is paused', async () => {
+  await renderApp(await createTestRuntime({ courses: [{ isPaused: 1, items: [{}] }] }));
+
+  await pressButton('View courses');
+
+  expect(screen.getByRole('tab', { name: 'Courses' })).toBeSelected();
+});
+
 test('shows the balance after a commit', async () => {
   const runtime = await createTestRuntime({ balanceMinutes: 20 });
   await renderApp(runtime);

@@ -46,13 +46,15 @@ export function OnboardingCarouselScreen() {
 
   const header = (
     <View style={styles.header}>
-      <AppButton
-        variant="text"
-        label={t('settings.restore.action')}
-        isCompact
-        onPress={restoreAndContinue}
-        style={styles.restoreButton}
-      />
+      {panelIndex === 0 && (
+        <AppButton
+          variant="text"
+          label={t('settings.restore.action')}
+          isCompact
+          onPress={restoreAndContinue}
+          style={styles.restoreButton}
+        />
+      )}
       <AppButton variant="text" label={t('onboarding.skip')} isCompact onPress={openPermissions} />
     </View>
   );
@@ -92,6 +94,6 @@ export function OnboardingCarouselScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  restoreButton: { flexShrink: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  restoreButton: { flexShrink: 1, marginEnd: 'auto' },
 });

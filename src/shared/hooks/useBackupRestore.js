@@ -93,7 +93,7 @@ export function useBackupRestore() {
         await reportSuccess();
         return true;
       }
-      showSnackbar({ tone: 'error', message: t('settings.restore.unchanged') });
+      showSnackbar({ tone: 'neutral', message: t('settings.restore.unchanged') });
       return false;
     } catch (error) {
       if (!(error instanceof InvalidBackupError)) {

@@ -10,7 +10,7 @@ import { createContext, useContext } from 'react';
  *   was left.
  * @property {(props: object) => () => void} showProgress Shows a `TaskProgressModal` until the
  *   returned function is called. Neither navigation nor another modal closes it.
- * @property {(snackbar: { message: string, tone?: 'success' | 'error' }) => void} showSnackbar
+ * @property {(snackbar: { message: string, tone?: 'success' | 'neutral' | 'error' }) => void} showSnackbar
  */
 
 export const OverlayContext = createContext(null);

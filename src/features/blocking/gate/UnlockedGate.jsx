@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { GateLayout } from './GateLayout';
 import { ScaleInView } from './ScaleInView';
@@ -14,6 +14,7 @@ import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useIsShortWindow } from '../../../shared/hooks/useIsShortWindow';
 import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
 import { GAP } from '../../../shared/theme/dimensions';
+import { TEXT_VARIANTS } from '../../../shared/theme/textVariants';
 import { LockNowButton } from '../components/LockNowButton';
 import { UnlockCountdown } from '../components/UnlockCountdown';
 
@@ -22,12 +23,13 @@ const COMPACT_RING_SIZE = 184;
 /** A gate that opens later than this into an unlock shows no confetti. */
 const CONFETTI_WINDOW_MS = 5 * SECOND_MS;
 
-/** Holds only the figure, which barely grows with the text size and so never reaches the ring. */
+/** The ring grows with the text size as much as its figure does. */
 function UnlockRing({ unlock }) {
   const isShortWindow = useIsShortWindow();
   const remainingSeconds = useRemainingSeconds(unlock.unlockUntil);
   const [hasJustStarted] = useState(() => Date.now() - unlock.startedAt < CONFETTI_WINDOW_MS);
-  const size = isShortWindow ? COMPACT_RING_SIZE : RING_SIZE;
+  const scale = Math.min(useWindowDimensions().fontScale, TEXT_VARIANTS.figure.maxScale);
+  const size = Math.round((isShortWindow ? COMPACT_RING_SIZE : RING_SIZE) * scale);
   return (
     <ScaleInView>
       {hasJustStarted && <ParticleBurst ringSize={size} />}

@@ -4,23 +4,58 @@ import { StyleSheet, View } from 'react-native';
 
 import { describePlan } from '../../../core/study/plan/planMessages';
 import { AppButton } from '../../../shared/components/buttons/AppButton';
+import { IconSquare } from '../../../shared/components/labels/IconSquare';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { TonePill } from '../../../shared/components/labels/TonePill';
 import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
 import { StudyDayRow } from '../../../shared/components/progress/StudyDayRow';
 import { SPACING } from '../../../shared/theme/dimensions';
 
+/** The icon of each plan status in which nothing is due. */
+const IDLE_ICONS = {
+  caughtUp: { icon: 'checkmark-done', tone: 'success' },
+  dueLater: { icon: 'cafe', tone: 'success' },
+  notStarted: { icon: 'sparkles', tone: 'primary' },
+  preparing: { icon: 'sparkles', tone: 'primary' },
+  oralsWaiting: { icon: 'mic', tone: 'warning' },
+  paused: { icon: 'pause', tone: 'neutral' },
+  empty: { icon: 'library', tone: 'primary' },
+};
+
+function PlanButton({ summary: { plan, hasItems } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (plan.status === 'paused' || plan.status === 'empty') {
+    return (
+      <AppButton
+        label={t('blocking.gate.viewCourses')}
+        onPress={() => navigation.navigate('Courses')}
+      />
+    );
+  }
+  return (
+    <AppButton
+      icon="play"
+      variant={plan.status === 'due' ? 'primary' : 'tonal'}
+      label={t('home.study')}
+      disabled={!hasItems}
+      onPress={() => navigation.navigate('Study')}
+    />
+  );
+}
+
 /** @param {{ summary: import('../../../core/stats/loadHomeSummary').HomeSummary }} props */
 export function DueTodayCard({ summary }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { title, detail } = describePlan(summary.plan);
+  const idleIcon = IDLE_ICONS[summary.plan.status];
 
   return (
     <SurfaceCard>
       <View style={styles.titleRow}>
-        <View style={styles.titleColumn}>
-          <StyledText role="heading" variant="heading">
+        {idleIcon && <IconSquare {...idleIcon} />}
+        <View style={idleIcon ? styles.idleTitleColumn : styles.titleColumn}>
+          <StyledText role="heading" variant={idleIcon ? 'label' : 'heading'}>
             {title}
           </StyledText>
           <StyledText variant="caption" color="onSurfaceVariant">
@@ -36,12 +71,7 @@ export function DueTodayCard({ summary }) {
         )}
       </View>
       <StudyDayRow streak={summary.streak} />
-      <AppButton
-        icon="play"
-        label={t('home.study')}
-        disabled={!summary.hasItems}
-        onPress={() => navigation.navigate('Study')}
-      />
+      <PlanButton summary={summary} />
     </SurfaceCard>
   );
 }
@@ -54,5 +84,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.small,
   },
+  idleTitleColumn: { flex: 1 },
   titleColumn: { flexShrink: 1 },
 });

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChartLegend } from './ChartLegend';
 import { PressableScale } from '../../../shared/components/buttons/PressableScale';
-import { IconSquare } from '../../../shared/components/labels/IconSquare';
+import { StepButton } from '../../../shared/components/buttons/StepButton';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
-import { MIN_TOUCH_TARGET, SPACING } from '../../../shared/theme/dimensions';
+import { SPACING } from '../../../shared/theme/dimensions';
 
 const renderHeadingFigure = (figure) => <StyledText variant="heading">{figure}</StyledText>;
 
@@ -19,22 +19,6 @@ function DescriptionText({ description: { title, figure, entries }, renderFigure
       {renderFigure(figure)}
       <ChartLegend entries={entries} />
     </>
-  );
-}
-
-function AdjacentDayButton({ icon, label, disabled, onPress }) {
-  return (
-    <PressableScale
-      isRepeatable
-      aria-label={label}
-      disabled={disabled}
-      onPress={onPress}
-      style={styles.button}
-    >
-      <View style={disabled && styles.disabledIcon}>
-        <IconSquare icon={icon} size={36} isRound />
-      </View>
-    </PressableScale>
   );
 }
 
@@ -53,13 +37,13 @@ function SelectedDay({ selection: { dayDescriptions, selectedIndex, onSelect }, 
         <DescriptionText description={description} renderFigure={renderFigure} />
       </PressableScale>
       <View style={styles.buttons}>
-        <AdjacentDayButton
+        <StepButton
           icon="chevron-back"
           label={t('stats.chart.previousDay')}
           disabled={selectedIndex === 0}
           onPress={() => onSelect(selectedIndex - 1)}
         />
-        <AdjacentDayButton
+        <StepButton
           icon="chevron-forward"
           label={t('stats.chart.nextDay')}
           disabled={selectedIndex === dayDescriptions.length - 1}
@@ -107,11 +91,4 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.tiny },
   textColumn: { flex: 1 },
   buttons: { flexDirection: 'row', marginEnd: -SPACING.tiny },
-  button: {
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  disabledIcon: { opacity: 0.4 },
 });

@@ -6,23 +6,8 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { CORNER_RADII, MIN_TOUCH_TARGET, SPACING } from '../../theme/dimensions';
 import { useStyleSheet } from '../../theme/useStyleSheet';
 import { PressableScale } from '../buttons/PressableScale';
-import { IconSquare } from '../labels/IconSquare';
+import { StepButton } from '../buttons/StepButton';
 import { StyledText } from '../labels/StyledText';
-
-function StepButton({ icon, label, disabled, onPress }) {
-  const styles = useStyleSheet(defineStyles);
-  return (
-    <PressableScale
-      isRepeatable
-      aria-label={label}
-      disabled={disabled}
-      onPress={onPress}
-      style={styles.button}
-    >
-      <IconSquare icon={icon} tone={disabled ? 'neutral' : 'primary'} size={32} isRound />
-    </PressableScale>
-  );
-}
 
 /**
  * Moves `value` to the neighboring multiple of `step`, within `min` and `max`.

@@ -10,6 +10,7 @@ import { SlideInView } from '../layout/SlideInView';
 
 const TONE_OPTIONS = {
   success: { icon: 'checkmark-circle', durationMs: 3000 },
+  neutral: { icon: 'information-circle', durationMs: 5000 },
   error: { icon: 'alert-circle', durationMs: 7000 },
 };
 
@@ -17,7 +18,7 @@ const TONE_OPTIONS = {
  * A transient message. It sits under the header, clear of its buttons, the keyboard and the main
  * action, and lets touches through.
  *
- * @param {{ message: string, tone?: 'success' | 'error', onTimeout: () => void }} props
+ * @param {{ message: string, tone?: keyof typeof TONE_OPTIONS, onTimeout: () => void }} props
  */
 export function Snackbar({ message, tone = 'success', onTimeout }) {
   const styles = useStyleSheet(defineStyles);
@@ -37,7 +38,7 @@ export function Snackbar({ message, tone = 'success', onTimeout }) {
       style={[styles.snackbar, { top: insets.top + HEADER_HEIGHT + SPACING.large }]}
     >
       <IconSquare icon={icon} tone={tone} size={36} isRound />
-      <StyledText variant="bodyStrong" style={styles.message}>
+      <StyledText variant="bodyStrong" color="surface" style={styles.message}>
         {message}
       </StyledText>
     </SlideInView>
@@ -54,9 +55,7 @@ const defineStyles = (palette) => ({
     gap: GAP,
     padding: GAP,
     borderRadius: CORNER_RADII.card,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.surface,
+    backgroundColor: palette.onSurface,
     boxShadow: `0 8px 24px ${palette.brandShadow}`,
     pointerEvents: 'none',
   },

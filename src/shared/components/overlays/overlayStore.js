@@ -24,7 +24,7 @@ export function createOverlayStore() {
     }
 
     function showModal(Component, props) {
-      dismissModal();
+      dismissScreenOverlays();
       return new Promise((resolve) => {
         const key = nextKey++;
         function closeModal(result) {
