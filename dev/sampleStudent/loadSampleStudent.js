@@ -58,10 +58,11 @@ function simulateDay(simulation, localDate, daysAgo) {
     minutesEarned: 0,
     minutesSpent: 0,
   });
+  // An early hour, so that yesterday's items can earn again for most of today.
+  simulateStudySession(simulation, daysAgo % 3 === 0 ? 'unlockStudy' : 'study', getTimestamp(7));
   if (daysAgo % 3 === 2) {
     simulatePomodoro(simulation, getTimestamp(15));
   }
-  simulateStudySession(simulation, daysAgo % 3 === 0 ? 'unlockStudy' : 'study', getTimestamp(18));
   simulateUnlock(simulation, getTimestamp(18.5));
 }
 

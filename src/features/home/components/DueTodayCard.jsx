@@ -9,7 +9,7 @@ import { StyledText } from '../../../shared/components/labels/StyledText';
 import { TonePill } from '../../../shared/components/labels/TonePill';
 import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
 import { StudyDayRow } from '../../../shared/components/progress/StudyDayRow';
-import { SPACING } from '../../../shared/theme/dimensions';
+import { GAP, SPACING } from '../../../shared/theme/dimensions';
 
 /** The icon of each plan status in which nothing is due. */
 const IDLE_ICONS = {
@@ -82,7 +82,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.small,
+    columnGap: GAP,
+    rowGap: SPACING.small,
   },
   idleTitleColumn: { flex: 1 },
   titleColumn: { flexShrink: 1 },

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { StudyDayRow } from './StudyDayRow';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { GAP, SPACING } from '../../theme/dimensions';
 import { IconSquare } from '../labels/IconSquare';
 import { StyledText } from '../labels/StyledText';
@@ -33,6 +34,15 @@ export function StreakCard({ streak, isExtended = false }) {
   const { t } = useTranslation();
   const { dayCount, bestDayCount } = streak;
   const isFirstDay = dayCount === 1 && bestDayCount === 1;
+  const isNarrowWindow = useIsNarrowWindow();
+  const recordPill = !isFirstDay && (
+    <TonePill
+      tone="streak"
+      icon="trophy"
+      label={t('stats.streak.best', { count: bestDayCount })}
+      style={isNarrowWindow && styles.stackedPill}
+    />
+  );
   return (
     <SurfaceCard>
       <View accessible style={styles.row}>
@@ -46,17 +56,12 @@ export function StreakCard({ streak, isExtended = false }) {
                 count: dayCount,
               })}
             </StyledText>
-            {!isFirstDay && (
-              <TonePill
-                tone="streak"
-                icon="trophy"
-                label={t('stats.streak.best', { count: bestDayCount })}
-              />
-            )}
+            {!isNarrowWindow && recordPill}
           </View>
           <StyledText variant="caption" color="onSurfaceVariant">
             {describeNextStep(t, streak)}
           </StyledText>
+          {isNarrowWindow && recordPill}
         </View>
       </View>
       <StudyDayRow streak={streak} />
@@ -74,5 +79,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.small,
   },
+  stackedPill: { alignSelf: 'flex-start', marginTop: SPACING.tiny },
   title: { flexShrink: 1 },
 });

@@ -5,11 +5,22 @@ import { isStorageFullError, NewerFormatError } from '../../../platform/errors';
 import { AppButton } from '../buttons/AppButton';
 import { ScreenLayout } from '../layout/ScreenLayout';
 
-function getMessageKey(error) {
+function describeError(t, error) {
   if (error instanceof NewerFormatError) {
-    return 'common.errors.newerData';
+    return {
+      icon: 'cloud-download',
+      title: t('settings.restore.errors.newer.title'),
+      message: t('common.errors.newerData'),
+    };
   }
-  return isStorageFullError(error) ? 'common.errors.storageFull' : 'common.errors.fatalMessage';
+  return {
+    icon: 'alert-circle',
+    tone: 'error',
+    title: t('common.errors.fatalTitle'),
+    message: t(
+      isStorageFullError(error) ? 'common.errors.storageFull' : 'common.errors.fatalMessage',
+    ),
+  };
 }
 
 /** @param {{ error: unknown, onRetry: () => void }} props */
@@ -19,12 +30,7 @@ export function FatalErrorScreen({ error, onRetry }) {
     <ScreenLayout
       footer={<AppButton label={t('common.tryAgain')} icon="refresh" onPress={onRetry} />}
     >
-      <EmptyListMessage
-        icon="alert-circle"
-        tone="error"
-        title={t('common.errors.fatalTitle')}
-        message={t(getMessageKey(error))}
-      />
+      <EmptyListMessage {...describeError(t, error)} />
     </ScreenLayout>
   );
 }
