@@ -10,7 +10,6 @@ import { applyMigrations, SCHEMA_VERSION } from '../../platform/database/migrate
 import { settleUnlock } from '../blocking/endUnlock';
 import { findActiveUnlock } from '../blocking/unlockRepository';
 import { setMediaCleanupPending } from '../content/media/mediaRepository';
-import { failSourcesWithUnreadPages } from '../generation/sourceRepository';
 
 /** The rows go into the schema that they were saved from, and then upgrade as any database does. */
 async function rebuildDatabase(connection, mediaFiles, schemaVersion, entries) {
@@ -44,7 +43,6 @@ async function replaceDatabase(connection, runtime, document, onProgress) {
   if (unlock) {
     await settleUnlock(connection, { unlock, now: header.createdAt, id: runtime.createId() });
   }
-  await failSourcesWithUnreadPages(connection);
   await insertPendingRestore(connection, header.stores);
   await setMediaCleanupPending(connection, true);
   onProgress?.(1);

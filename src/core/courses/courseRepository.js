@@ -1,5 +1,6 @@
 import { COURSE_COLOR_COUNT, getCourseColorIndex } from './courseIdentity';
 import { insertRows } from '../../platform/database/insertRows';
+import { updateRows } from '../../platform/database/updateRows';
 
 /** @typedef {import('../../platform/database/openDatabase').Connection} Connection */
 
@@ -84,12 +85,8 @@ export function countCourses(connection) {
  * @param {Partial<Course>} changes Its keys become SQL, so they must never come from user input.
  * @returns {Promise<void>}
  */
-export async function updateCourse(connection, courseId, changes) {
-  const assignments = Object.keys(changes).map((columnName) => `${columnName} = ?`);
-  await connection.runAsync(`UPDATE courses SET ${assignments.join(', ')} WHERE id = ?`, [
-    ...Object.values(changes),
-    courseId,
-  ]);
+export function updateCourse(connection, courseId, changes) {
+  return updateRows(connection, 'courses', { id: courseId }, changes);
 }
 
 /**

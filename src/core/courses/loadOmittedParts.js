@@ -3,9 +3,7 @@ import { listPageSummaries, listSectionSummaries } from './partSummaryRepository
 import { IS_CHUNK_SELECTED } from '../generation/chunkRepository';
 import { IS_PAGE_SELECTED } from '../generation/pageRepository';
 import { listCourseSources } from '../generation/sourceRepository';
-
-/** The other types have only internal pages, which the student could not look up. */
-const PAGED_TYPES = ['pdf', 'pptx', 'photo'];
+import { hasPageNumbers, PAGED_TYPES } from '../generation/sourceTypes';
 
 /** @typedef {import('../../platform/database/openDatabase').Connection} Connection */
 
@@ -48,7 +46,7 @@ export function countCoverage(connection, courseId) {
 }
 
 async function listPageNumbers(connection, source, status) {
-  const pages = PAGED_TYPES.includes(source.type)
+  const pages = hasPageNumbers(source)
     ? await listPageSummaries(connection, source.id, status)
     : [];
   return pages.map(({ pageNumber }) => pageNumber);

@@ -81,14 +81,14 @@ export async function markChunksForReplacement(connection, sourceId) {
 /**
  * @param {Connection} connection
  * @param {{ sourceId: string, chapterId?: string | null }} scope
- * @returns {Promise<string[]>} The covered chunks of the scope that are not known to be exhausted.
+ * @returns {Promise<Pick<import('./chunkRepository').SourceChunk, 'id' | 'isExhausted' | 'pendingUpdate'>[]>}
+ *   The covered chunks of the scope, outside deselected chapters.
  */
-export async function listExtendableChunkIds(connection, { sourceId, chapterId = null }) {
-  const rows = await connection.getAllAsync(
-    `SELECT id FROM source_chunks
-     WHERE sourceId = $sourceId AND status = 'covered' AND NOT isExhausted AND ${IS_CHUNK_SELECTED}
+export function listCoveredChunks(connection, { sourceId, chapterId = null }) {
+  return connection.getAllAsync(
+    `SELECT id, isExhausted, pendingUpdate FROM source_chunks
+     WHERE sourceId = $sourceId AND status = 'covered' AND ${IS_CHUNK_SELECTED}
        AND ($chapterId IS NULL OR chapterId = $chapterId)`,
     { $sourceId: sourceId, $chapterId: chapterId },
   );
-  return rows.map((row) => row.id);
 }

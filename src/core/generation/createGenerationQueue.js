@@ -11,6 +11,7 @@ import { inspectSource } from './inspectSource';
  * @typedef {import('./createQueueCommands').QueueCommands & {
  *   unsavedFailureStore: import('./createJobRunner').JobRunner['unsavedFailureStore'],
  *   startQueue: () => () => void,
+ *   waitUntilIdle: (sourceId: string) => Promise<void>,
  *   inspectSource: (source: import('./saveImport').ImportSource, options?: { signal: AbortSignal })
  *     => Promise<import('./inspectSource').Inspection>,
  *   runWhileSuspended: <Result>(replaceData: () => Promise<Result>) => Promise<Result>,
@@ -51,6 +52,14 @@ export function createGenerationQueue(dependencies) {
     };
   }
 
+  async function waitUntilIdle(sourceId) {
+    let job;
+    // Checked between commands, because a command stops a job and then starts the next.
+    while ((job = await runCommand(jobRunner.findJob, sourceId))) {
+      await job.completion;
+    }
+  }
+
   const commands = { ...createQueueCommands(dependencies, jobRunner), runWhileSuspended };
   const serializedCommands = Object.entries(commands).map(([name, command]) => [
     name,
@@ -61,6 +70,7 @@ export function createGenerationQueue(dependencies) {
     ...Object.fromEntries(serializedCommands),
     unsavedFailureStore: jobRunner.unsavedFailureStore,
     startQueue,
+    waitUntilIdle,
     inspectSource: (source, options) => inspectSource(dependencies, source, options),
   };
 }

@@ -16,6 +16,7 @@ import { isSourceQueued } from './sourceTransitions';
  * @property {() => Promise<void>} startQueuedJobs
  * @property {(sourceId: string) => Promise<void>} stopJob Resolves after the job's last write.
  * @property {() => Promise<void>} stopAllJobs
+ * @property {(sourceId: string) => { completion: Promise<void> } | undefined} findJob
  */
 
 /**
@@ -73,6 +74,7 @@ export function createJobRunner(dependencies) {
     unsavedFailureStore,
     startJob,
     stopJob,
+    findJob: (sourceId) => runningJobs.get(sourceId),
     setEnabled(nextIsEnabled) {
       isEnabled = nextIsEnabled;
     },

@@ -1,6 +1,7 @@
 import { removeChapter, selectChapters } from './chapters/chapterTransitions';
 import { saveCourseLanguage } from './courseLanguage';
 import { deleteUnusedFiles } from './deleteUnusedFiles';
+import { queueMoreQuestions } from './moreQuestions';
 import { copySourceFiles, saveImport, saveSource } from './saveImport';
 import { getPageImageName } from './sourceFileNames';
 import { deleteSourceRow, findSource, listCourseSources } from './sourceRepository';
@@ -9,11 +10,9 @@ import {
   cancelUpdates,
   excludeParts,
   includeParts,
-  keepPartialPage,
-  queueMoreQuestions,
+  keepPartialPages,
   queueRegeneration,
   resetPage,
-  resetPageImages,
   retryFailedParts,
 } from './sourceTransitions';
 import { deleteCourseRow } from '../courses/courseRepository';
@@ -27,15 +26,15 @@ import { deleteCourseRow } from '../courses/courseRepository';
  * @property {(courseImport: import('./saveImport').CourseImport, now: number) => Promise<string>} importCourse
  *   Resolves to the course's ID.
  * @property {(courseId: string, source: import('./saveImport').ImportSource, now: number) => Promise<string>} addSource
- *   Resolves to the source's ID. A source that lost these files gets them back instead.
+ *   Resolves to the source's ID. A source that lost this file gets it back instead.
  * @property {(sourceId: string, password?: string) => Promise<void>} retrySource
  * @property {(sourceId: string) => Promise<void>} dismissFailure Cancels the rest of an update.
  * @property {(sourceId: string, parts: SourceParts) => Promise<void>} excludeParts
  * @property {(sourceId: string, parts: SourceParts) => Promise<void>} includeParts
  * @property {(sourceId: string, pageNumber: number, uri: string) => Promise<void>} replacePageImage
- * @property {(sourceId: string, pageNumber: number) => Promise<void>} keepPartialPage
+ * @property {(sourceId: string, pageNumbers: number[]) => Promise<void>} keepPartialPages
  * @property {(sourceId: string, selection: import('./chapters/applySelection').ChapterSelection) => Promise<void>} selectChapters
- * @property {(scope: { sourceId: string, chapterId?: string }) => Promise<number>} requestMoreQuestions
+ * @property {(scope: import('./moreQuestions').QuestionScope) => Promise<number>} requestMoreQuestions
  *   Resolves to the number of chunks queued: 0 if nothing is left to ask about.
  * @property {(courseId: string) => Promise<number>} regenerateCourse Resolves to the number of
  *   chunks queued: 0 if there is nothing to replace.
@@ -87,20 +86,15 @@ export function createQueueCommands(dependencies, jobRunner) {
     return source.courseId;
   }
 
-  async function restoreSourceFiles({ id, type }, importSource) {
-    await copySourceFiles(dependencies, id, importSource);
-    jobRunner.setPassword(id, importSource.password);
-    await changeSource(id, type === 'photo' ? retryFailedParts : resetPageImages);
-    return id;
-  }
-
   async function addSource(courseId, importSource, now) {
-    const sourceWithoutFiles = (await loadCourseSources(courseId)).find(
+    const sourceWithoutFile = (await loadCourseSources(courseId)).find(
       ({ errorCode, fingerprint }) =>
         errorCode === 'source_missing' && fingerprint && fingerprint === importSource.fingerprint,
     );
-    if (sourceWithoutFiles) {
-      return restoreSourceFiles(sourceWithoutFiles, importSource);
+    if (sourceWithoutFile) {
+      await copySourceFiles(dependencies, sourceWithoutFile.id, importSource);
+      await retrySource(sourceWithoutFile.id, importSource.password);
+      return sourceWithoutFile.id;
     }
     const source = await saveSource(dependencies, importSource, { courseId, now });
     startImport(source, importSource);
@@ -140,7 +134,8 @@ export function createQueueCommands(dependencies, jobRunner) {
     dismissFailure: (sourceId) => changeSource(sourceId, cancelUpdates),
     excludeParts: (sourceId, parts) => changeSource(sourceId, excludeParts, parts),
     includeParts: (sourceId, parts) => changeSource(sourceId, includeParts, parts),
-    keepPartialPage: (sourceId, pageNumber) => changeSource(sourceId, keepPartialPage, pageNumber),
+    keepPartialPages: (sourceId, pageNumbers) =>
+      changeSource(sourceId, keepPartialPages, pageNumbers),
     selectChapters: (sourceId, selection) =>
       changeSource(sourceId, selectChapters, selection, createId),
     requestMoreQuestions: ({ sourceId, chapterId }) =>

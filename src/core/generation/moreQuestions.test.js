@@ -1,3 +1,4 @@
+import { isScopeExhausted } from './moreQuestions';
 import { createLectureNotes } from '../../../dev/seeds/createLectureNotes';
 import {
   advanceQueue,
@@ -60,6 +61,50 @@ test('queues nothing after the model found nothing more', async () => {
   await requestMoreQuestions(scope);
 
   expect(await requestMoreQuestions(scope)).toBe(0);
+});
+
+test('offers the model every uncited passage, although it asks for seven items', async () => {
+  const scope = await importText(runtime);
+  await requestMoreQuestions(scope);
+  await requestMoreQuestions(scope);
+  await runtime.database.runTransaction((connection) =>
+    connection.runAsync(
+      'UPDATE items SET sourceQuote = (SELECT substr(text, 140 * items.rowid, 60) FROM source_chunks)',
+    ),
+  );
+
+  await requestMoreQuestions(scope);
+
+  expect(listRequests(runtime).at(-1).focusRanges.length).toBeGreaterThan(7);
+});
+
+test.each([
+  [1, false],
+  [2, true],
+])('with nothing for %i of two sections, isScopeExhausted is %s', async (emptyCount, expected) => {
+  const scope = await importText(runtime, { chunkCount: 2 });
+  for (let index = 0; index < emptyCount; index++) {
+    runtime.apiClient.enqueueResponse('generateItems', { items: [], isNothingToLearn: true });
+  }
+
+  await requestMoreQuestions(scope);
+
+  expect(await runtime.database.runRead((connection) => isScopeExhausted(connection, scope))).toBe(
+    expected,
+  );
+});
+
+test('waitUntilIdle outlasts a job that a command restarts', async () => {
+  const scope = await importText(runtime);
+  runtime.apiClient.setDelayMs(1000);
+  await requestMoreQuestions(scope);
+  const onIdle = jest.fn();
+  runtime.generationQueue.waitUntilIdle(scope.sourceId).then(onIdle);
+
+  await requestMoreQuestions(scope);
+  expect(onIdle).not.toHaveBeenCalled();
+  await advanceQueue(1000);
+  expect(onIdle).toHaveBeenCalled();
 });
 
 test('queues only the sections of the given chapter', async () => {

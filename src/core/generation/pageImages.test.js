@@ -40,7 +40,7 @@ describe('a PDF', () => {
     const { sourceId } = await importPdf(runtime, [{ text: PAGE_TEXT, figureText: '[timeout]' }]);
     await advanceQueue(RETRY_DELAY_MS);
 
-    await runtime.generationQueue.keepPartialPage(sourceId, 1);
+    await runtime.generationQueue.keepPartialPages(sourceId, [1]);
     await advanceQueue();
 
     expect(await getCoveredText(runtime)).toBe(PAGE_TEXT);
@@ -52,7 +52,7 @@ describe('a PDF', () => {
     await runtime.generationQueue.retrySource(sourceId);
     await advanceQueue();
 
-    await runtime.generationQueue.keepPartialPage(sourceId, 1);
+    await runtime.generationQueue.keepPartialPages(sourceId, [1]);
     await advanceQueue();
 
     expect(await getCoveredText(runtime)).toBe(`${PAGE_TEXT}\n\nIn the exam.`);
@@ -71,6 +71,14 @@ describe('a PDF', () => {
       status: 'failed',
       errorCode: 'image_dark',
     });
+    expect(await getCoveredText(runtime)).toBe(PAGE_TEXT);
+  });
+
+  test('gets items for the other pages if its last scan times out', async () => {
+    await importPdf(runtime, [{ text: PAGE_TEXT }, { text: '[timeout]', isScan: true }]);
+
+    await advanceQueue(RETRY_DELAY_MS);
+
     expect(await getCoveredText(runtime)).toBe(PAGE_TEXT);
   });
 

@@ -91,7 +91,7 @@ describe('photos', () => {
   test('that are partly read can be kept', async () => {
     const { sourceId } = await importPhotos(runtime, [PHOTO_TEXTS[0] + BLURRED_IMAGE_TEXT]);
 
-    await runtime.generationQueue.keepPartialPage(sourceId, 1);
+    await runtime.generationQueue.keepPartialPages(sourceId, [1]);
     await advanceQueue();
 
     expect(await getCoveredText(runtime)).toBe(PHOTO_TEXTS[0]);

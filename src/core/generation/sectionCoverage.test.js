@@ -47,8 +47,9 @@ describe('coverage', () => {
     ).toEqual([4, 4]);
   });
 
-  test('fails the course after three requests with too few items', async () => {
-    enqueueItems(...Array(3).fill(ITEMS.slice(0, 4)));
+  test.each(['quiz', 'flashcard', 'oral'])('fails if three requests lack one %s', async (type) => {
+    const missingItem = ITEMS.find((item) => item.type === type);
+    enqueueItems(...Array(3).fill(ITEMS.filter((item) => item !== missingItem)));
 
     await importText(runtime);
 

@@ -1,4 +1,3 @@
-import { IS_PAGE_SELECTED } from './pageRepository';
 import { insertRows } from '../../platform/database/insertRows';
 import { updateRows } from '../../platform/database/updateRows';
 
@@ -117,23 +116,4 @@ export async function listSourceIdsThatNeedFiles(connection) {
      )`,
   );
   return rows.map((row) => row.id);
-}
-
-/**
- * Fails every source that still needs its files, which a backup does not hold.
- *
- * @param {import('../../platform/database/openDatabase').Connection} connection
- * @returns {Promise<void>}
- */
-export async function failSourcesWithUnreadPages(connection) {
-  await connection.runAsync(
-    `UPDATE sources SET status = 'failed', errorCode = 'source_missing'
-     WHERE status <> 'ready' AND type IN ('pdf', 'pptx', 'docx', 'photo') AND (
-       pageCount IS NULL
-       OR EXISTS (
-         SELECT 1 FROM source_pages WHERE sourceId = sources.id AND ${IS_PAGE_SELECTED}
-           AND status IN ('unextracted', 'pending', 'failed')
-       )
-     )`,
-  );
 }

@@ -1,11 +1,6 @@
-import {
-  listChunkItems,
-  listExtendableChunkIds,
-  markChunksForReplacement,
-} from './chunkItemRepository';
-import { getChunk, updateChunks } from './chunkRepository';
+import { markChunksForReplacement } from './chunkItemRepository';
+import { updateChunks } from './chunkRepository';
 import { updatePages } from './pageRepository';
-import { listUncitedRanges } from './text/uncitedRanges';
 
 // Each transition changes pages and chunks. `refreshSourceStatus` then derives the source's status.
 
@@ -70,15 +65,17 @@ export async function includeParts(connection, source, { pageNumbers = [], chunk
 }
 
 /**
- * Accepts the text that was read from a failed page.
+ * Accepts the text that was read from failed pages.
  *
  * @param {Connection} connection
  * @param {Source} source
- * @param {number} pageNumber Of a failed page that has text.
+ * @param {number[]} pageNumbers Of failed pages that have text.
  * @returns {Promise<void>}
  */
-export function keepPartialPage(connection, { id: sourceId }, pageNumber) {
-  return updatePages(connection, { sourceId, pageNumber, status: 'failed' }, { status: 'read' });
+export async function keepPartialPages(connection, { id: sourceId }, pageNumbers) {
+  for (const pageNumber of pageNumbers) {
+    await updatePages(connection, { sourceId, pageNumber, status: 'failed' }, { status: 'read' });
+  }
 }
 
 /**
@@ -95,45 +92,12 @@ export function resetPage(connection, { id: sourceId }, pageNumber) {
 }
 
 /**
- * Queues the extraction of every page whose image was lost together with the source's file.
- *
- * @param {Connection} connection
- * @param {Source} source
- * @returns {Promise<void>}
- */
-export async function resetPageImages(connection, { id: sourceId }) {
-  for (const status of ['pending', 'failed']) {
-    await updatePages(connection, { sourceId, status }, { status: 'unextracted', errorCode: null });
-  }
-}
-
-/**
  * @param {Connection} connection
  * @param {Source} source
  * @returns {Promise<number>} The number of chunks queued.
  */
 export function queueRegeneration(connection, source) {
   return markChunksForReplacement(connection, source.id);
-}
-
-/**
- * Queues each covered chunk that has text which no item cites.
- *
- * @param {Connection} connection
- * @param {Source} source
- * @param {string} [chapterId]
- * @returns {Promise<number>} The number of chunks queued.
- */
-export async function queueMoreQuestions(connection, source, chapterId) {
-  let queuedCount = 0;
-  for (const id of await listExtendableChunkIds(connection, { sourceId: source.id, chapterId })) {
-    const { text, pendingUpdate } = await getChunk(connection, id);
-    if (listUncitedRanges(text, await listChunkItems(connection, id)).length > 0) {
-      await updateChunks(connection, { id }, { pendingUpdate: pendingUpdate ?? 'add' });
-      queuedCount++;
-    }
-  }
-  return queuedCount;
 }
 
 /**

@@ -1,5 +1,8 @@
 const OFFICE_MIME_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument';
 
+/** In the other types, a "page" is only the text under one heading. */
+export const PAGED_TYPES = ['pdf', 'pptx', 'photo'];
+
 /** The source types that the server extracts. Released imports hold a file named `source.pdf`. */
 export const UPLOADED_FILE_TYPES = {
   pdf: { methodName: 'extractPdfPages', fileName: 'source.pdf', mimeType: 'application/pdf' },
@@ -26,8 +29,8 @@ export function isDocument({ type, title }) {
 
 /**
  * @param {{ type: string }} source
- * @returns {boolean} False where a "page" is only the text under one heading.
+ * @returns {boolean}
  */
 export function hasPageNumbers({ type }) {
-  return type === 'pdf' || type === 'pptx' || type === 'photo';
+  return PAGED_TYPES.includes(type);
 }

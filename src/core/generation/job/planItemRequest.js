@@ -6,6 +6,8 @@ import { listUncitedRanges, listUncitedSlides } from '../text/uncitedRanges';
 export const MAX_ITEMS_PER_REQUEST = 7;
 /** The least that the server writes without `itemCounts`. */
 const MIN_DEFAULT_ITEM_COUNT = 5;
+/** The limit of `focusRanges` in server/openapi.yaml. */
+const MAX_FOCUS_RANGE_COUNT = 100;
 const CHARACTERS_PER_ADDED_ITEM = 120;
 /** A replacement that lacks fewer items is not worth another request. */
 const MIN_SHORTFALL_COUNT = 3;
@@ -35,7 +37,7 @@ function padItemCounts({ quiz, flashcard, oral }, minTotal) {
 function planAddition({ chunk, keptItems }, newItems, maxItemCount) {
   const focusRanges = listUncitedRanges(chunk.text, [...keptItems, ...newItems]).slice(
     0,
-    MAX_ITEMS_PER_REQUEST,
+    MAX_FOCUS_RANGE_COUNT,
   );
   if (focusRanges.length === 0) {
     return null;

@@ -13,11 +13,7 @@ async function listPendingPages(connection, { source }, { maxCount }) {
   return pages.map((page) => ({ ...page, id: page.pageNumber }));
 }
 
-async function requestImageText({ database, sourceFiles, source, sendRequest }, pageNumber) {
-  const uri = await sourceFiles.findFileUri(source.id, getPageImageName(pageNumber));
-  if (!uri) {
-    throw new ContentError('image_missing');
-  }
+async function requestImageText({ database, sourceFiles, source, sendRequest }, uri) {
   const course = await database.runRead((connection) => findCourse(connection, source.courseId));
   const { text, partialCause } = await sendRequest('recognizeImages', {
     images: [await sourceFiles.readBase64File(uri)],
@@ -28,8 +24,8 @@ async function requestImageText({ database, sourceFiles, source, sendRequest }, 
   return { text: normalizeSourceText(text), partialCause };
 }
 
-async function readWholePage(job, page) {
-  const { text, partialCause } = await requestImageText(job, page.pageNumber);
+async function readWholePage(job, page, uri) {
+  const { text, partialCause } = await requestImageText(job, uri);
   const pageText = `${text}\n\n${page.extractedText}`.trim();
   if (partialCause) {
     throw new ContentError(`image_${partialCause}`, pageText);
@@ -38,9 +34,9 @@ async function readWholePage(job, page) {
 }
 
 /** A picture without legible text is no failure. */
-async function readPageWithFigure(job, page) {
+async function readPageWithFigure(job, page, uri) {
   try {
-    const { text } = await requestImageText(job, page.pageNumber);
+    const { text } = await requestImageText(job, uri);
     return `${page.extractedText}\n\n${text}`.trim();
   } catch (error) {
     if (ILLEGIBLE_FIGURE_CODES.includes(error.code)) {
@@ -50,17 +46,31 @@ async function readPageWithFigure(job, page) {
   }
 }
 
-async function recognizePage(job, page) {
-  const { sourceId, pageNumber } = page;
-  const text = await (page.isFigure ? readPageWithFigure(job, page) : readWholePage(job, page));
-  await job.database.runTransaction((connection) =>
-    updatePages(
-      connection,
-      { sourceId, pageNumber },
-      { status: text ? 'read' : 'empty', errorCode: null, text },
-    ),
+function savePage({ database }, { sourceId, pageNumber }, changes) {
+  return database.runTransaction((connection) =>
+    updatePages(connection, { sourceId, pageNumber }, { ...changes, errorCode: null }),
   );
-  await job.sourceFiles.deleteFile(sourceId, getPageImageName(pageNumber)).catch(job.logError);
+}
+
+/** A backup holds no images. That of a file's page can be extracted again. */
+async function handleMissingImage(job, page) {
+  if (job.source.type === 'photo') {
+    throw new ContentError('image_missing');
+  }
+  await savePage(job, page, { status: 'unextracted' });
+}
+
+async function recognizePage(job, page) {
+  const imageName = getPageImageName(page.pageNumber);
+  const uri = await job.sourceFiles.findFileUri(page.sourceId, imageName);
+  if (!uri) {
+    await handleMissingImage(job, page);
+    return;
+  }
+  const readPage = page.isFigure ? readPageWithFigure : readWholePage;
+  const text = await readPage(job, page, uri);
+  await savePage(job, page, { status: text ? 'read' : 'empty', text });
+  await job.sourceFiles.deleteFile(page.sourceId, imageName).catch(job.logError);
 }
 
 function savePageFailure(connection, { sourceId, pageNumber, text }, error) {

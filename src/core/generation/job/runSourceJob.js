@@ -40,13 +40,17 @@ async function runUntilIdle(job, stageRunners) {
   }
 }
 
+/** Finishing a stage can fail a page, which releases the pages before it to the later stages. */
 async function runStages(job) {
   const stageRunners = STAGES.map((stage) => createStageRunner(job, stage));
-  await runUntilIdle(job, stageRunners);
-  if (job.signal.aborted) {
-    return null;
+  const results = [];
+  for (const [stageIndex, stageRunner] of stageRunners.entries()) {
+    await runUntilIdle(job, stageRunners.slice(stageIndex));
+    if (job.signal.aborted) {
+      return null;
+    }
+    results.push(await stageRunner.finishStage());
   }
-  const results = await Promise.all(stageRunners.map((stageRunner) => stageRunner.finishStage()));
   const findCode = (name) => results.find((result) => result[name])?.[name];
   return findCode('stopCode') ?? findCode('contentCode') ?? null;
 }

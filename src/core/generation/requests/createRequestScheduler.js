@@ -48,19 +48,26 @@ export function createRequestScheduler(services) {
   async function attemptRequest(methodName, request) {
     endpointQueues[methodName] ??= createEndpointQueue(methodName, callApi);
     let wasInBackground = !foregroundStore.getState().isForeground;
-    const unsubscribe = foregroundStore.subscribe(({ isForeground }) => {
-      wasInBackground ||= !isForeground;
-    });
+    let wasOffline = false;
+    const unsubscribeFunctions = [
+      foregroundStore.subscribe(({ isForeground }) => {
+        wasInBackground ||= !isForeground;
+      }),
+      connectivityStore.subscribe(({ isOnline }) => {
+        wasOffline ||= !isOnline;
+      }),
+    ];
     const graceTimeoutId = setTimeout(request.setRetryReason, WAIT_REASON_GRACE_MS, undefined);
     try {
       return { response: await endpointQueues[methodName](request) };
     } catch (error) {
       return {
-        error,
+        // A lost connection can leave its socket open until the timeout.
+        error: wasOffline && error.code === 'timeout' ? new ApiRequestError('offline') : error,
         isSuspension: wasInBackground && SUSPENSION_ERROR_CODES.includes(error.code),
       };
     } finally {
-      unsubscribe();
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       clearTimeout(graceTimeoutId);
     }
   }

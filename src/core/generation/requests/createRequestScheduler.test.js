@@ -112,6 +112,42 @@ describe('without a connection', () => {
   });
 });
 
+describe('a timeout during which the connection was lost', () => {
+  async function timeOutAcrossDisconnection() {
+    harness.connectivityStore.setState({ isOnline: false });
+    harness.connectivityStore.setState({ isOnline: true });
+    await harness.rejectLastCall('timeout');
+  }
+
+  test('is reported as offline', async () => {
+    await harness.startRequest();
+
+    await timeOutAcrossDisconnection();
+
+    expect(harness.getWaitReasons()).toEqual({ source: 'offline' });
+  });
+
+  test('does not use the one retry', async () => {
+    const outcome = await harness.startRequest();
+    await timeOutAcrossDisconnection();
+    await jest.advanceTimersByTimeAsync(5 * SECOND_MS);
+
+    await harness.rejectLastCall('timeout');
+
+    expect(outcome).toEqual({});
+  });
+});
+
+test('an owner stays offline when another of its requests times out', async () => {
+  await harness.startRequest();
+  await harness.rejectLastCall('offline');
+  await harness.startRequest();
+
+  await harness.rejectLastCall('timeout');
+
+  expect(harness.getWaitReasons()).toEqual({ source: 'offline' });
+});
+
 describe('with an unreachable server', () => {
   beforeEach(() => harness.failEveryCall('offline'));
 

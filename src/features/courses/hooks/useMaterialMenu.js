@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useMaterialRemoval } from './useMaterialRemoval';
+import { isScopeExhausted } from '../../../core/generation/moreQuestions';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
@@ -15,16 +16,27 @@ import { MaterialMenuModal } from '../components/material/MaterialMenuModal';
 export function useMaterialMenu(course, entry) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { generationQueue } = useRuntime();
+  const { database, generationQueue, logError } = useRuntime();
   const { showModal, showSnackbar } = useOverlays();
   const confirmAndRemove = useMaterialRemoval();
   const scope = { sourceId: entry.source.id, chapterId: entry.chapter?.id };
 
+  async function reportEmptyOutcome() {
+    await generationQueue.waitUntilIdle(scope.sourceId);
+    const isExhausted = await database.runRead((connection) => isScopeExhausted(connection, scope));
+    if (isExhausted && navigation.isFocused()) {
+      showSnackbar({ message: t('courseDetail.moreQuestions.noneLeft') });
+    }
+  }
+
   async function addQuestions() {
-    const queuedCount = await generationQueue.requestMoreQuestions(scope);
-    showSnackbar({
-      message: t(`courseDetail.moreQuestions.${queuedCount > 0 ? 'queued' : 'noneLeft'}`),
-    });
+    if ((await generationQueue.requestMoreQuestions(scope)) === 0) {
+      showSnackbar({ message: t('courseDetail.moreQuestions.noneLeft') });
+      return;
+    }
+    showSnackbar({ message: t('courseDetail.moreQuestions.queued') });
+    // Not awaited, so that the menu can open while the job runs.
+    reportEmptyOutcome().catch(logError);
   }
 
   const actions = {

@@ -62,11 +62,7 @@ export function FailedPartRow({ part, progress: { source, canExclude }, language
     }
   });
 
-  const [keepPart] = useAsyncAction(async () => {
-    for (const pageNumber of pageNumbers) {
-      await generationQueue.keepPartialPage(source.id, pageNumber);
-    }
-  });
+  const [keepPart] = useAsyncAction(() => generationQueue.keepPartialPages(source.id, pageNumbers));
 
   const [replacePart] = useAsyncAction(() => replacePhoto(source.id, pageNumbers[0]));
 
