@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { parseJsonOutput } from './modelOutput.js';
-import { createProtocolClient, readModelResponse } from './protocolClient.js';
+import { createProtocolClient, createResponseReader } from './protocolClient.js';
 
 /**
  * @typedef {object} CompletionRequest
@@ -36,6 +36,7 @@ const completionSchema = z.object({
  */
 export function createLanguageModelClient(settings) {
   const client = createProtocolClient(settings);
+  const readResponse = createResponseReader('language model');
 
   async function completeJson({
     messages,
@@ -55,10 +56,9 @@ export function createLanguageModelClient(settings) {
         json_schema: { name: schemaName, strict: true, schema: jsonSchema },
       },
     };
-    const { choices, usage } = await readModelResponse(
+    const { choices, usage } = await readResponse(
       client.chat.completions.create(body, { signal }),
       completionSchema,
-      'language model',
     );
     const [{ message, finish_reason: finishReason }] = choices;
     const output = parseJsonOutput(message.content ?? '');

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createProtocolClient, readModelResponse } from './protocolClient.js';
+import { createProtocolClient, createResponseReader } from './protocolClient.js';
 
 /**
  * @typedef {object} SpeechRecognizer
@@ -27,6 +27,7 @@ function getTwoLetterCode(languageTag) {
  */
 export function createSpeechClient(settings) {
   const client = createProtocolClient(settings);
+  const readResponse = createResponseReader('speech recognizer');
 
   async function transcribeAudio({ audioFile, language, signal }) {
     const body = {
@@ -37,10 +38,9 @@ export function createSpeechClient(settings) {
       // With token timestamps, whisper.cpp 1.8.4 to 1.9.3 breaks lines inside words.
       token_timestamps: false,
     };
-    const { text } = await readModelResponse(
+    const { text } = await readResponse(
       client.audio.transcriptions.create(body, { signal }),
       transcriptionSchema,
-      'speech recognizer',
     );
     return text;
   }

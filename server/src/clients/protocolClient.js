@@ -39,21 +39,34 @@ function convertModelError(cause, serverName) {
   return new ApiError('model_unavailable', `the ${serverName} failed or timed out`, { cause });
 }
 
+function isConnectionRefused(error) {
+  return (
+    error instanceof Error && (error.code === 'ECONNREFUSED' || isConnectionRefused(error.cause))
+  );
+}
+
 /**
- * Awaits a model server's response and validates it with `responseSchema`. whisper.cpp can report
- * an error as `{"error": "..."}` with a success status.
+ * Creates the function that awaits one model server's responses and validates them. whisper.cpp
+ * can report an error as `{"error": "..."}` with a success status.
  *
- * @template T
- * @param {Promise<unknown>} pendingResponse
- * @param {import('zod').ZodType<T>} responseSchema
- * @param {string} serverName Names the server in the error.
- * @returns {Promise<T>}
- * @throws {ApiError} `server_busy`, `payload_too_large` or `model_unavailable`.
+ * @param {string} serverName Names the server in an error.
+ * @returns {<T>(pendingResponse: Promise<unknown>, responseSchema: import('zod').ZodType<T>) =>
+ *   Promise<T>} Throws `server_busy`, `payload_too_large` or `model_unavailable`.
  */
-export async function readModelResponse(pendingResponse, responseSchema, serverName) {
-  try {
-    return responseSchema.parse(await pendingResponse);
-  } catch (cause) {
-    throw convertModelError(cause, serverName);
-  }
+export function createResponseReader(serverName) {
+  let hasResponded = false;
+
+  return async function readResponse(pendingResponse, responseSchema) {
+    try {
+      const response = responseSchema.parse(await pendingResponse);
+      hasResponded = true;
+      return response;
+    } catch (cause) {
+      // Before the first response, a refused connection more likely means a wrong address.
+      if (hasResponded && isConnectionRefused(cause)) {
+        throw new ApiError('server_busy', `the ${serverName} is restarting`, { cause });
+      }
+      throw convertModelError(cause, serverName);
+    }
+  };
 }

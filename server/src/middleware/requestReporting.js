@@ -7,6 +7,14 @@ function getFinalStatus(response) {
   return response.headersSent ? response.statusCode : CLIENT_CLOSED_STATUS;
 }
 
+function getLogLevel(status, apiError) {
+  if (status >= 500) {
+    return 'error';
+  }
+  // A refusal has a cause if a model server or PostgreSQL is unavailable.
+  return status === 429 && apiError.cause ? 'warn' : 'info';
+}
+
 /**
  * Creates middleware that logs one line per request. The line holds the matched route, and never
  * the URL, a header, the body or the client's address.
@@ -30,7 +38,7 @@ export function createRequestLogger(logger) {
         invalidOutputReasons: apiError?.invalidOutputReasons ?? invalidOutputReasons,
         error: apiError?.cause,
       };
-      logger[status >= 500 ? 'error' : 'info'](entry, 'request ended');
+      logger[getLogLevel(status, apiError)](entry, 'request ended');
     });
     next();
   };

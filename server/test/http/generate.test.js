@@ -121,6 +121,23 @@ describe('a failing model server', () => {
     expectProblem(await postGenerate(server), 429, 'server_busy');
   });
 
+  test('is server_busy if it refuses connections after it has responded', async () => {
+    const { server, stopModels } = await startServers();
+    await postGenerate(server);
+
+    stopModels();
+
+    expectProblem(await postGenerate(server), 429, 'server_busy');
+  });
+
+  test('is model_unavailable if it has always refused connections', async () => {
+    const { server, stopModels } = await startServers();
+
+    stopModels();
+
+    expectProblem(await postGenerate(server), 502, 'model_unavailable');
+  });
+
   test('is payload_too_large if the section exceeds the context', async () => {
     const { server, chat } = await startServers();
     const message = 'request (9000 tokens) exceeds the available context size (4096 tokens)';

@@ -18,5 +18,5 @@ export async function startServers(settings, logger) {
     models.close();
     await server.close();
   });
-  return { server, chat: models.chat, speech: models.speech };
+  return { server, chat: models.chat, speech: models.speech, stopModels: models.close };
 }
