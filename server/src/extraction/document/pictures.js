@@ -1,10 +1,11 @@
 import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 import { LIMITS } from '../../contract.js';
-import { createPipeline, toGrayImage, WHITE } from '../grayImage.js';
+import { createPipeline, stackImages, toGrayImage } from '../grayImage.js';
 import { findChild, findDescendants } from './xml.js';
 
-const RASTER_EXTENSIONS = ['jpg', 'png', 'apng', 'gif', 'webp', 'tif'];
+/** `ocr/decodeImage.js` blocks every other decoder, for the whole process. */
+const RASTER_EXTENSIONS = ['jpg', 'png', 'apng', 'webp'];
 const MAX_PICTURE_COUNT = 4;
 const MAX_PICTURE_SIZE = { width: 1800, height: 2400 };
 const PICTURE_GAP_PIXELS = 40;
@@ -58,26 +59,6 @@ async function decodePicture(bytes, crop) {
   );
 }
 
-function stackImages(images) {
-  const width = Math.max(...images.map((image) => image.width));
-  const height = images.reduce(
-    (sum, image) => sum + PICTURE_GAP_PIXELS + image.height,
-    -PICTURE_GAP_PIXELS,
-  );
-  const pixels = new Uint8Array(width * height).fill(WHITE);
-  let top = 0;
-  for (const image of images) {
-    for (let row = 0; row < image.height; row += 1) {
-      pixels.set(
-        image.pixels.subarray(row * image.width, (row + 1) * image.width),
-        (top + row) * width,
-      );
-    }
-    top += image.height + PICTURE_GAP_PIXELS;
-  }
-  return { pixels, width, height };
-}
-
 /**
  * @param {import('./openPackage.js').OfficePackage} officePackage
  * @param {Picture[]} pictures
@@ -103,6 +84,8 @@ export async function renderPictures(officePackage, pictures) {
   if (decodedImages.length === 0) {
     return undefined;
   }
-  const pipeline = createPipeline(stackImages(decodedImages)).jpeg({ quality: JPEG_QUALITY });
+  const pipeline = createPipeline(stackImages(decodedImages, PICTURE_GAP_PIXELS)).jpeg({
+    quality: JPEG_QUALITY,
+  });
   return (await pipeline.toBuffer()).toString('base64');
 }

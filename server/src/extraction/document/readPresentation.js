@@ -6,12 +6,36 @@ import { findChild, findDescendants } from './xml.js';
 
 const TITLE_PLACEHOLDERS = ['title', 'ctrTitle'];
 const MARGIN_PLACEHOLDERS = ['sldNum', 'ftr', 'hdr', 'dt'];
+/** Their paragraphs inherit a bullet. A placeholder's default type is `obj`. */
+const LIST_PLACEHOLDERS = ['body', 'obj'];
 const MIN_PICTURE_AREA_RATIO = 0.1;
 /** A picture on more slides than this is a logo or a background. */
 const MAX_PICTURE_SLIDE_COUNT = 3;
 
-const getPlaceholderType = (shape) =>
-  findChild(shape, 'p:nvSpPr', 'p:nvPr', 'p:ph')?.attributes.type;
+function getPlaceholderType(shape) {
+  const placeholder = findChild(shape, 'p:nvSpPr', 'p:nvPr', 'p:ph');
+  return placeholder && (placeholder.attributes.type ?? 'obj');
+}
+
+function hasBullet(paragraph, shape) {
+  const hasProperty = (name) => findChild(paragraph, 'a:pPr', name) !== undefined;
+  return LIST_PLACEHOLDERS.includes(getPlaceholderType(shape))
+    ? !hasProperty('a:buNone')
+    : hasProperty('a:buChar') || hasProperty('a:buAutoNum');
+}
+
+/** Without their bullets, short list items would read as headings, which get no questions. */
+function readBodyShape(shape) {
+  const paragraphs = findDescendants(findChild(shape, 'p:txBody'), 'a:p')
+    .map((element) => ({ element, text: readText(element) }))
+    .filter(({ text }) => text.trim() !== '');
+  if (paragraphs.length < 2) {
+    return readText(shape);
+  }
+  return paragraphs
+    .map(({ element, text }) => (hasBullet(element, shape) ? `• ${text.trimStart()}` : text))
+    .join('');
+}
 
 function listShapes({ root }) {
   return findDescendants(root, 'p:sp', 'p:graphicFrame').filter(
@@ -27,7 +51,7 @@ async function readSlide(officePackage, partName) {
   const notesName = slide.findTargetByType('notesSlide');
   const noteShapes = notesName ? listShapes(await officePackage.readPart(notesName)) : [];
   const bodyText = [
-    ...shapes.filter((shape) => shape !== titleShape).map(readText),
+    ...shapes.filter((shape) => shape !== titleShape).map(readBodyShape),
     await readDiagrams(officePackage, slide, slide.root),
   ].join('');
   return {

@@ -53,6 +53,21 @@ test.each([
   expect((await readFirstSlide([{ shapes }])).text).toBe(expectedText);
 });
 
+test.each([
+  ['a content placeholder', '<p:ph/>', '', '• Linear\n\n• Trees'],
+  ['a placeholder without bullets', '<p:ph/>', '<a:buNone/>', 'Linear\n\nTrees'],
+  ['a text box', '', '', 'Linear\n\nTrees'],
+  ['a text box with bullets', '', '<a:buChar/>', '• Linear\n\n• Trees'],
+])('reads the paragraphs of %s', async (_, placeholder, properties, expectedText) => {
+  const paragraphs = ['Linear', 'Trees'].map(
+    (text) => `<a:p><a:pPr>${properties}</a:pPr><a:r><a:t>${text}</a:t></a:r></a:p>`,
+  );
+  const shapes = `<p:sp><p:nvSpPr><p:nvPr>${placeholder}</p:nvPr></p:nvSpPr>
+    <p:txBody>${paragraphs.join('')}</p:txBody></p:sp>`;
+
+  expect((await readFirstSlide([{ shapes }])).text).toBe(expectedText);
+});
+
 test('appends the speaker notes', async () => {
   const slide = { shapes: createShape('Body'), relationships: [['notesSlide', '../notes9.xml']] };
   const notes = createPart('p:notes', createShape('Note') + createShape('1', 'sldNum'));
