@@ -1,4 +1,3 @@
-import request from 'supertest';
 import { expect, test } from 'vitest';
 import {
   createArchive,
@@ -8,14 +7,15 @@ import {
   createShape,
 } from '../extraction/fixtures/officeFixtures.js';
 import { expectProblem, expectToMatchContract } from '../support/assertions.js';
+import { postDocument } from '../support/requests.js';
 import { startServers } from '../support/startServers.js';
 
 const COMPOUND_FILE = Buffer.from('d0cf11e0a1b11ae1', 'hex');
 const SLIDES = ['One', 'Two', 'Three'].map((text) => ({ shapes: createShape(text) }));
 
-async function postDocument(fileBuffer, fields = {}) {
+async function sendDocument(fileBuffer, fields) {
   const { server } = await startServers();
-  return request(server.url).post('/document').field(fields).attach('file', fileBuffer, 'file');
+  return postDocument(server, fileBuffer, fields);
 }
 
 /** Overwrites the unpacked size in the last record of the central directory: word/document.xml. */
@@ -26,7 +26,7 @@ function createDocxWithDeclaredSize(byteCount) {
 }
 
 test('returns the slides from firstPage to lastPage', async () => {
-  const { body } = await postDocument(createPptx(SLIDES), { firstPage: 2, lastPage: 2 });
+  const { body } = await sendDocument(createPptx(SLIDES), { firstPage: 2, lastPage: 2 });
 
   expectToMatchContract(body, 'PdfResponse');
   expect(body).toMatchObject({
@@ -53,5 +53,5 @@ test.each([
   ['deeply nested XML', 413, 'payload_too_large', createDocx('<w:p>'.repeat(300))],
   ['1,001 slides', 413, 'payload_too_large', createPptx(Array(1001).fill({ shapes: '' }))],
 ])('refuses %s with %i %s', async (_, status, code, fileBuffer) => {
-  expectProblem(await postDocument(fileBuffer), status, code);
+  expectProblem(await sendDocument(fileBuffer), status, code);
 });

@@ -1,14 +1,9 @@
-import request from 'supertest';
 import { expect, test } from 'vitest';
 import { expectProblem, expectToMatchContract } from '../support/assertions.js';
-import { postGenerate, postOral, sendInBackground } from '../support/requests.js';
+import { postGenerate, postOral, postQueue, sendInBackground } from '../support/requests.js';
 import { createGenerationOutput } from '../support/samples.js';
 import { leaveUnanswered, replyWithOutput } from '../support/startModelServer.js';
 import { startServers } from '../support/startServers.js';
-
-function postQueue(server, ticket) {
-  return request(server.url).post('/queue').send({ ticket });
-}
 
 /** Fills the only slot and the four waiting positions, and returns the next request's refusal. */
 async function startFullServers() {

@@ -7,7 +7,8 @@ import { spawnProductionServer } from '../support/spawnProductionServer.js';
 import { startModelServer } from '../support/startModelServer.js';
 import { CLIENT_ADDRESS, sendSentinelRequests, SENTINEL } from './sendSentinelRequests.js';
 
-const PRIVATE_VALUES = [SENTINEL, CLIENT_ADDRESS, '127.0.0.1'];
+const TICKET_PREFIX = 'generation.1';
+const PRIVATE_VALUES = [SENTINEL, CLIENT_ADDRESS, '127.0.0.1', TICKET_PREFIX];
 
 const temporaryFileNames = [];
 let processOutput;
@@ -27,6 +28,7 @@ beforeAll(async () => {
   const models = await startModelServer();
   const server = await spawnProductionServer({
     ...models.settings,
+    LLM_CONCURRENCY: '1',
     TRUST_PROXY: 'loopback',
     TMPDIR: temporaryDirectory,
     OPENAI_LOG: 'debug',

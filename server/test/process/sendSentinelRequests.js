@@ -1,8 +1,17 @@
 import request from 'supertest';
 import { expect, vi } from 'vitest';
-import { postGenerate, postOcr, postOral, postPdf, sendInBackground } from '../support/requests.js';
+import {
+  postDocument,
+  postGenerate,
+  postOcr,
+  postOral,
+  postPdf,
+  postQueue,
+  sendInBackground,
+} from '../support/requests.js';
 import { createEncryptedPdf } from '../extraction/fixtures/createEncryptedPdf.js';
 import { createHandwritingImage, createTextImage } from '../extraction/fixtures/imageFixtures.js';
+import { createDocx, createParagraph } from '../extraction/fixtures/officeFixtures.js';
 import { createPdf } from '../extraction/fixtures/pdfFixtures.js';
 import { createEvaluationOutput, M4A_HEADER, SENTENCES } from '../support/samples.js';
 import { leaveUnanswered, replyWithJson, replyWithOutput } from '../support/startModelServer.js';
@@ -12,6 +21,14 @@ export const SENTINEL = 'aardvark';
 export const CLIENT_ADDRESS = '203.0.113.77';
 
 const TEXT = [`The ${SENTINEL} is a mammal that feeds on termites.`, ...SENTENCES].join('\n');
+const GENERATE_FIELDS = {
+  courseId: SENTINEL,
+  chunkId: SENTINEL,
+  courseTitle: SENTINEL,
+  heading: SENTINEL,
+  existingPrompts: [SENTINEL],
+  text: TEXT,
+};
 const ORAL_FIELDS = {
   audio: Buffer.concat([M4A_HEADER, Buffer.from(TEXT)]),
   fileName: SENTINEL,
@@ -20,7 +37,12 @@ const ORAL_FIELDS = {
 };
 
 function addClientHeaders(pendingRequest) {
-  return pendingRequest.set({ 'X-Forwarded-For': CLIENT_ADDRESS, 'User-Agent': SENTINEL });
+  return pendingRequest.set({
+    'X-Forwarded-For': CLIENT_ADDRESS,
+    'User-Agent': SENTINEL,
+    'Queue-Client': SENTINEL,
+    'Queue-Ticket': SENTINEL,
+  });
 }
 
 async function expectSuccess(pendingRequest) {
@@ -43,8 +65,7 @@ async function sendInvalidRequests(server) {
 }
 
 async function sendGenerateRequests(server, { chat }) {
-  const postText = () =>
-    postGenerate(server, { courseId: SENTINEL, chunkId: SENTINEL, text: TEXT });
+  const postText = () => postGenerate(server, GENERATE_FIELDS);
   await expectSuccess(postText());
   chat.enqueueReplies(replyWithJson({ error: { message: TEXT, code: SENTINEL } }, 400));
   await expectError('model_unavailable', postText());
@@ -52,12 +73,39 @@ async function sendGenerateRequests(server, { chat }) {
   await expectError('model_unavailable', postText());
   chat.enqueueReplies(replyWithOutput(TEXT), replyWithOutput(TEXT));
   await expectError('model_output_invalid', postText());
+  const invalidItems = replyWithOutput({ quiz: [{ [SENTINEL]: TEXT, sentenceIndex: SENTINEL }] });
+  chat.enqueueReplies(invalidItems, invalidItems);
+  await expectError('model_output_invalid', postText());
 
   const previousCount = chat.requests.length;
   chat.enqueueReplies(leaveUnanswered);
   const { disconnect } = sendInBackground(addClientHeaders(postText()));
   await vi.waitUntil(() => chat.requests.length > previousCount, { timeout: 20_000 });
   disconnect();
+}
+
+/** Fills the only slot and its four waiting positions, so that the sixth request gets a ticket. */
+async function sendQueueRequests(server, { chat }) {
+  const previousCount = chat.requests.length;
+  chat.enqueueReplies(leaveUnanswered);
+  const responses = Array.from(
+    { length: 6 },
+    () => sendInBackground(addClientHeaders(postGenerate(server, GENERATE_FIELDS))).response,
+  );
+  const { ticket } = (await Promise.race(responses)).body;
+  expect(ticket).not.toContain(SENTINEL);
+  await vi.waitUntil(() => chat.requests.length > previousCount, { timeout: 20_000 });
+  chat.requests.at(-1).response.destroy();
+  await Promise.all(responses);
+
+  expect((await addClientHeaders(postQueue(server, ticket))).body).toHaveProperty('nextTicket');
+  expect((await addClientHeaders(postQueue(server, SENTINEL))).body).toEqual({ isReady: true });
+}
+
+async function sendDocumentRequests(server) {
+  const postDocx = (body) => postDocument(server, createDocx(body), { fileName: SENTINEL });
+  await expectSuccess(postDocx(createParagraph(TEXT)));
+  await expectError('document_unreadable', postDocx(`<${SENTINEL}>`));
 }
 
 async function sendExtractionRequests(server, { chat }) {
@@ -85,6 +133,10 @@ async function sendOralRequests(server, { chat, speech }) {
   speech.enqueueReplies(replyWithJson({ text: TEXT }));
   chat.enqueueReplies(replyWithOutput(createEvaluationOutput({ modelExplanation: TEXT })));
   await expectSuccess(postOral(server, ORAL_FIELDS));
+  const postTypedAnswer = () => postOral(server, { ...ORAL_FIELDS, audio: null, answerText: TEXT });
+  await expectSuccess(postTypedAnswer());
+  chat.enqueueReplies(replyWithOutput(createEvaluationOutput({ score: SENTINEL })));
+  await expectError('model_output_invalid', postTypedAnswer());
   speech.enqueueReplies(replyWithJson({ error: TEXT }), replyWithJson({ text: `[${SENTINEL}]` }));
   await expectError('model_unavailable', postOral(server, ORAL_FIELDS));
   await expectError('no_speech', postOral(server, ORAL_FIELDS));
@@ -103,7 +155,7 @@ async function sendRequestsPastLimits(server) {
  * Sends `SENTINEL` from `CLIENT_ADDRESS` through every endpoint and error path, and checks that
  * each request took the intended path.
  *
- * @param {{ url: string, pool: import('pg').Pool }} server
+ * @param {{ url: string, pool: import('pg').Pool }} server With `LLM_CONCURRENCY` 1.
  * @param {Awaited<ReturnType<import('../support/startModelServer.js').startModelServer>>} models
  * @returns {Promise<void>}
  */
@@ -112,6 +164,8 @@ export async function sendSentinelRequests(server, models) {
   // The client's counter must outlive the remaining requests, however long they take.
   await server.pool.query('UPDATE rate_limit_counters SET expire = expire + 3600000');
   await sendGenerateRequests(server, models);
+  await sendQueueRequests(server, models);
+  await sendDocumentRequests(server);
   await sendExtractionRequests(server, models);
   await sendOralRequests(server, models);
   await sendRequestsPastLimits(server);

@@ -28,6 +28,25 @@ export function postPdf(server, pdfBuffer, { fileName = 'course.pdf', ...fields 
 
 /**
  * @param {Server} server
+ * @param {Buffer} fileBuffer
+ * @param {object} [fields]
+ * @returns {import('supertest').Test}
+ */
+export function postDocument(server, fileBuffer, { fileName = 'file', ...fields } = {}) {
+  return request(server.url).post('/document').field(fields).attach('file', fileBuffer, fileName);
+}
+
+/**
+ * @param {Server} server
+ * @param {string} ticket
+ * @returns {import('supertest').Test}
+ */
+export function postQueue(server, ticket) {
+  return request(server.url).post('/queue').send({ ticket });
+}
+
+/**
+ * @param {Server} server
  * @param {Buffer[]} imageBuffers
  * @param {object} [fields]
  * @returns {import('supertest').Test}
