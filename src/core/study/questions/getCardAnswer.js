@@ -1,6 +1,6 @@
 import { formatBlocks, getSpokenText } from '../../content/getVisibleText';
 import { flattenBlocks, parseContent } from '../../content/parseContent';
-import { listAcceptedAnswers } from '../typedAnswers/acceptedAnswers';
+import { listAcceptedAnswers, removeRemarks, splitSynonyms } from '../typedAnswers/acceptedAnswers';
 
 const MAX_CHOICE_LENGTH = 160;
 /** A longer back is not parsed. */
@@ -10,6 +10,9 @@ const MAX_TYPED_WORD_COUNT = 4;
 /** An ideograph stands for about a word. */
 const MAX_TYPED_IDEOGRAPH_COUNT = 6;
 
+/** A front of one or two words that asks no question, such as "to run". */
+const VOCABULARY_TERM_PATTERN =
+  /^(?!.*[\p{Script=Han}ぁ-ん]{7})[^\s?？؟:：\d]*( [^\s?？؟:：\d]+)?$/u;
 const CLOZE_GAP_PATTERN = /\[(…|\.\.\.)\]|class="cloze"|data-masks=/;
 /** One line of the characters that a phone's keyboard has. */
 const KEYBOARD_TEXT_PATTERN = /^[ -~\u00A0\u3000\p{L}\p{M}\p{Nd}\p{P}\p{Sc}\p{Cf}°～₀-₉]+$/u;
@@ -46,6 +49,19 @@ function isShortTerm(text) {
  */
 export function hasGap({ prompt, contentFormat }) {
   return contentFormat === 'html' && CLOZE_GAP_PATTERN.test(prompt);
+}
+
+/**
+ * One entry of a list passes as a typed answer. That is right for the synonyms of a term, but not
+ * for an enumeration such as "red, green, blue", which is what a question or a gap asks for.
+ */
+function mayBeEnumeration(card, answerText) {
+  if (splitSynonyms(removeRemarks(answerText)).length === 1) {
+    return false;
+  }
+  const [firstLine] = getSpokenText(card.prompt, card.contentFormat).split('\n');
+  const terms = splitSynonyms(removeRemarks(firstLine));
+  return hasGap(card) || !terms.every((term) => VOCABULARY_TERM_PATTERN.test(term));
 }
 
 function parseAnswer({ prompt, answer, contentFormat }) {
@@ -97,6 +113,7 @@ export function getCardAnswer(card) {
     isTypable:
       !hasFormula &&
       KEYBOARD_TEXT_PATTERN.test(text) &&
-      listAcceptedAnswers(text).some(isShortTerm),
+      listAcceptedAnswers(text).some(isShortTerm) &&
+      !mayBeEnumeration(card, text),
   };
 }

@@ -64,6 +64,17 @@ test('has a word typed if it has fewer than three distractors', async () => {
   expect(await askFirstCard(WORDS.slice(1), 'choose')).toMatchObject({ answerMode: 'type' });
 });
 
+test.each([
+  ['grande', 'big, large', 'type'],
+  ['to run (fast)', 'laufen, rennen', 'type'],
+  ['What is RGB?', 'red, green, blue', 'flip'],
+  ['The colours of light', 'red, green, blue', 'flip'],
+  ['光の三原色を答えよ', '赤、緑、青', 'flip'],
+  ['Formula for speed', 'distance / time', 'flip'],
+])('asks "%s" with the list "%s" in the mode %s', async (prompt, answer, answerMode) => {
+  expect(await askFirstCard([[prompt, answer]], 'type')).toMatchObject({ answerMode });
+});
+
 test('expects only the gap of a cloze', async () => {
   const card = [CLOZE_FRONT, 'Water boils at <span class="cloze"><b>100</b> °C</span>.', 'html'];
 

@@ -32,10 +32,18 @@ export function splitSynonyms(text) {
 }
 
 /**
+ * @param {string} text
+ * @returns {string} `text` without its remarks in brackets, unless nothing else is left.
+ */
+export function removeRemarks(text) {
+  return text.normalize('NFC').replace(REMARK_PATTERN, '').trim() || text;
+}
+
+/**
  * @param {string} expected
  * @returns {string[]} `expected`, the same without its remarks, and each of its synonyms.
  */
 export function listAcceptedAnswers(expected) {
-  const answer = expected.normalize('NFC').replace(REMARK_PATTERN, '').trim() || expected;
+  const answer = removeRemarks(expected);
   return [...new Set([expected, answer, ...splitSynonyms(answer)])];
 }
