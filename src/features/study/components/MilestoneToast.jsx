@@ -61,6 +61,7 @@ export function MilestoneToast({ milestone }) {
             variant="labelSmall"
             color={foreground}
             numberOfLines={1}
+            ellipsizeMode="middle"
             maxFontSizeMultiplier={1.3}
             style={styles.text}
           >

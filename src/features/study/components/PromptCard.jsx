@@ -6,11 +6,11 @@ import { ItemContent } from '../../../shared/components/content/ItemContent';
 import { SurfaceCard } from '../../../shared/components/layout/SurfaceCard';
 import { SPACING } from '../../../shared/theme/dimensions';
 
-/** @param {Pick<import('./ActiveSession').StepProps, 'step'>} props */
-export function PromptCard({ step }) {
+/** @param {Pick<import('./ActiveSession').StepProps, 'step'> & { style?: object }} props */
+export function PromptCard({ step, style }) {
   const { prompt, contentFormat, language } = step.item;
   return (
-    <SurfaceCard style={styles.card}>
+    <SurfaceCard style={[styles.card, style]}>
       <ItemHeader step={step} />
       <View style={styles.row}>
         <ItemContent
@@ -30,6 +30,6 @@ export function PromptCard({ step }) {
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.large },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   prompt: { flex: 1 },
 });

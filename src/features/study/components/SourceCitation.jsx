@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getTextDirection } from '../../../core/content/getTextDirection';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { CORNER_RADII, SPACING } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
@@ -17,7 +18,7 @@ export function SourceCitation({ item: { sourceQuote, sourcePage, language } }) 
     return null;
   }
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { direction: getTextDirection(sourceQuote) }]}>
       <View style={styles.rule} />
       <View style={styles.textColumn}>
         <StyledText variant="pill" color="onPrimaryContainer">

@@ -1,10 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
-import { UNLOCK_DURATIONS_MINUTES } from '../../../core/settings/settingsLimits';
+import { MIN_UNLOCK_MINUTES } from '../../../core/blocking/unlockRules';
 import { useRuntime } from '../../../shared/hooks/useRuntime';
-
-const [MIN_UNLOCK_MINUTES] = UNLOCK_DURATIONS_MINUTES;
 
 function useIsUnlockAllowed() {
   const { store } = useRuntime().blocking;

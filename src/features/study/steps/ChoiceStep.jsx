@@ -1,12 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ChoiceButton } from './ChoiceButton';
 import { getTextDirection } from '../../../core/content/getTextDirection';
 import { getQuizGrade } from '../../../core/study/grades';
-import { AppButton } from '../../../shared/components/buttons/AppButton';
-import { BUTTON_HEIGHT, GAP, GUTTER, SPACING } from '../../../shared/theme/dimensions';
+import { StyledText } from '../../../shared/components/labels/StyledText';
+import {
+  BUTTON_HEIGHT,
+  CORNER_RADII,
+  GAP,
+  GUTTER,
+  SPACING,
+} from '../../../shared/theme/dimensions';
+import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
 import { PromptCard } from '../components/PromptCard';
 import { FeedbackPanel } from '../feedback/FeedbackPanel';
 
@@ -43,6 +50,7 @@ function estimateFeedbackHeight({ type, explanation, sourceQuote }) {
  */
 export function ChoiceStep({ step, actions }) {
   const { t } = useTranslation();
+  const styles = useStyleSheet(defineStyles);
   const { item, question, result } = step;
   const [viewportHeight, setViewportHeight] = useState(0);
   const [reservedHeight, setReservedHeight] = useState(0);
@@ -65,7 +73,7 @@ export function ChoiceStep({ step, actions }) {
         ]}
       >
         <View style={[styles.content, { minHeight: viewportHeight }]}>
-          <PromptCard step={step} />
+          <PromptCard step={step} style={styles.prompt} />
           <View style={[styles.choices, { direction }]}>
             {question.choices.map((choice, choiceIndex) => (
               <ChoiceButton
@@ -82,12 +90,11 @@ export function ChoiceStep({ step, actions }) {
             style={[styles.reservedSpace, { maxHeight: feedbackHeight }]}
           >
             {!result && (
-              <AppButton
-                variant="text"
-                isCompact
-                label={t('study.dontKnow')}
-                onPress={() => selectChoice(undefined)}
-              />
+              <View style={styles.hint}>
+                <StyledText variant="label" color="onSurfaceVariant" isCentered>
+                  {t('study.quiz.hint')}
+                </StyledText>
+              </View>
             )}
           </View>
         </View>
@@ -105,16 +112,23 @@ export function ChoiceStep({ step, actions }) {
   );
 }
 
-const styles = StyleSheet.create({
+const defineStyles = (palette) => ({
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: SPACING.tiny },
-  choices: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.small, paddingVertical: GAP },
-  // It reaches its maximum before the choices' container grows.
+  prompt: { flexGrow: 1 },
+  choices: { gap: SPACING.small, paddingVertical: GAP },
+  // It reaches its maximum before the prompt grows.
   reservedSpace: {
     flexGrow: 1000,
     flexBasis: BUTTON_HEIGHT + GAP,
     justifyContent: 'flex-end',
     paddingBottom: GAP,
+  },
+  hint: {
+    minHeight: BUTTON_HEIGHT,
+    justifyContent: 'center',
+    borderRadius: CORNER_RADII.button,
+    backgroundColor: palette.surfaceContainer,
   },
   panel: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });
