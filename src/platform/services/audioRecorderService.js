@@ -56,7 +56,8 @@ async function releaseRecorder(recorder) {
   recorder.release();
   // iOS refuses to change a busy audio session. That must not discard a recording or mask an error.
   await Promise.allSettled([
-    setIsAudioActiveAsync(false),
+    // On Android this call disables every player until it is reversed.
+    Platform.OS === 'ios' && setIsAudioActiveAsync(false),
     setAudioModeAsync({ allowsRecording: false }),
   ]);
 }

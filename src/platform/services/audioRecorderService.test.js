@@ -1,4 +1,5 @@
 import * as Audio from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { createAudioRecorderService } from './audioRecorderService';
 
@@ -64,4 +65,14 @@ test('returns the file if the audio session cannot be deactivated', async () => 
   Audio.setIsAudioActiveAsync.mockRejectedValueOnce(new Error('Session is busy'));
 
   expect(await recording.stop()).toMatchObject({ uri: mockRecorder.uri, type: 'audio/mp4' });
+});
+
+test('leaves playback enabled after a recording on Android', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const recording = await service.startRecording({ maxDurationSeconds: 180 });
+
+  await recording.stop();
+  platform.restore();
+
+  expect(Audio.setIsAudioActiveAsync).not.toHaveBeenCalled();
 });

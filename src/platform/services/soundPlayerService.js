@@ -33,7 +33,9 @@ export function createSoundPlayerService() {
       });
     } finally {
       player.pause();
+      // `remove` only unregisters the player. Its native decoder is freed by `release`.
       player.remove();
+      player.release();
     }
   }
 
