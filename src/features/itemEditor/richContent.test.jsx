@@ -7,14 +7,16 @@ import { createTestRuntime, selectRows } from '../../../test/createTestRuntime';
 import { pressButton, pressButtons } from '../../../test/renderApp';
 import { AppProviders } from '../../AppProviders';
 import { createScreenStackNavigator } from '../../navigation/createScreenStackNavigator';
+import { StorageFullError } from '../../platform/errors';
 
 const Stack = createScreenStackNavigator();
 const ROUTES = [{ name: 'Previous' }, { name: 'ItemEditor', params: { itemId: 'item' } }];
 
 let runtime;
 
-async function openEditor(item) {
+async function openEditor(item, serviceOverrides) {
   runtime = await createTestRuntime({ courses: [{ items: [{ id: 'item', ...item }] }] });
+  Object.assign(runtime, serviceOverrides);
   jest.useFakeTimers();
   await renderAsync(
     <AppProviders runtime={runtime}>
@@ -106,4 +108,13 @@ test('says that a picture cannot be read', async () => {
   await attachPicture(null);
 
   expect(await screen.findByText(/This picture can’t be read/)).toBeOnTheScreen();
+});
+
+test('says that the storage is full if a picture cannot be converted for that reason', async () => {
+  await openEditor({}, { logError: jest.fn() });
+  jest.spyOn(runtime.photos, 'convertPhoto').mockRejectedValue(new StorageFullError());
+
+  await attachPicture();
+
+  expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
 });

@@ -1,6 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_MEDIA_BYTE_COUNT } from '../../../core/content/media/mediaNames';
+import { isStorageFullError } from '../../../platform/errors';
 import { MenuModal } from '../../../shared/components/overlays/MenuModal';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useOverlays } from '../../../shared/hooks/useOverlays';
@@ -45,9 +47,17 @@ export function usePictureAttachment(onAttach) {
   }
 
   async function readPhotoBytes(photo) {
-    const uri = await photos.convertPhoto(photo).catch(() => null);
-    await documents.deleteDocument(photo.uri);
-    return uri && documents.readDocumentBytes(uri).finally(() => documents.deleteDocument(uri));
+    try {
+      const uri = await photos.convertPhoto(photo);
+      return await documents.readDocumentBytes(uri).finally(() => documents.deleteDocument(uri));
+    } catch (error) {
+      if (isStorageFullError(error)) {
+        throw error;
+      }
+      return null;
+    } finally {
+      await documents.deleteDocument(photo.uri);
+    }
   }
 
   async function savePicture(bytes, fileName) {
@@ -64,7 +74,7 @@ export function usePictureAttachment(onAttach) {
   return useAsyncAction(async () => {
     const [photo] = await pickPhotos();
     const bytes = photo && (await readPhotoBytes(photo));
-    if (bytes) {
+    if (bytes && bytes.length <= MAX_MEDIA_BYTE_COUNT) {
       await savePicture(bytes, photo.mimeType === 'image/png' ? 'picture.png' : 'picture.jpg');
     } else if (photo) {
       showSnackbar({ tone: 'error', message: t('itemEditor.picture.unreadable') });
