@@ -22,6 +22,7 @@ const PACKAGE_NAMES =
 
 /** Commands of KaTeX, Wikipedia and common LaTeX packages that MathJax lacks. */
 const MACROS = {
+  AA: '\\mathring{\\mathrm{A}}',
   C: '\\mathbb{C}',
   N: '\\mathbb{N}',
   Q: '\\mathbb{Q}',
@@ -30,11 +31,14 @@ const MACROS = {
   abs: ['\\left\\lvert#1\\right\\rvert', 1],
   argmax: '\\operatorname*{arg\\,max}',
   argmin: '\\operatorname*{arg\\,min}',
+  bbox: ['{#2}', 2, ''],
   bm: '\\boldsymbol',
   infin: '\\infty',
   mathbbm: '\\mathbb',
   mathds: '\\mathbb',
   norm: ['\\left\\lVert#1\\right\\rVert', 1],
+  // Every supported package is already loaded.
+  require: ['', 1],
   sube: '\\subseteq',
   supe: '\\supseteq',
   // MathJax positions a real tag relative to the page width, which only a browser knows.
@@ -80,6 +84,16 @@ function escapeLiteralText(tex) {
   return tex.replace(LITERAL_TEXT_PATTERN, (text) => text.replace(/[&#_%]/g, '\\$&'));
 }
 
+/** TeX reads the `%` of `5% of x` as a comment, and would show only `5`. */
+function escapePercentages(tex) {
+  return tex.replace(/(\d ?)%/g, '$1\\%');
+}
+
+/** MathJax 3 ignores `\\` outside an environment, and would show `x = 1 \\ 2y` as `x = 12y`. */
+function wrapLines(tex) {
+  return tex.includes('\\\\') && !tex.includes('\\begin') ? `\\displaylines{${tex}}` : tex;
+}
+
 /** @typedef {import('mathjax-full/js/adaptors/lite/Element').LiteElement} SvgElement */
 
 /**
@@ -94,6 +108,6 @@ export function convertTexToSvg({ tex, isDisplay }) {
   mmlFactory.nodeCount = 0;
   // Forgets the labels of earlier formulas, which would otherwise count as duplicates.
   texInput.reset();
-  const source = escapeLiteralText(tex.replaceAll('\u00A0', ' '));
+  const source = wrapLines(escapePercentages(escapeLiteralText(tex.replaceAll('\u00A0', ' '))));
   return mathDocument.convert(source, { display: isDisplay }).children[0];
 }

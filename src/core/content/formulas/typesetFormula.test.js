@@ -11,6 +11,7 @@ test.each([
   '\\begin{align*} a &= b \\\\ &= c \\end{align*}',
   '\\left(\\begin{array}{c|c} 1 & 2 \\\\ \\hline 3 & 4 \\\\ 5 & 6 \\end{array}\\right)',
   '\\boxed{E = mc^2} \\tag{1}',
+  '\\require{cancel} \\bbox[red]{\\cancel{x}} = 2\\,\\AA',
   'x \\in \\R, \\text{скорость}',
 ])('draws %s with finite coordinates', (tex) => {
   const description = JSON.stringify(typesetDisplayed(tex));
@@ -23,13 +24,23 @@ test.each([
   ['an unclosed group', '\\frac{a'],
   ['an unknown command', '\\unknown'],
   ['a link', '\\href{https://example.com}{a}'],
-  ['a request for a package', '\\require{html}'],
+  ['a link from a requested package', '\\require{html}\\href{https://example.com}{a}'],
   ['a recursive macro', '\\def\\loop{\\loop}\\loop'],
   ['an exponential expansion', `${'\\pmb{'.repeat(20)}x${'}'.repeat(20)}`],
   ['millions of columns', '\\begin{alignat}{9999999} a \\end{alignat}'],
   ['a huge rule', '\\rule{9999em}{9999em}'],
 ])('returns null for %s', (_, tex) => {
   expect(typesetDisplayed(tex)).toBeNull();
+});
+
+test('a percent sign after a number starts no comment', () => {
+  expect(typesetDisplayed('5% + 1')).toEqual(typesetDisplayed('5\\% + 1'));
+});
+
+test('a line break outside an environment starts a new line', () => {
+  const [{ top, bottom }] = typesetDisplayed('1 \\\\ 2');
+
+  expect(bottom - top).toBeGreaterThan(1500);
 });
 
 test('a fraction extends above and below the baseline', () => {
