@@ -1,3 +1,4 @@
+import { convertTextInputs } from './markup/convertTextInputs';
 import { hasFormula } from '../content/formulas/splitFormulas';
 import { sanitizeHtmlAsync } from '../content/html/sanitizeHtml';
 import { isContentEmpty } from '../content/parseContent';
@@ -24,10 +25,10 @@ export function createTextContent(front, back) {
  * @returns {Promise<CardContent>} Sanitized, and as text if no markup remains.
  */
 export async function createHtmlContent(sides, resolveMedia, reportProgress) {
-  const sanitizeSide = ({ html, isHidden }) =>
-    sanitizeHtmlAsync(html, { isHidden, resolveMedia }, reportProgress);
-  const front = await sanitizeSide(sides[0]);
-  const back = await sanitizeSide(sides[1]);
+  const sanitizeSide = ({ html, isHidden }, side) =>
+    sanitizeHtmlAsync(convertTextInputs(html, side), { isHidden, resolveMedia }, reportProgress);
+  const front = await sanitizeSide(sides[0], 'front');
+  const back = await sanitizeSide(sides[1], 'back');
   return /[<&]/.test(front + back)
     ? { front, back, contentFormat: 'html' }
     : createTextContent(front, back);

@@ -13,6 +13,7 @@ const MASKS_SCHEMA = v.pipe(
       top: COORDINATE_SCHEMA,
       width: COORDINATE_SCHEMA,
       height: COORDINATE_SCHEMA,
+      degrees: v.optional(COORDINATE_SCHEMA),
       points: v.optional(v.array(v.tuple([COORDINATE_SCHEMA, COORDINATE_SCHEMA]))),
       text: v.optional(v.string()),
     }),
@@ -21,7 +22,8 @@ const MASKS_SCHEMA = v.pipe(
 
 /**
  * A shape over a picture, in fractions of the picture's size. `active` hides what the card asks
- * for, `inactive` hides what its siblings ask for, and `revealed` outlines the answer.
+ * for, `inactive` hides what its siblings ask for, and `revealed` outlines the answer. `degrees`
+ * rotates it clockwise around its top left corner.
  *
  * @typedef {import('valibot').InferOutput<typeof MASKS_SCHEMA>[number]} OcclusionMask
  */

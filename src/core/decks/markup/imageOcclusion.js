@@ -1,6 +1,8 @@
 import { listDeletions, parseClozes, renderClozes } from './cloze';
 
 const SHAPE_PREFIX = 'image-occlusion:';
+/** Anki stores an angle in ten-thousandths of a turn. */
+const DEGREES_PER_ANGLE_UNIT = 360 / 10_000;
 const IMAGE_START_PATTERN = /<img\b/i;
 const CONTAINER_PATTERN = /\bid=["']?image-occlusion-container\b/;
 const ENHANCED_ORIGINAL_PATTERN = /<div[^<>]*\bid=["']?io-original\b[^<>]*>\s*<img\b/i;
@@ -24,8 +26,10 @@ function parseShape(text) {
   return { ...Object.fromEntries(entries), shape };
 }
 
-function createMask({ shape, left = 0, top = 0, width, height, rx, ry, points = '', text }, state) {
-  const position = { shape, state, left: Number(left), top: Number(top) };
+function createMask(properties, state) {
+  const { shape, left = 0, top = 0, angle, width, height, rx, ry, points = '', text } = properties;
+  const degrees = angle * DEGREES_PER_ANGLE_UNIT || undefined;
+  const position = { shape, state, left: Number(left), top: Number(top), degrees };
   if (shape === 'text') {
     return { ...position, text };
   }

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Ellipse, Polygon, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Ellipse, G, Polygon, Rect, Text as SvgText } from 'react-native-svg';
 
 import { useMediaUri } from './useMediaUri';
 import { useColorPalette } from '../../theme/useColorPalette';
@@ -13,6 +13,11 @@ const LABEL_FONT_SIZE = 44;
 /** Keeps an outline visible on a picture of its own color. */
 function addHalo(mask) {
   return mask.state === 'revealed' ? [{ ...mask, state: 'halo' }, mask] : mask;
+}
+
+function formatRotation({ degrees = 0, left, top }, viewHeight) {
+  const values = [degrees, left * VIEW_WIDTH, top * viewHeight];
+  return `rotate(${values.map((value) => value.toFixed(1)).join(' ')})`;
 }
 
 function MaskShape({ mask, viewHeight }) {
@@ -102,7 +107,9 @@ export function MaskedImage({ uri, aspectRatio, masks, overlayName, ...imageProp
           style={StyleSheet.absoluteFill}
         >
           {masks.flatMap(addHalo).map((mask, maskIndex) => (
-            <MaskShape key={maskIndex} mask={mask} viewHeight={viewHeight} />
+            <G key={maskIndex} transform={formatRotation(mask, viewHeight)}>
+              <MaskShape mask={mask} viewHeight={viewHeight} />
+            </G>
           ))}
         </Svg>
       )}
