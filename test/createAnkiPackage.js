@@ -21,8 +21,13 @@ function encodeFrame(blocks) {
   ]);
 }
 
-/** Node 20 has no zstd encoder, and a frame of raw blocks needs none. */
-function encodeRawFrame(bytes) {
+/**
+ * Node 20 has no zstd encoder, and a frame of raw blocks needs none.
+ *
+ * @param {Uint8Array} bytes
+ * @returns {Uint8Array}
+ */
+export function encodeRawFrame(bytes) {
   const blocks = [];
   for (let offset = 0; offset < bytes.length; offset += ZSTD_BLOCK_BYTES) {
     const block = bytes.subarray(offset, offset + ZSTD_BLOCK_BYTES);

@@ -3,7 +3,6 @@ import { insertRows } from '../../platform/database/insertRows';
 import { updateRows } from '../../platform/database/updateRows';
 import { linkItemMedia } from '../content/media/mediaRepository';
 import { insertItems } from '../courses/itemRepository';
-import { insertChapters, listChapters } from '../generation/chapterRepository';
 import { getItemSortOrder } from '../generation/sourceRepository';
 import { FLASHCARD_GRADES, isPassingGrade } from '../study/grades';
 import { hasCheckableAnswer } from '../study/questions/getCardAnswer';
@@ -19,6 +18,10 @@ function getContentColumns({ front, back, contentFormat }) {
   return { prompt: front, answer: back, contentFormat };
 }
 
+function getVersionColumns({ cardKey, modifiedAt, mediaCount = 0 }) {
+  return { cardKey, modifiedAt, mediaCount };
+}
+
 /**
  * @param {import('../../platform/database/openDatabase').Connection} connection In a transaction.
  * @param {{
@@ -28,33 +31,16 @@ function getContentColumns({ front, back, contentFormat }) {
  *   source: import('../generation/sourceRepository').Source,
  * }} context `source` receives the new cards.
  * @returns {Promise<(
- *   subdeckTitle: string,
+ *   chapterId: string | null,
  *   changes: Change[],
  *   reportProgress: import('./createProgressReporter').ProgressReporter,
  * ) => Promise<void>>}
  */
 export async function createCardWriter(connection, { createId, deck, now, source }) {
-  const chapters = await listChapters(connection, source.id);
   let nextSortOrder =
     (await getNextSortOrder(connection, source.id)) ?? getItemSortOrder(source, 0);
 
-  async function findOrInsertChapterId(title) {
-    if (deck.subdecks.length === 1 && (chapters.length === 0 || title === '')) {
-      return null;
-    }
-    const existingChapter = chapters.findLast((chapter) => chapter.title === title);
-    if (existingChapter) {
-      return existingChapter.id;
-    }
-    const chapterIndex = (chapters.at(-1)?.chapterIndex ?? -1) + 1;
-    const chapter = { id: createId(), sourceId: source.id, chapterIndex, title };
-    await insertChapters(connection, [chapter]);
-    chapters.push(chapter);
-    return chapter.id;
-  }
-
-  async function insertCards(subdeckTitle, changes) {
-    const chapterId = await findOrInsertChapterId(subdeckTitle);
+  async function insertCards(chapterId, changes) {
     const items = changes.map(({ card, itemId }) => ({
       id: itemId,
       courseId: source.courseId,
@@ -74,11 +60,10 @@ export async function createCardWriter(connection, { createId, deck, now, source
     await insertRows(
       connection,
       'deck_cards',
-      changes.map(({ card: { cardKey, modifiedAt }, itemId }) => ({
-        cardKey,
+      changes.map(({ card, itemId }) => ({
+        ...getVersionColumns(card),
         sourceId: source.id,
         itemId,
-        modifiedAt,
       })),
     );
   }
@@ -94,12 +79,7 @@ export async function createCardWriter(connection, { createId, deck, now, source
       await updateRows(connection, 'items', { id: itemId }, columns);
       await linkItemMedia(connection, [{ ...content, id: itemId }]);
       const { cardKey, sourceId } = storedCard;
-      await updateRows(
-        connection,
-        'deck_cards',
-        { cardKey, sourceId },
-        { modifiedAt: card.modifiedAt },
-      );
+      await updateRows(connection, 'deck_cards', { cardKey, sourceId }, getVersionColumns(card));
     }
     if (hasNewProgress) {
       await updateRows(connection, 'items', { id: itemId }, card.schedule);
@@ -132,14 +112,14 @@ export async function createCardWriter(connection, { createId, deck, now, source
     }
   }
 
-  return async function writeChanges(subdeckTitle, cardChanges, reportProgress) {
+  return async function writeChanges(chapterId, cardChanges, reportProgress) {
     const changes = cardChanges.map((change) => ({
       ...change,
       itemId: change.storedCard?.itemId ?? createId(),
     }));
     const newChanges = changes.filter((change) => change.isNew);
     if (newChanges.length > 0) {
-      await insertCards(subdeckTitle, newChanges);
+      await insertCards(chapterId, newChanges);
     }
     for (const change of changes.filter(({ isNew }) => !isNew)) {
       await updateCard(change);

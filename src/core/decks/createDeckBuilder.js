@@ -2,7 +2,7 @@ import { assertDeckLimit } from './DeckError';
 import { MAX_DECK_CARD_COUNT } from './deckLimits';
 
 const SUBDECK_SEPARATOR = '::';
-const TITLE_SEPARATOR = ' · ';
+export const TITLE_SEPARATOR = ' · ';
 /** A note can be repeated on hundreds of cloze cards, so the file's size does not bound this. */
 const MAX_TOTAL_CONTENT_LENGTH = 150_000_000;
 
@@ -16,6 +16,8 @@ const MAX_TOTAL_CONTENT_LENGTH = 150_000_000;
  * @property {'plain' | 'tex' | 'html'} contentFormat
  * @property {import('./package/convertSchedule').ImportedSchedule} [schedule] Absent on a new card.
  * @property {boolean} [isSuspended]
+ * @property {number} [mediaCount] Of the files that it references, those that its package provides.
+ * @property {boolean} [hasMissingMedia]
  */
 
 /**

@@ -8,11 +8,19 @@
  * @property {string} sourceId
  * @property {string} itemId
  * @property {number} modifiedAt Epoch milliseconds.
+ * @property {number} mediaCount
  * @property {0 | 1} isDeleted
  * @property {0 | 1 | null} isEdited
+ * @property {string | null} chapterId
  * @property {0 | 1} isAnswered Whether it was answered in the app.
  * @property {number | null} lastReviewedAt Epoch milliseconds.
  */
+
+const STORED_CARD_COLUMNS = `cardKey, deck_cards.sourceId, itemId, modifiedAt, mediaCount,
+  items.id IS NULL AS isDeleted, isEdited, chapterId, lastReviewedAt,
+  EXISTS (
+    SELECT 1 FROM attempts WHERE attempts.itemId = items.id AND kind IS NOT 'imported'
+  ) AS isAnswered`;
 
 /**
  * @param {Connection} connection
@@ -21,14 +29,24 @@
  */
 export function listStoredCards(connection, cardKeys) {
   return connection.getAllAsync(
-    `SELECT cardKey, deck_cards.sourceId, itemId, modifiedAt, items.id IS NULL AS isDeleted,
-       isEdited, lastReviewedAt,
-       EXISTS (
-         SELECT 1 FROM attempts WHERE attempts.itemId = items.id AND kind IS NOT 'imported'
-       ) AS isAnswered
+    `SELECT ${STORED_CARD_COLUMNS}
      FROM deck_cards LEFT JOIN items ON items.id = deck_cards.itemId
      WHERE cardKey IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(cardKeys)],
+  );
+}
+
+/**
+ * @param {Connection} connection
+ * @param {string[]} keyPrefixes
+ * @returns {Promise<StoredCard[]>} Of every source.
+ */
+export function listStoredCardsByPrefix(connection, keyPrefixes) {
+  return connection.getAllAsync(
+    `SELECT ${STORED_CARD_COLUMNS}
+     FROM json_each(?) CROSS JOIN deck_cards ON cardKey BETWEEN value AND value || '~'
+     LEFT JOIN items ON items.id = deck_cards.itemId`,
+    [JSON.stringify(keyPrefixes)],
   );
 }
 
@@ -59,4 +77,19 @@ export async function getNextSortOrder(connection, sourceId) {
     [sourceId],
   );
   return sortOrder;
+}
+
+/**
+ * @param {Connection} connection
+ * @param {string[]} itemIds Their reversed cards are assigned too.
+ * @param {string} chapterId
+ * @returns {Promise<void>}
+ */
+export async function assignItemsToChapter(connection, itemIds, chapterId) {
+  for (const columnName of ['id', 'reverseOfId']) {
+    await connection.runAsync(
+      `UPDATE items SET chapterId = ? WHERE ${columnName} IN (SELECT value FROM json_each(?))`,
+      [chapterId, JSON.stringify(itemIds)],
+    );
+  }
 }

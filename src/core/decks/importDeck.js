@@ -1,4 +1,5 @@
 import { createCardWriter } from './createCardWriter';
+import { createChapterResolver } from './createChapterResolver';
 import { createProgressReporter, scaleProgress } from './createProgressReporter';
 import { findCardChange, findPreviousImport } from './previousImport';
 import { insertCourse } from '../courses/courseRepository';
@@ -64,6 +65,7 @@ async function writeDeck(connection, deckImport, subdecks, { createId, now, repo
   const source = previousImport
     ? await findSource(connection, previousImport.source.id)
     : await createSource(connection, createId, deckImport, now);
+  const resolveChapterId = await createChapterResolver(connection, { createId, deck, source });
   const writeChanges = await createCardWriter(connection, { createId, deck, now, source });
 
   const result = { courseId: source.courseId, newCount: 0, updatedCount: 0 };
@@ -76,7 +78,8 @@ async function writeDeck(connection, deckImport, subdecks, { createId, now, repo
         const change = findCardChange(card, previousImport);
         return change ? [{ ...change, card }] : [];
       });
-      await writeChanges(title, changes, reportProgress);
+      const storedCards = batch.map((card) => previousImport?.findStoredCard(card));
+      await writeChanges(await resolveChapterId(title, storedCards), changes, reportProgress);
       const newCount = changes.filter((change) => change.isNew).length;
       result.newCount += newCount;
       result.updatedCount += changes.length - newCount;

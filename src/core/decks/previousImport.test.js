@@ -3,6 +3,7 @@ import { createTestRuntime, selectRows } from '../../../test/createTestRuntime';
 import { readNotes, readText, storeDeck } from '../../../test/deckHelpers';
 import { deleteItemRow } from '../courses/itemRepository';
 import { saveItem } from '../courses/saveItem';
+import { saveStudyOptions } from '../study/options/studyOptions';
 import { submitAnswer } from '../study/submitAnswer';
 
 const FIRST_REVIEW = { id: 1000 };
@@ -133,6 +134,120 @@ describe('importing a package again', () => {
     await runtime.generationQueue.deleteCourse(item.courseId);
 
     expect(await importNotes([CAT_NOTE])).toMatchObject({ newCount: 1 });
+  });
+});
+
+describe('a deck that gains subdecks', () => {
+  const createNote = (guid, deck) => ({ guid, deck, fields: [guid, 'answer'] });
+
+  async function listChapterTitles() {
+    const rows = await selectRows(
+      runtime,
+      'SELECT title FROM items LEFT JOIN chapters ON chapters.id = chapterId ORDER BY items.rowid',
+    );
+    return rows.map((row) => row.title);
+  }
+
+  test('gives a chapter to the cards of its first subdeck, and to their reverses', async () => {
+    const firstNote = createNote('a', 'French::Week 1');
+    const { courseId } = await importNotes([firstNote]);
+    await saveStudyOptions(runtime, courseId, { hasBothDirections: true });
+
+    await importNotes([firstNote, createNote('b', 'French::Week 2')]);
+
+    expect(await listChapterTitles()).toEqual(['Week 1', 'Week 1', 'Week 2', 'Week 2']);
+  });
+
+  test('adds to the chapter of a subdeck whose title now includes its parent', async () => {
+    const notes = [createNote('a', 'Fall::Week 1'), createNote('b', 'Fall::Week 2')];
+    await importNotes(notes);
+
+    await importNotes([
+      ...notes,
+      createNote('c', 'Fall::Week 1'),
+      createNote('d', 'Spring::Week 1'),
+    ]);
+
+    expect(await listChapterTitles()).toEqual(['Week 1', 'Week 2', 'Week 1', 'Spring · Week 1']);
+  });
+});
+
+describe('a note with a picture', () => {
+  const note = { guid: 'cat', fields: ['chat<img src="cat.png">', 'cat'] };
+
+  async function importWithMedia(notes) {
+    return storeDeck(runtime, await readNotes(runtime, notes, { media: { 'cat.png': 'pixels' } }));
+  }
+
+  test('gets the picture from a later export that includes media', async () => {
+    await importNotes([note]);
+
+    await importWithMedia([note]);
+
+    expect(await listItems()).toMatchObject([
+      { prompt: `chat<img src="${runtime.mediaFiles.listNames()}">` },
+    ]);
+  });
+
+  test('is updated only once by that export', async () => {
+    await importNotes([note]);
+    await importWithMedia([note]);
+
+    expect(await importWithMedia([note])).toMatchObject({ updatedCount: 0 });
+  });
+
+  test('keeps the picture if a newer export has no media', async () => {
+    await importWithMedia([note]);
+
+    await importNotes([{ ...note, mod: 2 }]);
+
+    expect(await listItems()).toMatchObject([{ prompt: expect.stringContaining('<img') }]);
+  });
+
+  test('loses the picture if a newer note no longer uses it', async () => {
+    await importWithMedia([note]);
+
+    await importNotes([REVISED_NOTE]);
+
+    expect(await listItems()).toMatchObject([{ prompt: 'le chat' }]);
+  });
+});
+
+describe('a row of a text deck', () => {
+  let item;
+
+  async function importWithRows(rows) {
+    return storeDeck(runtime, await readText(`${rows}\nchien\tdog\nvache\tcow`));
+  }
+
+  beforeEach(async () => {
+    await importWithRows('chat\tcta');
+    [item] = await listItems();
+  });
+
+  test('updates its card if its back was corrected', async () => {
+    await importWithRows('chat\tcat');
+
+    expect(await listItems()).toMatchObject([{ id: item.id, answer: 'cat' }, {}, {}]);
+  });
+
+  test('updates its card only once', async () => {
+    await importWithRows('chat\tcat');
+
+    expect(await importWithRows('chat\tcat')).toMatchObject({ newCount: 0, updatedCount: 0 });
+  });
+
+  test('is a new card if the deck still has the other row with its front', async () => {
+    expect(await importWithRows('chat\tconversation\nchat\tcta')).toMatchObject({
+      newCount: 1,
+      updatedCount: 0,
+    });
+  });
+
+  test('does not update a card of another deck', async () => {
+    await storeDeck(runtime, await readText('lion\tLöwe\nours\tBär'));
+
+    expect(await importWithRows('lion\tlion')).toMatchObject({ newCount: 1, updatedCount: 0 });
   });
 });
 

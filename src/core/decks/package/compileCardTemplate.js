@@ -2,6 +2,7 @@ import { unescapeHtml } from '../../content/html/escapeHtml';
 import { sanitizeHtml } from '../../content/html/sanitizeHtml';
 import { createHiddenElementTest } from '../markup/createHiddenElementTest';
 import { parseTemplate } from '../markup/renderTemplate';
+import { extractMacros } from '../markup/templateMacros';
 
 const CODE_PATTERN = /<(script|style)\b.*?(?:<\/\1\s*>|$)|<!--.*?(?:-->|$)/gis;
 const CONDITIONAL_TAG_PATTERN = /\{\{\s*[#^/][^{}]*\}\}/g;
@@ -21,6 +22,7 @@ const OCCLUSION_PATTERN = /image-occlusion-container|io-overlay/;
  * @property {CompiledSide} front
  * @property {CompiledSide} back Without the repeated front, which the app shows by itself.
  * @property {string[]} frontFieldNames The fields that the front displays.
+ * @property {import('../markup/templateMacros').Macro[]} macros
  * @property {string[]} warnings
  */
 
@@ -47,9 +49,17 @@ function listVisibleFields(template, isHidden, noteType) {
 }
 
 function analyzeSide(source, noteType, templateNumber) {
-  const template = source.replace(CODE_PATTERN, keepConditionalTags);
+  const { template, macros } = extractMacros(
+    source.replace(CODE_PATTERN, keepConditionalTags),
+    noteType.fieldNames,
+  );
   const isHidden = createHiddenElementTest(noteType.css, source, templateNumber);
-  return { template, isHidden, visibleFields: listVisibleFields(template, isHidden, noteType) };
+  return {
+    template,
+    macros,
+    isHidden,
+    visibleFields: listVisibleFields(template, isHidden, noteType),
+  };
 }
 
 /** Returns the fields and conditionals in order, which decide what a template displays. */
@@ -142,6 +152,7 @@ export function compileCardTemplate(noteType, templateIndex) {
       ],
     },
     frontFieldNames: frontFields.map((field) => field.name),
+    macros: [...front.macros, ...back.macros],
     warnings: [
       !isOcclusion && /<script\b/i.test(source.front + source.back) && 'script',
       usedFields.some(hasFilter('tts')) && 'speech',

@@ -11,6 +11,7 @@ import {
   mergeOcclusionOverlay,
 } from '../markup/imageOcclusion';
 import { isFieldEmpty, renderTemplate } from '../markup/renderTemplate';
+import { prependMacros } from '../markup/templateMacros';
 
 export const FIELD_SEPARATOR = '\u001F';
 const SUSPENDED_QUEUE = -1;
@@ -43,8 +44,10 @@ function createFields(row, values, noteType, templateName, deckName) {
   ]);
 }
 
-function renderSide({ tokens, isHidden }, context, occlusionField) {
-  const html = mergeOcclusionOverlay(convertAnkiSyntax(renderTemplate(tokens, context)));
+function renderSide(template, context, occlusionField) {
+  const { tokens, isHidden } = template[context.side];
+  const renderedHtml = convertAnkiSyntax(renderTemplate(tokens, context));
+  const html = mergeOcclusionOverlay(prependMacros(renderedHtml, template.macros));
   return {
     isHidden,
     html: occlusionField
@@ -67,7 +70,7 @@ async function createContent(sides, findEntryName, reportProgress) {
   }
   const content = await createHtmlContent(sides, resolveMedia, reportProgress);
   const unresolvedMedia = entryNames.size > 0 ? { entryNames, sides } : undefined;
-  return { content: { ...content, unresolvedMedia }, hasMissingMedia };
+  return { ...content, unresolvedMedia, mediaCount: entryNames.size, hasMissingMedia };
 }
 
 /**
@@ -113,9 +116,10 @@ export function createCardConverter({ noteTypes, createdAt, findEntryName }, rep
 
     const occlusionField = values.find(isOcclusionField);
     const sides = ['front', 'back'].map((side) =>
-      renderSide(template[side], { fields, clozeNumber, side }, occlusionField),
+      renderSide(template, { fields, clozeNumber, side }, occlusionField),
     );
-    const { content, hasMissingMedia } = await createContent(sides, findEntryName, reportProgress);
+    const content = await createContent(sides, findEntryName, reportProgress);
+    const { hasMissingMedia } = content;
     const hasLostMasks = MASK_PATTERN.test(sides[0].html) && !MASK_PATTERN.test(content.front);
     const errorCode = hasLostMasks ? 'emptySide' : findContentError(content);
     if (errorCode) {
@@ -132,6 +136,10 @@ export function createCardConverter({ noteTypes, createdAt, findEntryName }, rep
       schedule: convertSchedule(row, createdAt),
       isSuspended: row.queue === SUSPENDED_QUEUE,
     };
-    return { card, warnings: [...template.warnings, ...(hasMissingMedia ? ['missingMedia'] : [])] };
+    const warnings = [
+      hasMissingMedia && 'missingMedia',
+      card.front === card.back && !card.unresolvedMedia && 'identicalSides',
+    ];
+    return { card, warnings: [...template.warnings, ...warnings.filter(Boolean)] };
   };
 }

@@ -10,7 +10,8 @@ const PERCENT_ENCODED_PATTERN = /(?:%[0-9a-f]{2})+/gi;
 async function* readProtobufList(archive, readOptions) {
   const bytes = await readEntryBytes(archive, MEDIA_LIST_NAME, readOptions);
   for (const [index, entryBytes] of decodeMessage(bytes, { 1: 'readBytes' })[1].entries()) {
-    yield [String(index), decodeMessage(entryBytes, { 1: 'readString' })[1].join('')];
+    const { 1: names, 2: sizes } = decodeMessage(entryBytes, { 1: 'readString', 2: 'readVarint' });
+    yield { entryName: String(index), fileName: names.join(''), listedSize: sizes[0] };
   }
 }
 
@@ -22,7 +23,7 @@ async function* readJsonList(archive, readOptions) {
   }
   const fileNames = decodePackagePart('The media list', () => JSON.parse(json || '{}'));
   for (const entryName in fileNames) {
-    yield [entryName, String(fileNames[entryName])];
+    yield { entryName, fileName: String(fileNames[entryName]) };
   }
 }
 
@@ -45,8 +46,11 @@ export async function loadMediaIndex(archive, reportProgress) {
   if (archive.entries.has(MEDIA_LIST_NAME)) {
     const readList = archive.usesZstd ? readProtobufList : readJsonList;
     const readOptions = { maxByteCount: MAX_INDEX_BYTES, reportProgress };
-    for await (const [entryName, fileName] of readList(archive, readOptions)) {
-      const byteCount = archive.entries.get(entryName)?.compressedSize;
+    for await (const { entryName, fileName, listedSize = 0 } of readList(archive, readOptions)) {
+      const byteCount = Math.max(
+        listedSize,
+        archive.entries.get(entryName)?.uncompressedSize ?? Infinity,
+      );
       if (byteCount <= MAX_MEDIA_BYTE_COUNT && getMediaType(fileName)) {
         entryNames.set(fileName.normalize('NFC'), entryName);
       }

@@ -4,9 +4,14 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { encodeMessage, REVERSED_NOTE_TYPE } from '../../../../test/createAnkiCollection';
-import { createAnkiPackage, encodeZeroFrame } from '../../../../test/createAnkiPackage';
+import {
+  createAnkiPackage,
+  encodeRawFrame,
+  encodeZeroFrame,
+} from '../../../../test/createAnkiPackage';
 import { createTestRuntime } from '../../../../test/createTestRuntime';
 import { listCardSides, readDeckFile, readNotes } from '../../../../test/deckHelpers';
+import { MAX_MEDIA_BYTE_COUNT } from '../../content/media/mediaNames';
 import { DeckError } from '../DeckError';
 import { MAX_DECK_CARD_COUNT, MAX_INDEX_BYTES, MAX_PACKAGE_BYTES } from '../deckLimits';
 import { readDeck } from '../readDeck';
@@ -81,6 +86,23 @@ test('keeps a card whose remote picture is removed, with a warning', async () =>
 
   expect(listCardSides(deck)).toEqual([{ front: 'chat', back: 'cat' }]);
   expect(deck.warnings).toEqual([{ reason: 'missingMedia', count: 1, excerpt: 'chat' }]);
+});
+
+test('leaves out a file that is over MAX_MEDIA_BYTE_COUNT only once it is unpacked', async () => {
+  const listEntry = encodeMessage([
+    [1, 'lecture.wav'],
+    [2, MAX_MEDIA_BYTE_COUNT + 1],
+  ]);
+  const entries = {
+    0: encodeZeroFrame(MAX_MEDIA_BYTE_COUNT),
+    media: encodeRawFrame(encodeMessage([[1, listEntry]])),
+  };
+
+  const deck = await readNotes(runtime, [{ fields: ['chat[sound:lecture.wav]', 'cat'] }], {
+    entries,
+  });
+
+  expect(deck).toMatchObject({ cardCount: 1, warnings: [{ reason: 'missingMedia' }] });
 });
 
 describe('refuses', () => {

@@ -18,6 +18,7 @@ const MAX_COMMENT_BYTES = 0xffff;
  * @property {string} name
  * @property {boolean} isDeflated
  * @property {number} checksum CRC-32, as a signed integer.
+ * @property {number} uncompressedSize
  * @property {number} compressedSize
  * @property {number} headerOffset
  */
@@ -82,7 +83,7 @@ function parseDirectoryHeader(bytes, view, offset) {
   }
   const nameOffset = offset + DIRECTORY_HEADER.byteCount;
   const extraOffset = nameOffset + view.getUint16(offset + 28, true);
-  const [, compressedSize, headerOffset] = resolveZip64Values(
+  const [uncompressedSize, compressedSize, headerOffset] = resolveZip64Values(
     view,
     extraOffset,
     [24, 20, 42].map((fieldOffset) => view.getUint32(offset + fieldOffset, true)),
@@ -91,6 +92,7 @@ function parseDirectoryHeader(bytes, view, offset) {
     name: decodeName(bytes.subarray(nameOffset, extraOffset)),
     isDeflated: view.getUint16(offset + 10, true) !== 0,
     checksum: view.getInt32(offset + 16, true),
+    uncompressedSize,
     compressedSize,
     headerOffset,
   };

@@ -127,7 +127,7 @@ describe('image occlusion', () => {
       templates: [[TEMPLATE, TEMPLATE]],
     },
     fields: [
-      `{{c1::image-occlusion:ellipse:left=.1:top=.2:rx=.25:ry=.125:oi=1}}
+      `{{c1::image-occlusion:ellipse:left=.1:top=.2:rx=.25:ry=.125:angle=2500:oi=1}}
        {{c2::image-occlusion:polygon:left=.5:top=0:points=0,0 .25,0 0,.5:oi=1}}
        {{c3::image-occlusion:rect:left=0:top=0:width=.1:height=.1}}`,
       '<img src="map.png">',
@@ -155,6 +155,10 @@ describe('image occlusion', () => {
     ]);
   });
 
+  test('keeps the rotation of a shape', async () => {
+    expect((await readImage(NOTE, 'front')).masks[0].degrees).toBeCloseTo(90);
+  });
+
   test('reveals the active shape on the back', async () => {
     expect((await readImage(NOTE, 'back')).masks[0].state).toBe('revealed');
   });
@@ -175,5 +179,19 @@ describe('image occlusion', () => {
       mediaName: expect.stringMatching(/png$/),
       overlayName: expect.stringMatching(/svg$/),
     });
+  });
+});
+
+describe('macros that a template defines', () => {
+  const preamble = String.raw`<div hidden>\( \def\E{e} \newcommand{\Ex}[1]{\E^#1} \)</div>`;
+
+  test.each([
+    [String.raw`\(\E\)`, String.raw`\(\def\E{e}\E\)`],
+    [String.raw`\[\Ex2\]`, String.raw`\[\def\E{e}\newcommand{\Ex}[1]{\E^#1}\Ex2\]`],
+    [String.raw`\(\Eta\)`, String.raw`\(\Eta\)`],
+  ])('precede %s as far as it uses them', async (word, expectedFront) => {
+    const { front } = await renderCard(`${preamble}{{Front}}`, '{{Back}}', { word });
+
+    expect(front).toBe(expectedFront);
   });
 });

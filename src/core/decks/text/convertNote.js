@@ -1,5 +1,4 @@
-import CRC32 from 'crc-32';
-
+import { computeTextCardKey } from './textCardKey';
 import { convertToHtml } from '../../content/html/convertToHtml';
 import { createHtmlContent, createTextContent, findContentError } from '../cardContent';
 import { MAX_NOTE_LENGTH } from '../deckLimits';
@@ -74,11 +73,6 @@ function listCardFields(cells, layout, clozeNumbers) {
   return hasReverseCard(cells, layout) ? [forwardCard, reverseCard] : [forwardCard];
 }
 
-/** A row has no identifier, so a card is known by its content. */
-function computeCardKey({ front, back }) {
-  return `text:${CRC32.str(front)}:${CRC32.str(back)}`;
-}
-
 function findNoteSkipReason(cells, front) {
   if (cells.some((cell) => cell.length > MAX_NOTE_LENGTH)) {
     return 'tooLong';
@@ -113,13 +107,16 @@ export async function convertNote(cells, layout, reportProgress) {
       const skipReason = errorCode === 'emptySide' && hasMedia ? 'mediaOnly' : errorCode;
       return { skipReason: cells.length === 1 ? 'noDelimiter' : skipReason };
     }
-    cards.push({ ...content, cardKey: computeCardKey(content), noteKey: null, modifiedAt: 0 });
+    cards.push({ ...content, cardKey: computeTextCardKey(content), noteKey: null, modifiedAt: 0 });
     await reportProgress();
   }
   return {
     cards:
       cards.length === 1 ? cards : cards.map((card) => ({ ...card, noteKey: cards[0].cardKey })),
     deckName: (cells[ankiHeaders?.deckColumn - 1] ?? ankiHeaders?.deckName)?.trim(),
-    warnings: hasMedia ? ['mediaRemoved'] : [],
+    warnings: [
+      hasMedia && 'mediaRemoved',
+      isHtml && cards[0].front === cards[0].back && 'identicalSides',
+    ].filter(Boolean),
   };
 }
