@@ -7,13 +7,13 @@ const STEP_RATIO = 0.25;
 /**
  * Counts from 0 to `targetValue`, slowing down near it. Under Reduce Motion it does not count.
  *
- * @param {number} targetValue A whole number that never decreases.
+ * @param {number} targetValue A whole number. A decrease shows at once.
  * @returns {number}
  */
 export function useCountUp(targetValue) {
   const isMotionReduced = useReducedMotion();
   const [countedValue, setCountedValue] = useState(0);
-  const value = isMotionReduced ? targetValue : countedValue;
+  const value = isMotionReduced ? targetValue : Math.min(countedValue, targetValue);
 
   useEffect(() => {
     if (value >= targetValue) {

@@ -63,6 +63,14 @@ test.each([
   expect(await selectRows(runtime, 'SELECT * FROM ledger_entries')).toEqual([]);
 });
 
+test("Undo takes the minute out of the session's total", async () => {
+  await studyItems([CARD, CARD]);
+
+  await pressButtons('Show answer', 'Good', 'Undo');
+
+  expect(screen.getByText('+0 min')).toBeOnTheScreen();
+});
+
 test('Hide this question suspends it and shows the next', async () => {
   const runtime = await studyItems([CARD, CARD]);
 
