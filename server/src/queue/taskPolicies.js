@@ -34,7 +34,8 @@ export const TASK_POLICIES = {
     priority: 0,
     maxWaitMs: 10_000,
     standbyPerSlot: 0.25,
-    reservationMs: 2000,
+    // Short, because a proxy can send the called client to another instance.
+    reservationMs: 500,
     isDisplaceable: true,
   },
   transcription: {
