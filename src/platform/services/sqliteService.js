@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { reuseWriteStatements } from '../database/reuseWriteStatements';
+import { reuseStatements } from '../database/reuseStatements';
 
 export const DATABASE_NAME = 'unlatch.db';
 
@@ -9,6 +9,6 @@ let connection;
 
 /** @returns {Promise<import('../database/openDatabase').Connection>} */
 export async function openSqliteConnection() {
-  connection ??= reuseWriteStatements(await openDatabaseAsync(DATABASE_NAME));
+  connection ??= reuseStatements(await openDatabaseAsync(DATABASE_NAME));
   return connection;
 }
