@@ -1,34 +1,30 @@
-import { listCourseNewEntries, listCourseRotation } from './studyQueueRepository';
+import { listCourseRotation, listNewEntryPages } from './studyQueueRepository';
 
-function interleavePages(pages, pageSize) {
-  return Array.from({ length: pageSize }, (_, index) => pages.map((page) => page[index]))
-    .flat()
-    .filter(Boolean);
+function listCoursesWithFullPage(entries, pageSize) {
+  const countsByCourseId = new Map();
+  for (const { courseId } of entries) {
+    countsByCourseId.set(courseId, (countsByCourseId.get(courseId) ?? 0) + 1);
+  }
+  return [...countsByCourseId.keys()].filter((id) => countsByCourseId.get(id) === pageSize);
 }
 
 /** Reads an equal page from each course, and further pages only if a course runs out. */
-async function listRoundRobin(courseIds, maxCount, listPage) {
+async function listRoundRobin(allCourseIds, maxCount, listPages) {
   const entries = [];
-  let remainingCourseIds = courseIds;
-  let offset = 0;
-  while (entries.length < maxCount && remainingCourseIds.length > 0) {
+  let courseIds = allCourseIds;
+  let pageOffset = 0;
+  while (entries.length < maxCount && courseIds.length > 0) {
     const missingCount = maxCount - entries.length;
-    const pageSize = Math.ceil(missingCount / remainingCourseIds.length);
-    const pages = [];
-    for (const courseId of remainingCourseIds) {
-      const page = await listPage(courseId, { offset, maxCount: pageSize });
-      if (page.length > 0) {
-        pages.push(page);
-      }
-      if (pages.length === missingCount) {
-        break;
-      }
-    }
-    entries.push(...interleavePages(pages, pageSize).slice(0, missingCount));
-    remainingCourseIds = pages
-      .filter((page) => page.length === pageSize)
-      .map((page) => page[0].courseId);
-    offset += pageSize;
+    const pageSize = Math.ceil(missingCount / courseIds.length);
+    const pageEntries = await listPages({
+      courseIds,
+      pageOffset,
+      pageSize,
+      maxCount: missingCount,
+    });
+    entries.push(...pageEntries);
+    courseIds = listCoursesWithFullPage(pageEntries, pageSize);
+    pageOffset += pageSize;
   }
   return entries;
 }
@@ -44,8 +40,8 @@ async function listRoundRobin(courseIds, maxCount, listPage) {
  */
 export async function listNewEntries(connection, options, { courseIds, maxCount }) {
   const listGroup = (followsSibling, groupMaxCount) =>
-    listRoundRobin(courseIds, groupMaxCount, (courseId, page) =>
-      listCourseNewEntries(connection, { ...options, courseId }, { ...page, followsSibling }),
+    listRoundRobin(courseIds, groupMaxCount, (pages) =>
+      listNewEntryPages(connection, options, { ...pages, followsSibling }),
     );
   const entries = await listGroup(false, maxCount);
   return [...entries, ...(await listGroup(true, maxCount - entries.length))];

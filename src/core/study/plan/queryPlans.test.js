@@ -45,7 +45,6 @@ test('submitting an answer scans no table', async () => {
 test.each([
   ['due', listDueEntries],
   ['practice', listPracticeEntries],
-  ['new', listExtraNewEntries],
 ])('%s items are read in index order, without a sort', async (_, listEntries) => {
   const plans = await listQueryPlans(({ connection, options }) =>
     listEntries(connection, options, 20),
@@ -55,6 +54,15 @@ test.each([
   expect(itemPlans).not.toHaveLength(0);
   // A sort by the last term covers only the few items that share a sortOrder.
   expect(itemPlans.join('\n')).not.toMatch(/TEMP B-TREE(?! FOR LAST TERM)/);
+});
+
+test("a course's new items are found through items_new", async () => {
+  const plans = await listQueryPlans(({ connection, options }) =>
+    listExtraNewEntries(connection, options, 20),
+  );
+
+  expect(plans.at(-1)).toContain('SEARCH items USING INDEX items_new (courseId=?)');
+  expect(plans.join('\n')).not.toContain('SCAN items');
 });
 
 test('strict mode finds the courses that can earn without reading a new deck', async () => {

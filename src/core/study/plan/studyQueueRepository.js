@@ -114,20 +114,26 @@ export function countFutureReviews(connection, now, lastDate) {
 }
 
 /**
- * Lists the items of `options.courseId` that were never answered, in the course's order.
+ * Lists a page of the items that were never answered from each of `courseIds`, in the course's
+ * order and one from each course in turn.
  *
  * @param {Connection} connection
  * @param {QueueOptions} options
- * @param {{ followsSibling: boolean, offset: number, maxCount: number }} page
+ * @param {{ courseIds: string[], followsSibling: boolean, pageOffset: number, pageSize: number, maxCount: number }} pages
  * @returns {Promise<QueueEntry[]>}
  */
-export function listCourseNewEntries(connection, options, page) {
+export function listNewEntryPages(connection, options, { courseIds, ...pages }) {
   return selectEntries(
     connection,
-    `INDEXED BY items_new
-     WHERE dueDate IS NULL AND ${buildItemCondition(options)} AND ${FOLLOWS_SIBLING} = $followsSibling
-     ORDER BY sortOrder, rowid`,
-    { ...options, ...page },
+    `JOIN (SELECT key AS pageIndex, value AS pageCourseId FROM json_each($pageCourseIdsJson))
+       ON items.rowid IN (
+         SELECT rowid FROM items INDEXED BY items_new
+         WHERE courseId = pageCourseId AND dueDate IS NULL AND ${buildItemCondition(options)}
+           AND ${FOLLOWS_SIBLING} = $followsSibling
+         ORDER BY sortOrder, rowid LIMIT $pageSize OFFSET $pageOffset
+       )
+     ORDER BY ROW_NUMBER() OVER (PARTITION BY pageIndex ORDER BY sortOrder, items.rowid), pageIndex`,
+    { ...options, ...pages, pageCourseIdsJson: JSON.stringify(courseIds) },
   );
 }
 
