@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useAppLanguage } from './useAppLanguage';
 import { useRuntime } from './useRuntime';
 import { getBaseLanguage, needsSystemFont } from '../../platform/i18n/languageTags';
 
@@ -29,10 +28,10 @@ function getGlyphVariant(languageTag, text) {
  * @returns {string | null} Null if the bundled fonts are enough.
  */
 export function useSystemFontFamily(language, text) {
-  const { i18n } = useTranslation();
+  const appLanguage = useAppLanguage();
   // The error screen renders without a runtime.
   const cjkFontFamilies = useRuntime()?.cjkFontFamilies;
-  const languageTag = language ?? i18n.language;
+  const languageTag = language ?? appLanguage;
 
   if (KANA_PATTERN.test(text) || HAN_PATTERN.test(text)) {
     return cjkFontFamilies?.[getGlyphVariant(languageTag, text)] ?? 'System';

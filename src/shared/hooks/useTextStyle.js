@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useAppLanguage } from './useAppLanguage';
 import { useSystemFontFamily } from './useSystemFontFamily';
 import { getTextDirection } from '../../core/content/getTextDirection';
 import { getWritingDirection, needsSystemFont } from '../../platform/i18n/languageTags';
@@ -17,8 +16,8 @@ const MAX_SAMPLE_LENGTH = 500;
  * @returns {import('react-native').TextStyle}
  */
 export function useTextStyle(variant, language, content) {
-  const { i18n } = useTranslation();
-  const languageTag = language ?? i18n.language;
+  const appLanguage = useAppLanguage();
+  const languageTag = language ?? appLanguage;
   const isCourseText = language !== undefined && typeof content === 'string';
   const sample = isCourseText ? content.slice(0, MAX_SAMPLE_LENGTH) : '';
   const fontFamily = useSystemFontFamily(language, sample);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -50,6 +50,16 @@ function useSessionVisibility({ setVisible }, actions) {
   }, [setVisible, isScreenVisible]);
 }
 
+/** A deferred step mounts after the banner of the previous grade, so that it does not delay it. */
+function StepEntrance({ isDeferred, children }) {
+  const isMounted = useDeferredValue(true, !isDeferred);
+  return (
+    <SlideInView distance={GAP} style={styles.screen}>
+      {isMounted && children}
+    </SlideInView>
+  );
+}
+
 /** @param {SessionProps} props */
 export function ActiveSession({ flow, session, actions }) {
   const { t } = useTranslation();
@@ -87,11 +97,11 @@ export function ActiveSession({ flow, session, actions }) {
             {hasNotice && <OralSkipNotice flow={flow} />}
           </ScrollView>
         )}
-        <SlideInView key={step.id} distance={GAP} style={styles.screen}>
+        <StepEntrance key={step.id} isDeferred={Boolean(previousResult)}>
           <AnswerHold continueAt={step.heldUntil}>
             <StepComponent step={step} actions={actions} oralMode={flow.oralMode} />
           </AnswerHold>
-        </SlideInView>
+        </StepEntrance>
       </ScreenLayout>
     </KeyboardAvoidingView>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,10 +20,10 @@ export function FlipStep({ step, actions }) {
   const isBackVisible = flipCount % 2 === 1;
   useAnnouncement(isBackVisible ? getSpokenText(step.item.answer, step.item.contentFormat) : null);
 
-  function toggleSide() {
+  const toggleSide = useCallback(() => {
     haptics.playSelection();
-    setFlipCount(flipCount + 1);
-  }
+    setFlipCount((count) => count + 1);
+  }, [haptics]);
 
   return (
     <>

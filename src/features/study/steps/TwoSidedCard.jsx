@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -57,6 +58,29 @@ function PromptReminder({ item: { prompt, contentFormat, language } }) {
   );
 }
 
+/** Memoized, so that a flip renders neither face again. */
+const FlashcardFace = memo(function Face({ step, side, actions, onPress }) {
+  const { t } = useTranslation();
+  const openMenu = useItemMenu({ step, actions });
+  const { item, result } = step;
+  const isAnswer = side === 'answer';
+  const menuButton = (
+    <PressableScale aria-label={t('study.menu.title')} onPress={openMenu} style={styles.menuButton}>
+      <Icon name="ellipsis-horizontal" color="onSurfaceVariant" />
+    </PressableScale>
+  );
+  return (
+    <CardFace
+      step={step}
+      side={side}
+      headerAccessory={!result && menuButton}
+      introduction={isAnswer && !hasGap(item) && <PromptReminder item={item} />}
+      footer={isAnswer && !item.explanation && !result && <SourceCitation item={item} />}
+      onPress={onPress}
+    />
+  );
+});
+
 /**
  * A flashcard that flips in 3D on a tap.
  *
@@ -67,33 +91,18 @@ function PromptReminder({ item: { prompt, contentFormat, language } }) {
  * }} props
  */
 export function TwoSidedCard({ step, actions, isRevealed, isBackVisible, onPress }) {
-  const { t } = useTranslation();
   const flipRatio = useAnimatedRatio(Number(isBackVisible));
-  const openMenu = useItemMenu({ step, actions });
-  const { item, result } = step;
-  const shouldPremountAnswer = useShouldPremountAnswer(item);
-  const menuButton = !result && (
-    <PressableScale aria-label={t('study.menu.title')} onPress={openMenu} style={styles.menuButton}>
-      <Icon name="ellipsis-horizontal" color="onSurfaceVariant" />
-    </PressableScale>
-  );
+  const shouldPremountAnswer = useShouldPremountAnswer(step.item);
 
   return (
     // Its own layer keeps iOS from drawing the receding half of a face behind the background.
     <View collapsable={false} style={styles.card}>
       <RotatingFace flipRatio={flipRatio} offsetDegrees={0} isVisible={!isBackVisible}>
-        <CardFace step={step} side="prompt" headerAccessory={menuButton} onPress={onPress} />
+        <FlashcardFace step={step} side="prompt" actions={actions} onPress={onPress} />
       </RotatingFace>
       {(isRevealed || shouldPremountAnswer) && (
         <RotatingFace flipRatio={flipRatio} offsetDegrees={-180} isVisible={isBackVisible}>
-          <CardFace
-            step={step}
-            side="answer"
-            headerAccessory={menuButton}
-            introduction={!hasGap(item) && <PromptReminder item={item} />}
-            footer={!item.explanation && !result && <SourceCitation item={item} />}
-            onPress={onPress}
-          />
+          <FlashcardFace step={step} side="answer" actions={actions} onPress={onPress} />
         </RotatingFace>
       )}
     </View>
