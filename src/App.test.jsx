@@ -4,6 +4,17 @@ import { App } from './App';
 import { createTestRuntime } from '../test/createTestRuntime';
 import { pressButton } from '../test/renderApp';
 
+function mockUnloadableLibrary(name) {
+  throw new Error(`${name} must not be loaded before its first use`);
+}
+
+jest.mock('eld/extrasmall', () => mockUnloadableLibrary('eld'));
+jest.mock('fflate', () => mockUnloadableLibrary('fflate'));
+jest.mock('franc', () => mockUnloadableLibrary('franc'));
+jest.mock('fzstd', () => mockUnloadableLibrary('fzstd'));
+jest.mock('htmlparser2', () => mockUnloadableLibrary('htmlparser2'));
+jest.mock('mathjax-full/js/mathjax', () => mockUnloadableLibrary('MathJax'));
+
 beforeEach(() => {
   jest.useFakeTimers();
 });
@@ -14,6 +25,12 @@ test('hides the splash screen after startup', async () => {
   await renderAsync(<App services={services} />);
 
   expect(services.hideSplashScreen).toHaveBeenCalledTimes(1);
+});
+
+test('shows Home without loading a large library', async () => {
+  await renderAsync(<App services={await createTestRuntime()} />);
+
+  expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
 });
 
 test('asks for an update when the database is from a later release', async () => {
