@@ -1,10 +1,12 @@
+import { LEFT_TO_RIGHT_MARK, markExpressions } from './markExpressions';
 import { typesetFormula } from '../formulas/typesetFormula';
 import { getTextDirection } from '../getTextDirection';
 
 const CJK_RANGES = '\u3040-\u30FF\u3400-\u9FFF';
+const MARKED_RUN_SOURCE = `${LEFT_TO_RIGHT_MARK}[^${LEFT_TO_RIGHT_MARK}]{1,80}${LEFT_TO_RIGHT_MARK}`;
 /** Chinese and Japanese lines break between any characters, except inside their punctuation. */
 const TOKEN_PATTERN = new RegExp(
-  `(\\s+)|([「『（]?[${CJK_RANGES}][、。，！？：；）」』ー々]*)|[^\\s${CJK_RANGES}]+`,
+  `(\\s+)|([「『（]?[${CJK_RANGES}][、。，！？：；）」』ー々]*)|(?:${MARKED_RUN_SOURCE}|[^\\s${CJK_RANGES}])+`,
   'g',
 );
 
@@ -59,8 +61,9 @@ export function splitIntoWords(spans, direction) {
   }
 
   function addText({ text, marks }) {
+    const markedText = direction === 'rtl' ? markExpressions(text) : text;
     let phrase = null;
-    for (const [token, whitespace, cjkText] of text.matchAll(TOKEN_PATTERN)) {
+    for (const [token, whitespace, cjkText] of markedText.matchAll(TOKEN_PATTERN)) {
       if (whitespace) {
         canBreak = true;
       } else if (phrase && hasOtherDirection(token)) {

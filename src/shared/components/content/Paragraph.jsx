@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { ContentText } from './ContentText';
 import { ContentStyleContext } from './useContentStyle';
 import { WordFlow } from './WordFlow';
+import { markExpressions } from '../../../core/content/layout/markExpressions';
 import { getWritingDirection } from '../../../platform/i18n/languageTags';
 
 const LEADING_LATIN_PATTERN = /^\P{L}*[a-z]/iu;
@@ -49,7 +50,7 @@ export function Paragraph({ spans, direction, numberOfLines }) {
       {direction === 'rtl' && LEADING_LATIN_PATTERN.test(spans[0].text) && RIGHT_TO_LEFT_MARK}
       {spans.map(({ text, marks }, spanIndex) => (
         <ContentText key={spanIndex} marks={marks}>
-          {text}
+          {direction === 'rtl' ? markExpressions(text) : text}
         </ContentText>
       ))}
     </ContentText>
