@@ -3,6 +3,7 @@ import { writeBackup } from './writeBackup';
 import { pickBackupDocument } from '../../../test/backupHelpers';
 import { createTestRuntime, selectRows } from '../../../test/createTestRuntime';
 import { addPictureItem } from '../../../test/mediaHelpers';
+import { isMediaCleanupPending } from '../content/media/mediaRepository';
 
 /** Every byte value, including line feeds and invalid UTF-8. */
 const PICTURE_BYTES = Uint8Array.from({ length: 1000 }, (_, index) => index % 256);
@@ -39,6 +40,15 @@ test('deletes the files of the replaced items', async () => {
   await restoreBytes(await writeBackupBytes());
 
   expect(target.mediaFiles.listNames()).toEqual([savedName]);
+});
+
+test('leaves the cleanup pending if the replaced files cannot be deleted', async () => {
+  // An open batch postpones every deletion.
+  await target.media.openBatch();
+
+  await restoreBytes(await writeBackupBytes());
+
+  expect(await target.database.runRead(isMediaCleanupPending)).toBe(true);
 });
 
 test.each([

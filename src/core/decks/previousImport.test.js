@@ -3,6 +3,7 @@ import { createTestRuntime, selectRows } from '../../../test/createTestRuntime';
 import { readNotes, readText, storeDeck } from '../../../test/deckHelpers';
 import { deleteItemRow } from '../courses/itemRepository';
 import { saveItem } from '../courses/saveItem';
+import { deleteChapterRow } from '../generation/chapterRepository';
 import { saveStudyOptions } from '../study/options/studyOptions';
 import { submitAnswer } from '../study/submitAnswer';
 
@@ -158,6 +159,20 @@ describe('a deck that gains subdecks', () => {
     expect(await listChapterTitles()).toEqual(['Week 1', 'Week 1', 'Week 2', 'Week 2']);
   });
 
+  test('does not bring back a deleted chapter', async () => {
+    const notes = [createNote('a', 'Week 1'), createNote('b', 'Week 2')];
+    await importNotes(notes);
+    const [chapter] = await selectRows(runtime, "SELECT * FROM chapters WHERE title = 'Week 1'");
+    await runtime.database.runTransaction((connection) => deleteChapterRow(connection, chapter));
+
+    await importNotes([...notes, createNote('c', 'Week 3')]);
+
+    expect(await selectRows(runtime, 'SELECT title FROM chapters ORDER BY chapterIndex')).toEqual([
+      { title: 'Week 2' },
+      { title: 'Week 3' },
+    ]);
+  });
+
   test('adds to the chapter of a subdeck whose title now includes its parent', async () => {
     const notes = [createNote('a', 'Fall::Week 1'), createNote('b', 'Fall::Week 2')];
     await importNotes(notes);
@@ -194,6 +209,14 @@ describe('a note with a picture', () => {
     await importWithMedia([note]);
 
     expect(await importWithMedia([note])).toMatchObject({ updatedCount: 0 });
+  });
+
+  test('is not reverted by an older export that includes media', async () => {
+    await importNotes([REVISED_NOTE]);
+
+    await importWithMedia([note]);
+
+    expect(await listItems()).toMatchObject([{ prompt: 'le chat' }]);
   });
 
   test('keeps the picture if a newer export has no media', async () => {

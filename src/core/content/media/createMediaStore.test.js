@@ -63,6 +63,25 @@ test('deletes a file that an edit removes', async () => {
   expect(await listNamesAfterCleanup()).toEqual([]);
 });
 
+test.each([
+  ['answer', (html) => ({ answer: html })],
+  ['choices', (html) => ({ choices: ['a', 'b', 'c', html] })],
+  ['explanation', (html) => ({ explanation: html })],
+])('keeps a file that an edit moves to the %s', async (_, createChanges) => {
+  const mediaName = await addPictureItem(runtime, 'item', BYTES);
+
+  await runtime.database.runTransaction(async (connection) => {
+    const item = await findItem(connection, 'item');
+    await updateItemContent(connection, 'item', {
+      ...item,
+      ...createChanges(item.prompt),
+      prompt: 'Text',
+    });
+  });
+
+  expect(await listNamesAfterCleanup()).toEqual([mediaName]);
+});
+
 test('keeps the files of an open batch', async () => {
   const batch = await runtime.media.openBatch();
   const mediaName = await batch.saveFile(BYTES, 'cell.png');
