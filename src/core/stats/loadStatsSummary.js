@@ -1,7 +1,7 @@
 import { EMPTY_ACTIVITY_COUNTERS, listDailyActivity } from './dailyActivityRepository';
 import { fillMissingDates } from './fillMissingDates';
 import { loadStreak } from './loadStreak';
-import { listLocalDates, shiftLocalDate } from '../../platform/time/localDate';
+import { getLocalDate, listLocalDates, shiftLocalDate } from '../../platform/time/localDate';
 import { hasAnyItem } from '../study/plan/studyQueueRepository';
 
 export const PERIOD_DAY_COUNTS = [7, 30];
@@ -29,14 +29,19 @@ const HISTORY_DAY_COUNT = Math.max(...PERIOD_DAY_COUNTS);
  * @returns {Promise<StatsSummary>}
  */
 export async function loadStatsSummary(connection, now) {
-  const streak = await loadStreak(connection, now);
-  const firstDate = shiftLocalDate(streak.today, 1 - HISTORY_DAY_COUNT);
+  const today = getLocalDate(now);
+  const firstDate = shiftLocalDate(today, 1 - HISTORY_DAY_COUNT);
+  // Concurrent, because the round trips cost more than the queries.
+  const [streak, rows, hasItems] = await Promise.all([
+    loadStreak(connection, now),
+    listDailyActivity(connection, firstDate, today),
+    hasAnyItem(connection),
+  ]);
   const localDates = listLocalDates(firstDate, HISTORY_DAY_COUNT);
-  const rows = await listDailyActivity(connection, firstDate, streak.today);
   return {
     streak,
     activityDays: fillMissingDates(localDates, rows, EMPTY_ACTIVITY_COUNTERS),
     hasHistory: streak.bestDayCount > 0 || rows.some((row) => row.studySeconds > 0),
-    hasItems: await hasAnyItem(connection),
+    hasItems,
   };
 }

@@ -20,10 +20,14 @@ import { getLocalDate, shiftLocalDate } from '../../platform/time/localDate';
  */
 export async function loadStreak(connection, now) {
   const today = getLocalDate(now);
-  const recentDays = await listDailyActivity(connection, shiftLocalDate(today, -6), today);
+  const [dayCount, bestDayCount, recentDays] = await Promise.all([
+    getStreakDayCount(connection, today),
+    getBestStreakDayCount(connection),
+    listDailyActivity(connection, shiftLocalDate(today, -6), today),
+  ]);
   return {
-    dayCount: await getStreakDayCount(connection, today),
-    bestDayCount: await getBestStreakDayCount(connection),
+    dayCount,
+    bestDayCount,
     today,
     studyDates: recentDays.filter((day) => day.attemptCount > 0).map((day) => day.localDate),
   };
