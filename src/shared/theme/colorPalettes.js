@@ -3,7 +3,6 @@ import { BRAND_COLORS } from '../../platform/brandColors';
 /** Roles that are the same in both schemes: the balance card, the shield and the illustrations. */
 const FIXED_COLORS = {
   ...BRAND_COLORS,
-  brandHighlight: '#5B53E7',
   accent: '#F59E0B',
   chartOrange: '#EA6C13',
   imageBackground: '#FFFFFF',

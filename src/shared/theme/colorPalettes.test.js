@@ -25,7 +25,7 @@ const TEXT_PAIRS = [
   ...TONES.map((tone) => [tone.foreground, tone.background]),
   ['onSurface', 'contentHighlight'],
   ...combineRoles(['onPrimary'], ['primary', 'error', 'success']),
-  ...combineRoles(['onBrand', 'onBrandVariant'], ['brand', 'brandHighlight']),
+  ...combineRoles(['onBrand', 'onBrandVariant'], ['brand']),
 ];
 const GRAPHIC_PAIRS = [
   ...combineRoles(['inputOutline'], ['background', 'surface']),
@@ -57,6 +57,15 @@ test('both palettes define the same roles', () => {
   expect(Object.keys(DARK_PALETTE)).toEqual(Object.keys(LIGHT_PALETTE));
 });
 
+test("secondary text on a HeroCard's circles meets WCAG AA", () => {
+  // `brand` under 7% white.
+  const circleColor = '#5B53E7';
+
+  expect(computeContrastRatio(LIGHT_PALETTE.onBrandVariant, circleColor)).toBeGreaterThanOrEqual(
+    MIN_TEXT_CONTRAST,
+  );
+});
+
 describe.each([
   ['light', LIGHT_PALETTE],
   ['dark', DARK_PALETTE],
@@ -73,6 +82,9 @@ describe.each([
       const { fill, mastered } = getCourseColors(colorIndex, palette === DARK_PALETTE);
 
       expect(computeContrastRatio(palette.onBrand, fill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+      expect(computeContrastRatio(mastered, palette.surface)).toBeGreaterThanOrEqual(
+        MIN_TEXT_CONTRAST,
+      );
       expect(computeContrastRatio(mastered, palette.outline)).toBeGreaterThanOrEqual(
         MIN_GRAPHIC_CONTRAST,
       );
