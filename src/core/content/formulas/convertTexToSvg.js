@@ -48,6 +48,7 @@ const MACROS = {
 const LITERAL_TEXT_PATTERN = /\\text\{[^{}$\\]*\}/g;
 /** `alignat` allocates as many columns as its argument says. */
 const EXCESSIVE_COLUMNS_PATTERN = /at\*?\}[^{]*\{\s*\d{3}/;
+const DEFINITION_PATTERN = /\\(?:(?:re)?new(?:command|environment)|def|let|Declare\w+)\b/;
 const MAX_NODE_COUNT = 3000;
 
 /** Bounds the work for one formula: macros can expand a short one into millions of nodes. */
@@ -66,18 +67,37 @@ class BoundedMmlFactory extends MmlFactory {
 RegisterHTMLHandler(liteAdaptor());
 
 const mmlFactory = new BoundedMmlFactory();
-const texInput = new TeX({
-  packages: PACKAGE_NAMES.split(' '),
-  macros: MACROS,
-  formatError(_, error) {
-    throw new SyntaxError(error.message);
-  },
-});
-const mathDocument = mathjax.document('', {
-  MmlFactory: mmlFactory,
-  InputJax: texInput,
-  OutputJax: new SVG({ fontCache: 'none' }),
-});
+
+function createConverter() {
+  const texInput = new TeX({
+    packages: PACKAGE_NAMES.split(' '),
+    macros: MACROS,
+    formatError(_, error) {
+      throw new SyntaxError(error.message);
+    },
+  });
+  const mathDocument = mathjax.document('', {
+    MmlFactory: mmlFactory,
+    InputJax: texInput,
+    OutputJax: new SVG({ fontCache: 'none' }),
+  });
+  return function convertSource(source, isDisplay) {
+    mmlFactory.nodeCount = 0;
+    // Forgets the labels of earlier formulas, which would otherwise count as duplicates.
+    texInput.reset();
+    return mathDocument.convert(source, { display: isDisplay }).children[0];
+  };
+}
+
+// A converter keeps every definition. One of these never sees any, so that a deck that redefines
+// `\div` does not change the formulas of another course.
+const convertStandardTex = createConverter();
+let customConverter;
+
+function convertCustomTex(source, isDisplay) {
+  customConverter ??= createConverter();
+  return customConverter(source, isDisplay);
+}
 
 /** Anki accepts these characters unescaped in `\text`, because it does not expand macros there. */
 function escapeLiteralText(tex) {
@@ -105,9 +125,16 @@ export function convertTexToSvg({ tex, isDisplay }) {
   if (EXCESSIVE_COLUMNS_PATTERN.test(tex)) {
     throw new RangeError('An alignment must have fewer than 100 column pairs');
   }
-  mmlFactory.nodeCount = 0;
-  // Forgets the labels of earlier formulas, which would otherwise count as duplicates.
-  texInput.reset();
   const source = wrapLines(escapePercentages(escapeLiteralText(tex.replaceAll('\u00A0', ' '))));
-  return mathDocument.convert(source, { display: isDisplay }).children[0];
+  if (DEFINITION_PATTERN.test(source)) {
+    return convertCustomTex(source, isDisplay);
+  }
+  try {
+    return convertStandardTex(source, isDisplay);
+  } catch (error) {
+    if (customConverter && error instanceof SyntaxError) {
+      return convertCustomTex(source, isDisplay);
+    }
+    throw error;
+  }
 }

@@ -43,6 +43,20 @@ test('a line break outside an environment starts a new line', () => {
   expect(bottom - top).toBeGreaterThan(1500);
 });
 
+test('a redefined command keeps its meaning in other formulas', () => {
+  const expectedParts = typesetDisplayed('6 \\div 2');
+
+  typesetDisplayed('\\renewcommand{\\div}{\\nabla \\cdot} \\div E');
+
+  expect(typesetDisplayed('6\\div 2')).toEqual(expectedParts);
+});
+
+test('a new macro applies to later formulas', () => {
+  typesetDisplayed('\\newcommand{\\half}{\\frac{1}{2}}');
+
+  expect(typesetDisplayed('\\half')).toEqual(typesetDisplayed('\\frac{1}{2}'));
+});
+
 test('a fraction extends above and below the baseline', () => {
   const [{ top, bottom }] = typesetDisplayed('\\frac{1}{2}');
 
