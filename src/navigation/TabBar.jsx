@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
@@ -17,38 +18,47 @@ const TAB_ICONS = {
   Stats: 'stats-chart',
 };
 
+/** Memoized, because the navigator renders its bar twice for each change of tab. */
+const TabButton = memo(function Button({ name, isSelected, navigation }) {
+  const { t } = useTranslation();
+  const styles = useStyleSheet(defineStyles);
+  const color = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
+  const label = t(`common.tabs.${name}`);
+  return (
+    <PressableScale
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <Icon
+        name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+        size={24}
+        color={color}
+      />
+      <StyledText variant="tab" color={color} numberOfLines={1}>
+        {label}
+      </StyledText>
+    </PressableScale>
+  );
+});
+
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 export function TabBar({ state, navigation, insets }) {
-  const { t } = useTranslation();
   const styles = useStyleSheet(defineStyles);
   return (
     <View accessibilityRole={TAB_BAR_ROLE} style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ key, name }, routeIndex) => {
-        const isSelected = routeIndex === state.index;
-        const color = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
-        const label = t(`common.tabs.${name}`);
-        return (
-          <PressableScale
-            key={key}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={label}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <Icon
-              name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-              size={24}
-              color={color}
-            />
-            <StyledText variant="tab" color={color} numberOfLines={1}>
-              {label}
-            </StyledText>
-          </PressableScale>
-        );
-      })}
+      {state.routes.map(({ key, name }, routeIndex) => (
+        <TabButton
+          key={key}
+          name={name}
+          isSelected={routeIndex === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

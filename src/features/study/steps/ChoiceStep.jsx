@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -42,6 +42,35 @@ function estimateFeedbackHeight({ type, explanation, sourceQuote }) {
   );
 }
 
+/** Memoized, so that the layout events of its step do not render it again. */
+const ChoiceQuestion = memo(function Question({ step, actions }) {
+  const styles = useStyleSheet(defineStyles);
+  const { item, question } = step;
+  const direction = getTextDirection(question.choices.map(({ text }) => text).join(' '));
+
+  function selectChoice(choiceIndex) {
+    const grade = getQuizGrade(choiceIndex === question.correctIndex);
+    return actions.submitResponse({ grade, choiceIndex });
+  }
+
+  return (
+    <>
+      <PromptCard step={step} style={styles.prompt} />
+      <View style={[styles.choices, { direction }]}>
+        {question.choices.map((choice, choiceIndex) => (
+          <ChoiceButton
+            key={choiceIndex}
+            choice={choice}
+            language={item.language}
+            state={getChoiceState(step, choiceIndex)}
+            onPress={() => selectChoice(choiceIndex)}
+          />
+        ))}
+      </View>
+    </>
+  );
+});
+
 /**
  * The choices sit above the space that the feedback will take, as far as there is room. The panel
  * is laid over them, so that they never move, and those that it covers can be scrolled into view.
@@ -51,17 +80,11 @@ function estimateFeedbackHeight({ type, explanation, sourceQuote }) {
 export function ChoiceStep({ step, actions }) {
   const { t } = useTranslation();
   const styles = useStyleSheet(defineStyles);
-  const { item, question, result } = step;
+  const { item, result } = step;
   const [viewportHeight, setViewportHeight] = useState(0);
   const [reservedHeight, setReservedHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const feedbackHeight = estimateFeedbackHeight(item);
-  const direction = getTextDirection(question.choices.map(({ text }) => text).join(' '));
-
-  function selectChoice(choiceIndex) {
-    const grade = getQuizGrade(choiceIndex === question.correctIndex);
-    return actions.submitResponse({ grade, choiceIndex });
-  }
 
   return (
     <>
@@ -73,18 +96,7 @@ export function ChoiceStep({ step, actions }) {
         ]}
       >
         <View style={[styles.content, { minHeight: viewportHeight }]}>
-          <PromptCard step={step} style={styles.prompt} />
-          <View style={[styles.choices, { direction }]}>
-            {question.choices.map((choice, choiceIndex) => (
-              <ChoiceButton
-                key={choiceIndex}
-                choice={choice}
-                language={item.language}
-                state={getChoiceState(step, choiceIndex)}
-                onPress={() => selectChoice(choiceIndex)}
-              />
-            ))}
-          </View>
+          <ChoiceQuestion step={step} actions={actions} />
           <View
             onLayout={(event) => setReservedHeight(event.nativeEvent.layout.height)}
             style={[styles.reservedSpace, { maxHeight: feedbackHeight }]}
