@@ -76,24 +76,31 @@ export function listSelectedPages(connection, { sourceId, status, maxCount = -1 
 }
 
 /**
- * Finds the first run of read pages in each selected chapter. A failed, excluded or chunked page
- * ends the run, so that no chunk joins the half sentences on its two sides.
+ * Finds the first run of read pages in the selected chapters from `minChapterIndex` on. A failed,
+ * excluded or chunked page ends the run, so that no chunk joins the half sentences on its two sides.
  *
  * @param {Connection} connection
  * @param {string} sourceId
+ * @param {number} minChapterIndex
  * @returns {Promise<{
- *   chapterId: string, firstPage: number, lastReadPage: number, firstUnreadPage: number | null,
- * }[]>} In chapter order.
+ *   chapterId: string, chapterIndex: number, firstPage: number, lastReadPage: number,
+ *   firstUnreadPage: number | null,
+ * } | null>}
  */
-export function listChaptersWithReadPages(connection, sourceId) {
+export function findChapterWithReadPages(connection, sourceId, minChapterIndex) {
   const fromPages = 'FROM source_pages WHERE sourceId = $sourceId';
-  return connection.getAllAsync(
+  // The condition on `lastPage` skips the chunked chapters without a subquery for each.
+  return connection.getFirstAsync(
     `WITH read_chapters AS MATERIALIZED (
        SELECT *, (
          SELECT MIN(pageNumber) ${fromPages}
            AND status = 'read' AND pageNumber BETWEEN firstPage AND lastPage
        ) AS firstReadPage
-       FROM chapters WHERE sourceId = $sourceId AND isSelected
+       FROM chapters
+       WHERE sourceId = $sourceId AND chapterIndex >= $minChapterIndex AND isSelected
+         AND lastPage >= (SELECT MIN(pageNumber) ${fromPages} AND status = 'read')
+         AND firstReadPage IS NOT NULL
+       ORDER BY chapterIndex LIMIT 1
      ), runs AS (
        SELECT *, MIN((
          SELECT COALESCE(MIN(pageNumber), lastPage) ${fromPages}
@@ -102,17 +109,17 @@ export function listChaptersWithReadPages(connection, sourceId) {
          SELECT COALESCE(MIN(firstPage) - 1, read_chapters.lastPage) FROM source_chunks
          WHERE chapterId = read_chapters.id AND firstPage > firstReadPage
        )) AS endPage
-       FROM read_chapters WHERE firstReadPage IS NOT NULL
+       FROM read_chapters
      )
-     SELECT id AS chapterId, firstPage, (
+     SELECT id AS chapterId, chapterIndex, firstPage, (
        SELECT MAX(pageNumber) ${fromPages}
          AND status = 'read' AND pageNumber BETWEEN firstPage AND endPage
      ) AS lastReadPage, (
        SELECT MIN(pageNumber) ${fromPages}
          AND status IN ('unextracted', 'pending') AND pageNumber BETWEEN firstPage AND endPage
      ) AS firstUnreadPage
-     FROM runs ORDER BY chapterIndex`,
-    { $sourceId: sourceId },
+     FROM runs`,
+    { $sourceId: sourceId, $minChapterIndex: minChapterIndex },
   );
 }
 

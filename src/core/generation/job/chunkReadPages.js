@@ -1,7 +1,7 @@
 import {
   deletePages,
+  findChapterWithReadPages,
   insertPages,
-  listChaptersWithReadPages,
   listReadPages,
   listSelectedPages,
 } from '../pageRepository';
@@ -55,11 +55,13 @@ async function prepareChapterBatch(connection, sourceId, chapter) {
 }
 
 async function prepareDocumentBatch(connection, sourceId) {
-  for (const chapter of await listChaptersWithReadPages(connection, sourceId)) {
+  let chapter = await findChapterWithReadPages(connection, sourceId, 0);
+  while (chapter) {
     const batch = await prepareChapterBatch(connection, sourceId, chapter);
     if (batch) {
       return batch;
     }
+    chapter = await findChapterWithReadPages(connection, sourceId, chapter.chapterIndex + 1);
   }
   return null;
 }

@@ -71,6 +71,7 @@ export const CREATE_CHAPTERS = `
       WHERE content_failures.id = sourceId AND status = 'failed'
     ),
     exclusionReason = iif(status = 'excluded', 'student', NULL);
+  CREATE INDEX source_chunks_by_index ON source_chunks (sourceId, chunkIndex, firstPage);
   CREATE INDEX source_chunks_by_chapter ON source_chunks (chapterId);
   DROP TABLE content_failures;
 
