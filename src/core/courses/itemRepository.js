@@ -15,7 +15,7 @@ import { hasCheckableAnswer } from '../study/questions/getCardAnswer';
  * @property {'quiz' | 'flashcard' | 'oral'} type
  * @property {'generated' | 'manual' | 'deck'} origin
  * @property {1 | 2 | 3} difficulty
- * @property {import('../content/parseContent').ContentFormat} [contentFormat] Of every text but `sourceQuote`.
+ * @property {import('../content/parseContent').ContentFormat} [contentFormat] `sourceQuote` is never HTML.
  * @property {string} prompt
  * @property {string} answer
  * @property {string[] | null} [choices]

@@ -9,7 +9,7 @@ import { findCourse } from '../../core/courses/courseRepository';
 import { findItem } from '../../core/courses/itemRepository';
 import { listCourseSources } from '../../core/generation/sourceRepository';
 import { SquareIconButton } from '../../shared/components/buttons/SquareIconButton';
-import { StyledText } from '../../shared/components/labels/StyledText';
+import { SourceQuote } from '../../shared/components/content/SourceQuote';
 import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
 import { ScreenLayout } from '../../shared/components/layout/ScreenLayout';
 import { Callout } from '../../shared/components/states/Callout';
@@ -32,16 +32,15 @@ async function loadEditorTarget(connection, { itemId, courseId }) {
   return course && { course, item, sources: await listCourseSources(connection, course.id) };
 }
 
-function SourceQuoteCallout({ item: { sourceQuote, sourcePage, language } }) {
+function SourceQuoteCallout({ item }) {
+  const { sourcePage } = item;
   const { t } = useTranslation();
   const title = sourcePage
     ? t('itemEditor.source.page', { page: sourcePage })
     : t('itemEditor.source.title');
   return (
     <Callout icon="document-text-outline" title={title}>
-      <StyledText language={language} selectable>
-        {sourceQuote}
-      </StyledText>
+      <SourceQuote item={item} />
     </Callout>
   );
 }

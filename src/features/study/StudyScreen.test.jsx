@@ -29,6 +29,14 @@ describe('feedback', () => {
     expect(screen.getByText('It is so.')).toBeOnTheScreen();
   });
 
+  test('draws a formula in the source', async () => {
+    await studyItems([{ ...QUIZ, contentFormat: 'tex', sourceQuote: 'So \\(\\frac{a}{2}\\)' }]);
+
+    await pressButtons('Wrong answer A');
+
+    expect(await screen.findByLabelText('So a/2')).toBeOnTheScreen();
+  });
+
   test.each([
     ['Right answer', /^Correct. 3 minutes earned/],
     ['Wrong answer A', /^Not quite. Correct answer: Right answer/],

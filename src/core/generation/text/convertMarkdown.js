@@ -4,6 +4,18 @@ const VERBATIM_PATTERN =
 /** A private-use character, which stands for one verbatim span while the markup is removed. */
 const PLACEHOLDER = '\uF8FE';
 
+const SCRIPT_CHARACTERS = { plain: '0123456789+-', sup: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻', sub: '₀₁₂₃₄₅₆₇₈₉₊₋' };
+const CHARACTERS_BY_ENTITY = { amp: '&', gt: '>', lt: '<', nbsp: ' ', quot: '"' };
+
+/** As the server writes them: 10⁻⁷ and H₂O, else 2^(n). */
+function convertScript(match, tagName, text) {
+  const characters = [...text].map(
+    (character) => SCRIPT_CHARACTERS[tagName][SCRIPT_CHARACTERS.plain.indexOf(character)],
+  );
+  const operator = tagName === 'sup' ? '^' : '_';
+  return characters.every(Boolean) ? characters.join('') : `${operator}(${text})`;
+}
+
 const MARKUP_REPLACEMENTS = [
   [/<!--[^<>]*-->/g, ''],
   [/!?\[\[(?:[^[\]|\n]+\|)?([^[\]\n]+)\]\]/g, '$1'],
@@ -18,6 +30,9 @@ const MARKUP_REPLACEMENTS = [
   [/\*\*(?=\S)([^*\n]+)\*\*/g, '$1'],
   [/(?<![\w*])\*(?=\S)([^*\n]+)(?<=\S)\*(?![\w*])/g, '$1'],
   [/(?<!\S)_(?=\S)([^_\n]+)_(?!\w)/g, '$1'],
+  [/(?<![\w=])==(?=\S)([^=\n]+)(?<=\S)==(?![\w=])/g, '$1'],
+  [/<(su[bp])>([^<>\n]+)<\/\1>/g, convertScript],
+  [/&(amp|gt|lt|nbsp|quot);/g, (match, name) => CHARACTERS_BY_ENTITY[name]],
 ];
 
 function convertVerbatimSpan(match, code, escapedCharacter, displayMath, inlineMath) {

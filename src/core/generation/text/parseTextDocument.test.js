@@ -19,6 +19,8 @@ test.each([
   ['| a | b |\n|---|---|\n| 1 | 2 |', '| a | b |\n| 1 | 2 |'],
   ['**Power $P = v_1 * i_1 * k$**', 'Power \\(P = v_1 * i_1 * k\\)'],
   ['$$\nP=\\frac{dw}{dt}\n$$', '\\[P=\\frac{dw}{dt}\\]'],
+  ['H<sub>2</sub>O, 10<sup>-7</sup> and 2<sup>n+1</sup>', 'H₂O, 10⁻⁷ and 2^(n+1)'],
+  ['==Acids== &amp; bases &lt;b&gt;', 'Acids & bases <b>'],
   ['`**kwargs` and `<b>`', '**kwargs and <b>'],
 ])('converts %j', (markdown, expectedText) => {
   expect(convertMarkdown(markdown)).toBe(expectedText);
@@ -28,6 +30,7 @@ test.each([
   'It costs $5, or $7 with tax',
   'a*b*c and 2 * 3 * 4',
   'snake_case_name',
+  'a==b or c==d, and x == y == z',
   'List<String>',
   'if x <a and y> b',
 ])('leaves %j as it is', (text) => {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getTextDirection } from '../../../core/content/getTextDirection';
+import { SourceQuote } from '../../../shared/components/content/SourceQuote';
 import { StyledText } from '../../../shared/components/labels/StyledText';
 import { CORNER_RADII, SPACING } from '../../../shared/theme/dimensions';
 import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
@@ -11,7 +12,8 @@ import { useStyleSheet } from '../../../shared/theme/useStyleSheet';
  *
  * @param {{ item: import('../../../core/courses/itemRepository').Item }} props
  */
-export function SourceCitation({ item: { sourceQuote, sourcePage, language } }) {
+export function SourceCitation({ item }) {
+  const { sourceQuote, sourcePage } = item;
   const { t } = useTranslation();
   const styles = useStyleSheet(defineStyles);
   if (!sourceQuote) {
@@ -26,9 +28,7 @@ export function SourceCitation({ item: { sourceQuote, sourcePage, language } }) 
             ? t('study.feedback.sourceWithPage', { page: sourcePage })
             : t('study.feedback.source')}
         </StyledText>
-        <StyledText variant="caption" color="onSurfaceVariant" language={language}>
-          {sourceQuote}
-        </StyledText>
+        <SourceQuote item={item} variant="caption" color="onSurfaceVariant" />
       </View>
     </View>
   );
