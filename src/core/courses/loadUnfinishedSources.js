@@ -19,7 +19,6 @@ import { IS_PAGE_SELECTED } from '../generation/pageRepository';
  * @property {number} completedCount
  * @property {number} totalCount Without excluded parts and deselected chapters.
  * @property {FailedPart[]} failedParts Those whose content is at fault. An outage fails no part.
- * @property {boolean} hasAdditions Whether "More questions" has sections left.
  * @property {boolean} canExclude Whether the source has content apart from `failedParts`.
  */
 
@@ -41,7 +40,6 @@ function countChunks(connection, source) {
   return connection.getFirstAsync(
     `SELECT COUNT(*) FILTER (WHERE status <> 'excluded') AS totalCount,
        COUNT(*) FILTER (WHERE status = 'covered' AND pendingUpdate IS NULL) AS completedCount,
-       COUNT(*) FILTER (WHERE pendingUpdate = 'add') AS additionCount,
        COUNT(*) FILTER (WHERE status = 'failed') AS failedCount
      FROM source_chunks WHERE sourceId = ? AND ${IS_CHUNK_SELECTED}`,
     [source.id],
@@ -88,7 +86,6 @@ async function loadSourceProgress(connection, source) {
     source,
     ...computeStage(source, pages, chunks),
     failedParts: [...groupFailedPages(source, failedPages), ...failedSections],
-    hasAdditions: chunks.additionCount > 0,
     canExclude: pages.readCount > 0 || chunks.totalCount > chunks.failedCount,
   };
 }

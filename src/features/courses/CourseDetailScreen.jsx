@@ -6,7 +6,6 @@ import { CourseContentList } from './components/detail/CourseContentList';
 import { CourseDetailFooter } from './components/detail/CourseDetailFooter';
 import { CourseMenuButton } from './components/detail/CourseMenuButton';
 import { CourseOverview } from './components/detail/CourseOverview';
-import { useExhaustedSourceNotice } from './hooks/useExhaustedSourceNotice';
 import { useQuestionList } from './hooks/useQuestionList';
 import { loadCourseDetail } from '../../core/courses/loadCourseDetail';
 import { ScreenHeader } from '../../shared/components/layout/ScreenHeader';
@@ -38,7 +37,6 @@ export function CourseDetailScreen({ route }) {
   );
   const questions = useQuestionList(courseId);
   const detail = query.data;
-  useExhaustedSourceNotice(detail);
 
   if (!detail) {
     return <MissingRecordScreen query={query} namespace="courseDetail" navigationButton="back" />;
