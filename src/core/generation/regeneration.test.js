@@ -169,6 +169,18 @@ test.each([
   ).not.toContain(items[2].prompt);
 });
 
+test('does not bring back a deleted question in other words', async () => {
+  const items = createFakeItems(listRequests(runtime)[0].text);
+  await deleteItem(originalIds[2]);
+  runtime.apiClient.enqueueResponse('generateItems', {
+    items: [...items, { ...items[2], prompt: 'In other words' }],
+  });
+
+  await regenerateCourse();
+
+  expect(await selectValues(runtime, 'SELECT prompt FROM items')).not.toContain('In other words');
+});
+
 test('queues nothing if every item was answered', async () => {
   await Promise.all(originalIds.map(markAnswered));
 

@@ -38,6 +38,15 @@ test('an oral answer does not wait behind an import', async () => {
   expect(harness.calls.at(-1).methodName).toBe('evaluateOralAnswer');
 });
 
+test('a lost connection is reported although another request is still in line', async () => {
+  await startRefusedRequest();
+  await harness.startRequest({ methodName: 'recognizeImages' });
+
+  await harness.rejectLastCall('offline');
+
+  expect(harness.getWaitReasons()).toEqual({ source: 'offline' });
+});
+
 test('a refused photo is uploaded once more, however long the wait', async () => {
   await startRefusedRequest({ methodName: 'recognizeImages' });
 
