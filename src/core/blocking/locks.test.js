@@ -1,3 +1,4 @@
+import { getLocks } from './locks';
 import { describeBlockedState } from './describeBlockedState';
 import {
   createBlockedRuntime,
@@ -7,6 +8,7 @@ import {
   shiftClock,
 } from '../../../test/blockingHelpers';
 import { MINUTE_MS } from '../../platform/time/timeUnits';
+import { createRun, skipRunPhase } from '../pomodoro/runTransitions';
 import { saveSettings } from '../settings/saveSettings';
 
 let runtime;
@@ -153,4 +155,12 @@ describe('under the focus rule', () => {
 
     expect(listShieldedApps()).toEqual([]);
   });
+});
+
+test('a period that starts during a break is the next lock', () => {
+  const now = new Date(2027, 2, 10, 22, 58).getTime();
+  const run = createRun('run', { workMinutes: 25, breakMinutes: 5, cycleCount: 4 }, now);
+  const settings = { isFocusLockEnabled: true, lockPeriods: [createPeriod('23:00', '7:00')] };
+
+  expect(getLocks(settings, skipRunPhase(run, now), now).nextLock.kind).toBe('bedtime');
 });

@@ -56,6 +56,7 @@ test.each([
   ['a higher difficulty', () => saveDifficulty(3)],
   ['a restore', () => restoreBackup(runtime, { uri: 'file:///backup', name: 'backup' })],
   ['deleting all data', () => deleteAllData(runtime)],
+  ['an earlier end', () => saveSettings(runtime, { strictModeEndsAt: Date.now() })],
   ['ending at once', () => saveSettings(runtime, { isStrictModeEnabled: false })],
 ])('refuses %s and changes nothing', async (_, applyChange) => {
   const expectedRules = await readRules();

@@ -85,3 +85,24 @@ test('refuses to undo a checked answer', async () => {
 
   expect(await undoAnswer(runtime, await answerItem(runtime, 1, NOW, 'type'))).toBe(false);
 });
+
+test('refuses to undo an answer that a later one follows', async () => {
+  const runtime = await createRuntimeWithItem(0);
+  const undoRecord = await answerItem(runtime, 1);
+  await answerItem(runtime, 1, NOW + HOUR_MS);
+
+  expect(await undoAnswer(runtime, undoRecord)).toBe(false);
+});
+
+test("keeps the day's spent minutes when its only answer is undone", async () => {
+  const runtime = await createTestRuntime({
+    courses: [{ items: [{ id: 'item' }] }],
+    dailyActivity: { '2027-02-10': { minutesSpent: 5 } },
+  });
+
+  await undoAnswer(runtime, await answerItem(runtime, 1));
+
+  expect(await selectRows(runtime, 'SELECT minutesSpent FROM daily_activity')).toEqual([
+    { minutesSpent: 5 },
+  ]);
+});

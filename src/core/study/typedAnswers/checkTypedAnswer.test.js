@@ -71,6 +71,7 @@ describe.each(
       ['recieve', 'receive'],
       ['osmossis', 'osmosis'],
       ['ribozome', 'ribosome'],
+      ['enzime', 'enzyme'],
       ['nitochondria', 'mitochondria'],
     ],
     'a synonym': [
@@ -153,11 +154,15 @@ describe.each(
       ['horse', 'house'],
       ['hypotonic', 'hypertonic'],
       ['atypical', 'typical'],
+      ['vitamin D', 'vitamin'],
       ['efferent', 'afferent'],
       ['私が学生です', '私は学生です', 'ja'],
       ['le biblioteca', 'la biblioteca'],
     ],
-    'two typos': [['ribozome membrame', 'ribosome membrane']],
+    'two typos': [
+      ['ribozome membrame', 'ribosome membrane'],
+      ['ribozzome', 'ribosome'],
+    ],
     'a part that is no synonym': [
       ['km', 'km/h'],
       ['2', '2, 3, 5'],
