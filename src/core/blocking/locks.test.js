@@ -1,5 +1,5 @@
-import { getLocks } from './locks';
 import { describeBlockedState } from './describeBlockedState';
+import { getLocks } from './locks';
 import {
   createBlockedRuntime,
   createPeriod,

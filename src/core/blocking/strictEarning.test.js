@@ -5,7 +5,7 @@ import { readBalanceMinutes } from '../../../test/blockingHelpers';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { runPlanQuery } from '../../../test/planHelpers';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../platform/time/timeUnits';
-import { insertItems } from '../courses/itemRepository';
+import { deleteItemRow, insertItems } from '../courses/itemRepository';
 import { saveItem } from '../courses/saveItem';
 import { createRuntime } from '../createRuntime';
 import { loadDailyPlan } from '../study/plan/loadDailyPlan';
@@ -99,6 +99,12 @@ describe('after a wrong answer', () => {
     runtime = await createRuntime(runtime);
 
     await expect(answerItem({}, NOON + 10 * SECOND_MS - 1)).rejects.toThrow(StrictModeError);
+  });
+
+  test('deleting its item does not end the hold', async () => {
+    await runtime.database.runTransaction((connection) => deleteItemRow(connection, 'other'));
+
+    await expect(answerItem({}, NOON + SECOND_MS)).rejects.toThrow(StrictModeError);
   });
 
   test('an answer earns after 10 seconds', async () => {

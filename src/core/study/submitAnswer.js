@@ -1,4 +1,4 @@
-import { computeContinueTime, getContinueTime } from './answerHold';
+import { getContinueTime, startHoldIfRequired } from './answerHold';
 import { applyAnswerTotals } from './answerTotals';
 import { isPassingGrade } from './grades';
 import { listMilestones } from './milestones';
@@ -124,6 +124,7 @@ export function submitAnswer(runtime, answer, now) {
     if (!answer.isRelearning) {
       await updateReviewState(connection, item.id, computeReviewState(item, nextSchedule, attempt));
     }
+    const continueAt = await startHoldIfRequired(connection, attempt, settings);
     if (minutesEarned > 0) {
       await appendLedgerEntry(connection, {
         id,
@@ -139,7 +140,7 @@ export function submitAnswer(runtime, answer, now) {
       minutesEarned,
       cooldownEndsAt: getEarningCooldownEnd(item, now),
       strictRestriction: getStrictRestriction(earningState, settings, now),
-      continueAt: computeContinueTime(attempt, settings, now),
+      continueAt,
       intervalDays: nextSchedule?.intervalDays ?? null,
       balanceMinutes: item.balanceMinutes + minutesEarned,
       answeredAt: now,

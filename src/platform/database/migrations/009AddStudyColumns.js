@@ -22,6 +22,9 @@ export const ADD_STUDY_COLUMNS = `
   ALTER TABLE items ADD COLUMN isCheckable INTEGER NOT NULL DEFAULT 1; -- 0 if it can only be flipped
   UPDATE items SET isCheckable = 0 WHERE type = 'flashcard' AND length(answer) > 160;
 
+  ALTER TABLE sessions ADD COLUMN heldUntil INTEGER; -- strict mode's wait after its last wrong answer
+  CREATE INDEX sessions_by_hold ON sessions (heldUntil) WHERE heldUntil IS NOT NULL;
+
   CREATE INDEX items_by_note ON items (noteKey, courseId) WHERE noteKey IS NOT NULL;
 
   -- These hold only items that can be studied, and cover the columns that the daily plan reads.
