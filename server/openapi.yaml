@@ -332,7 +332,7 @@ components:
         explanation: { type: string, minLength: 1, maxLength: 600 }
         sourceQuote:
           type: string
-          description: One to three sentences that support the answer, verbatim from the text.
+          description: Consecutive sentences that support the answer, verbatim from the text.
           minLength: 1
 
     GenerateResponse:

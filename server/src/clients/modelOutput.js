@@ -4,9 +4,9 @@ const CODE_FENCE_PATTERN = /^```(?:json)?(.*)```$/is;
 
 // In JSON, a TeX command with one backslash is an escape: \frac, \times, \beta, \rho.
 const CONTROL_CHARACTER_PATTERN = /(?!\n|\r\n)\p{Cc}/u;
-// \neq and \nu become a line break, which is valid only between sentences.
+// \neq and \nu become a line break, which is valid only between sentences and after TeX's \\.
 const BROKEN_TEX_COMMAND_PATTERN =
-  /\n(?:abla|e|eg|eq|ot|otin|u)(?![\p{L}-])|\\[([](?:(?!\\[)\]]).)*\n(?=\p{L})/u;
+  /\n(?:abla|e|eg|eq|ot|otin|u)(?![\p{L}-])|\\[([](?:(?!\\[)\]]).)*(?<!\\\\ ?)\n(?=\p{L})/u;
 
 /**
  * @param {string} content The message of a completion.

@@ -4,6 +4,9 @@
  *   range from which each requested item is to be written.
  */
 
+// An oral item needs the most material, and a flashcard the least.
+const ALLOCATION_ORDER = ['oral', 'quiz', 'flashcard'];
+
 /**
  * @param {import('./splitSentences.js').Sentence[]} sentences
  * @param {import('./splitParagraphs.js').TextRange[]} textRanges
@@ -44,8 +47,20 @@ export function planEvenItems(itemCounts, sentenceCount) {
   );
 }
 
+function countSentencesPerItem({ range: [firstIndex, lastIndex], itemCount }) {
+  return (lastIndex - firstIndex + 1) / (itemCount + 1);
+}
+
+function compareAllocations(first, second) {
+  return (
+    Math.sign(first.itemCount) - Math.sign(second.itemCount) ||
+    countSentencesPerItem(second) - countSentencesPerItem(first)
+  );
+}
+
 /**
- * Assigns items to `ranges` in rotation: first those that `citedRanges` miss, the longest first.
+ * Assigns one item to each of `ranges` that `citedRanges` miss, the longest first, and further
+ * items in proportion to the ranges' lengths.
  *
  * @param {import('./itemSchemas.js').ItemCounts} itemCounts
  * @param {SentenceRange[]} ranges Not empty.
@@ -53,18 +68,22 @@ export function planEvenItems(itemCounts, sentenceCount) {
  * @returns {ItemPlan}
  */
 export function planFocusedItems(itemCounts, ranges, citedRanges) {
-  const isCited = (range) => overlapsAnyRange(range, citedRanges);
-  const getLength = ([firstIndex, lastIndex]) => lastIndex - firstIndex;
-  const sortedRanges = ranges.toSorted(
-    (first, second) => isCited(first) - isCited(second) || getLength(second) - getLength(first),
-  );
-  let itemIndex = 0;
-  return Object.fromEntries(
-    Object.entries(itemCounts).map(([type, count]) => [
+  const allocations = ranges.map((range) => ({
+    range,
+    itemCount: overlapsAnyRange(range, citedRanges) ? 1 : 0,
+  }));
+  function allocateRange() {
+    const [allocation] = allocations.toSorted(compareAllocations);
+    allocation.itemCount++;
+    return allocation.range;
+  }
+  const rangesByType = Object.fromEntries(
+    ALLOCATION_ORDER.map((type) => [
       type,
-      Array.from({ length: count }, () => sortedRanges[itemIndex++ % ranges.length]),
+      Array.from({ length: itemCounts[type] ?? 0 }, allocateRange),
     ]),
   );
+  return Object.fromEntries(Object.keys(itemCounts).map((type) => [type, rangesByType[type]]));
 }
 
 /**

@@ -3,7 +3,9 @@ import { hasControlCharacter } from '../clients/modelOutput.js';
 import { LIMITS } from '../contract.js';
 
 const MISCONCEPTION_COUNT = 3;
-const MAX_CITED_SENTENCE_COUNT = 3;
+
+/** Enough for a list with its introduction, because each list item counts as a sentence. */
+export const MAX_CITED_SENTENCE_COUNT = 8;
 
 /** The values of `excerptKind` with which the model says that there is nothing to learn. */
 export const NON_CONTENT_KINDS = ['licence', 'contents', 'references', 'index', 'titles'];

@@ -27,10 +27,15 @@ import { ITEM_SCHEMAS, normalizeForComparison } from './itemSchemas.js';
  * @property {string[]} existingPrompts
  */
 
+// Longer than any sentence, so a quote always has one.
+const MAX_QUOTE_LENGTH = 1000;
 const EXAMPLE_TEXTS = [EXAMPLE_QUIZ.prompt, EXAMPLE_QUIZ.answer, EXAMPLE_QUIZ.explanation];
 
 function getCitedRange({ sentenceIndex, sentenceCount }, sentences) {
-  return [sentenceIndex, Math.min(sentenceIndex + sentenceCount, sentences.length) - 1];
+  const citedSentences = sentences
+    .slice(sentenceIndex, sentenceIndex + sentenceCount)
+    .filter(({ end }) => end - sentences[sentenceIndex].start <= MAX_QUOTE_LENGTH);
+  return [sentenceIndex, sentenceIndex + citedSentences.length - 1];
 }
 
 function findRejectionReason(fields, request, usedPrompts) {

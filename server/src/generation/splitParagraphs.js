@@ -38,8 +38,13 @@ function isStructuralBreak(line, nextLine) {
   );
 }
 
-// A PDF spreads a displayed formula over lines that have no word.
-function isFormulaLine(line) {
+/**
+ * A PDF spreads a displayed formula over lines that have no word.
+ *
+ * @param {string} line
+ * @returns {boolean}
+ */
+export function isFormulaLine(line) {
   return !WORD_PATTERN.test(line);
 }
 

@@ -1,4 +1,4 @@
-import { splitParagraphs } from './splitParagraphs.js';
+import { isFormulaLine, splitParagraphs } from './splitParagraphs.js';
 
 const MAX_SENTENCE_LENGTH = 600;
 const LONG_SENTENCE_SEPARATORS = ['; ', '\n', ', ', ' '];
@@ -8,6 +8,8 @@ const LONG_SENTENCE_SEPARATORS = ['; ', '\n', ', ', ' '];
 const NON_FINAL_PERIOD_PATTERN =
   /(?:^|[\s(.])(?:\p{L}?|\d{1,2}|Abb|al|approx|Bsp|bzgl|bzw|ca|cf|Def|Dr|Eqs?|Figs?|Kap|Mme|Mrs?|Ms|No|Nr|pp|Prof|Ref|Sec|sog|Sra?|St|Tab|vgl|[Vv]ol|vs|[Рр]ис|см)\.\s*$/u;
 const CONTINUATION_START_PATTERN = /^[\p{Ll}\p{Pe}\p{Sm},.;:/]/u;
+// A slide's list item can share its line with a label of the diagram beside it.
+const INLINE_BULLET_PATTERN = /(?= • ?\p{L}{4})/u;
 const OPENING_BRACKET_PATTERN = /[([{（「]/g;
 const CLOSING_BRACKET_PATTERN = /[)\]}）」]/g;
 
@@ -26,6 +28,7 @@ function isFalseBoundary(before, after) {
     before.length + after.length <= MAX_SENTENCE_LENGTH &&
     (NON_FINAL_PERIOD_PATTERN.test(before) ||
       CONTINUATION_START_PATTERN.test(after) ||
+      isFormulaLine(after) ||
       hasOpenBracket(before))
   );
 }
@@ -72,6 +75,7 @@ export function splitSentences(text) {
   let end = 0;
   return splitParagraphs(text)
     .flatMap((paragraph) => splitAtSentenceEnds(text.slice(paragraph.start, paragraph.end)))
+    .flatMap((segment) => segment.split(INLINE_BULLET_PATTERN))
     .flatMap(splitLongSegment)
     .map((segment) => segment.trim())
     .filter((sentence) => sentence !== '')

@@ -35,6 +35,10 @@ describe('hasControlCharacter', () => {
     expect(hasControlCharacter('\\(a \nmid b\\)')).toBe(true);
   });
 
+  test('accepts a line break after the end of a row of a formula', () => {
+    expect(hasControlCharacter('\\[v = 1 \\\\\ni = 2\\]')).toBe(false);
+  });
+
   test.each(['First point.\nnext point', '\\(a \\neq b\\)\nSo they differ.', '\\[\n\\frac12\n\\]'])(
     'accepts %j',
     (text) => {

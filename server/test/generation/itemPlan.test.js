@@ -27,6 +27,21 @@ test('assigns each focused range one item before the longest gets a second', () 
   });
 });
 
+test('assigns further items in proportion to the lengths of the ranges', () => {
+  const ranges = [
+    [0, 1],
+    [2, 21],
+  ];
+
+  expect(planFocusedItems({ quiz: 4 }, ranges, []).quiz.join(' ')).toBe('2,21 0,1 2,21 2,21');
+});
+
+test('assigns the longest range to the oral item', () => {
+  expect(planFocusedItems({ quiz: 1, flashcard: 1, oral: 1 }, SLIDES, []).oral).toEqual([
+    SLIDES[1],
+  ]);
+});
+
 test('assigns a retry to the range that is not cited yet', () => {
   expect(planFocusedItems({ quiz: 1 }, SLIDES, [[4, 5]])).toEqual({ quiz: [SLIDES[0]] });
 });

@@ -41,6 +41,29 @@ test.each([
   expect(item.sourceQuote).toBe(expectedQuote);
 });
 
+test('quotes a list together with its introduction', () => {
+  const text = 'A cell contains:\n• a nucleus\n• ribosomes\n• lysosomes\n• mitochondria';
+
+  const { citedItems } = parseQuiz(
+    { sentenceIndex: 0, sentenceCount: 5 },
+    { text, sentences: splitSentences(text) },
+  );
+
+  expect(citedItems[0].item.sourceQuote).toBe(text);
+});
+
+test('ends a quote with the last sentence that fits in 1,000 characters', () => {
+  const sentence = `Cells ${'grow and '.repeat(45)}divide.`;
+  const text = [sentence, sentence, sentence].join(' ');
+
+  const { citedItems } = parseQuiz(
+    { sentenceIndex: 0, sentenceCount: 3 },
+    { text, sentences: splitSentences(text) },
+  );
+
+  expect(citedItems[0].item.sourceQuote).toBe(`${sentence} ${sentence}`);
+});
+
 test.for([
   ['misconceptions: too_small', { misconceptions: ['a', 'b'] }],
   ['misconceptions: too_big', { misconceptions: ['a', 'b', 'c', 'd'] }],

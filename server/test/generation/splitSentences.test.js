@@ -28,6 +28,7 @@ test.each([
   ['a heading from its paragraph', ['Cell organelles', SENTENCES[0], SENTENCES[1]], '\n'],
   ['a word list', ['der Hund – the dog', 'die Katze – the cat', 'das Haus\tthe house'], '\n'],
   ['wrapped list items', ['• as population is below L*,\noutput is high', '•so it grows'], '\n'],
+  ['a list item from a label on its line', ['y = f(x)', '• output rises'], ' '],
   ['Markdown table rows', ['| atp | energy |', '| dna | genes |'], '\n'],
 ])('splits %s', (description, sentences, separator) => {
   expect(splitTexts(sentences.join(separator))).toEqual(sentences);
@@ -44,6 +45,7 @@ test.each([
   ['a German abbreviation or ordinal', 'Im 19. Jahrhundert entdeckte man z. B. Mitochondrien.'],
   ['a period in brackets', 'Rhythms shift during bed rest (see Ng et al. 2019. Table 2) by hours.'],
   ['a factorial or an ellipsis', 'The product 1, 2, . . . , n is n! = n(n − 1)! for any n.'],
+  ['a factorial in a numerator', 'The number of orders is\nP(n, r) = n!\n(n − r)!'],
   ['a formula over several lines', 'The sum of the terms is\nS =\nn(a + b)\n2\nfor every n.'],
   [
     'a wrap before a capital',

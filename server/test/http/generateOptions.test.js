@@ -25,8 +25,8 @@ test('gives every one of focusRanges an item, in the types of itemCounts', async
   const { body } = await postGenerate(server, { focusRanges, itemCounts: { quiz: 1, oral: 1 } });
 
   expect(body.items).toMatchObject([
-    { type: 'quiz', sourceQuote: SENTENCES[1] },
-    { type: 'oral', sourceQuote: SENTENCES[2] },
+    { type: 'quiz', sourceQuote: SENTENCES[2] },
+    { type: 'oral', sourceQuote: SENTENCES[1] },
   ]);
 });
 

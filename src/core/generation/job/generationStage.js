@@ -1,6 +1,5 @@
 import { dropRepeatedItems, selectNewItems } from './coverage';
 import { requestChunkItems } from './requestChunkItems';
-import { collapseWhitespace } from '../../content/collapseWhitespace';
 import { findCourse } from '../../courses/courseRepository';
 import { insertItems } from '../../courses/itemRepository';
 import {
@@ -13,6 +12,7 @@ import { getChunk, listQueuedChunks, updateChunks } from '../chunkRepository';
 import { MAX_REQUESTS_IN_FLIGHT } from '../requests/createEndpointQueue';
 import { findSource, getItemSortOrder } from '../sourceRepository';
 import { hasPageNumbers } from '../sourceTypes';
+import { formatQuote } from '../text/formatQuote';
 import { findQuotePage } from '../text/pagedChunks';
 
 /**
@@ -54,7 +54,7 @@ function createItemRow({ source, chunk }, item, id) {
     origin: 'generated',
     contentFormat: 'tex',
     // The line breaks inside a quoted sentence are those of the page's layout.
-    sourceQuote: collapseWhitespace(item.sourceQuote),
+    sourceQuote: formatQuote(item.sourceQuote),
     sourcePage: hasPageNumbers(source) ? findQuotePage(chunk, item.sourceQuote) : null,
   };
 }

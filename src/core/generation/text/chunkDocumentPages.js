@@ -53,7 +53,7 @@ function splitSlidesIntoChunks(slides, hasMorePages) {
   const groupSize = hasMorePages ? MAX_SLIDES_PER_CHUNK : slides.length / groupCount;
   return Array.from({ length: groupCount }, (_, index) =>
     slides.slice(Math.round(index * groupSize), Math.round((index + 1) * groupSize)),
-  ).flatMap(splitPagesIntoChunks);
+  ).flatMap((group) => splitPagesIntoChunks(group, { isSlideDeck: true }));
 }
 
 /**

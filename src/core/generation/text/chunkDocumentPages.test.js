@@ -98,6 +98,14 @@ test('keeps the text before and after references on one page', () => {
   ]);
 });
 
+test('starts a paragraph at a slide that begins in lower case', () => {
+  const slides = createPages(`${PROSE}\n• names help`, 'hours = 35');
+
+  const [chunk] = chunkDocumentPages(slides, { isSlideDeck: true });
+
+  expect(chunk.text).toContain('names help\n\nhours');
+});
+
 test('follows references onto the next page', () => {
   expect(listReasons(`References\n${REFERENCE_ENTRIES}`, REFERENCE_ENTRIES, PROSE)).toEqual([
     'references',

@@ -5,12 +5,14 @@ const LOWERCASE_START_PATTERN = /^\p{Ll}/u;
 
 /** @typedef {Pick<import('../chunkRepository').SourceChunk, 'text' | 'pageStarts'>} PagedChunk */
 
-function getPageSeparator(page, nextPage) {
+function getPageSeparator(page, nextPage, isSlideDeck) {
   if (!nextPage) {
     return '';
   }
   const continuesSentence =
-    !SENTENCE_END_PATTERN.test(page.text.slice(-2)) && LOWERCASE_START_PATTERN.test(nextPage.text);
+    !isSlideDeck &&
+    !SENTENCE_END_PATTERN.test(page.text.slice(-2)) &&
+    LOWERCASE_START_PATTERN.test(nextPage.text);
   return continuesSentence ? '\n' : '\n\n';
 }
 
@@ -18,11 +20,12 @@ function getPageSeparator(page, nextPage) {
  * Joins `pages` and splits them into chunks that record where each page starts.
  *
  * @param {{ pageNumber: number, text: string }[]} pages In order, none of them empty.
+ * @param {{ isSlideDeck?: boolean }} [options] No sentence continues on the next slide.
  * @returns {PagedChunk[]}
  */
-export function splitPagesIntoChunks(pages) {
+export function splitPagesIntoChunks(pages, { isSlideDeck = false } = {}) {
   const pageTexts = pages.map(
-    (page, index) => page.text + getPageSeparator(page, pages[index + 1]),
+    (page, index) => page.text + getPageSeparator(page, pages[index + 1], isSlideDeck),
   );
   let pageIndex = 0;
   let offsetInPage = 0;

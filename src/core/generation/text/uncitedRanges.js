@@ -30,7 +30,7 @@ function isHeading(text) {
   );
 }
 
-/** A stored quote has its whitespace collapsed, so any whitespace of `text` matches a space. */
+/** A stored quote differs from `text` in its whitespace, so any whitespace matches. */
 function findQuoteRanges(text, sourceQuote) {
   const pattern = sourceQuote
     .trim()
