@@ -30,7 +30,7 @@ test('refusing both permissions leads to Home with blocking disabled', async ({
 
   await app.getByRole('button', { name: 'Skip' }).click();
   await continueFrom('Connect Screen Time');
-  await continueFrom('Screen time access is off');
+  await continueFrom('Screen Time access is off');
   await continueFrom('Turn on notifications');
   await continueFrom('Notifications are off');
 

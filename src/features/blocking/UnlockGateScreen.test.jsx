@@ -201,7 +201,7 @@ test('replaces the unlock offer with a notice when access is revoked', async () 
   runtime.deviceActivityLibrary.revokeInSettings();
   await act(() => runtime.blocking.reconcileShield());
 
-  expect(await screen.findByText('Screen time access is off')).toBeOnTheScreen();
+  expect(await screen.findByText('Screen Time access is off')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Unlock for/ })).not.toBeOnTheScreen();
 });
 

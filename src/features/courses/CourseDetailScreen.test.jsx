@@ -30,7 +30,7 @@ test('shows the three stages', async () => {
 test('counts the items by type, without a count of zero', async () => {
   await openCourse({ items: [{ type: 'quiz' }, { type: 'quiz' }, { type: 'oral' }] });
 
-  expect(screen.getByText('2 quiz · 1 oral')).toBeOnTheScreen();
+  expect(screen.getByText('2 quizzes · 1 oral')).toBeOnTheScreen();
 });
 
 test('shows the figures of the daily plan', async () => {

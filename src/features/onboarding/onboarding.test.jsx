@@ -70,7 +70,7 @@ describe('on an iPhone', () => {
     await pressButton('Skip');
 
     await pressButton('Continue');
-    await findHeading('Screen time access is off');
+    await findHeading('Screen Time access is off');
     await pressButton('Continue');
 
     expect(await findHeading('Turn on notifications')).toBeOnTheScreen();
