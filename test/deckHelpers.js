@@ -1,4 +1,5 @@
 import { createAnkiPackage } from './createAnkiPackage';
+import { selectRows } from './createTestRuntime';
 import { importDeck } from '../src/core/decks/importDeck';
 import { readDeck } from '../src/core/decks/readDeck';
 
@@ -52,6 +53,14 @@ export async function readDeckFile(runtime, name, content, options) {
  */
 export async function readNotes(runtime, notes, packageOptions) {
   return readDeckFile(runtime, 'deck.apkg', await createAnkiPackage(notes, packageOptions));
+}
+
+/**
+ * @param {Runtime} runtime
+ * @returns {Promise<object[]>} Every row of `items`, in insertion order.
+ */
+export function listItems(runtime) {
+  return selectRows(runtime, 'SELECT * FROM items ORDER BY rowid');
 }
 
 /**

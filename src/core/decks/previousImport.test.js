@@ -1,6 +1,6 @@
 import { restoreBackupText, writeBackupText } from '../../../test/backupHelpers';
 import { createTestRuntime, selectRows } from '../../../test/createTestRuntime';
-import { readNotes, readText, storeDeck } from '../../../test/deckHelpers';
+import { listItems, readNotes, storeDeck } from '../../../test/deckHelpers';
 import { deleteItemRow } from '../courses/itemRepository';
 import { saveItem } from '../courses/saveItem';
 import { deleteChapterRow } from '../generation/chapterRepository';
@@ -26,10 +26,6 @@ async function importNotes(notes, choices) {
   return storeDeck(runtime, await readNotes(runtime, notes), choices);
 }
 
-function listItems() {
-  return selectRows(runtime, 'SELECT * FROM items ORDER BY rowid');
-}
-
 beforeEach(async () => {
   runtime = await createTestRuntime();
 });
@@ -39,7 +35,7 @@ describe('importing a package again', () => {
 
   beforeEach(async () => {
     await importNotes([CAT_NOTE]);
-    [item] = await listItems();
+    [item] = await listItems(runtime);
   });
 
   test('changes nothing if the package is the same', async () => {
@@ -48,19 +44,24 @@ describe('importing a package again', () => {
       newCount: 0,
       updatedCount: 0,
     });
-    expect(await listItems()).toEqual([item]);
+    expect(await listItems(runtime)).toEqual([item]);
   });
 
   test('adds a new note to the same source, although the numeric ids changed', async () => {
     await importNotes([DOG_NOTE, CAT_NOTE]);
 
-    expect(await listItems()).toMatchObject([item, { prompt: 'chien', sourceId: item.sourceId }]);
+    expect(await listItems(runtime)).toMatchObject([
+      item,
+      { prompt: 'chien', sourceId: item.sourceId },
+    ]);
   });
 
   test('takes the content of a newer note', async () => {
     await importNotes([REVISED_NOTE]);
 
-    expect(await listItems()).toMatchObject([{ id: item.id, prompt: 'le chat', isEdited: 0 }]);
+    expect(await listItems(runtime)).toMatchObject([
+      { id: item.id, prompt: 'le chat', isEdited: 0 },
+    ]);
   });
 
   test('ignores the content of an older note', async () => {
@@ -68,7 +69,7 @@ describe('importing a package again', () => {
 
     await importNotes([CAT_NOTE]);
 
-    expect(await listItems()).toMatchObject([{ prompt: 'le chat' }]);
+    expect(await listItems(runtime)).toMatchObject([{ prompt: 'le chat' }]);
   });
 
   test('keeps an edit', async () => {
@@ -80,7 +81,7 @@ describe('importing a package again', () => {
 
     await importNotes([REVISED_NOTE]);
 
-    expect(await listItems()).toMatchObject([{ prompt: 'chat', answer: 'tomcat' }]);
+    expect(await listItems(runtime)).toMatchObject([{ prompt: 'chat', answer: 'tomcat' }]);
   });
 
   test('keeps a deletion', async () => {
@@ -88,7 +89,7 @@ describe('importing a package again', () => {
 
     await importNotes([REVISED_NOTE]);
 
-    expect(await listItems()).toEqual([]);
+    expect(await listItems(runtime)).toEqual([]);
   });
 
   test('keeps the schedule of a card that was answered in the app', async () => {
@@ -98,19 +99,19 @@ describe('importing a package again', () => {
       { itemId: item.id, session, grade: 1, studySeconds: 5 },
       Date.now(),
     );
-    const expectedItems = await listItems();
+    const expectedItems = await listItems(runtime);
 
     await importNotes([
       { ...RESTUDIED_NOTE, cards: [{ type: 2, ivl: 99, reviews: [{ id: Date.now() + 1000 }] }] },
     ]);
 
-    expect(await listItems()).toEqual(expectedItems);
+    expect(await listItems(runtime)).toEqual(expectedItems);
   });
 
   test('takes the later reviews of a card that was answered only in Anki', async () => {
     await importNotes([RESTUDIED_NOTE]);
 
-    expect(await listItems()).toMatchObject([{ intervalDays: 99 }]);
+    expect(await listItems(runtime)).toMatchObject([{ intervalDays: 99 }]);
     expect(await selectRows(runtime, 'SELECT answeredAt FROM attempts')).toEqual([
       { answeredAt: 1000 },
       { answeredAt: 2000 },
@@ -139,7 +140,7 @@ describe('importing a package again', () => {
 });
 
 describe('a deck that gains subdecks', () => {
-  const createNote = (guid, deck) => ({ guid, deck, fields: [guid, 'answer'] });
+  const createSubdeckNote = (guid, deck) => ({ guid, deck, fields: [guid, 'answer'] });
 
   async function listChapterTitles() {
     const rows = await selectRows(
@@ -150,22 +151,22 @@ describe('a deck that gains subdecks', () => {
   }
 
   test('gives a chapter to the cards of its first subdeck, and to their reverses', async () => {
-    const firstNote = createNote('a', 'French::Week 1');
+    const firstNote = createSubdeckNote('a', 'French::Week 1');
     const { courseId } = await importNotes([firstNote]);
     await saveStudyOptions(runtime, courseId, { hasBothDirections: true });
 
-    await importNotes([firstNote, createNote('b', 'French::Week 2')]);
+    await importNotes([firstNote, createSubdeckNote('b', 'French::Week 2')]);
 
     expect(await listChapterTitles()).toEqual(['Week 1', 'Week 1', 'Week 2', 'Week 2']);
   });
 
   test('does not bring back a deleted chapter', async () => {
-    const notes = [createNote('a', 'Week 1'), createNote('b', 'Week 2')];
+    const notes = [createSubdeckNote('a', 'Week 1'), createSubdeckNote('b', 'Week 2')];
     await importNotes(notes);
     const [chapter] = await selectRows(runtime, "SELECT * FROM chapters WHERE title = 'Week 1'");
     await runtime.database.runTransaction((connection) => deleteChapterRow(connection, chapter));
 
-    await importNotes([...notes, createNote('c', 'Week 3')]);
+    await importNotes([...notes, createSubdeckNote('c', 'Week 3')]);
 
     expect(await selectRows(runtime, 'SELECT title FROM chapters ORDER BY chapterIndex')).toEqual([
       { title: 'Week 2' },
@@ -174,13 +175,13 @@ describe('a deck that gains subdecks', () => {
   });
 
   test('adds to the chapter of a subdeck whose title now includes its parent', async () => {
-    const notes = [createNote('a', 'Fall::Week 1'), createNote('b', 'Fall::Week 2')];
+    const notes = [createSubdeckNote('a', 'Fall::Week 1'), createSubdeckNote('b', 'Fall::Week 2')];
     await importNotes(notes);
 
     await importNotes([
       ...notes,
-      createNote('c', 'Fall::Week 1'),
-      createNote('d', 'Spring::Week 1'),
+      createSubdeckNote('c', 'Fall::Week 1'),
+      createSubdeckNote('d', 'Spring::Week 1'),
     ]);
 
     expect(await listChapterTitles()).toEqual(['Week 1', 'Week 2', 'Week 1', 'Spring · Week 1']);
@@ -199,7 +200,7 @@ describe('a note with a picture', () => {
 
     await importWithMedia([note]);
 
-    expect(await listItems()).toMatchObject([
+    expect(await listItems(runtime)).toMatchObject([
       { prompt: `chat<img src="${runtime.mediaFiles.listNames()}">` },
     ]);
   });
@@ -216,7 +217,7 @@ describe('a note with a picture', () => {
 
     await importWithMedia([note]);
 
-    expect(await listItems()).toMatchObject([{ prompt: 'le chat' }]);
+    expect(await listItems(runtime)).toMatchObject([{ prompt: 'le chat' }]);
   });
 
   test('keeps the picture if a newer export has no media', async () => {
@@ -224,7 +225,7 @@ describe('a note with a picture', () => {
 
     await importNotes([{ ...note, mod: 2 }]);
 
-    expect(await listItems()).toMatchObject([{ prompt: expect.stringContaining('<img') }]);
+    expect(await listItems(runtime)).toMatchObject([{ prompt: expect.stringContaining('<img') }]);
   });
 
   test('loses the picture if a newer note no longer uses it', async () => {
@@ -232,64 +233,6 @@ describe('a note with a picture', () => {
 
     await importNotes([REVISED_NOTE]);
 
-    expect(await listItems()).toMatchObject([{ prompt: 'le chat' }]);
-  });
-});
-
-describe('a row of a text deck', () => {
-  let item;
-
-  async function importWithRows(rows) {
-    return storeDeck(runtime, await readText(`${rows}\nchien\tdog\nvache\tcow`));
-  }
-
-  beforeEach(async () => {
-    await importWithRows('chat\tcta');
-    [item] = await listItems();
-  });
-
-  test('updates its card if its back was corrected', async () => {
-    await importWithRows('chat\tcat');
-
-    expect(await listItems()).toMatchObject([{ id: item.id, answer: 'cat' }, {}, {}]);
-  });
-
-  test('updates its card only once', async () => {
-    await importWithRows('chat\tcat');
-
-    expect(await importWithRows('chat\tcat')).toMatchObject({ newCount: 0, updatedCount: 0 });
-  });
-
-  test('is a new card if the deck still has the other row with its front', async () => {
-    expect(await importWithRows('chat\tconversation\nchat\tcta')).toMatchObject({
-      newCount: 1,
-      updatedCount: 0,
-    });
-  });
-
-  test('does not update a card of another deck', async () => {
-    await storeDeck(runtime, await readText('lion\tLöwe\nours\tBär'));
-
-    expect(await importWithRows('lion\tlion')).toMatchObject({ newCount: 1, updatedCount: 0 });
-  });
-});
-
-describe('after a text deck', () => {
-  let courseId;
-
-  beforeEach(async () => {
-    ({ courseId } = await storeDeck(runtime, await readText('chat\tcat\nchien\tdog')));
-  });
-
-  test('a longer version adds only its new rows', async () => {
-    const deck = await readText('chat,cat\nvache,cow\nchien,dog');
-
-    expect(await storeDeck(runtime, deck)).toEqual({ courseId, newCount: 1, updatedCount: 0 });
-  });
-
-  test('a deck with half of its cards in common is imported whole', async () => {
-    const deck = await readText('chat\tcat\nlion\tlion');
-
-    expect(await storeDeck(runtime, deck)).toMatchObject({ newCount: 2 });
+    expect(await listItems(runtime)).toMatchObject([{ prompt: 'le chat' }]);
   });
 });

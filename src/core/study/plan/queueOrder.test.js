@@ -1,28 +1,5 @@
-import { listExtraNewEntries } from './listNewEntries';
-import { loadDailyPlan } from './loadDailyPlan';
-import { listPracticeEntries } from './studyQueueRepository';
-import { createTestRuntime } from '../../../../test/createTestRuntime';
-import { HOUR_MS, MINUTE_MS } from '../../../platform/time/timeUnits';
-
-const NOW = new Date(2027, 2, 10, 12).getTime();
-const YESTERDAY = '2027-03-09';
-const TODAY = '2027-03-10';
-const TOMORROW = '2027-03-11';
-
-const ENTRY_LOADERS = {
-  scheduled: async (connection, options) => (await loadDailyPlan(connection, options)).entries,
-  practice: listPracticeEntries,
-  extraNew: listExtraNewEntries,
-};
-
-async function listQueueIds(kind, seed, optionOverrides) {
-  const { database, settingsStore } = await createTestRuntime(seed);
-  const options = { now: NOW, settings: settingsStore.getState(), includesOral: true };
-  const entries = await database.runRead((connection) =>
-    ENTRY_LOADERS[kind](connection, { ...options, ...optionOverrides }, 20),
-  );
-  return entries.map((entry) => entry.id);
-}
+import { listQueueIds, NOW, TODAY, TOMORROW, YESTERDAY } from '../../../../test/queueHelpers';
+import { HOUR_MS } from '../../../platform/time/timeUnits';
 
 describe('the scheduled queue', () => {
   test('lists overdue, due and then new items', async () => {
@@ -192,64 +169,4 @@ test('the extraNew queue ignores the daily limit', async () => {
   });
 
   expect(ids).toEqual(['new']);
-});
-
-describe.each([
-  ['scheduled', TODAY],
-  ['practice', TOMORROW],
-  ['extraNew', null],
-])('the %s queue', (kind, dueDate) => {
-  test('holds at most 20 items', async () => {
-    const items = Array(25).fill({ dueDate });
-
-    expect(await listQueueIds(kind, { courses: [{ items }] })).toHaveLength(20);
-  });
-
-  test('omits oral items when includesOral is false', async () => {
-    const items = [
-      { id: 'oral', type: 'oral', dueDate },
-      { id: 'quiz', type: 'quiz', dueDate },
-    ];
-
-    const ids = await listQueueIds(kind, { courses: [{ items }] }, { includesOral: false });
-
-    expect(ids).toEqual(['quiz']);
-  });
-
-  test.each(['isSuspended', 'isSetAside'])('omits an item with %s', async (columnName) => {
-    const items = [
-      { [columnName]: 1, dueDate },
-      { id: 'active', dueDate },
-    ];
-
-    expect(await listQueueIds(kind, { courses: [{ items }] })).toEqual(['active']);
-  });
-
-  test('includes a paused course only when it is named', async () => {
-    const courses = [{ id: 'paused', isPaused: 1, items: [{ id: 'item', dueDate }] }];
-
-    expect(await listQueueIds(kind, { courses })).toEqual([]);
-    expect(await listQueueIds(kind, { courses }, { courseId: 'paused' })).toEqual(['item']);
-  });
-
-  test('is restricted to courseId', async () => {
-    const courses = [
-      { id: 'biology', items: [{ id: 'cell', dueDate }] },
-      { id: 'history', items: [{ id: 'treaty', dueDate }] },
-    ];
-
-    expect(await listQueueIds(kind, { courses }, { courseId: 'history' })).toEqual(['treaty']);
-  });
-});
-
-test.each([
-  ['scheduled', TODAY],
-  ['practice', TOMORROW],
-])('the %s queue omits an item for 10 minutes after a wrong answer', async (kind, dueDate) => {
-  const items = [
-    { id: 'excluded', dueDate, lastFailedAt: NOW - 10 * MINUTE_MS + 1 },
-    { id: 'included', dueDate, lastFailedAt: NOW - 10 * MINUTE_MS },
-  ];
-
-  expect(await listQueueIds(kind, { courses: [{ items }] })).toEqual(['included']);
 });
