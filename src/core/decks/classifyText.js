@@ -1,5 +1,6 @@
 import { detectLayout } from './text/detectLayout';
 import { hasUnspacedDelimiter, TABLE_DELIMITERS } from './text/detectSeparators';
+import { removeTerminalEscapes } from '../content/removeTerminalEscapes';
 
 const MIN_CARD_COUNT = 2;
 /** Leaves room for a title and a few headings. */
@@ -35,7 +36,7 @@ function isWordListRow({ record, cells }) {
  *   decks. Lines such as `Nucleus: stores DNA` can be either.
  */
 export function classifyText(text) {
-  const layout = detectLayout(text);
+  const layout = detectLayout(removeTerminalEscapes(text));
   const { ankiHeaders, delimiter, sampleRows } = layout;
   if (ankiHeaders) {
     return 'deck';

@@ -1,3 +1,4 @@
+import { removeTerminalEscapes } from '../../content/removeTerminalEscapes';
 import { assertDeckLimit, DeckError } from '../DeckError';
 import { MAX_TEXT_DECK_BYTES } from '../deckLimits';
 
@@ -41,7 +42,10 @@ function* splitText(text) {
 export async function* readTextChunks(documents, { document, text }) {
   const byteCount = document?.byteCount ?? text.length;
   assertDeckLimit('textTooLarge', 'byteCount', byteCount, MAX_TEXT_DECK_BYTES);
-  for await (const chunk of document ? readFileChunks(documents, document) : splitText(text)) {
+  const chunks = document
+    ? readFileChunks(documents, document)
+    : splitText(removeTerminalEscapes(text));
+  for await (const chunk of chunks) {
     // SQLite ends a string at U+0000. ASCII saved as UTF-16 is valid UTF-8 that is full of them.
     if (chunk.includes('\0')) {
       throw new DeckError('notUtf8', 'text must not contain U+0000');

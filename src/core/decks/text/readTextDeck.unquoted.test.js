@@ -8,6 +8,7 @@ const ANIMAL_CARDS = [
 describe('a word list', () => {
   test.each([
     ['hyphens', 'chat - cat\nchien - dog'],
+    ['terminal colours', '\u001B[1;32mchat\u001B[0m - cat\n\u001B[1;32mchien\u001B[0m - dog'],
     ['dashes', 'chat – cat\nchien – dog'],
     ['colons', 'chat : cat\nchien: dog'],
     ['arrows', 'chat -> cat\nchien -> dog'],

@@ -1,3 +1,5 @@
+import { removeTerminalEscapes } from '../../content/removeTerminalEscapes';
+
 const LINE_BREAK_PATTERN = /\r\n?|[\n\v\f\u0085\u2028\u2029]/;
 /** Controls other than tab, lone surrogates, soft hyphens and byte order marks. */
 const INVISIBLE_PATTERN = /(?!\t)[\p{Cc}\p{Cs}\u00AD\uFEFF]/gu;
@@ -15,7 +17,7 @@ function normalizeLine(line) {
  * @returns {string}
  */
 export function normalizeSourceText(text) {
-  return text
+  return removeTerminalEscapes(text)
     .split(LINE_BREAK_PATTERN)
     .map(normalizeLine)
     .join('\n')
