@@ -1,6 +1,7 @@
 import { createCardWriter } from './createCardWriter';
 import { createChapterResolver } from './createChapterResolver';
 import { createProgressReporter, scaleProgress } from './createProgressReporter';
+import { mergeDuplicateReverses } from './mergeDuplicateReverses';
 import { findCardChange, findPreviousImport } from './previousImport';
 import { insertCourse } from '../courses/courseRepository';
 import { normalizeCourseTitle } from '../courses/courseTitle';
@@ -88,6 +89,9 @@ async function writeDeck(connection, deckImport, subdecks, { createId, now, repo
     }
   }
   await assignContentToChapters(connection, source.id);
+  if (previousImport && result.newCount > 0) {
+    await mergeDuplicateReverses(connection, source.id);
+  }
   await syncReversedCards(connection, source.courseId, now);
   return result;
 }
