@@ -1,3 +1,4 @@
+import { uploadFile } from './actions';
 import { expect, test } from './support/fixtures';
 
 const DUE_DATES_QUERY = 'SELECT id, dueDate FROM items ORDER BY id';
@@ -25,11 +26,11 @@ test('restores due dates, streak and balance after all data is deleted', async (
   await expect(app.getByText('All your data was deleted.')).toBeVisible();
   expect(await selectRows(DUE_DATES_QUERY)).toEqual([]);
 
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton('Restore a backup'),
-  ]);
-  await fileChooser.setFiles(backupPath);
+  await uploadFile(
+    page,
+    app.getByRole('button', { name: 'Restore a backup', exact: true }),
+    backupPath,
+  );
   await pressButton('Restore');
   await expect(app.getByText('Your backup is restored.')).toBeVisible();
   await pressButton('Continue');

@@ -1,3 +1,4 @@
+import { submitNotes } from './actions';
 import { expect, test } from './support/fixtures';
 import { createLectureNotes } from '../dev/seeds/createLectureNotes';
 
@@ -75,10 +76,7 @@ test('a course that is added from the gate leads back to it', async ({ app, laun
   await app.getByRole('button', { name: 'Unlock', exact: true }).click();
 
   await app.getByRole('button', { name: 'Add course' }).click();
-  await app.getByRole('button', { name: 'Paste text' }).click();
-  await app.getByRole('textbox', { name: 'Your notes' }).fill(createLectureNotes(6000));
-  await app.getByRole('textbox', { name: 'Title' }).fill('Cell Biology');
-  await app.getByRole('button', { name: 'Generate' }).click();
+  await submitNotes(app, createLectureNotes(6000));
 
   await expect(app.getByRole('button', { name: 'Study now' })).toBeVisible();
 });

@@ -1,19 +1,10 @@
+import { clickButtons, uploadFile } from './actions';
 import { expect, test } from './support/fixtures';
 
 const ONE_CARD_SEED = { courses: [{ items: [{ prompt: 'Name this shape.' }] }] };
 
-async function clickButtons(app, ...names) {
-  for (const name of names) {
-    await app.getByRole('button', { name, exact: true }).click();
-  }
-}
-
 async function chooseFile(page, buttonName, filePath) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    clickButtons(page, buttonName),
-  ]);
-  await fileChooser.setFiles(filePath);
+  await uploadFile(page, page.getByRole('button', { name: buttonName, exact: true }), filePath);
 }
 
 test('a formula typed in the editor is drawn on the card, offline', async ({

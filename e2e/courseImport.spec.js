@@ -1,6 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 import { PDFDocument } from 'pdf-lib';
 
+import { submitNotes, uploadFile } from './actions';
 import { expect, test } from './support/fixtures';
 import { createLectureNotes } from '../dev/seeds/createLectureNotes';
 
@@ -28,9 +29,7 @@ function createWordFile(name, text) {
 }
 
 async function chooseFile(page, button, file) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await button.click();
-  await (await fileChooser).setFiles(file);
+  await uploadFile(page, button, file);
   await expect(page.getByText(file.name)).toBeVisible();
 }
 
@@ -48,10 +47,7 @@ test('6,000 pasted characters become a ready course of two covered chunks', asyn
   await launchApp({});
 
   await app.getByRole('button', { name: 'Import your first course' }).click();
-  await app.getByRole('button', { name: 'Paste text' }).click();
-  await app.getByRole('textbox', { name: 'Your notes' }).fill(createLectureNotes(6000));
-  await app.getByRole('textbox', { name: 'Title' }).fill('Cell Biology');
-  await app.getByRole('button', { name: 'Generate' }).click();
+  await submitNotes(app, createLectureNotes(6000));
 
   await expect(app.getByRole('progressbar', { name: '0% mastered' })).toBeVisible();
   expect(await selectRows('SELECT status FROM sources')).toEqual([{ status: 'ready' }]);

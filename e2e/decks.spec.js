@@ -1,14 +1,13 @@
 import { readFileSync } from 'node:fs';
 
+import { uploadFile } from './actions';
 import { expect, test } from './support/fixtures';
 import { createAnkiPackage } from '../test/createAnkiPackage';
 
 async function pickDeckFile({ page, app }, name, content) {
   await app.getByRole('button', { name: 'Import your first course' }).click();
-  const fileChooserPromise = page.waitForEvent('filechooser');
-  await app.getByRole('button', { name: 'Choose a file' }).click();
   const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
-  await (await fileChooserPromise).setFiles(file);
+  await uploadFile(page, app.getByRole('button', { name: 'Choose a file' }), file);
 }
 
 test.beforeEach(({ launchApp }) => launchApp({}));

@@ -1,3 +1,4 @@
+import { clickButtons } from './actions';
 import { expect, test } from './support/fixtures';
 
 const TAP_INTERVAL_MS = 150;
@@ -21,9 +22,7 @@ test('a double tap on Unlock apps in Study spends no minutes', async ({
 }) => {
   const courses = [{ items: [{ type: 'quiz' }] }];
   await launchApp({ courses, blocking: { applicationCount: 1 }, balanceMinutes: 20 });
-  for (const name of ['Study', 'Right answer', 'Continue']) {
-    await app.getByRole('button', { name, exact: true }).click();
-  }
+  await clickButtons(app, 'Study', 'Right answer', 'Continue');
 
   await tapTwice(page, app.getByRole('button', { name: 'Unlock apps' }));
 

@@ -1,3 +1,4 @@
+import { clickButtons } from './actions';
 import { expect, test } from './support/fixtures';
 
 const ORAL_ITEM = { type: 'oral', difficulty: 3 };
@@ -18,9 +19,7 @@ test('oral items are skipped with a notice when the microphone is denied', async
 
 test('a typed answer is evaluated without the microphone', async ({ app, launchApp }) => {
   await launchApp({ courses: [{ items: [ORAL_ITEM] }] });
-  for (const name of ['Study', 'Continue', 'Type them']) {
-    await app.getByRole('button', { name, exact: true }).click();
-  }
+  await clickButtons(app, 'Study', 'Continue', 'Type them');
 
   await app.getByRole('textbox').fill('Water moves toward the higher concentration of solutes.');
   await app.getByRole('button', { name: 'Check' }).click();

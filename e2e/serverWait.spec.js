@@ -1,3 +1,4 @@
+import { submitNotes } from './actions';
 import { expect, test } from './support/fixtures';
 import { createLectureNotes } from '../dev/seeds/createLectureNotes';
 
@@ -11,10 +12,7 @@ function replaceNextResponse(page, response) {
 
 async function importOneSection(app) {
   await app.getByRole('button', { name: 'Import your first course' }).click();
-  await app.getByRole('button', { name: 'Paste text' }).click();
-  await app.getByRole('textbox', { name: 'Your notes' }).fill(createLectureNotes(3000));
-  await app.getByRole('textbox', { name: 'Title' }).fill('Cell Biology');
-  await app.getByRole('button', { name: 'Generate' }).click();
+  await submitNotes(app, createLectureNotes(3000));
 }
 
 test.beforeEach(({ launchApp }) => launchApp({}));

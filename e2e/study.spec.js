@@ -1,12 +1,7 @@
+import { clickButtons } from './actions';
 import { expect, test } from './support/fixtures';
 
 const HARD_QUIZ_SEED = { courses: [{ items: [{ type: 'quiz', difficulty: 3 }] }] };
-
-async function clickButtons(app, ...names) {
-  for (const name of names) {
-    await app.getByRole('button', { name, exact: true }).click();
-  }
-}
 
 test('a correct answer to a hard quiz adds 3 minutes to the balance and its history', async ({
   app,

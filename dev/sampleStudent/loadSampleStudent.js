@@ -9,6 +9,7 @@ import spanishVocabulary from './courses/spanishVocabulary.json';
 import { simulatePomodoro, simulateStudySession, simulateUnlock } from './simulateActivity';
 import { PERIOD_PRESETS } from '../../src/core/blocking/periodValidation';
 import { linkItemMedia } from '../../src/core/content/media/mediaRepository';
+import { EMPTY_ACTIVITY_COUNTERS } from '../../src/core/stats/dailyActivityRepository';
 import { insertRows } from '../../src/platform/database/insertRows';
 import { getLocalDate, getLocalDateStart, shiftLocalDate } from '../../src/platform/time/localDate';
 import { HOUR_MS, MINUTE_MS } from '../../src/platform/time/timeUnits';
@@ -49,15 +50,7 @@ function simulateDay(simulation, localDate, daysAgo) {
   const offsetMs = ((daysAgo * 17) % 50) * MINUTE_MS;
   const getTimestamp = (hour) => getLocalDateStart(localDate) + hour * HOUR_MS + offsetMs;
 
-  simulation.rows.daily_activity.push({
-    localDate,
-    attemptCount: 0,
-    correctCount: 0,
-    newItemCount: 0,
-    studySeconds: 0,
-    minutesEarned: 0,
-    minutesSpent: 0,
-  });
+  simulation.rows.daily_activity.push({ localDate, ...EMPTY_ACTIVITY_COUNTERS });
   // An early hour, so that yesterday's items can earn again for most of today.
   simulateStudySession(simulation, daysAgo % 3 === 0 ? 'unlockStudy' : 'study', getTimestamp(7));
   if (daysAgo % 3 === 2) {
