@@ -45,12 +45,14 @@ test('lists blank and repeated choices', () => {
 
 test('rejects the choices exactly when one of them is listed as invalid', () => {
   const choice = fc.constantFrom(...'abcdefgh ', 'x'.repeat(MAX_FIELD_LENGTHS.choices + 1));
+  const outcomes = new Set();
 
   fc.assert(
     fc.property(fc.tuple(choice, choice, choice, choice), (choices) => {
-      expect('choices' in validateItem({ ...QUIZ, choices })).toBe(
-        listInvalidChoiceIndexes(choices).length > 0,
-      );
+      const isRejected = 'choices' in validateItem({ ...QUIZ, choices });
+      outcomes.add(isRejected);
+      expect(isRejected).toBe(listInvalidChoiceIndexes(choices).length > 0);
     }),
   );
+  expect(outcomes).toEqual(new Set([true, false]));
 });
