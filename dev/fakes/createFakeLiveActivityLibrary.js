@@ -5,7 +5,7 @@ import { createDeviceStore } from './createDeviceStore';
 import { HOUR_MS } from '../../src/platform/time/timeUnits';
 
 const MAX_ACTIVITY_AGE_MS = 8 * HOUR_MS;
-const MAX_PAYLOAD_BYTES = 4096;
+const MAX_ACTIVITY_DATA_BYTES = 4096;
 
 // The Swift records ignore an unknown key and draw a malformed color as white. Here both throw.
 const STATE_SCHEMA = v.strictObject({
@@ -47,10 +47,10 @@ function validatePayload(state, config) {
   v.assert(STATE_SCHEMA, state);
   v.assert(CONFIG_SCHEMA, config);
   const byteCount = new TextEncoder().encode(JSON.stringify([state, config])).length;
-  if (byteCount > MAX_PAYLOAD_BYTES) {
+  if (byteCount > MAX_ACTIVITY_DATA_BYTES) {
     throw createCodedError(
       'ERR_UNEXPECTED_ERROR',
-      `state and config must be at most ${MAX_PAYLOAD_BYTES} bytes, received ${byteCount}`,
+      `state and config must be at most ${MAX_ACTIVITY_DATA_BYTES} bytes, received ${byteCount}`,
     );
   }
 }

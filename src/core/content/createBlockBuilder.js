@@ -7,7 +7,7 @@ const PUNCTUATION_PATTERN = /^\s*[.,;:](?=\s|$)/;
  * @property {(span: import('./parseContent').Span) => void} addSpan
  * @property {(segment: import('./formulas/splitFormulas').TextSegment, marks: import('./parseContent').Marks) => void} addSegment
  * @property {() => boolean} isAfterSpace Also true at the start of a paragraph.
- * @property {(block: import('./parseContent').Block) => void} addBlock
+ * @property {(block: import('./parseContent').Block) => void} appendBlock
  * @property {() => void} endParagraph
  * @property {() => void} breakLine Ends the paragraph, or adds an empty line if there is none.
  * @property {() => import('./parseContent').Block[]} listBlocks
@@ -37,7 +37,7 @@ export function createBlockBuilder() {
     spans = [];
   }
 
-  function addBlock(block) {
+  function appendBlock(block) {
     endParagraph();
     pushBlock(block);
   }
@@ -56,7 +56,7 @@ export function createBlockBuilder() {
   function addSegment({ text, formula }, marks) {
     const lastBlock = blocks.at(-1);
     if (formula?.isDisplay) {
-      addBlock({ type: 'formula', spans: [{ text, formula, marks }] });
+      appendBlock({ type: 'formula', spans: [{ text, formula, marks }] });
     } else if (!formula && spans.length === 0 && lastBlock?.type === 'formula') {
       // The full stop of a sentence that ends in a displayed formula stays on the formula's line.
       const [punctuation = ''] = PUNCTUATION_PATTERN.exec(text) ?? [];
@@ -70,7 +70,7 @@ export function createBlockBuilder() {
   return {
     addSpan,
     addSegment,
-    addBlock,
+    appendBlock,
     endParagraph,
     breakLine: () => (hasVisibleSpan() ? endParagraph() : addEmptyLine()),
     isAfterSpace: () => spans.length === 0 || spans.at(-1).text.endsWith(' '),

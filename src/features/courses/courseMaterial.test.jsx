@@ -11,7 +11,7 @@ import {
 import { openCourseDetail } from '../../../test/openCourseDetail';
 import { pressButton, pressButtons, pressControl, renderApp } from '../../../test/renderApp';
 
-const OUTLINE = [
+const PDF_OUTLINE = [
   { title: 'Membranes', level: 1, pageNumber: 1 },
   { title: 'Organelles', level: 1, pageNumber: 7 },
   { title: 'Respiration', level: 1, pageNumber: 13 },
@@ -30,7 +30,7 @@ describe('a book of three chapters', () => {
 
   beforeEach(async () => {
     runtime = await createTestRuntime();
-    await importPdf(runtime, createTextPages(18), { outline: OUTLINE });
+    await importPdf(runtime, createTextPages(18), { outline: PDF_OUTLINE });
     await renderApp(runtime);
     await pressControl('tab', 'Courses');
     await screen.findByText('30 items');

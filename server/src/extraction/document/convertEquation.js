@@ -13,7 +13,7 @@ const LARGE_OPERATORS = {
   '⋁': 'bigvee',
   '⋀': 'bigwedge',
 };
-const ACCENTS = {
+const ACCENT_COMMANDS = {
   '\u0300': 'grave',
   '\u0301': 'acute',
   '\u0302': 'hat',
@@ -116,7 +116,7 @@ function convertDelimiters(element) {
 
 function convertAccent(element) {
   const character = getProperty(element, 'chr') ?? '\u0302';
-  return `\\${ACCENTS[character] ?? `overset{${escapeText(character)}}`}${convertArgument(element, 'e')}`;
+  return `\\${ACCENT_COMMANDS[character] ?? `overset{${escapeText(character)}}`}${convertArgument(element, 'e')}`;
 }
 
 function convertGroupCharacter(element) {

@@ -50,7 +50,7 @@ function addList(builder, { name, attribs, children }, marks) {
     }
   }
   if (items.length > 0) {
-    builder.addBlock({ type: 'list', items });
+    builder.appendBlock({ type: 'list', items });
   }
 }
 
@@ -79,7 +79,7 @@ function addTable(builder, { children }, marks) {
   const captionNodes = children.filter((child) => child.name !== 'tr');
   addNodes(builder, captionNodes, marks);
   if (rows.flat().some((cell) => cell.blocks.length > 0)) {
-    builder.addBlock({ type: 'table', rows: rows.map((row) => row.filter(Boolean)) });
+    builder.appendBlock({ type: 'table', rows: rows.map((row) => row.filter(Boolean)) });
   }
 }
 
@@ -92,7 +92,7 @@ function addHint(builder, { children }, marks) {
 
 function addContainer(builder, block) {
   if (block.blocks.length > 0) {
-    builder.addBlock(block);
+    builder.appendBlock(block);
   }
 }
 
@@ -115,12 +115,12 @@ function addCodeBlock(builder, node) {
   if (spans.length > 0) {
     spans[0].text = spans[0].text.replace(/^\n+/, '');
     spans.at(-1).text = spans.at(-1).text.trimEnd();
-    builder.addBlock({ type: 'code', spans });
+    builder.appendBlock({ type: 'code', spans });
   }
 }
 
 function addImage(builder, { attribs }) {
-  builder.addBlock({
+  builder.appendBlock({
     type: 'image',
     mediaName: attribs.src,
     description: attribs.alt,
@@ -130,12 +130,12 @@ function addImage(builder, { attribs }) {
 }
 
 const ELEMENT_HANDLERS = {
-  audio: (builder, { attribs }) => builder.addBlock({ type: 'sound', mediaName: attribs.src }),
+  audio: (builder, { attribs }) => builder.appendBlock({ type: 'sound', mediaName: attribs.src }),
   blockquote: (builder, { children }, marks) =>
     addContainer(builder, { type: 'quote', blocks: parseNodes(children, marks) }),
   br: (builder) => builder.breakLine(),
   details: addHint,
-  hr: (builder) => builder.addBlock({ type: 'rule' }),
+  hr: (builder) => builder.appendBlock({ type: 'rule' }),
   img: addImage,
   li: addListItem,
   ol: addList,

@@ -30,7 +30,7 @@ function replaceFurigana(html, replacement) {
   return html.replaceAll('&nbsp;', ' ').replace(FURIGANA_PATTERN, replacement);
 }
 
-const FILTERS = new Map(
+const FIELD_FILTERS = new Map(
   Object.entries({
     text: (html) => html.replace(/<[^<>]*>/g, ''),
     furigana: (html) => replaceFurigana(html, '<ruby>$1<rt>$2</rt></ruby>'),
@@ -66,9 +66,9 @@ export function parseTemplate(template) {
     .map((text, index) => (index % 2 === 0 ? { type: 'text', text } : parseTag(text.trim())));
 }
 
-function renderField({ name, filters }, context) {
+function expandFieldToken({ name, filters }, context) {
   return filters.reduce(
-    (html, filter) => FILTERS.get(filter)?.(html, context, name) ?? html,
+    (html, filter) => FIELD_FILTERS.get(filter)?.(html, context, name) ?? html,
     context.fields.get(name) ?? '',
   );
 }
@@ -90,7 +90,7 @@ export function renderTemplate(tokens, context) {
     } else if (token.type === '/') {
       conditions.pop();
     } else if (isRendered) {
-      html += token.type === 'text' ? token.text : renderField(token, context);
+      html += token.type === 'text' ? token.text : expandFieldToken(token, context);
     }
   }
   return html;

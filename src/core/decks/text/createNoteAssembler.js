@@ -16,7 +16,7 @@ function findSkipReason({ lineNumber, record, hasQuoteError }, { ankiHeaders, he
   return ankiHeaders && hasQuoteError ? 'unclosedQuote' : null;
 }
 
-function createNote({ lineNumber, cells }, layout, builder) {
+function convertRowToNote({ lineNumber, cells }, layout, builder) {
   const { columnCount, delimiter, hasListMarkers, rejoinsCells } = layout;
   const noteCells = [...cells];
   if (hasListMarkers) {
@@ -66,7 +66,7 @@ export function createNoteAssembler(layout, builder) {
     if (row.hasQuoteError) {
       builder.addWarning('literalQuotes', () => ({ lineNumber }));
     }
-    const note = createNote(row, layout, builder);
+    const note = convertRowToNote(row, layout, builder);
     const previousNote = pendingNote;
     if (continuesPendingNote(row)) {
       const [firstCell, ...otherCells] = note.cells;

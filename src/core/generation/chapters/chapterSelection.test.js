@@ -10,7 +10,7 @@ import {
   selectValues,
 } from '../../../../test/generationTestUtils';
 
-const OUTLINE = [
+const PDF_OUTLINE = [
   { title: 'Membranes', level: 1, pageNumber: 1 },
   { title: 'Organelles', level: 1, pageNumber: 7 },
   { title: 'Ribosomes', level: 2, pageNumber: 7 },
@@ -25,7 +25,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   runtime = await launchQueue();
   queue = runtime.generationQueue;
-  file = await pickFile(runtime, createTextPages(18), { outline: OUTLINE });
+  file = await pickFile(runtime, createTextPages(18), { outline: PDF_OUTLINE });
 });
 
 async function importSelection(selection) {

@@ -14,7 +14,7 @@ function createCompoundFile(streamName) {
   ]);
 }
 
-async function inspectContent(name, content) {
+async function inspectNamedFile(name, content) {
   const services = await createTestServices();
   services.documents.setNextDocument(name, content);
   return inspectFile(services, await services.documents.pickDocument());
@@ -31,7 +31,7 @@ test.each([
   ['words.csv', 'a,b', 'deck'],
   ['board.HEIC', 'pixels', 'image'],
 ])('accepts %s', async (name, content, type) => {
-  expect(await inspectContent(name, content)).toMatchObject({ type });
+  expect(await inspectNamedFile(name, content)).toMatchObject({ type });
 });
 
 test.each([
@@ -50,25 +50,25 @@ test.each([
   ['unicode.txt', Buffer.from('Cells', 'utf16le'), 'notUtf8'],
   ['book.txt', createLectureNotes(500_000), 'textTooLong'],
 ])('rejects %s', async (name, content, errorCode) => {
-  expect(await inspectContent(name, content)).toEqual({ errorCode });
+  expect(await inspectNamedFile(name, content)).toEqual({ errorCode });
 });
 
 test('decodes characters that span two reads, without the byte order mark', async () => {
   const text = '細胞は生命の単位です。'.repeat(100);
 
-  expect(await inspectContent('notes.txt', `\uFEFF${text}`)).toEqual({ type: 'text', text });
+  expect(await inspectNamedFile('notes.txt', `\uFEFF${text}`)).toEqual({ type: 'text', text });
 });
 
 test('treats cards that exceed the limit for notes as a deck', async () => {
   const text = 'der Hund\tdog\n'.repeat(40_000);
 
-  expect(await inspectContent('words.txt', text)).toEqual({ type: 'deck' });
+  expect(await inspectNamedFile('words.txt', text)).toEqual({ type: 'deck' });
 });
 
 test('fingerprints the content, not the name', async () => {
-  const original = await inspectContent('a.pdf', PDF_CONTENT);
-  const renamed = await inspectContent('b.pdf', PDF_CONTENT);
-  const edited = await inspectContent('a.pdf', PDF_CONTENT.replace('1.7', '1.6'));
+  const original = await inspectNamedFile('a.pdf', PDF_CONTENT);
+  const renamed = await inspectNamedFile('b.pdf', PDF_CONTENT);
+  const edited = await inspectNamedFile('a.pdf', PDF_CONTENT.replace('1.7', '1.6'));
 
   expect(renamed.fingerprint).toBe(original.fingerprint);
   expect(edited.fingerprint).not.toBe(original.fingerprint);

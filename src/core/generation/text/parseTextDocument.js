@@ -2,7 +2,7 @@ import { convertMarkdown } from './convertMarkdown';
 import { splitIntoChunks } from './splitIntoChunks';
 import { createTimeSlicer } from '../../../platform/time/createTimeSlicer';
 
-const MAX_TITLE_LENGTH = 200;
+const MAX_HEADING_LENGTH = 200;
 
 const FRONT_MATTER_PATTERN = /^---\n(?=[\w-]+:)(?:(?:[\w-]+:| |- ).*\n){1,50}---\n/;
 const FENCE_PATTERN = /^\s*(`{3,}(?!.*`)|~{3,})/;
@@ -21,9 +21,9 @@ function* readBlocks(lines, isMarkdown) {
 
   for (const line of lines) {
     const fenceMark = isMarkdown ? FENCE_PATTERN.exec(line)?.[1] : undefined;
-    const hashMatch = line.length <= MAX_TITLE_LENGTH && HASH_HEADING_PATTERN.exec(line);
+    const hashMatch = line.length <= MAX_HEADING_LENGTH && HASH_HEADING_PATTERN.exec(line);
     const canBeUnderlined =
-      paragraphLines.length === 1 && paragraphLines[0].length <= MAX_TITLE_LENGTH;
+      paragraphLines.length === 1 && paragraphLines[0].length <= MAX_HEADING_LENGTH;
     if (fence) {
       fence = fenceMark?.startsWith(fence) ? null : fence;
       yield { code: fence ? `${line}\n` : '' };

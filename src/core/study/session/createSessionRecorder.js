@@ -13,7 +13,7 @@ import { undoAnswer } from '../undoAnswer';
  * @property {(
  *   step: import('./sessionState').SessionStep,
  *   response: import('./sessionState').ItemResponse,
- * ) => Promise<AnswerOutcome | null>} recordAnswer
+ * ) => Promise<AnswerOutcome | null>} persistResponse
  * @property {(outcome: AnswerOutcome) => Promise<boolean>} revertAnswer
  * @property {(isVisible: boolean) => void} setVisible Hiding stores the time since the last answer.
  */
@@ -30,7 +30,7 @@ export function createSessionRecorder(runtime, kind) {
   const stopwatch = createStudyStopwatch(runtime.pomodoro);
   let answerCount = 0;
 
-  async function recordAnswer({ item, question, isRelearning }, response) {
+  async function persistResponse({ item, question, isRelearning }, response) {
     const now = Date.now();
     const answer = {
       itemId: item.id,
@@ -76,7 +76,7 @@ export function createSessionRecorder(runtime, kind) {
   return {
     sessionId: session.id,
     beginItem: () => stopwatch.beginItem(Date.now()),
-    recordAnswer,
+    persistResponse,
     revertAnswer,
     setVisible,
   };

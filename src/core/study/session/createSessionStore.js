@@ -90,7 +90,7 @@ export async function createSessionStore(runtime, { entries, kind, omitsOral, un
 
     async function answerItem(response, skipsOral) {
       const state = getState();
-      const commit = recorder.recordAnswer(state.step, response);
+      const commit = recorder.persistResponse(state.step, response);
       // Queued now, this read precedes those that the commit causes.
       loader.prefetchNextStep(state, skipsOral);
       const outcome = await commit;

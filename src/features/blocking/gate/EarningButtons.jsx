@@ -36,7 +36,7 @@ export function ViewCoursesButton(props) {
 }
 
 /** @param {ButtonProps & { unlockMinutes?: number }} props `unlockMinutes` is the session's goal. */
-export function StudyButton({ unlockMinutes, ...buttonProps }) {
+export function StartEarningButton({ unlockMinutes, ...buttonProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -53,13 +53,13 @@ export function StudyButton({ unlockMinutes, ...buttonProps }) {
 /**
  * The secondary action that leads to earning minutes, so that the gate is never a dead end.
  *
- * @param {Parameters<typeof StudyButton>[0] & {
+ * @param {Parameters<typeof StartEarningButton>[0] & {
  *   summary: import('../../../core/blocking/loadGateSummary').GateSummary,
  * }} props
  */
 export function EarnMinutesButton({ summary, variant = 'tonal', ...studyButtonProps }) {
   if (summary.hasItems) {
-    return <StudyButton variant={variant} {...studyButtonProps} />;
+    return <StartEarningButton variant={variant} {...studyButtonProps} />;
   }
   return summary.isGenerating ? (
     <ViewCoursesButton variant={variant} />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BalanceSegments } from './BalanceSegments';
-import { AddCourseButton, StudyButton, ViewCoursesButton } from './EarningButtons';
+import { AddCourseButton, StartEarningButton, ViewCoursesButton } from './EarningButtons';
 import { GateLayout } from './GateLayout';
 import { GateMessage } from './GateMessage';
 import { UpNextCard } from './UpNextCard';
@@ -54,12 +54,12 @@ function describeGoal(t, { balanceMinutes, earningGoal, hasItems, isGenerating, 
 function GoalButtons({ summary: { earningGoal, isGenerating } }) {
   const { requiredAnswerCount, unlockMinutes, upNext } = earningGoal;
   if (requiredAnswerCount !== null) {
-    return <StudyButton icon="play" unlockMinutes={unlockMinutes} />;
+    return <StartEarningButton icon="play" unlockMinutes={unlockMinutes} />;
   }
   return (
     <>
       {isGenerating ? <ViewCoursesButton variant="tonal" /> : <AddCourseButton />}
-      {upNext && <StudyButton variant="tonal" unlockMinutes={unlockMinutes} />}
+      {upNext && <StartEarningButton variant="tonal" unlockMinutes={unlockMinutes} />}
     </>
   );
 }

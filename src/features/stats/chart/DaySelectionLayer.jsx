@@ -42,7 +42,7 @@ export function DaySelectionLayer({ dayDescriptions, selectedIndex, onSelect, ch
     .onStart(() => setHasDragged(true))
     .onUpdate(({ x }) => onSelect(findColumnIndex(x, { width, columnCount, direction })));
 
-  function toggleDay(dayIndex) {
+  function toggleDaySelection(dayIndex) {
     // The release that ends a drag is not a tap.
     if (!hasDragged) {
       onSelect(dayIndex === selectedIndex ? null : dayIndex);
@@ -62,7 +62,7 @@ export function DaySelectionLayer({ dayDescriptions, selectedIndex, onSelect, ch
                 role="button"
                 aria-label={accessibleLabel}
                 aria-selected={isSelected}
-                onPress={() => toggleDay(dayIndex)}
+                onPress={() => toggleDaySelection(dayIndex)}
                 style={({ pressed }) => [
                   styles.column,
                   (isSelected || pressed) && styles.selectedColumn,

@@ -12,7 +12,7 @@ import { useSettings } from '../../../shared/hooks/useSettings';
 import { SPACING } from '../../../shared/theme/dimensions';
 
 const DIFFICULTY_TONES = { 1: 'success', 2: 'streak', 3: 'streak' };
-const BADGE_SIZE = 28;
+const COURSE_BADGE_SIZE = 28;
 const MIN_TITLE_WIDTH = 48;
 
 /** Only a generated item has a difficulty that someone judged. */
@@ -50,7 +50,7 @@ export function ItemHeader({ step, children }) {
       <View style={styles.details}>
         <CourseBadge
           course={{ id: courseId, title: courseTitle, colorIndex, language }}
-          size={BADGE_SIZE}
+          size={COURSE_BADGE_SIZE}
         />
         <View style={styles.titleContainer}>
           <StyledText

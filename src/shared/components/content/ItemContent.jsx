@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { BlockList } from './BlockList';
+import { ContentBlocks } from './ContentBlocks';
 import { ContentExcerpt } from './ContentExcerpt';
 import { ContentStyleContext, useContentStyle } from './useContentStyle';
 import { useIsTypeset } from './useIsTypeset';
@@ -61,7 +61,7 @@ export const ItemContent = memo(function Content({
         {isTypeset && numberOfLines > 0 && (
           <ContentExcerpt {...blocks[0]} numberOfLines={numberOfLines} />
         )}
-        {isTypeset && !numberOfLines && <BlockList blocks={blocks} />}
+        {isTypeset && !numberOfLines && <ContentBlocks blocks={blocks} />}
       </ContentStyleContext>
     </View>
   );

@@ -16,12 +16,12 @@ import { useStyleSheet } from '../../theme/useStyleSheet';
  */
 
 /** @param {BlockProps} props */
-export function FormulaBlock({ spans }) {
+export function DisplayFormula({ spans }) {
   return <WordFlow spans={spans} direction="ltr" alignment="center" />;
 }
 
 /** @param {BlockProps} props */
-export function ListBlock({ items, renderBlocks }) {
+export function ContentList({ items, renderBlocks }) {
   const styles = useStyleSheet(defineStyles);
   const contentStyle = useContext(ContentStyleContext);
   const direction = getBlocksDirection(items.flatMap((item) => item.blocks));

@@ -21,7 +21,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
   const styles = useStyleSheet(defineStyles);
   const { haptics } = useRuntime();
 
-  function selectOption(option) {
+  function handleSegmentPress(option) {
     haptics.playSelection();
     onChange(option.value);
   }
@@ -38,7 +38,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             isRepeatable
             aria-checked={isSelected}
             aria-label={option.label}
-            onPress={() => selectOption(option)}
+            onPress={() => handleSegmentPress(option)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
             {option.icon && <Icon name={option.icon} size={16} color={color} />}

@@ -8,14 +8,14 @@ beforeEach(() => {
   jest.useFakeTimers();
 });
 
-async function openOptions(origin = 'deck') {
+async function renderOptionsModal(origin = 'deck') {
   const runtime = await openCourseDetail({ courses: [{ items: [{ origin }] }] });
   await pressButtons('Course options', /^Study options/);
   return runtime;
 }
 
 test('saves the answer mode', async () => {
-  const runtime = await openOptions();
+  const runtime = await renderOptionsModal();
 
   await pressControl('radio', /^Type/);
 
@@ -25,7 +25,7 @@ test('saves the answer mode', async () => {
 });
 
 test('Both directions adds the reversed card', async () => {
-  const runtime = await openOptions();
+  const runtime = await renderOptionsModal();
 
   await act(async () => fireEvent(screen.getByRole('switch'), 'valueChange', true));
 
@@ -33,13 +33,13 @@ test('Both directions adds the reversed card', async () => {
 });
 
 test('offers no second direction for generated cards', async () => {
-  await openOptions('generated');
+  await renderOptionsModal('generated');
 
   expect(screen.queryByText('Both directions')).toBeNull();
 });
 
 test('opens again with the language that was picked', async () => {
-  await openOptions();
+  await renderOptionsModal();
 
   await pressButtons(/^Front/);
   await pressControl('radio', 'English');

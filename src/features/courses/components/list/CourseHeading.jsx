@@ -24,7 +24,7 @@ function describeCourse(t, { course, counts, daysUntilExam }) {
   ]);
 }
 
-function StatusPill({ course, dueCount }) {
+function DueCountBadge({ course, dueCount }) {
   const { t } = useTranslation();
   if (course.isPaused) {
     return <TonePill tone="neutral" icon="pause" label={t('courseList.paused')} />;
@@ -41,7 +41,7 @@ export function CourseHeading({ entry }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowWindow();
   const { course } = entry;
-  const pill = <StatusPill course={course} dueCount={entry.dueCount} />;
+  const pill = <DueCountBadge course={course} dueCount={entry.dueCount} />;
   return (
     <View style={styles.heading}>
       <CourseBadge course={course} />

@@ -17,7 +17,7 @@ import { useCourseDeletion } from '../../hooks/useCourseDeletion';
 import { ImportCelebration } from '../status/ImportCelebration';
 import { SourceStatus } from '../status/SourceStatus';
 
-function CourseCard({ entry }) {
+function CourseListItemView({ entry }) {
   const { course, counts, unfinishedSources } = entry;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -66,7 +66,7 @@ function CourseCard({ entry }) {
  *   entry: import('../../../../core/courses/loadCourseList').CourseListEntry,
  * }>}
  */
-export const CourseListItem = memo(CourseCard, isDeepEqual);
+export const CourseListItem = memo(CourseListItemView, isDeepEqual);
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },

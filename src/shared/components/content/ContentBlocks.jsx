@@ -5,21 +5,21 @@ import { HintBlock } from './HintBlock';
 import { ImageBlock } from './ImageBlock';
 import { Paragraph } from './Paragraph';
 import { SoundButton } from './SoundButton';
-import { TableBlock } from './TableBlock';
-import { CodeBlock, FormulaBlock, ListBlock, QuoteBlock, RuleBlock } from './TextBlocks';
+import { ContentTable } from './ContentTable';
+import { CodeBlock, DisplayFormula, ContentList, QuoteBlock, RuleBlock } from './TextBlocks';
 import { ContentStyleContext } from './useContentStyle';
 
 const BLOCK_COMPONENTS = {
   code: CodeBlock,
-  formula: FormulaBlock,
+  formula: DisplayFormula,
   hint: HintBlock,
   image: ImageBlock,
-  list: ListBlock,
+  list: ContentList,
   paragraph: Paragraph,
   quote: QuoteBlock,
   rule: RuleBlock,
   sound: SoundButton,
-  table: TableBlock,
+  table: ContentTable,
 };
 
 /** In ems. */
@@ -34,11 +34,11 @@ function getGapAbove(block, previousBlock) {
 }
 
 function renderBlocks(blocks) {
-  return <BlockList blocks={blocks} />;
+  return <ContentBlocks blocks={blocks} />;
 }
 
 /** @param {{ blocks: import('../../../core/content/parseContent').Block[] }} props */
-export function BlockList({ blocks }) {
+export function ContentBlocks({ blocks }) {
   const { fontSize } = useContext(ContentStyleContext);
   return blocks.map((block, blockIndex) => {
     const BlockComponent = BLOCK_COMPONENTS[block.type];

@@ -38,7 +38,7 @@ function sumColumns(columns) {
 }
 
 /** @param {import('./TextBlocks').BlockProps} props */
-export function TableBlock({ rows, renderBlocks }) {
+export function ContentTable({ rows, renderBlocks }) {
   const styles = useStyleSheet(defineStyles);
   const contentStyle = useContext(ContentStyleContext);
   const fontSize = contentStyle.fontSize * TEXT_SIZE_RATIO;
