@@ -41,7 +41,7 @@ export function createFakeDeviceServices(deviceStorage) {
     haptics: createFakeHapticsService(),
     hideSplashScreen: () => {},
     incomingShares: createFakeIncomingShareService(),
-    linking: createFakeLinkingService(deviceStorage),
+    linking: createFakeLinkingService(),
     liveActivity: createLiveActivityService(liveActivityLibrary),
     liveActivityLibrary,
     notifications,

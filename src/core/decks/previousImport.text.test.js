@@ -1,4 +1,4 @@
-import { createTestRuntime, selectRows } from '../../../test/createTestRuntime';
+import { createTestRuntime } from '../../../test/createTestRuntime';
 import { listItems, readText, storeDeck } from '../../../test/deckHelpers';
 
 let runtime;

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createLectureNotes } from '../../../dev/seeds/createLectureNotes';
+import { generateCourse } from '../../../test/courseScreenActions';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { createTextPages, selectValues } from '../../../test/generationTestUtils';
-import { generateCourse } from '../../../test/courseScreenActions';
 import { pressButton, renderApp } from '../../../test/renderApp';
 
 const NOTES = createLectureNotes(600);

@@ -65,11 +65,16 @@ test('treats cards that exceed the limit for notes as a deck', async () => {
   expect(await inspectNamedFile('words.txt', text)).toEqual({ type: 'deck' });
 });
 
-test('fingerprints the content, not the name', async () => {
+test('a renamed file has the same fingerprint', async () => {
   const original = await inspectNamedFile('a.pdf', PDF_CONTENT);
   const renamed = await inspectNamedFile('b.pdf', PDF_CONTENT);
-  const edited = await inspectNamedFile('a.pdf', PDF_CONTENT.replace('1.7', '1.6'));
 
   expect(renamed.fingerprint).toBe(original.fingerprint);
+});
+
+test('an edited file has another fingerprint', async () => {
+  const original = await inspectNamedFile('a.pdf', PDF_CONTENT);
+  const edited = await inspectNamedFile('a.pdf', PDF_CONTENT.replace('1.7', '1.6'));
+
   expect(edited.fingerprint).not.toBe(original.fingerprint);
 });

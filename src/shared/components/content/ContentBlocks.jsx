@@ -1,11 +1,11 @@
 import { useContext } from 'react';
 import { View } from 'react-native';
 
+import { ContentTable } from './ContentTable';
 import { HintBlock } from './HintBlock';
 import { ImageBlock } from './ImageBlock';
 import { Paragraph } from './Paragraph';
 import { SoundButton } from './SoundButton';
-import { ContentTable } from './ContentTable';
 import { CodeBlock, DisplayFormula, ContentList, QuoteBlock, RuleBlock } from './TextBlocks';
 import { ContentStyleContext } from './useContentStyle';
 
