@@ -1,4 +1,4 @@
-import { uploadFile } from './actions';
+import { uploadFile } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const DUE_DATES_QUERY = 'SELECT id, dueDate FROM items ORDER BY id';

@@ -1,4 +1,4 @@
-import { clickButtons, uploadFile } from './actions';
+import { clickButtons, uploadFile } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const ONE_CARD_SEED = { courses: [{ items: [{ prompt: 'Name this shape.' }] }] };

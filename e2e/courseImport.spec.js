@@ -1,7 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 import { PDFDocument } from 'pdf-lib';
 
-import { submitNotes, uploadFile } from './actions';
+import { submitNotes, uploadFile } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { createLectureNotes } from '../dev/seeds/createLectureNotes';
 

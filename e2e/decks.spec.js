@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { uploadFile } from './actions';
+import { uploadFile } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { createAnkiPackage } from '../test/createAnkiPackage';
 

@@ -1,4 +1,4 @@
-import { clickButtons } from './actions';
+import { clickButtons } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const TAP_INTERVAL_MS = 150;

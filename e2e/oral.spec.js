@@ -1,4 +1,4 @@
-import { clickButtons } from './actions';
+import { clickButtons } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const ORAL_ITEM = { type: 'oral', difficulty: 3 };

@@ -1,4 +1,4 @@
-import { submitNotes } from './actions';
+import { submitNotes } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { createLectureNotes } from '../dev/seeds/createLectureNotes';
 

@@ -1,4 +1,4 @@
-import { clickButtons } from './actions';
+import { clickButtons } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const HARD_QUIZ_SEED = { courses: [{ items: [{ type: 'quiz', difficulty: 3 }] }] };
