@@ -53,7 +53,6 @@ function createItemRow({ source, chunk }, item, id) {
     sortOrder: getItemSortOrder(source, chunk.chunkIndex),
     origin: 'generated',
     contentFormat: 'tex',
-    // The line breaks inside a quoted sentence are those of the page's layout.
     sourceQuote: formatQuote(item.sourceQuote),
     sourcePage: hasPageNumbers(source) ? findQuotePage(chunk, item.sourceQuote) : null,
   };
