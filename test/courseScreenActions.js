@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl, renderApp } from './renderApp';
 
@@ -30,4 +30,26 @@ export function findProgressBar(name) {
 export async function generateCourse(buttonName = 'Generate') {
   await pressButton(buttonName);
   await findProgressBar(/^0% mastered/);
+}
+
+/**
+ * @param {string} label
+ * @param {string} text
+ * @returns {Promise<void>}
+ */
+export function fillField(label, text) {
+  return fireEventAsync.changeText(screen.getByLabelText(label), text);
+}
+
+/**
+ * Picks a document in the import form.
+ *
+ * @param {import('../src/core/createRuntime').Runtime} runtime
+ * @param {string} name
+ * @param {string} content
+ * @returns {Promise<void>}
+ */
+export async function selectFile(runtime, name, content) {
+  runtime.documents.setNextDocument(name, content);
+  await pressButton(/^Choose (a|another) file$/);
 }

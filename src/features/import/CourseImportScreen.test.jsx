@@ -1,12 +1,11 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakePdf } from '../../../dev/fakes/fakeSourceFiles';
 import { createLectureNotes } from '../../../dev/seeds/createLectureNotes';
-import { generateCourse } from '../../../test/courseScreenActions';
+import { fillField, generateCourse, selectFile } from '../../../test/courseScreenActions';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { createTextPages, getSourceRow, selectValues } from '../../../test/generationTestUtils';
 import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
-import { MINUTE_MS } from '../../platform/time/timeUnits';
 
 const NOTES = createLectureNotes(600);
 const WORD_LIST = 'der Hund - dog\ndie Katze - cat\ndas Pferd - horse\n'.repeat(3);
@@ -21,19 +20,10 @@ beforeEach(async () => {
   await pressButton('Import your first course');
 });
 
-function fillField(label, text) {
-  return fireEventAsync.changeText(screen.getByLabelText(label), text);
-}
-
 async function enterNotes(notes, title = 'Cell Biology') {
   await pressButton(/^Paste text/);
   await fillField('Title', title);
   await fillField('Your notes', notes);
-}
-
-async function selectFile(name, content) {
-  runtime.documents.setNextDocument(name, content);
-  await pressButton(/^Choose (a|another) file$/);
 }
 
 describe('text', () => {
@@ -103,16 +93,16 @@ describe('text', () => {
 
 describe('a file', () => {
   test('takes its title from the file name', async () => {
-    await selectFile('cell-biology.pdf', PDF_CONTENT);
+    await selectFile(runtime, 'cell-biology.pdf', PDF_CONTENT);
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Cell biology');
   });
 
   test('keeps a typed title', async () => {
-    await selectFile('week-2.pdf', PDF_CONTENT);
+    await selectFile(runtime, 'week-2.pdf', PDF_CONTENT);
     await fillField('Title', 'Week 3');
 
-    await selectFile('cell-biology.pdf', PDF_CONTENT);
+    await selectFile(runtime, 'cell-biology.pdf', PDF_CONTENT);
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Week 3');
   });
@@ -123,21 +113,21 @@ describe('a file', () => {
     ['week 3.ppt', /Save it as PowerPoint/],
     ['week 3.key', /In Keynote, choose Export/],
   ])('named %s with other content gets a message', async (name, expectedMessage) => {
-    await selectFile(name, 'PK\u0003\u0004');
+    await selectFile(runtime, name, 'PK\u0003\u0004');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
   test('that is rejected leaves no earlier file to generate from', async () => {
-    await selectFile('notes.pdf', PDF_CONTENT);
+    await selectFile(runtime, 'notes.pdf', PDF_CONTENT);
 
-    await selectFile('week 3.ppt', 'slides');
+    await selectFile(runtime, 'week 3.ppt', 'slides');
 
     expect(screen.queryByRole('button', { name: 'Generate' })).not.toBeOnTheScreen();
   });
 
   test('of Markdown becomes a source with its name', async () => {
-    await selectFile('week_3.md', `# Cells\n\n${NOTES}`);
+    await selectFile(runtime, 'week_3.md', `# Cells\n\n${NOTES}`);
 
     await generateCourse();
 
@@ -145,7 +135,7 @@ describe('a file', () => {
   });
 
   test('that is a picture joins the photos', async () => {
-    await selectFile('board.jpg', NOTES);
+    await selectFile(runtime, 'board.jpg', NOTES);
 
     expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
   });
@@ -154,17 +144,17 @@ describe('a file', () => {
     ['pdf', PDF_CONTENT],
     ['txt', NOTES],
   ])('of type %s is noticed when it is added again under another name', async (type, content) => {
-    await selectFile(`genetics.${type}`, content);
+    await selectFile(runtime, `genetics.${type}`, content);
     await generateCourse();
     await pressButton('Add course');
 
-    await selectFile(`copy.${type}`, content);
+    await selectFile(runtime, `copy.${type}`, content);
 
     expect(await screen.findByText('Already in “Genetics”')).toBeOnTheScreen();
   });
 
   test('leaves no cached copy once the screen closes', async () => {
-    await selectFile('notes.pdf', PDF_CONTENT);
+    await selectFile(runtime, 'notes.pdf', PDF_CONTENT);
 
     await pressButton('Back');
     await pressButton('Close');
@@ -173,7 +163,7 @@ describe('a file', () => {
   });
 
   test('asks for the password of an encrypted file', async () => {
-    await selectFile('notes.pdf', createFakePdf(createTextPages(1), 'secret'));
+    await selectFile(runtime, 'notes.pdf', createFakePdf(createTextPages(1), 'secret'));
 
     await fillField('PDF password', 'secret');
     await generateCourse();
@@ -182,7 +172,7 @@ describe('a file', () => {
   });
 
   test('can be submitted again after a full disk', async () => {
-    await selectFile('notes.pdf', PDF_CONTENT);
+    await selectFile(runtime, 'notes.pdf', PDF_CONTENT);
     jest.spyOn(runtime, 'logError').mockImplementation(() => {});
     jest.spyOn(runtime.sourceFiles, 'copyFile').mockRejectedValueOnce(new Error('ENOSPC'));
     await fillField('Title', 'Week 3');
@@ -192,70 +182,5 @@ describe('a file', () => {
     await generateCourse();
 
     expect(await selectValues(runtime, 'SELECT title FROM courses')).toEqual(['Week 3']);
-  });
-});
-
-describe('chapters', () => {
-  const listSourcePages = () =>
-    selectValues(runtime, 'SELECT MIN(firstPage), MAX(lastPage) FROM source_chunks');
-
-  beforeEach(() => {
-    const outline = [
-      { title: 'Membranes', level: 1, pageNumber: 1 },
-      { title: 'Organelles', level: 1, pageNumber: 7 },
-      { title: 'Respiration', level: 1, pageNumber: 13 },
-    ];
-    return selectFile('book.pdf', createFakePdf(createTextPages(18), undefined, { outline }));
-  });
-
-  test('are not requested before the student asks for them', () => {
-    expect(runtime.apiClient.requests).toEqual([]);
-  });
-
-  test('that are checked are the only ones generated', async () => {
-    await pressButton(/^Choose chapters/);
-    await pressControl('checkbox', 'Organelles');
-
-    await generateCourse('Generate from 1 chapter');
-
-    expect(await listSourcePages()).toEqual([7, 12]);
-  });
-
-  test('can be replaced by page numbers', async () => {
-    await pressButton(/^Choose chapters/);
-    await pressButton('Enter page numbers instead');
-    await fillField('Pages', '5-9');
-
-    await generateCourse('Generate from these pages');
-
-    expect(await listSourcePages()).toEqual([5, 9]);
-  });
-
-  test('reject a page number past the end', async () => {
-    await pressButton(/^Choose chapters/);
-    await pressButton('Enter page numbers instead');
-    await fillField('Pages', '5-19');
-
-    await pressButton('Generate from these pages');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/from 1 to 18/);
-  });
-
-  test('do not open while the title is being edited', async () => {
-    runtime.apiClient.setDelayMs(MINUTE_MS / 2);
-    await pressButton(/^Choose chapters/);
-    await fireEventAsync(screen.getByLabelText('Title'), 'focus');
-
-    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
-
-    expect(screen.getByLabelText('Title')).toBeOnTheScreen();
-  });
-
-  test('can be left for later without a connection', async () => {
-    runtime.apiClient.setOffline(true);
-
-    await pressButton(/^Choose chapters/);
-
-    expect(await screen.findByText(/generate now and choose them later/)).toBeOnTheScreen();
   });
 });
