@@ -27,7 +27,7 @@ const UNLOCK_PENDING_KEY = 'isUnlockPending';
  *   Unlike a database write it is synchronous, so no await separates it from `removeShield`.
  * @property {() => boolean} isUnlockPending
  * @property {() => boolean} consumeShieldTap Returns true once after a tap on the shield's primary
- *   button, unless the shield has changed since.
+ *   button.
  * @property {() => void} clearStoredData Clears what the library keeps in the app group.
  */
 
@@ -43,6 +43,8 @@ function isEmptySelection({ applicationCount, categoryCount, webdomainCount }) {
  *   & import('./screenTime/createSelectionPicker').SelectionPicker}
  */
 export function createScreenTimeService(library) {
+  let hasShieldTap = false;
+
   function getAuthorizationStatus() {
     if (!library.isAvailable()) {
       return 'unsupported';
@@ -63,7 +65,16 @@ export function createScreenTimeService(library) {
     return () => subscription.remove();
   }
 
+  /** Must precede a write to the shield, which overwrites the marker that a tap leaves. */
+  function collectShieldTap() {
+    if (library.userDefaultsGet(LAST_BLOCK_UPDATE_KEY)?.triggeredBy === 'shieldAction') {
+      library.userDefaultsRemove(LAST_BLOCK_UPDATE_KEY);
+      hasShieldTap = true;
+    }
+  }
+
   function applyShield(activitySelectionToken) {
+    collectShieldTap();
     // The library reads a null or undecodable token as an empty selection, which clears the shield.
     if (isEmptySelection(library.activitySelectionMetadata({ activitySelectionToken }))) {
       throw new RangeError('selectionToken must contain an app, a category or a website');
@@ -87,11 +98,10 @@ export function createScreenTimeService(library) {
   }
 
   function consumeShieldTap() {
-    if (library.userDefaultsGet(LAST_BLOCK_UPDATE_KEY)?.triggeredBy !== 'shieldAction') {
-      return false;
-    }
-    library.userDefaultsRemove(LAST_BLOCK_UPDATE_KEY);
-    return true;
+    collectShieldTap();
+    const wasTapped = hasShieldTap;
+    hasShieldTap = false;
+    return wasTapped;
   }
 
   return {
