@@ -72,7 +72,7 @@ export function listUnlockEntries(runtime) {
  *
  * @param {Runtime['deviceActivityLibrary']} library
  * @param {RegExp} namePattern
- * @returns {import('jest-mock').Mock}
+ * @returns {jest.SpyInstance}
  */
 export function refuseMonitors(library, namePattern) {
   const { startMonitoring } = library;
