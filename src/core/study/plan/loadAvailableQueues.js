@@ -1,6 +1,6 @@
 import { sumEarnableMinutes, sumUncheckableMinutes } from './earnableMinutes';
 import { listExtraNewEntries } from './listNewEntries';
-import { loadDailyPlan, MAX_SESSION_ITEM_COUNT } from './loadDailyPlan';
+import { listSessionEntries, loadDailyPlan, MAX_SESSION_ITEM_COUNT } from './loadDailyPlan';
 import { findEarningTime, listEarningEntries } from './loadEarningQueue';
 import { listPracticeEntries } from './studyQueueRepository';
 
@@ -16,7 +16,7 @@ import { listPracticeEntries } from './studyQueueRepository';
 
 /**
  * @typedef {object} AvailableQueues
- * @property {import('./loadDailyPlan').DailyPlan} plan
+ * @property {import('./loadDailyPlan').DailyPlan | null} plan Set without a `defaultQueue`.
  * @property {StudyQueue | null} defaultQueue The queue that starts without a choice.
  * @property {StudyQueue[]} queues Without a `defaultQueue`, the non-empty queues to choose from.
  * @property {number | null} nextEarningAt Epoch milliseconds; set if no queue can earn until then.
@@ -24,7 +24,7 @@ import { listPracticeEntries } from './studyQueueRepository';
  * @property {number} loadedAt Epoch milliseconds.
  */
 
-async function listQueues(connection, options, plan) {
+async function listQueues(connection, options) {
   const createQueue = async (kind, entries) => ({
     kind,
     entries,
@@ -32,15 +32,16 @@ async function listQueues(connection, options, plan) {
       sumEarnableMinutes(entries, options) -
       (await sumUncheckableMinutes(connection, entries, options)),
   });
-  const scheduledQueue = await createQueue('scheduled', plan.entries);
+  const loadScheduledQueue = async () =>
+    createQueue('scheduled', await listSessionEntries(connection, options));
   const defaultQueue = options.isFromGate
     ? await createQueue('earning', await listEarningEntries(connection, options))
-    : scheduledQueue;
+    : await loadScheduledQueue();
   if (defaultQueue.entries.length > 0) {
     return { defaultQueue, queues: [] };
   }
   const queues = [
-    scheduledQueue,
+    options.isFromGate ? await loadScheduledQueue() : defaultQueue,
     await createQueue(
       'practice',
       await listPracticeEntries(connection, options, MAX_SESSION_ITEM_COUNT),
@@ -53,11 +54,11 @@ async function listQueues(connection, options, plan) {
   return { defaultQueue: null, queues: queues.filter((queue) => queue.entries.length > 0) };
 }
 
-async function hasQueuedOralItem(connection, options, plan) {
+async function hasQueuedOralItem(connection, options) {
   const oralOptions = { ...options, includesOral: true };
-  const { defaultQueue, queues } = await listQueues(connection, oralOptions, plan);
+  const { defaultQueue, queues } = await listQueues(connection, oralOptions);
   const entries = defaultQueue?.entries ?? queues.flatMap((queue) => queue.entries);
-  return plan.waitingOralCount > 0 || entries.some((entry) => entry.type === 'oral');
+  return entries.some((entry) => entry.type === 'oral');
 }
 
 /**
@@ -68,15 +69,14 @@ async function hasQueuedOralItem(connection, options, plan) {
  * @returns {Promise<AvailableQueues>}
  */
 export async function loadAvailableQueues(connection, options) {
-  const plan = await loadDailyPlan(connection, options);
-  const { defaultQueue, queues } = await listQueues(connection, options, plan);
+  const { defaultQueue, queues } = await listQueues(connection, options);
   const isWaiting = !defaultQueue && queues.every((queue) => queue.earnableMinutes === 0);
   return {
-    plan,
+    plan: defaultQueue ? null : await loadDailyPlan(connection, options),
     defaultQueue,
     queues,
     nextEarningAt: isWaiting ? await findEarningTime(connection, options, 1) : null,
-    omitsOral: !options.includesOral && (await hasQueuedOralItem(connection, options, plan)),
+    omitsOral: !options.includesOral && (await hasQueuedOralItem(connection, options)),
     loadedAt: options.now,
   };
 }

@@ -50,7 +50,6 @@ function loadStatus(connection, options, { itemCount, waitingOralCount }) {
  * @returns {Promise<DailyPlan>}
  */
 export async function loadDailyPlan(connection, options) {
-  const { courseId, includesOral } = options;
   const exams = await loadExams(connection, options);
   const due = await summarizeDueItems(connection, options);
   const dueEntries = await listDueEntries(
@@ -66,7 +65,9 @@ export async function loadDailyPlan(connection, options) {
     reviewCount: due.itemCount,
     newCount: newEntries.length,
     finalPassCount: finalPassEntries.length,
-    waitingOralCount: includesOral ? 0 : await countPlannedOrals(connection, options, exams),
+    waitingOralCount: options.includesOral
+      ? 0
+      : await countPlannedOrals(connection, options, exams),
   };
   return {
     ...counts,
@@ -76,6 +77,20 @@ export async function loadDailyPlan(connection, options) {
       sumEarnableMinutes(plannedEntries, options) -
       (await sumUncheckableMinutes(connection, entries, options)),
     entries: entries.slice(0, MAX_SESSION_ITEM_COUNT),
-    nextExam: exams.find((exam) => !courseId || exam.courseId === courseId) ?? null,
+    nextExam: exams[0] ?? null,
   };
+}
+
+/**
+ * Lists the plan's next session. If due reviews fill it, the rest of the plan is not computed.
+ *
+ * @param {import('../../../platform/database/openDatabase').Connection} connection
+ * @param {import('./queueConditions').PlanOptions} options
+ * @returns {Promise<DailyPlan['entries']>}
+ */
+export async function listSessionEntries(connection, options) {
+  const dueEntries = await listDueEntries(connection, options, MAX_SESSION_ITEM_COUNT);
+  return dueEntries.length === MAX_SESSION_ITEM_COUNT
+    ? dueEntries
+    : (await loadDailyPlan(connection, options)).entries;
 }

@@ -77,6 +77,19 @@ describe('with an exam in ten days', () => {
     expect((await loadSeededPlan({ courses })).newCount).toBe(36 + 20);
   });
 
+  test("leaves another course's own plan its whole daily limit", async () => {
+    const courses = [
+      { ...exam, items: Array(80).fill({}) },
+      { id: 'other', items: Array(50).fill({}) },
+    ];
+    const runtime = await createTestRuntime({ courses });
+    await answerDailyPlan(runtime, { now: NOW, courseId: 'exam' });
+
+    const plan = await runPlanQuery(runtime, loadDailyPlan, { now: NOW, courseId: 'other' });
+
+    expect(plan).toMatchObject({ newCount: 20, nextExam: null });
+  });
+
   test('previews the share that saving the date gives', async () => {
     const runtime = await createTestRuntime({
       courses: [{ id: 'exam', items: Array(287).fill({}) }],

@@ -71,7 +71,8 @@ function getExamStatus(course, workload, includesOral) {
 /**
  * @param {Connection} connection
  * @param {import('./queueConditions').PlanOptions} options
- * @returns {Promise<Exam[]>} The exams from today on, nearest first, with those of paused courses.
+ * @returns {Promise<Exam[]>} The exams from today on, nearest first: that of `options.courseId`, or
+ *   else those of every course, paused or not.
  */
 export async function loadExams(connection, options) {
   const courses = await selectQueueRows(
@@ -79,9 +80,9 @@ export async function loadExams(connection, options) {
     `SELECT id AS courseId, examDate, IFNULL(examSetAt, createdAt) AS examSetAt, isPaused,
        EXISTS (SELECT 1 FROM sources WHERE courseId = courses.id AND status <> 'ready')
          AS hasUnfinishedImport
-     FROM courses WHERE examDate >= $today
+     FROM courses WHERE examDate >= $today AND id = IFNULL($courseId, id)
      ORDER BY examDate, createdAt`,
-    options,
+    { now: options.now, courseId: options.courseId ?? null },
   );
   const exams = [];
   for (const course of courses) {

@@ -1,5 +1,6 @@
 import { computeFinalPassShare, computeNewItemShare } from './examShare';
 import { listNewEntries } from './listNewEntries';
+import { IS_ACTIVE, selectQueueRows } from './queueConditions';
 import { listCourseRotation, listFinalPassEntries } from './studyQueueRepository';
 import { sumProperty } from '../../../platform/sumProperty';
 import { getLocalDate } from '../../../platform/time/localDate';
@@ -9,7 +10,21 @@ import { listDailyActivity } from '../../stats/dailyActivityRepository';
 /** @typedef {import('./queueConditions').QueueOptions} QueueOptions */
 /** @typedef {import('./studyQueueRepository').QueueEntry} QueueEntry */
 
-async function listDailyLimitEntries(connection, options, exams) {
+/** Lists every course with an exam, in scope or not: their new items are outside the daily limit. */
+function listExamCourses(connection, options) {
+  return selectQueueRows(
+    connection,
+    `SELECT id AS courseId, (
+       SELECT COUNT(*) FROM items INDEXED BY items_by_first_answer
+       WHERE courseId = courses.id AND firstAnsweredAt >= $todayStart AND ${IS_ACTIVE}
+     ) AS introducedTodayCount
+     FROM courses WHERE examDate >= $today`,
+    options,
+  );
+}
+
+async function listDailyLimitEntries(connection, options) {
+  const exams = await listExamCourses(connection, options);
   const today = getLocalDate(options.now);
   const todayActivity = await listDailyActivity(connection, today, today);
   const usedCount =
@@ -26,14 +41,12 @@ async function listDailyLimitEntries(connection, options, exams) {
  *
  * @param {Connection} connection
  * @param {QueueOptions} options
- * @param {import('./loadExams').Exam[]} exams Of every course: their items are outside the limit.
+ * @param {import('./loadExams').Exam[]} exams
  * @returns {Promise<{ newEntries: QueueEntry[], finalPassEntries: QueueEntry[] }>} `newEntries` has
  *   each exam's share, and then the other courses' items within the daily limit.
  */
 export async function listPlannedEntries(connection, options, exams) {
-  const examsInScope = exams.filter((exam) =>
-    options.courseId ? exam.courseId === options.courseId : exam.status !== 'paused',
-  );
+  const examsInScope = exams.filter((exam) => options.courseId || exam.status !== 'paused');
   const shares = [];
   const finalPasses = [];
   for (const exam of examsInScope) {
@@ -45,7 +58,7 @@ export async function listPlannedEntries(connection, options, exams) {
     );
   }
   return {
-    newEntries: [...shares.flat(), ...(await listDailyLimitEntries(connection, options, exams))],
+    newEntries: [...shares.flat(), ...(await listDailyLimitEntries(connection, options))],
     finalPassEntries: finalPasses.flat(),
   };
 }
